@@ -1,0 +1,143 @@
+import type { Language } from '@/rules/languages';
+import type { Entitlement, Me, ProfileChange } from '@/rules/schemas/account';
+import type {
+  AppVersion,
+  DeviceToken,
+  PhonePlatform,
+  SharePush,
+} from '@/rules/schemas/device';
+import type {
+  Flow,
+  FlowChange,
+  FlowItemsChange,
+  NewFlow,
+} from '@/rules/schemas/flow';
+import type { CatalogChanges } from '@/rules/schemas/pose';
+import type { Progress, ProgressChange } from '@/rules/schemas/progress';
+import type {
+  Block,
+  FlowShares,
+  ReceivedShare,
+  SentShare,
+} from '@/rules/schemas/share';
+import type {
+  ProviderName,
+  ProviderSignIn,
+  SignedIn,
+} from '@/rules/schemas/signIn';
+import { authorization, createTransport, type Connection } from './transport';
+
+/** For the whole catalog or a cover on a weak signal, and for held-open requests. */
+const SLOW_TIMEOUT_MS = 90_000;
+
+export interface MediaSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+export interface Api {
+  requestMagicLink: (email: string, language: Language) => Promise<void>;
+  signInWithCode: (code: string, language: Language) => Promise<SignedIn>;
+  signInWithProvider: (
+    provider: ProviderName,
+    proof: ProviderSignIn
+  ) => Promise<SignedIn>;
+  signOut: () => Promise<void>;
+  version: (platform: PhonePlatform) => Promise<AppVersion>;
+
+  me: () => Promise<Me>;
+  changeProfile: (change: ProfileChange) => Promise<Me>;
+  reportReceipt: (receipt: string) => Promise<Entitlement>;
+  deleteAccount: () => Promise<void>;
+
+  poses: (since: string | undefined) => Promise<CatalogChanges>;
+  progress: () => Promise<{ progress: Progress[] }>;
+  changeProgress: (change: ProgressChange) => Promise<Progress>;
+
+  flows: () => Promise<{ flows: Flow[] }>;
+  createFlow: (flow: NewFlow) => Promise<Flow>;
+  changeFlow: (id: string, change: FlowChange) => Promise<Flow>;
+  replaceFlowItems: (id: string, change: FlowItemsChange) => Promise<Flow>;
+  deleteFlow: (id: string) => Promise<void>;
+  uploadCover: (form: FormData) => Promise<{ key: string }>;
+  media: (key: string) => MediaSource;
+
+  flowShares: (flowId: string) => Promise<FlowShares>;
+  shareFlow: (flowId: string, email: string) => Promise<SentShare>;
+  endShare: (id: string) => Promise<void>;
+  inbox: () => Promise<{ shares: ReceivedShare[] }>;
+  markSeen: (ids: string[]) => Promise<void>;
+  copyShare: (shareId: string, flowId: string) => Promise<Flow>;
+  reportShare: (id: string) => Promise<void>;
+  blocks: () => Promise<{ blocks: Block[] }>;
+  unblock: (id: string) => Promise<void>;
+
+  registerDevice: (device: DeviceToken) => Promise<void>;
+  /** With `wait`, the server holds the request until there is a push, or 25 s pass. */
+  pushes: (
+    wait: boolean,
+    signal?: AbortSignal
+  ) => Promise<{ pushes: SharePush[] }>;
+  acknowledgePush: (id: string) => Promise<void>;
+}
+
+export function createApi(connection: Connection): Api {
+  const send = createTransport(connection);
+  const get = <T>(url: string): Promise<T> => send<T>({ url });
+  const post = <T>(url: string, data?: object): Promise<T> =>
+    send<T>({ method: 'POST', url, data: data ?? {} });
+  const put = <T>(url: string, data: object): Promise<T> =>
+    send<T>({ method: 'PUT', url, data });
+  const remove = (url: string): Promise<void> =>
+    send({ method: 'DELETE', url });
+  const timeout = SLOW_TIMEOUT_MS;
+  const headers = authorization(connection.token);
+
+  return {
+    requestMagicLink: (email, language) =>
+      post('/auth/magic-link', { email, language }),
+    signInWithCode: (code, language) =>
+      post('/auth/verify', { code, language }),
+    signInWithProvider: (provider, proof) => post(`/auth/${provider}`, proof),
+    signOut: () => post('/auth/sign-out'),
+    version: (platform) => get(`/version?platform=${platform}`),
+
+    me: () => get('/me'),
+    changeProfile: (change) => put('/me', change),
+    reportReceipt: (receipt) => post('/entitlement', { receipt }),
+    deleteAccount: () => remove('/account'),
+
+    poses: (since) => send({ url: '/poses', params: { since }, timeout }),
+    progress: () => get('/progress'),
+    changeProgress: (change) => put('/progress', change),
+
+    flows: () => get('/flows'),
+    createFlow: (flow) => post('/flows', flow),
+    changeFlow: (id, change) => put(`/flows/${id}`, change),
+    replaceFlowItems: (id, change) => put(`/flows/${id}/items`, change),
+    deleteFlow: (id) => remove(`/flows/${id}`),
+    uploadCover: (data) =>
+      send({ method: 'POST', url: '/media', data, timeout }),
+    media: (key) => ({
+      uri: `${connection.apiUrl}/media/${encodeURIComponent(key)}`,
+      headers,
+    }),
+
+    flowShares: (flowId) => get(`/flows/${flowId}/shares`),
+    shareFlow: (flowId, email) =>
+      post(`/flows/${flowId}/shares`, { recipient_email: email }),
+    endShare: (id) => remove(`/shares/${id}`),
+    inbox: () => get('/inbox'),
+    markSeen: (ids) => post('/inbox/seen', { ids }),
+    copyShare: (shareId, flowId) =>
+      post(`/shares/${shareId}/copy`, { id: flowId }),
+    reportShare: (id) => post(`/shares/${id}/report`),
+    blocks: () => get('/blocks'),
+    unblock: (id) => remove(`/blocks/${id}`),
+
+    registerDevice: (device) => post('/device-token', device),
+    pushes: (wait, signal) =>
+      send({ url: '/pushes', params: { wait }, signal, timeout }),
+    acknowledgePush: (id) => remove(`/pushes/${id}`),
+  };
+}

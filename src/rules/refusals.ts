@@ -1,0 +1,58 @@
+/**
+ * Every reason the API gives for not doing something, with its HTTP status.
+ * The wording is under `refusals` in the locale files. Schemas use these codes
+ * as their messages, so a form and the server refuse in the same words.
+ */
+export const REFUSAL_STATUS = {
+  invalid_request: 400,
+  invalid_text: 400,
+  invalid_email: 400,
+  invalid_code: 400,
+  invalid_identity: 400,
+  invalid_music_link: 400,
+  invalid_image: 400,
+  invalid_receipt: 400,
+  email_unconfirmed: 400,
+  name_required: 400,
+  name_too_long: 400,
+  title_required: 400,
+  title_too_long: 400,
+  description_too_long: 400,
+  cue_too_long: 400,
+  note_too_long: 400,
+  too_many_items: 400,
+  unknown_pose: 400,
+  own_address: 400,
+  signed_out: 401,
+  premium_required: 403,
+  premium_pose: 403,
+  flow_limit: 403,
+  flow_read_only: 403,
+  not_found: 404,
+  flow_gone: 404,
+  share_gone: 404,
+  too_many_recipients: 409,
+  too_many_covers: 409,
+  too_large: 413,
+  image_too_large: 413,
+  too_many_requests: 429,
+  too_many_shares: 429,
+  server_error: 500,
+  mail_unavailable: 503,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export function isRefusalCode(value: unknown): value is RefusalCode {
+  return typeof value === 'string' && Object.hasOwn(REFUSAL_STATUS, value);
+}
+
+/** Thrown by a route to refuse, and by the app's API client on hearing it. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+
+  constructor(code: RefusalCode) {
+    super(code);
+    this.code = code;
+  }
+}

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import type { RefusalCode } from '../refusals';
+import { countCharacters, toSingleLine } from '../text';
+
+/**
+ * On every answer of the API, as an ISO time. It sets the phone's clock, and
+ * tells our answers from a Wi-Fi login page's.
+ */
+export const SERVER_TIME_HEADER = 'lyrid-time';
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+function isStorable(text: string): boolean {
+  return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
+}
+
+/** Options that make a failed check report the given refusal. */
+export function refuse(code: RefusalCode): { error: RefusalCode } {
+  return { error: code };
+}
+
+export const storableText = z
+  .string()
+  .refine(isStorable, refuse('invalid_text'));
+
+export function paragraphs(limit: number, tooLong: RefusalCode): z.ZodString {
+  return storableText
+    .normalize()
+    .refine((text) => countCharacters(text) <= limit, refuse(tooLong));
+}
+
+export function line(
+  limit: number,
+  tooLong: RefusalCode
+): z.ZodType<string, string> {
+  return z.string().overwrite(toSingleLine).pipe(paragraphs(limit, tooLong));
+}
+
+export const id = z.guid().toLowerCase();
+
+/** When an edit was made, as UTC with milliseconds. */
+export const stamp = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((time) => /^(19|2\d)\d\d-/.test(time), { abort: true })
+  .transform((time) => new Date(time).toISOString());
+
+/** Addresses compare without letter case or surrounding spaces. */
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  // Phone keyboards curl the apostrophe in o'neill@.
+  .overwrite((address) => address.replace(/[‘’]/g, "'"))
+  .max(LIMITS.email, refuse('invalid_email'))
+  .pipe(z.email(refuse('invalid_email')));

@@ -1,0 +1,39 @@
+import * as z from 'zod';
+import { firstSupportedLanguage } from '../languages';
+import { readSignInCode } from '../signInCode';
+import type { Me } from './account';
+import { email, refuse, storableText } from './fields';
+
+/** Any tag the phone reports. It words the mail and starts a new profile. */
+const language = z
+  .string()
+  .optional()
+  .transform((tag) => firstSupportedLanguage([tag ?? '']));
+
+export const magicLinkSchema = z.object({ email, language });
+
+export const codeSignInSchema = z.object({
+  code: z
+    .string()
+    .transform(readSignInCode)
+    .pipe(z.string(refuse('invalid_code'))),
+  language,
+});
+
+export const providerSignInSchema = z.object({
+  identity_token: storableText.min(1).max(10_000),
+  /** The value that the phone gave the provider to put in the token. */
+  nonce: storableText.max(200).optional(),
+  /** Apple tells the phone a name once, and never puts it in the token. */
+  name: storableText.max(500).optional(),
+  /** Apple's, exchanged for the token that account deletion revokes. */
+  authorization_code: storableText.max(2000).optional(),
+  language,
+});
+
+export type ProviderName = 'apple' | 'google';
+export type ProviderSignIn = z.input<typeof providerSignInSchema>;
+
+export interface SignedIn extends Me {
+  token: string;
+}

@@ -1,0 +1,96 @@
+import type { VideoSource } from 'expo-video';
+import type { Plan } from '@/rules/schemas/account';
+import type {
+  DeviceToken,
+  PhonePlatform,
+  SharePush,
+} from '@/rules/schemas/device';
+import type { ProviderName, ProviderSignIn } from '@/rules/schemas/signIn';
+import type { SecretStore } from '@/storage/types';
+
+/** Everything the app needs from the phone that an entry point chooses. */
+export interface Services {
+  /** With no trailing slash. */
+  apiUrl: string;
+  platform: PhonePlatform;
+  /** The installed version, if the phone tells it. */
+  appVersion: string | undefined;
+  secrets: SecretStore;
+  billing: Billing;
+  push: Push;
+  photos: Photos;
+  links: Links;
+  /** A provider that is not configured is absent, and shows no button. */
+  identityProviders: Partial<Record<ProviderName, IdentityProvider>>;
+  /** What the player needs in order to play a video that wants these headers. */
+  videoSource: (
+    url: string,
+    headers: Record<string, string>
+  ) => Promise<VideoSource>;
+}
+
+export interface Offer {
+  plan: Plan;
+  /** In the currency's main unit: 4.99. */
+  price: number;
+  /** ISO 4217: "EUR". */
+  currency: string;
+}
+
+/** The store's proof of a subscription. Only the server can turn it into Premium. */
+export interface StoreReceipt {
+  receipt: string;
+}
+
+/** The phone's store. A method rejects when the store fails. */
+export interface Billing {
+  /** Empty when no store is connected. */
+  getOffers: () => Promise<Offer[]>;
+  /** Null when the buyer cancels. */
+  purchase: (plan: Plan) => Promise<StoreReceipt | null>;
+  /** Null when there is nothing to restore. */
+  restore: () => Promise<StoreReceipt | null>;
+  /** What this install already holds, such as a renewal. It shows no store dialog. */
+  getEntitlement: () => Promise<StoreReceipt | null>;
+}
+
+export type PushPermission = 'granted' | 'askable' | 'denied';
+
+type Unsubscribe = () => void;
+
+export interface Push {
+  permission: () => Promise<PushPermission>;
+  /** Shows the system's prompt. */
+  requestPermission: () => Promise<PushPermission>;
+  /** This install's token, or null without permission. It never prompts. */
+  register: () => Promise<DeviceToken | null>;
+  /** Forgets the token, and takes the account's notifications off the phone. */
+  unregister: () => Promise<void>;
+  /** Hears pushes while the app is in front. Subscribe once the server has the token. */
+  onReceive: (callback: (push: SharePush) => void) => Unsubscribe;
+  /** Hears each tap on a system notification once, the one that launched the app too. */
+  onOpen: (callback: (shareId: string) => void) => Unsubscribe;
+  setBadge: (count: number) => Promise<void>;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+export type CoverPick =
+  /** `form` holds the photo as `file`: an upright 16:9 JPEG within the size limit. */
+  | { outcome: 'picked'; form: FormData }
+  | { outcome: 'cancelled' }
+  | { outcome: 'denied' };
+
+export interface Photos {
+  pickCover: (source: PhotoSource) => Promise<CoverPick>;
+  /** The photo that was being taken when the system killed the app, if any. */
+  recoverCover: () => Promise<CoverPick>;
+}
+
+/** Each rejects when the phone cannot open it. */
+export interface Links {
+  /** Lets the system choose the installed app for an https link. */
+  openInApp: (url: string) => Promise<void>;
+  openInBrowser: (url: string) => Promise<void>;
+  openSystemSettings: () => Promise<void>;
+}
