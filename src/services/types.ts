@@ -94,3 +94,8 @@ export interface Links {
   openInBrowser: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }
+
+export interface IdentityProvider {
+  /** Shows Apple's or Google's own sheet. Null when the user cancels. */
+  signIn: () => Promise<ProviderSignIn | null>;
+}
