@@ -1,0 +1,33 @@
+import { LIMITS } from './limits';
+import { findLinks, splitLink, type MusicLink } from './music/link';
+import { fromSpotifyUri, readSpotifyLink } from './music/spotify';
+import { readYouTubeLink } from './music/youtube';
+
+export type { MusicKind, MusicLink } from './music/link';
+export { formatStartTime } from './music/startTime';
+
+/** Room for share text and tracking parameters around the longest link. */
+const LONGEST_PASTE = 4 * LIMITS.musicLink;
+
+/**
+ * Pages that send their visitor on to another address. One that is missing here
+ * still leads nowhere, since the parameter with its destination is not kept.
+ */
+const REDIRECT_PAGE =
+  /^(redirect|attribution_link|content_linking|url|pagead|signin|login|logout)$/i;
+
+/** The first Spotify or YouTube link in what someone pasted, cleaned, else null. */
+export function parseMusicLink(text: string): MusicLink | null {
+  if (text.length > LONGEST_PASTE) return null;
+  for (const candidate of findLinks(text)) {
+    const link = readLink(candidate);
+    if (link && link.url.length <= LIMITS.musicLink) return link;
+  }
+  return null;
+}
+
+function readLink(text: string): MusicLink | null {
+  const parts = splitLink(fromSpotifyUri(text));
+  if (!parts || REDIRECT_PAGE.test(parts.path[0] ?? '')) return null;
+  return readSpotifyLink(parts) ?? readYouTubeLink(parts);
+}
