@@ -1,0 +1,122 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
+import { version } from './package.json';
+import english from './src/i18n/locales/en.json';
+import colors from './src/theme/colors.json';
+
+const APP_ID = 'app.lyrid';
+const LOCALES = path.join(__dirname, 'src/i18n/locales');
+
+/** Android's default of 6 is too little for the catalog, flows and unsent edits. */
+const STORAGE_MEGABYTES = 200;
+
+const { ground, accent } = colors.dark;
+const appleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+/** The iOS permission prompts of each language, in English where it has none. */
+function permissionPrompts(): ExpoConfig['locales'] {
+  const files = readdirSync(LOCALES).filter((file) => file.endsWith('.json'));
+  return Object.fromEntries(
+    files.map((file) => {
+      const locale = JSON.parse(readFileSync(path.join(LOCALES, file), 'utf8'));
+      const prompts = { ...english.permissions, ...locale.permissions };
+      const ios = {
+        NSPhotoLibraryUsageDescription: prompts.photos,
+        NSCameraUsageDescription: prompts.camera,
+      };
+      return [path.basename(file, '.json'), { ios }];
+    })
+  );
+}
+
+const plugins: NonNullable<ExpoConfig['plugins']> = [
+  'expo-router',
+  'expo-background-task',
+  'expo-localization',
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-image-picker',
+    {
+      photosPermission: english.permissions.photos,
+      cameraPermission: english.permissions.camera,
+      microphonePermission: false,
+    },
+  ],
+  [
+    'expo-notifications',
+    { icon: './assets/notification-icon.png', color: accent },
+  ],
+  [
+    'expo-splash-screen',
+    { image: './assets/splash.png', imageWidth: 200, backgroundColor: ground },
+  ],
+];
+
+if (googleIosClientId) {
+  const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+  plugins.push(['react-native-nitro-google-signin', { iosUrlScheme }]);
+}
+
+const app: ExpoConfig = {
+  name: 'Lyrid',
+  slug: 'lyrid',
+  scheme: 'lyrid',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: permissionPrompts(),
+  plugins,
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: appleSignIn,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: ground,
+    },
+    // A restored backup would give two phones one push token and one queue of edits.
+    allowBackup: false,
+    // The template and the libraries ask for these, for features that we do not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+};
+
+function withLargerStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(STORAGE_MEGABYTES)
+    );
+    return gradle;
+  });
+}
+
+/** Merely installing their libraries claims Apple's push gateway and Apple sign-in. */
+function withoutUnusedEntitlements(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (plist) => {
+    delete plist.modResults['aps-environment'];
+    if (!appleSignIn)
+      delete plist.modResults['com.apple.developer.applesignin'];
+    return plist;
+  });
+}
+
+export default withLargerStorage(withoutUnusedEntitlements(app));

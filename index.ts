@@ -1,0 +1,50 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createApi } from '@/api/client';
+import { App } from '@/App';
+import { billingWithoutStore } from '@/services/billing';
+import { configuredProviders } from '@/services/identity/providers';
+import { appVersion, platform } from '@/services/install';
+import { links } from '@/services/links';
+import { createPhotos, describeJpeg } from '@/services/photos/photos';
+import { pictures } from '@/services/pictures';
+import { createPush } from '@/services/push/push';
+import { secrets } from '@/services/secrets';
+import type { Services } from '@/services/types';
+import { videoSource } from '@/services/videoSource';
+import { createSessionStore } from '@/storage/sessionStore';
+import { phoneShelf } from '@/storage/shelf';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
+if (!apiUrl) throw new Error('The app was built without EXPO_PUBLIC_API_URL.');
+
+const sessions = createSessionStore(secrets, AsyncStorage);
+
+const services: Services = {
+  apiUrl,
+  platform,
+  appVersion,
+  secrets,
+  links,
+  pictures,
+  videoSource,
+  billing: billingWithoutStore,
+  photos: createPhotos(describeJpeg),
+  push: createPush({
+    platform,
+    shelf: phoneShelf(AsyncStorage),
+    async connect() {
+      const session = await sessions.read();
+      return session && createApi({ apiUrl, token: session.token });
+    },
+  }),
+  identityProviders: configuredProviders(platform, {
+    appleSignIn: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true',
+    googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+  }),
+};
+
+registerRootComponent(() => createElement(App, { services }));

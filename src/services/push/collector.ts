@@ -1,0 +1,87 @@
+import type { SharePush } from '@/rules/schemas/device';
+import type { Shelf } from '@/storage/shelf';
+
+const SHOWN = 'shown-pushes';
+const REMEMBERED_PUSHES = 500;
+
+export interface PushApi {
+  pushes: (
+    wait: boolean,
+    signal: AbortSignal
+  ) => Promise<{ pushes: SharePush[] }>;
+  acknowledgePush: (id: string) => Promise<void>;
+}
+
+export type ShowPush = (push: SharePush) => void | Promise<void>;
+
+interface Collection {
+  /** Has the server hold the request until there is a push. */
+  wait: boolean;
+  show: ShowPush;
+  /** Once aborted, nothing more is shown, and the rest stays on the server. */
+  signal: AbortSignal;
+}
+
+export interface Collector {
+  /** Shows and acknowledges the waiting pushes, and tells how many there were. */
+  collect: (collection: Collection) => Promise<number>;
+  /** Resolves once no push is midway through being shown. */
+  settled: () => Promise<void>;
+}
+
+/**
+ * The server offers a push until it is acknowledged, and the phone remembers
+ * what it has shown, so neither a lost reply nor a restart shows one twice.
+ * `connect` gives the API as the signed-in user, or null when there is none.
+ */
+export function createCollector(
+  shelf: Shelf,
+  connect: () => Promise<PushApi | null>
+): Collector {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  // The background check and the open app can be handed the same push at once.
+  function inTurn(step: () => Promise<boolean>): Promise<boolean> {
+    const turn = lastTurn.then(step, step);
+    lastTurn = turn;
+    return turn;
+  }
+
+  /** Whether the push has been shown, now or before. */
+  async function showOnce(
+    push: SharePush,
+    { show, signal }: Collection
+  ): Promise<boolean> {
+    const earlier = (await shelf.read<string[]>(SHOWN)) ?? [];
+    if (earlier.includes(push.id)) return true;
+
+    // Noted first, so that being killed just after showing cannot repeat it.
+    await shelf.write(SHOWN, [...earlier, push.id].slice(-REMEMBERED_PUSHES));
+    let shown = false;
+    try {
+      if (signal.aborted) return false;
+      await show(push);
+      shown = true;
+      return true;
+    } finally {
+      if (!shown) await shelf.write(SHOWN, earlier);
+    }
+  }
+
+  return {
+    async collect(collection) {
+      const api = await connect();
+      if (!api) return 0;
+
+      const { pushes } = await api.pushes(collection.wait, collection.signal);
+      for (const push of pushes) {
+        if (!(await inTurn(() => showOnce(push, collection)))) break;
+        await api.acknowledgePush(push.id);
+      }
+      return pushes.length;
+    },
+    async settled() {
+      await Promise.allSettled([lastTurn]);
+    },
+  };
+}

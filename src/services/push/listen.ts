@@ -1,0 +1,69 @@
+import { AppState, type AppStateStatus } from 'react-native';
+import type { Collector, ShowPush } from './collector';
+
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 30_000;
+
+/** Keeps a request open while the app is in front, until the signal aborts. */
+export function listenInFront(
+  collector: Collector,
+  show: ShowPush,
+  signal: AbortSignal
+): void {
+  let visit: AbortController | undefined;
+
+  function follow(state: AppStateStatus): void {
+    if (state === 'background') {
+      visit?.abort();
+      visit = undefined;
+    } else if (!visit) {
+      visit = new AbortController();
+      void keepCollecting(collector, show, visit.signal);
+    }
+  }
+
+  const changes = AppState.addEventListener('change', follow);
+  follow(AppState.currentState);
+  signal.addEventListener('abort', () => {
+    changes.remove();
+    visit?.abort();
+  });
+}
+
+async function keepCollecting(
+  collector: Collector,
+  show: ShowPush,
+  signal: AbortSignal
+): Promise<void> {
+  let pauseMs = FIRST_PAUSE_MS;
+  while (!signal.aborted) {
+    const askedAt = Date.now();
+    // Being offline is ordinary here: the push waits on the server for the next try.
+    const count = await collector
+      .collect({ wait: true, show, signal })
+      .catch(() => null);
+    const wasHeld = Date.now() - askedAt >= FIRST_PAUSE_MS;
+
+    // A server that is stopping answers at once, with nothing.
+    if (count === null || (count === 0 && !wasHeld)) {
+      await pause(pauseMs, signal);
+      pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
+    } else {
+      pauseMs = FIRST_PAUSE_MS;
+    }
+  }
+}
+
+/** Half to all of the time, so that phones do not return to a restarted server together. */
+function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, (ms * (1 + Math.random())) / 2);
+    function finish(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finish);
+      resolve();
+    }
+    signal.addEventListener('abort', finish);
+    if (signal.aborted) finish();
+  });
+}
