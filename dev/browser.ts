@@ -1,0 +1,60 @@
+import { createPhotos } from '@/services/photos/photos';
+import { createReceiver } from '@/services/push/receiver';
+import type { Device } from './device';
+import { createFakePush } from './fakePush';
+import { overlayState } from './overlay/state';
+import { createSwitches } from './switches';
+
+const SWITCHES_KEY = 'lyrid-dev/switches';
+
+// Stored, because a phone remembers its permissions across launches.
+const switches = createSwitches(
+  JSON.parse(localStorage.getItem(SWITCHES_KEY) ?? '{}')
+);
+switches.subscribe((positions) =>
+  localStorage.setItem(SWITCHES_KEY, JSON.stringify(positions))
+);
+
+async function download(url: string, headers?: HeadersInit): Promise<Blob> {
+  const response = await fetch(url, { headers });
+  if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+  return response.blob();
+}
+
+async function openTab(url: string, possible: boolean): Promise<void> {
+  if (!possible) throw new Error(`Nothing is set to open ${url}`);
+  window.open(url, '_blank', 'noopener');
+}
+
+/** Stand-ins for what a browser lacks. Storage goes by origin, so each origin is one phone. */
+export const device: Device = {
+  switches,
+  secrets: {
+    get: async (key) => localStorage.getItem(key),
+    set: async (key, value) => localStorage.setItem(key, value),
+    remove: async (key) => localStorage.removeItem(key),
+  },
+  links: {
+    openInApp: (url) => openTab(url, switches.getState().links === 'app'),
+    openInBrowser: (url) =>
+      openTab(url, switches.getState().links !== 'nothing'),
+    // The overlay is where the preview's permissions are changed.
+    openSystemSettings: async () => overlayState.setState({ open: true }),
+  },
+  // expo-image draws from the browser's HTTP cache, which a page cannot empty.
+  pictures: {
+    fetchAhead: (url, headers) =>
+      download(url, headers).then(
+        () => true,
+        () => false
+      ),
+    forgetAll: async () => {},
+  },
+  // A <video> element cannot send the Authorization header.
+  videoSource: async (url, headers) => ({
+    uri: URL.createObjectURL(await download(url, headers)),
+  }),
+  photos: createPhotos(download),
+  createPush: (shelf, connect) =>
+    createFakePush(switches, createReceiver(shelf, connect)),
+};

@@ -1,0 +1,20 @@
+import { platform } from '@/services/install';
+import { links } from '@/services/links';
+import { createPhotos, describeJpeg } from '@/services/photos/photos';
+import { pictures } from '@/services/pictures';
+import { createPush } from '@/services/push/push';
+import { secrets } from '@/services/secrets';
+import { videoSource } from '@/services/videoSource';
+import type { Device } from './device';
+import { createSwitches } from './switches';
+
+/** The release services. Only a debug build runs the background check: Expo Go has none. */
+export const device: Device = {
+  switches: createSwitches(),
+  secrets,
+  links,
+  pictures,
+  videoSource,
+  photos: createPhotos(describeJpeg),
+  createPush: (shelf, connect) => createPush({ platform, shelf, connect }),
+};

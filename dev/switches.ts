@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { PushPermission } from '@/services/types';
+
+type Outcome = 'succeeds' | 'fails' | 'cancels';
+
+/** How the stand-ins behave. The overlay and tests set these. */
+export interface SwitchPositions {
+  purchase: Outcome;
+  restore: 'premium' | 'nothing' | 'fails';
+  providerSignIn: Outcome;
+  photoAccess: 'granted' | 'denied';
+  notifications: PushPermission;
+  /** What the user answers when the app asks for notifications. */
+  notificationPrompt: 'allow' | 'deny';
+  /** What can open a link. */
+  links: 'app' | 'browser' | 'nothing';
+}
+
+export type Switches = StoreApi<SwitchPositions>;
+
+const DEFAULT_POSITIONS: SwitchPositions = {
+  purchase: 'succeeds',
+  restore: 'premium',
+  providerSignIn: 'succeeds',
+  photoAccess: 'granted',
+  notifications: 'askable',
+  notificationPrompt: 'allow',
+  links: 'app',
+};
+
+export function createSwitches(
+  positions: Partial<SwitchPositions> = {}
+): Switches {
+  return createStore(() => ({ ...DEFAULT_POSITIONS, ...positions }));
+}
