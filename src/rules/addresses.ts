@@ -1,4 +1,5 @@
 import { email } from './schemas/fields';
+import { withoutInvisibles } from './text';
 
 export interface Address {
   /** The piece as it was written, without the name or punctuation around it. */
@@ -7,14 +8,14 @@ export interface Address {
   email: string | null;
 }
 
-const INVISIBLE = /\p{Cf}/gu;
+const MAILTO_LINK = /mailto:[^\s<>]*/gi;
 // Names are matched up to a length, which keeps a huge paste quick.
 const QUOTED_NAME = /["“„«](?:\\"|[^"“”„«»<>\\\n]){0,200}["“”»][ \t]*(?=<)/g;
 const NAME_IN_BRACKETS = /(?<=[ >])\([^()@\n]{0,200}\)/g;
 /** "Last, First <address>", which Outlook writes without quotes. */
 const SURNAME_FIRST = /^[^@<>,.]{1,200},[^@<>,]{1,200}(?=<[^<>]*>\s*$)/;
-/** The words before "<address>", back to the previous address. */
-const PLAIN_NAME = /(^|[\s>])[^@<>]{0,200}(?=<)/g;
+/** The words after an address, and the "<" that shows them to be the next one's name. */
+const WORDS = /(?:^|[\s>])[^@<>]*<?/g;
 /** A word with an "@" in it. The group makes `split` keep it. */
 const ADDRESS_LIKE = /(?<![^\s<>])([^\s<>@]*@[^\s<>]*)/;
 /** Leaves out the bullets, quotes, brackets and full stops around a piece. */
@@ -38,23 +39,24 @@ export function readAddresses(text: string): Address[] {
  * "head coach@example.com" may be one address with a stray space in it.
  */
 function splitList(text: string): string[] {
-  return text
+  return withoutInvisibles(text)
     .normalize('NFKC')
-    .replace(INVISIBLE, '')
+    .replace(MAILTO_LINK, fromMailto)
     .replace(QUOTED_NAME, '')
     .replace(NAME_IN_BRACKETS, '')
     .split(/[;\n\r\u2028\u2029]/)
     .map((entry) => entry.replace(LIST_NUMBER, '').replace(SURNAME_FIRST, ''))
     .flatMap((entry) => entry.split(','))
-    .flatMap((entry) => entry.replace(PLAIN_NAME, '$1').split(ADDRESS_LIKE))
-    .flatMap((piece) => BARE_PIECE.exec(withoutMailto(piece))?.[0] ?? []);
+    .flatMap((entry) => withoutNames(entry).split(ADDRESS_LIKE))
+    .flatMap((piece) => BARE_PIECE.exec(piece)?.[0] ?? []);
 }
 
-function withoutMailto(piece: string): string {
-  const address = /^\W*mailto:([^?]*)/i.exec(piece)?.[1];
-  return (
-    address?.replace(/%[2-7][\da-f]/gi, (escape) =>
-      decodeURIComponent(escape)
-    ) ?? piece
-  );
+function withoutNames(entry: string): string {
+  return entry.replace(WORDS, (words) => (words.endsWith('<') ? '<' : words));
+}
+
+function fromMailto(link: string): string {
+  return link
+    .replace(/mailto:|\?[^,;]*/gi, '')
+    .replace(/%[2-7][\da-f]/gi, (escape) => decodeURIComponent(escape));
 }

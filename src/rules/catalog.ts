@@ -24,7 +24,15 @@ export function inCatalogOrder(poses: readonly Pose[]): Pose[] {
   const level = (pose: Pose): number => DIFFICULTIES.indexOf(pose.difficulty);
   return poses
     .filter((pose) => pose.published)
-    .sort((a, b) => level(a) - level(b) || a.sort_order - b.sort_order);
+    .sort(
+      (a, b) =>
+        level(a) - level(b) || a.sort_order - b.sort_order || bySlug(a, b)
+    );
+}
+
+/** Settles a tie the same way on every phone, whatever order the poses came in. */
+function bySlug(a: Pose, b: Pose): number {
+  return Number(a.slug > b.slug) - Number(a.slug < b.slug);
 }
 
 export function isNewPose(pose: Pose, now: number): boolean {

@@ -14,7 +14,7 @@ const LONGEST_PASTE = 4 * LIMITS.musicLink;
  * still leads nowhere, since the parameter with its destination is not kept.
  */
 const REDIRECT_PAGE =
-  /^(redirect|attribution_link|content_linking|url|pagead|signin|login|logout)$/i;
+  /^https:\/\/[^/]+\/(redirect|attribution_link|content_linking|url|pagead|signin|login|logout)([/?#]|$)/i;
 
 /** The first Spotify or YouTube link in what someone pasted, cleaned, else null. */
 export function parseMusicLink(text: string): MusicLink | null {
@@ -28,6 +28,6 @@ export function parseMusicLink(text: string): MusicLink | null {
 
 function readLink(text: string): MusicLink | null {
   const parts = splitLink(fromSpotifyUri(text));
-  if (!parts || REDIRECT_PAGE.test(parts.path[0] ?? '')) return null;
-  return readSpotifyLink(parts) ?? readYouTubeLink(parts);
+  const link = parts && (readSpotifyLink(parts) ?? readYouTubeLink(parts));
+  return link && !REDIRECT_PAGE.test(link.url) ? link : null;
 }

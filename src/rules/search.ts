@@ -2,6 +2,7 @@ import { inCatalogOrder, poseName } from './catalog';
 import type { Language } from './languages';
 import { poseSpellings, type Spelling } from './matching/names';
 import { FIT, fitOf, readQuery, type Query } from './matching/query';
+import { createShortlist } from './matching/shortlist';
 import type { Difficulty, Pose } from './schemas/pose';
 
 export interface PoseMatch {
@@ -21,7 +22,7 @@ interface Entry {
   shownName: string;
   spellings: Spelling[];
   /** The letters of every spelling, to rule most poses out in one step. */
-  allLetters: string;
+  text: string;
 }
 
 /** Folds the names once, so that a keystroke only has its query to fold. */
@@ -29,13 +30,16 @@ export function createPoseSearch(
   poses: readonly Pose[],
   language: Language
 ): PoseSearch {
-  const catalog = inCatalogOrder(poses).map((pose) => toEntry(pose, language));
+  const shortlist = createShortlist(
+    inCatalogOrder(poses).map((pose) => toEntry(pose, language))
+  );
 
   return (text, difficulties) => {
-    const entries = difficulties?.length
-      ? catalog.filter(({ pose }) => difficulties.includes(pose.difficulty))
-      : catalog;
     const query = readQuery(text);
+    const atAnyLevel = shortlist(query.words);
+    const entries = difficulties?.length
+      ? atAnyLevel.filter(({ pose }) => difficulties.includes(pose.difficulty))
+      : atAnyLevel;
     return query.words.length > 0
       ? rankedMatches(entries, query)
       : entries.map(({ pose, shownName }) => ({
@@ -51,19 +55,14 @@ function toEntry(pose: Pose, language: Language): Entry {
     pose,
     shownName: poseName(pose, language),
     spellings,
-    allLetters: spellings.map(({ letters }) => letters).join(' '),
+    text: spellings.map(({ letters }) => letters).join(' '),
   };
 }
 
 /** By fit, then shown names before other names, then in catalog order. */
 function rankedMatches(entries: readonly Entry[], query: Query): PoseMatch[] {
-  let candidates = entries;
-  for (const word of query.words) {
-    candidates = candidates.filter((entry) => entry.allLetters.includes(word));
-  }
-
   const byRank: PoseMatch[][] = [];
-  for (const { pose, shownName, spellings } of candidates) {
+  for (const { pose, shownName, spellings } of entries) {
     const { fit, name } = bestFit(spellings, query);
     if (fit === FIT.none) continue;
     const rank = 2 * fit + (name === shownName ? 0 : 1);

@@ -1,12 +1,6 @@
 import { fold } from './matching/fold';
 import { nameSpellings, type Spelling } from './matching/names';
-import {
-  FIT,
-  findWordStart,
-  fitOf,
-  readQuery,
-  type Query,
-} from './matching/query';
+import { FIT, fitOf, readQuery, type Query } from './matching/query';
 
 interface NamePart {
   text: string;
@@ -40,22 +34,22 @@ export function highlightMatch(name: string, text: string): NamePart[] {
   return parts;
 }
 
+/** The query in one piece where the name has it so, else each of its words. */
 function matchedSpans(spelling: Spelling, query: Query): Span[] {
-  const phrase = findWordStart(spelling, query.letters);
-  if (phrase !== undefined)
-    return [{ start: phrase, end: phrase + query.letters.length }];
+  const { letters, wordStarts, tails } = spelling;
+  const pieces = tails.includes(` ${query.letters}`)
+    ? [query.letters]
+    : query.words;
 
-  // Longest first, so that in "s stand" the "s" looks for a word of its own.
-  const words = [...query.words].sort((a, b) => b.length - a.length);
   const spans: Span[] = [];
-  for (const word of words) {
-    const wordStarts = spelling.wordStarts.filter((start) =>
-      spans.every((span) => span.start !== start)
+  for (const piece of pieces) {
+    const starts = wordStarts.filter((at) => letters.startsWith(piece, at));
+    // In "stand s", the "s" looks for a word of its own.
+    const unused = starts.find((at) =>
+      spans.every(({ start }) => start !== at)
     );
-    const start =
-      findWordStart({ ...spelling, wordStarts }, word) ??
-      findInsideWord(spelling, word);
-    spans.push({ start, end: start + word.length });
+    const start = unused ?? starts[0] ?? findInsideWord(spelling, piece);
+    spans.push({ start, end: start + piece.length });
   }
   return spans;
 }

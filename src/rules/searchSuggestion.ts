@@ -8,6 +8,8 @@ import type { Pose } from './schemas/pose';
 
 /** Any three letters are one slip away from some word. */
 const SHORTEST_QUERY = 4;
+/** Pressed by accident. Left in, "knee*" would be as close to "Knees" as to "Knee". */
+const SYMBOLS = /[\p{S}*%#@_\\[\]{}]/gu;
 
 /** The words of a name that were probably meant, by their positions in it. */
 interface Guess {
@@ -24,7 +26,7 @@ export function suggestQuery(
   language: Language,
   query: string
 ): string | null {
-  const { words, letters } = readQuery(query);
+  const { words, letters } = readQuery(query.replace(SYMBOLS, ''));
   if (letters.length < SHORTEST_QUERY) return null;
   // A space may be the slip, so the query is also read as one word.
   const readings = words.length > 1 ? [words, [letters]] : [words];

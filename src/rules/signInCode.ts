@@ -3,6 +3,8 @@ export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 12;
 
 const WHOLE_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
+const IN_A_LINK = /[?&]code=([\w-]+)/;
+const IN_A_SENTENCE = /(?<![\w-])(\w{4}-\w{4}-\w{4})(?![\w-])/;
 
 /** As the mail shows it: "7K2M-9XQ4-B8TD". */
 export function formatSignInCode(code: string): string {
@@ -11,7 +13,7 @@ export function formatSignInCode(code: string): string {
 
 /** The code in what someone typed or pasted (the mailed link will do), else null. */
 export function readSignInCode(text: string): string | null {
-  const typed = /[?&]code=([\w-]+)/.exec(text)?.[1] ?? text;
+  const typed = (IN_A_LINK.exec(text) ?? IN_A_SENTENCE.exec(text))?.[1] ?? text;
   const code = typed
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '')

@@ -8,7 +8,16 @@ export function firstCharacters(text: string, limit: number): string {
   return Array.from(text).slice(0, limit).join('');
 }
 
-/** Pasted text as one line, with single spaces and none around it. */
+/**
+ * Pasted text as one line, with single spaces and none around it. A line with
+ * nothing to see is empty. Others keep their invisible characters, which join emoji.
+ */
 export function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  const line = text.replace(/[\s\u0085]+/g, ' ').trim();
+  return withoutInvisibles(line).trim() === '' ? '' : line;
+}
+
+/** Drops the direction marks, soft hyphens and zero-width spaces of a paste. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
 }

@@ -13,6 +13,8 @@ export interface Spelling {
   letters: string;
   /** Where in `letters` each word starts: 0, 3 and 8. */
   wordStarts: number[];
+  /** The letters from each word on: " topbirdsnest birdsnest nest". */
+  tails: string;
   /** Whether an umlaut is written as ae, oe or ue. */
   spellsOutUmlaut: boolean;
 }
@@ -40,11 +42,14 @@ export function poseSpellings(pose: Pose, language: Language): Spelling[] {
 export function nameSpellings(name: string): Spelling[] {
   return foldEveryWay(name).map((folded, index) => {
     const words = bareWords(folded);
+    const letters = words.join('');
+    const wordStarts = startsOf(bareWords(folded.replace(ELISION, ' ')));
     return {
       name,
       spaced: words.join(' '),
-      letters: words.join(''),
-      wordStarts: startsOf(bareWords(folded.replace(ELISION, ' '))),
+      letters,
+      wordStarts,
+      tails: wordStarts.map((start) => ` ${letters.slice(start)}`).join(''),
       spellsOutUmlaut: index > 0,
     };
   });

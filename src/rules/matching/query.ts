@@ -2,7 +2,7 @@ import { bareWords, fold } from './fold';
 import type { Spelling } from './names';
 
 export interface Query {
-  /** Folded and without repeats. None when nothing was typed. */
+  /** Folded, without repeats and longest first. None when nothing was typed. */
   words: string[];
   /** Everything typed, without its spaces. */
   letters: string;
@@ -26,7 +26,7 @@ export function readQuery(text: string): Query {
   // Punctuation alone finds nothing, rather than everything.
   if (words.length === 0 && !BLANK.test(folded)) words.push(folded);
   return {
-    words: [...new Set(words)],
+    words: [...new Set(words)].sort((a, b) => b.length - a.length),
     letters: words.join(''),
     maySpellOutUmlaut: /[aou]e/.test(folded),
   };
@@ -39,8 +39,7 @@ export function fitOf(spelling: Spelling, query: Query): number {
 
   let allStartWords = true;
   for (const word of query.words) {
-    if (!spelling.letters.includes(word)) return FIT.none;
-    if (findWordStart(spelling, word) !== undefined) continue;
+    if (spelling.tails.includes(' ' + word)) continue;
     // Only from a word's start may it run on: "knee" is not in "Hock Needle".
     if (!spelling.spaced.includes(word)) return FIT.none;
     allStartWords = false;
@@ -49,12 +48,4 @@ export function fitOf(spelling: Spelling, query: Query): number {
   if (spelling.letters === query.letters) return FIT.wholeName;
   if (spelling.letters.startsWith(query.letters)) return FIT.startOfName;
   return allStartWords ? FIT.startOfWord : FIT.insideWord;
-}
-
-/** Where in the name's letters a word starts with what was typed. */
-export function findWordStart(
-  { letters, wordStarts }: Spelling,
-  typed: string
-): number | undefined {
-  return wordStarts.find((start) => letters.startsWith(typed, start));
 }

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 const SHORTEST_WITH_ONE_SLIP = 3;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_UNFINISHED_WITH_A_SLIP = 5;
-/** Less than a slip, so that a finished word wins only a tie. */
+/** Stopping early costs less than a slip, but loses a tie to a finished word. */
 const UNFINISHED = 0.25;
 
 /** About how many slips turn `meant` into `typed`. Infinity if too many to believe. */

@@ -1,4 +1,5 @@
 // `URL` reads hosts differently in Node and on a phone, so it is not used here.
+import { withoutInvisibles } from '../text';
 
 export type MusicKind = 'spotify' | 'youtube';
 
@@ -22,7 +23,7 @@ export interface LinkParts {
 }
 
 /** "Song:" or "[Song](" right before a link, but not a scheme such as "blob:". */
-const LABEL = /^(?![a-z][a-z\d+.-]*:)[^/?=@]*?(?=[Hh]ttps?:\/\/)/;
+const LABEL = /^(?![a-z][a-z\d+.-]*:)[^/?=@]*?(?=([Hh]ttps?|HTTPS?):\/\/)/;
 const SECOND_LINK = /(?!^)https?:\/\/.*/i;
 /** Leaves out the quotes, brackets, full stops and emoji around a word. */
 const BARE_WORD = /[\p{L}\p{N}].*[\p{L}\p{N}_-]/u;
@@ -91,10 +92,10 @@ function readParameters(text: string): Map<string, string> {
   return parameters;
 }
 
-/** Empty where an escape is broken. */
+/** Without the invisible breaks that mail puts in long links. Empty if malformed. */
 function decode(text: string): string {
   try {
-    return decodeURIComponent(text);
+    return withoutInvisibles(decodeURIComponent(text));
   } catch {
     return '';
   }
