@@ -14,7 +14,7 @@ const WRITINGS = [
   (address) => ` ${address.toUpperCase()} `,
   (address) => `${address}.`,
   (address) => `<${address}>`,
-  (address) => `"${address}"`,
+  (address) => `'${address}'`,
   (address) => `(${address})`,
   (address) => `• ${address}`,
   (address) => `Head Coach <${address}>`,
@@ -39,6 +39,7 @@ test.each(WRITINGS.map((write) => write(COACH)))(
 
 test.each([
   `${COACH} ${STUDENT}`,
+  `"${COACH}","${STUDENT}"`,
   `${COACH}\t${STUDENT},;\n`,
   `${COACH}，${STUDENT}`,
   `Coach <${COACH}> New Student <${STUDENT}>`,
