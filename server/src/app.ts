@@ -1,0 +1,76 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { accountRoutes } from './account/routes';
+import { requireSession } from './auth/authenticate';
+import { signInRoutes } from './auth/routes';
+import { billingRoutes } from './billing/routes';
+import { catalogRoutes } from './catalog/routes';
+import type { Config } from './config';
+import type { Context } from './context';
+import { openPool } from './database/pool';
+import { sweepHourly } from './database/sweep';
+import { flowRoutes } from './flows/routes';
+import { addCommonHeaders } from './http/answers';
+import { acceptJsonBodies } from './http/bodies';
+import { loggingOptions, type LogStream } from './http/logging';
+import { answerError, answerNotFound, answerUnroutable } from './http/refusals';
+import { drainOnClose } from './http/shutdown';
+import { SERVER_LIMITS } from './limits';
+import { mediaRoutes } from './media/routes';
+import { pageRoutes } from './pages/routes';
+import { progressRoutes } from './progress/routes';
+import { pushRoutes } from './push/routes';
+import type { Services } from './services';
+import { sharingRoutes } from './sharing/routes';
+import { statusRoutes } from './status/routes';
+
+const LONGEST_MEDIA_KEY = 200;
+
+interface AppOptions {
+  config: Config;
+  services: Services;
+  /** Standard output by default. */
+  logStream?: LogStream;
+}
+
+/** The API, ready to listen. Closing it releases everything that it opened. */
+export async function buildApp({
+  config,
+  services,
+  logStream,
+}: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    ...loggingOptions(config.logLevel, logStream),
+    trustProxy: config.trustedProxies,
+    bodyLimit: SERVER_LIMITS.bodyBytes,
+    requestTimeout: SERVER_LIMITS.requestSeconds * 1000,
+    routerOptions: { maxParamLength: LONGEST_MEDIA_KEY },
+    frameworkErrors: answerUnroutable,
+    return503OnClosing: false,
+  });
+  const pool = openPool(config.databaseUrl, config.poolSize);
+  const context: Context = { config, services, pool };
+
+  app.addHook('onClose', () => pool.end());
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+  acceptJsonBodies(app);
+  addCommonHeaders(app);
+  drainOnClose(app);
+  sweepHourly(app, pool);
+
+  await app.register(statusRoutes, context);
+  await app.register(pageRoutes, context);
+  await app.register(signInRoutes, context);
+  await app.register(async (signedIn) => {
+    requireSession(signedIn, pool);
+    await signedIn.register(accountRoutes, context);
+    await signedIn.register(billingRoutes, context);
+    await signedIn.register(catalogRoutes, context);
+    await signedIn.register(progressRoutes, context);
+    await signedIn.register(flowRoutes, context);
+    await signedIn.register(sharingRoutes, context);
+    await signedIn.register(pushRoutes, context);
+    await signedIn.register(mediaRoutes, context);
+  });
+  return app;
+}

@@ -1,0 +1,105 @@
+import type { FastifyInstance } from 'fastify';
+import type { ClientBase } from 'pg';
+import { Refusal } from '@/rules/refusals';
+import {
+  codeSignInSchema,
+  magicLinkSchema,
+  providerSignInSchema,
+  type SignedIn,
+} from '@/rules/schemas/signIn';
+import { readMe } from '../account/profile';
+import type { Context } from '../context';
+import { transaction } from '../database/query';
+import { sendNothing } from '../http/answers';
+import { clientOf, createRateLimit } from '../http/rateLimit';
+import { accountForAddress, accountForIdentity } from './accounts';
+import { issueCode, spendCode } from './codes';
+import type { IdentityVerifier } from './identityToken';
+import { createMailer } from './mailer';
+import { startSession } from './sessions';
+
+export async function signInRoutes(
+  app: FastifyInstance,
+  { config, services, pool }: Context
+): Promise<void> {
+  const sendCode = createMailer(config);
+  const linksPerClient = createRateLimit(pool, 'linksPerClient');
+  const linksPerAddress = createRateLimit(pool, 'linksPerAddress');
+  const signInsPerClient = createRateLimit(pool, 'signInsPerClient');
+  const signInsPerNonce = createRateLimit(
+    pool,
+    'signInsPerNonce',
+    'invalid_identity'
+  );
+
+  app.post('/auth/magic-link', async (request, reply) => {
+    const { email, language } = magicLinkSchema.parse(request.body);
+    const client = clientOf(request);
+    await linksPerClient.spend(client);
+    await linksPerAddress.spend(email);
+
+    const code = await issueCode(pool, email);
+    try {
+      await sendCode(email, code, language);
+    } catch (err) {
+      request.log.error({ err }, 'Sign-in mail failed');
+      // Trying again during our outage must not lock the address out.
+      await linksPerAddress.refund(email);
+      throw new Refusal('mail_unavailable');
+    }
+    return sendNothing(reply);
+  });
+
+  app.post('/auth/verify', async (request) => {
+    const { code, language } = codeSignInSchema.parse(request.body);
+    await signInsPerClient.spend(clientOf(request));
+
+    return transaction(pool, async (db) => {
+      const email = await spendCode(db, code);
+      const arrival = { email, vouched: true, language };
+      return signIn(db, await accountForAddress(db, arrival));
+    });
+  });
+
+  for (const provider of ['apple', 'google'] as const) {
+    app.post(`/auth/${provider}`, async (request) => {
+      const proof = providerSignInSchema.parse(request.body);
+      await signInsPerClient.spend(clientOf(request));
+
+      const verifier = services.identities[provider];
+      const identity = await verifier?.verify(proof);
+      if (!verifier || !identity) throw new Refusal('invalid_identity');
+      if (proof.nonce)
+        await signInsPerNonce.spend(`${identity.subject} ${proof.nonce}`);
+
+      const arrival = {
+        ...identity,
+        provider,
+        name: identity.name ?? proof.name,
+        language: proof.language,
+        refreshToken: await refreshTokenFor(verifier, proof.authorization_code),
+      };
+      return transaction(pool, async (db) =>
+        signIn(db, await accountForIdentity(db, arrival))
+      );
+    });
+  }
+
+  /** Only account deletion needs the token, so signing in goes on without it. */
+  async function refreshTokenFor(
+    verifier: IdentityVerifier,
+    code: string | undefined
+  ): Promise<string | undefined> {
+    try {
+      return code ? await verifier.exchange?.(code) : undefined;
+    } catch (err) {
+      app.log.error({ err }, 'Authorization code exchange failed');
+      return undefined;
+    }
+  }
+}
+
+async function signIn(db: ClientBase, userId: string): Promise<SignedIn> {
+  const me = await readMe(db, userId);
+  return { token: await startSession(db, userId), ...me };
+}

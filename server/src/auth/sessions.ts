@@ -1,0 +1,82 @@
+import { hash, randomBytes } from 'node:crypto';
+import { tierAt } from '@/rules/plans';
+import type { Tier } from '@/rules/schemas/account';
+import { query, type Database } from '../database/query';
+import { SERVER_LIMITS } from '../limits';
+
+/** Who a request comes from. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+  tier: Tier;
+}
+
+interface SessionRow {
+  id: string;
+  user_id: string;
+  renewal_due: boolean;
+  premium: boolean | null;
+  expires_at: Date | null;
+}
+
+const LIFETIME = `interval '${SERVER_LIMITS.sessionDays} days'`;
+
+const FIND_SESSION = `
+  SELECT s.id, s.user_id, e.premium, e.expires_at,
+    s.expires_at < now() + ${LIFETIME} - interval '1 day' AS renewal_due
+  FROM sessions s LEFT JOIN entitlements e USING (user_id)
+  WHERE s.token_hash = $1 AND s.expires_at > now()`;
+
+/** Tokens and codes are random enough to need no salt. */
+export function hashSecret(secret: string): Buffer {
+  return hash('sha256', secret, 'buffer');
+}
+
+/** Gives the new session's token, which is stored only as a hash. */
+export async function startSession(
+  db: Database,
+  userId: string
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await query(
+    db,
+    `INSERT INTO sessions (token_hash, user_id, expires_at)
+     VALUES ($1, $2, now() + ${LIFETIME})`,
+    [hashSecret(token), userId]
+  );
+  return token;
+}
+
+/** Using a session extends it, with at most one write a day. */
+export async function resumeSession(
+  db: Database,
+  token: string
+): Promise<Caller | null> {
+  const [session] = await query<SessionRow>(db, FIND_SESSION, [
+    hashSecret(token),
+  ]);
+  if (!session) return null;
+
+  const { id, user_id, renewal_due, premium, expires_at } = session;
+  if (renewal_due)
+    await query(
+      db,
+      `UPDATE sessions SET expires_at = now() + ${LIFETIME} WHERE id = $1`,
+      [id]
+    );
+
+  const subscription = premium === null ? null : { premium, expires_at };
+  return {
+    userId: user_id,
+    sessionId: id,
+    tier: tierAt(subscription, new Date()),
+  };
+}
+
+/** The session's device token and waiting pushes go with it. */
+export async function endSession(
+  db: Database,
+  sessionId: string
+): Promise<void> {
+  await query(db, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+}

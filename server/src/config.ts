@@ -1,0 +1,180 @@
+import * as z from 'zod';
+
+export interface AppleSettings {
+  clientId: string;
+  teamId: string;
+  keyId: string;
+  privateKey: string;
+}
+
+export interface Config {
+  databaseUrl: string;
+  poolSize: number;
+  smtpUrl: string;
+  mailFrom: string;
+  contactEmail: string;
+  /** Without a slash at the end. */
+  publicUrl: string;
+  /** With a slash at the end. */
+  appLink: string;
+  host: string;
+  port: number;
+  trustedProxies: string[] | undefined;
+  logLevel: string;
+  apple: AppleSettings | undefined;
+  googleClientIds: string[] | undefined;
+}
+
+const APPLE_SETTINGS = [
+  'APPLE_CLIENT_ID',
+  'APPLE_TEAM_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY',
+] as const;
+
+const commaList = z
+  .string()
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'must look like postgres://user:password@host/database',
+  }),
+  DATABASE_POOL_SIZE: z.coerce
+    .number('must be a whole number above 0')
+    .int()
+    .min(1)
+    .default(10),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must look like smtps://user:password@host',
+  }),
+  MAIL_FROM: z
+    .string()
+    .refine(
+      (from) => z.email().safeParse(addressIn(from)).success,
+      'must look like Lyrid <hello@example.com>'
+    ),
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
+  PUBLIC_URL: z.url({
+    protocol: /^https?$/,
+    error: 'must look like https://api.example.com',
+  }),
+  APP_LINK: z
+    .string()
+    .regex(/^[a-z][a-z\d+.-]*:\/\/\S*$/i, 'must look like lyrid://')
+    .default('lyrid://'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be a port number')
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
+  TRUST_PROXY: commaList
+    .refine(
+      (list) => z.array(proxy).safeParse(list).success,
+      'must list the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8'
+    )
+    .optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent'
+    )
+    .default('info'),
+  APPLE_CLIENT_ID: z.string().default(''),
+  APPLE_TEAM_ID: z.string().default(''),
+  APPLE_KEY_ID: z.string().default(''),
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .startsWith(
+      '-----BEGIN PRIVATE KEY-----',
+      'must be the text of the .p8 file'
+    )
+    .transform((key) => key.replaceAll('\\n', '\n'))
+    .default(''),
+  GOOGLE_CLIENT_IDS: commaList.optional(),
+});
+
+type Environment = Record<string, string | undefined>;
+
+/** Throws one error that names every setting that is missing or wrong. */
+export function readConfig(env: Environment): Config {
+  const settings = parseSettings(
+    settingsSchema.superRefine(requireAllOfApple),
+    env
+  );
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    poolSize: settings.DATABASE_POOL_SIZE,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    contactEmail: settings.CONTACT_EMAIL ?? addressIn(settings.MAIL_FROM),
+    publicUrl: settings.PUBLIC_URL.replace(/\/+$/, ''),
+    appLink: settings.APP_LINK.replace(/\/?$/, '/'),
+    host: settings.HOST,
+    port: settings.PORT,
+    trustedProxies: settings.TRUST_PROXY,
+    logLevel: settings.LOG_LEVEL,
+    apple: settings.APPLE_CLIENT_ID
+      ? {
+          clientId: settings.APPLE_CLIENT_ID,
+          teamId: settings.APPLE_TEAM_ID,
+          keyId: settings.APPLE_KEY_ID,
+          privateKey: settings.APPLE_PRIVATE_KEY,
+        }
+      : undefined,
+    googleClientIds: settings.GOOGLE_CLIENT_IDS,
+  };
+}
+
+/** For the commands that need only the database. */
+export function readDatabaseUrl(env: Environment): string {
+  const schema = settingsSchema.pick({ DATABASE_URL: true });
+  return parseSettings(schema, env).DATABASE_URL;
+}
+
+function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  env: Environment
+): Settings {
+  const given = Object.fromEntries(
+    Object.entries(env).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ])
+  );
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name} ${given[name] ? message : 'is not set'}`;
+  });
+  throw new Error(problems.join('\n'));
+}
+
+function requireAllOfApple(
+  settings: z.output<typeof settingsSchema>,
+  context: z.RefinementCtx
+): void {
+  const missing = APPLE_SETTINGS.filter((name) => !settings[name]);
+  if (missing.length === APPLE_SETTINGS.length) return;
+  for (const name of missing)
+    context.addIssue({ code: 'custom', path: [name] });
+}
+
+function addressIn(sender: string): string {
+  return /<(.*)>/.exec(sender)?.[1] ?? sender;
+}

@@ -1,0 +1,10 @@
+import type { Pool } from 'pg';
+import type { Config } from './config';
+import type { Services } from './services';
+
+/** What every group of routes is given. */
+export interface Context {
+  config: Config;
+  services: Services;
+  pool: Pool;
+}

@@ -1,0 +1,75 @@
+import {
+  addedPoseIds,
+  canAddFlow,
+  canEditFlow,
+  canUsePose,
+} from '@/rules/plans';
+import { LIMITS } from '@/rules/limits';
+import { Refusal } from '@/rules/refusals';
+import type { FlowItem } from '@/rules/schemas/flow';
+import type { Difficulty } from '@/rules/schemas/pose';
+import type { Caller } from '../auth/sessions';
+import { query, type Database } from '../database/query';
+
+export async function requireRoomForFlow(
+  db: Database,
+  { userId, tier }: Caller
+): Promise<void> {
+  const owned = await oldestFlows(db, userId);
+  if (!canAddFlow(tier, owned.length)) throw new Refusal('flow_limit');
+}
+
+export async function requireEditable(
+  db: Database,
+  { userId, tier }: Caller,
+  flowId: string
+): Promise<void> {
+  const owned = await oldestFlows(db, userId);
+  if (!canEditFlow(tier, flowId, owned)) throw new Refusal('flow_read_only');
+}
+
+/**
+ * Checks the poses that `items` adds to the flow. An unpublished one passes: it
+ * may have been added offline, or come with a duplicate.
+ */
+export async function requireUsablePoses(
+  db: Database,
+  { tier }: Caller,
+  flowId: string,
+  items: FlowItem[]
+): Promise<void> {
+  const stored = await query<{ pose_id: string }>(
+    db,
+    'SELECT pose_id FROM flow_items WHERE flow_id = $1',
+    [flowId]
+  );
+  const added = new Set(
+    addedPoseIds(
+      stored.map(({ pose_id }) => pose_id),
+      items.map(({ pose_id }) => pose_id)
+    )
+  );
+  if (added.size === 0) return;
+
+  const poses = await query<{ difficulty: Difficulty }>(
+    db,
+    'SELECT difficulty FROM poses WHERE id = ANY ($1)',
+    [[...added]]
+  );
+  if (poses.length < added.size) throw new Refusal('unknown_pose');
+  if (!poses.every(({ difficulty }) => canUsePose(tier, difficulty)))
+    throw new Refusal('premium_pose');
+}
+
+/** The plan rules look no further than the flows that the free plan holds. */
+function oldestFlows(
+  db: Database,
+  userId: string
+): Promise<{ id: string; created_at: Date }[]> {
+  return query(
+    db,
+    `SELECT id, created_at FROM flows WHERE owner_id = $1 AND deleted_at IS NULL
+     ORDER BY created_at, id LIMIT $2`,
+    [userId, LIMITS.freeFlows]
+  );
+}

@@ -1,0 +1,48 @@
+import { Refusal } from '@/rules/refusals';
+import { asJson, jsonList, type JsonRow } from '../database/json';
+import { query, queryOne, type Database } from '../database/query';
+
+/** The flow called `f`, as its recipients see it. */
+export const SHARED_FLOW_FIELDS = `
+  f.id, f.title, f.type, f.description, f.cover_key, f.music_url, f.music_kind,
+  iso(f.created_at) AS created_at, iso(f.updated_at) AS updated_at,
+  ${jsonList(`
+    SELECT id, pose_id, position, cue FROM flow_items
+    WHERE flow_id = f.id ORDER BY position`)} AS items`;
+
+const OWNED_FLOWS = `
+  SELECT ${SHARED_FLOW_FIELDS},
+    (SELECT count(*) FROM flow_shares WHERE flow_id = f.id AND revoked_at IS NULL) AS share_count
+  FROM flows f WHERE f.owner_id = $1 AND f.deleted_at IS NULL`;
+
+const LIST_FLOWS = asJson(`
+  SELECT ${jsonList(`${OWNED_FLOWS} ORDER BY f.created_at DESC, f.id DESC`)} AS flows`);
+
+const READ_FLOW = asJson(`${OWNED_FLOWS} AND f.id = $2`);
+
+export function listFlows(db: Database, userId: string): Promise<JsonRow> {
+  return queryOne(db, LIST_FLOWS, [userId]);
+}
+
+export async function readFlow(
+  db: Database,
+  userId: string,
+  flowId: string
+): Promise<JsonRow> {
+  const [flow] = await query<JsonRow>(db, READ_FLOW, [userId, flowId]);
+  if (!flow) throw new Refusal('flow_gone');
+  return flow;
+}
+
+export async function requireOwnFlow(
+  db: Database,
+  userId: string,
+  flowId: string
+): Promise<void> {
+  const [flow] = await query(
+    db,
+    'SELECT FROM flows WHERE owner_id = $1 AND id = $2 AND deleted_at IS NULL',
+    [userId, flowId]
+  );
+  if (!flow) throw new Refusal('flow_gone');
+}

@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import {
+  flowChangeSchema,
+  flowItemsSchema,
+  newFlowSchema,
+} from '@/rules/schemas/flow';
+import type { Context } from '../context';
+import { sendJson, sendNothing } from '../http/answers';
+import { pathId } from '../http/pathId';
+import { listFlows } from './read';
+import { changeFlow, createFlow, deleteFlow } from './write';
+
+export async function flowRoutes(
+  app: FastifyInstance,
+  { pool }: Context
+): Promise<void> {
+  app.get('/flows', async ({ caller }, reply) =>
+    sendJson(reply, await listFlows(pool, caller.userId))
+  );
+
+  app.post('/flows', async ({ caller, body }, reply) =>
+    sendJson(reply, await createFlow(pool, caller, newFlowSchema.parse(body)))
+  );
+
+  app.put('/flows/:id', async (request, reply) => {
+    const change = flowChangeSchema.parse(request.body);
+    const flow = await changeFlow(
+      pool,
+      request.caller,
+      pathId(request),
+      change
+    );
+    return sendJson(reply, flow);
+  });
+
+  app.put('/flows/:id/items', async (request, reply) => {
+    const change = flowItemsSchema.parse(request.body);
+    const flow = await changeFlow(
+      pool,
+      request.caller,
+      pathId(request),
+      change
+    );
+    return sendJson(reply, flow);
+  });
+
+  app.delete('/flows/:id', async (request, reply) => {
+    await deleteFlow(pool, request.caller.userId, pathId(request));
+    return sendNothing(reply);
+  });
+}

@@ -1,0 +1,23 @@
+/** Limits that only the server applies. Those that forms share are in src/rules. */
+export const SERVER_LIMITS = {
+  bodyBytes: 1024 * 1024,
+  requestSeconds: 120,
+  coverPixels: 50_000_000,
+  unusedCovers: 200,
+  unusedCoverDays: 30,
+  sharesPerDay: 1000,
+  recentRecipients: 20,
+  sessionDays: 180,
+  pushHoldSeconds: 25,
+  pushDays: 30,
+} as const;
+
+/** A client may be a whole class on one studio's Wi-Fi. */
+export const RATES = {
+  linksPerAddress: { times: 5, minutes: 15 },
+  linksPerClient: { times: 200, minutes: 15 },
+  signInsPerClient: { times: 400, minutes: 15 },
+  /** Longer than any identity token lives, so none can be replayed. */
+  signInsPerNonce: { times: 1, minutes: 48 * 60 },
+  uploadsPerUser: { times: 60, minutes: 15 },
+} as const;

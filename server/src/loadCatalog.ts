@@ -1,0 +1,14 @@
+import { loadCatalog } from './catalog/loadCatalog';
+import { runCommand } from './command';
+import { readDatabaseUrl } from './config';
+import { requireMigrated } from './database/migrate';
+import { openPool } from './database/pool';
+
+runCommand(async () => {
+  const databaseUrl = readDatabaseUrl(process.env);
+  await requireMigrated(databaseUrl);
+
+  const pool = openPool(databaseUrl);
+  console.log(`Poses added: ${await loadCatalog(pool, 'catalog')}`);
+  await pool.end();
+});

@@ -1,0 +1,32 @@
+import multipart from '@fastify/multipart';
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import { storableText } from '@/rules/schemas/fields';
+import type { Context } from '../context';
+import { createRateLimit } from '../http/rateLimit';
+import { findVisibleMedia } from './access';
+import { storeCover } from './covers';
+import { sendMedia } from './sendMedia';
+import { cleanPhoto, readUpload } from './upload';
+
+const paramsSchema = z.object({ key: storableText });
+
+export async function mediaRoutes(
+  app: FastifyInstance,
+  { pool }: Context
+): Promise<void> {
+  const uploadsPerUser = createRateLimit(pool, 'uploadsPerUser');
+  await app.register(multipart);
+
+  app.post('/media', async (request) => {
+    const { userId } = request.caller;
+    await uploadsPerUser.spend(userId);
+    const jpeg = await cleanPhoto(await readUpload(request));
+    return { key: await storeCover(pool, userId, jpeg) };
+  });
+
+  app.get('/media/:key', async ({ caller, params }, reply) => {
+    const { key } = paramsSchema.parse(params);
+    return sendMedia(reply, pool, await findVisibleMedia(pool, caller, key));
+  });
+}

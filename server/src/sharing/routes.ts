@@ -1,0 +1,63 @@
+import type { FastifyInstance } from 'fastify';
+import {
+  newShareSchema,
+  seenSharesSchema,
+  shareCopySchema,
+} from '@/rules/schemas/share';
+import type { Context } from '../context';
+import { gzipLargeAnswers, sendJson, sendNothing } from '../http/answers';
+import { pathId } from '../http/pathId';
+import { listBlocks, reportShare, unblock } from './blocks';
+import { copyShare, markSeen, readInbox } from './received';
+import { endShare, listShares, shareFlow } from './sent';
+
+export async function sharingRoutes(
+  app: FastifyInstance,
+  context: Context
+): Promise<void> {
+  const { pool } = context;
+  await gzipLargeAnswers(app);
+
+  app.post('/flows/:id/shares', (request) => {
+    const { recipient_email } = newShareSchema.parse(request.body);
+    return shareFlow(context, request.caller, pathId(request), recipient_email);
+  });
+
+  app.get('/flows/:id/shares', (request) =>
+    listShares(pool, request.caller.userId, pathId(request))
+  );
+
+  app.delete('/shares/:id', async (request, reply) => {
+    await endShare(pool, request.caller.userId, pathId(request));
+    return sendNothing(reply);
+  });
+
+  app.get('/inbox', async ({ caller }, reply) =>
+    sendJson(reply, await readInbox(pool, caller.userId))
+  );
+
+  app.post('/inbox/seen', async ({ caller, body }, reply) => {
+    await markSeen(pool, caller.userId, seenSharesSchema.parse(body).ids);
+    return sendNothing(reply);
+  });
+
+  app.post('/shares/:id/copy', async (request, reply) => {
+    const { id } = shareCopySchema.parse(request.body);
+    const copy = await copyShare(pool, request.caller, pathId(request), id);
+    return sendJson(reply, copy);
+  });
+
+  app.post('/shares/:id/report', async (request, reply) => {
+    await reportShare(pool, request.caller.userId, pathId(request));
+    return sendNothing(reply);
+  });
+
+  app.get('/blocks', async ({ caller }) => ({
+    blocks: await listBlocks(pool, caller.userId),
+  }));
+
+  app.delete('/blocks/:id', async (request, reply) => {
+    await unblock(pool, request.caller.userId, pathId(request));
+    return sendNothing(reply);
+  });
+}

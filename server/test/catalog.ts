@@ -1,0 +1,95 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Pool } from 'pg';
+import type { Difficulty, Pose } from '@/rules/schemas/pose';
+import { loadCatalog } from '../src/catalog/loadCatalog';
+
+interface FixturePose {
+  slug: string;
+  name: string;
+  difficulty: Difficulty;
+  alt_names?: readonly string[];
+  greekName?: string;
+}
+
+export const FIXTURE_POSES = [
+  { slug: 'basic-sit', name: 'Basic Sit', difficulty: 'beginner' },
+  {
+    slug: 'knee-hang',
+    name: 'Knee Hang',
+    difficulty: 'beginner',
+    alt_names: ['Hocks'],
+  },
+  {
+    slug: 'mermaid',
+    name: 'Mermaid',
+    difficulty: 'beginner',
+    greekName: 'Γοργόνα',
+  },
+  { slug: 'delilah', name: 'Delilah', difficulty: 'beginner' },
+  { slug: 'gazelle', name: 'Gazelle', difficulty: 'intermediate' },
+  {
+    slug: 'single-knee-hang',
+    name: 'Single Knee Hang',
+    difficulty: 'intermediate',
+  },
+  { slug: 'heel-hang', name: 'Heel Hang', difficulty: 'advanced' },
+] as const satisfies FixturePose[];
+
+export type FixturePoses = Record<(typeof FIXTURE_POSES)[number]['slug'], Pose>;
+
+/**
+ * Writes a catalog directory, loads it as the release does, and gives the number
+ * of poses added. Each media file holds its own path as text.
+ */
+export async function loadFixtureCatalog(
+  pool: Pool,
+  poses: readonly FixturePose[] = FIXTURE_POSES
+): Promise<number> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'lyrid-catalog-'));
+  try {
+    for (const [name, content] of catalogFiles(poses)) {
+      const file = path.join(directory, name);
+      await mkdir(path.dirname(file), { recursive: true });
+      await writeFile(file, content);
+    }
+    return await loadCatalog(pool, directory);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/** The stored poses by slug. */
+export async function readFixturePoses(pool: Pool): Promise<FixturePoses> {
+  const { rows } = await pool.query<Pose>(
+    `SELECT id, slug, names, alt_names, difficulty, description, photo_keys,
+       video_key, thumb_key, sort_order, iso(added_at) AS added_at, published
+     FROM poses`
+  );
+  return Object.fromEntries(
+    rows.map((pose) => [pose.slug, pose])
+  ) as FixturePoses;
+}
+
+function catalogFiles(poses: readonly FixturePose[]): Map<string, string> {
+  const files = new Map<string, string>();
+  const english: Record<string, object> = {};
+  const greek: Record<string, object> = {};
+
+  for (const { slug, name, greekName } of poses) {
+    english[slug] = { name, description: `How to hold ${name}.` };
+    greek[slug] = { name: greekName, description: `Περιγραφή: ${name}.` };
+    for (const file of ['1.webp', '2.webp', '3.webp', 'thumb.webp', 'spin.mp4'])
+      files.set(`media/${slug}/${file}`, `${slug}/${file}`);
+  }
+  const list = poses.map(({ slug, difficulty, alt_names = [] }) => ({
+    slug,
+    difficulty,
+    alt_names,
+  }));
+  return files
+    .set('poses.json', JSON.stringify(list))
+    .set('text/en.json', JSON.stringify(english))
+    .set('text/el.json', JSON.stringify(greek));
+}
