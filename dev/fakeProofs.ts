@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { ProviderName } from '../src/rules/schemas/signIn';
+import type { ProviderName } from '@/rules/schemas/signIn';
 
 // What the app's stand-ins hand out, and the dev server's verifiers accept.
 

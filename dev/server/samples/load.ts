@@ -1,0 +1,154 @@
+import dayjs from 'dayjs';
+import type { ClientBase, Pool } from 'pg';
+import { parseMusicLink } from '@/rules/musicLink';
+import { DIFFICULTIES } from '@/rules/schemas/pose';
+import { STATUSES, type Status } from '@/rules/schemas/progress';
+import {
+  query,
+  queryOne,
+  transaction,
+} from '../../../server/src/database/query';
+import {
+  TEST_LOGIN_IDS,
+  TEST_LOGINS,
+  testEmail,
+  type TestLogin,
+} from '../../testLogins';
+import { SAMPLE_FLOWS, type SampleFlow } from './flows';
+import { SAMPLE_PROGRESS, type SampleProgress } from './progress';
+
+const PREMIUM_DAYS_LEFT: Partial<Record<TestLogin, number>> = {
+  premium: 290,
+  coach: 300,
+  lapsed: -21,
+  'empty-premium': 365,
+};
+
+/** Adds each test login that the database lacks. One that exists is left as it was edited. */
+export function loadSamples(pool: Pool): Promise<void> {
+  return transaction(pool, async (db) => {
+    const added = new Map<TestLogin, string>();
+    for (const login of TEST_LOGIN_IDS) {
+      const [profile] = await query<{ id: string }>(
+        db,
+        `INSERT INTO profiles (email, display_name) VALUES ($1, $2)
+         ON CONFLICT (email) DO NOTHING RETURNING id`,
+        [testEmail(login), TEST_LOGINS[login]]
+      );
+      if (profile) added.set(login, profile.id);
+    }
+
+    for (const [login, userId] of added) {
+      const daysLeft = PREMIUM_DAYS_LEFT[login];
+      const progress = SAMPLE_PROGRESS[login];
+      if (daysLeft) await addSubscription(db, userId, daysLeft);
+      if (progress) await addProgress(db, userId, progress);
+      for (const flow of SAMPLE_FLOWS[login] ?? [])
+        await addFlow(db, userId, flow);
+    }
+  });
+}
+
+async function addSubscription(
+  db: ClientBase,
+  userId: string,
+  daysLeft: number
+): Promise<void> {
+  await query(
+    db,
+    `INSERT INTO entitlements (user_id, plan, expires_at) VALUES ($1, 'yearly', $2)`,
+    [userId, ago(-daysLeft, 'day')]
+  );
+}
+
+async function addProgress(
+  db: ClientBase,
+  userId: string,
+  sample: SampleProgress
+): Promise<void> {
+  for (const level of DIFFICULTIES) {
+    const poses = await query<{ id: string; slug: string }>(
+      db,
+      'SELECT id, slug FROM poses WHERE published AND difficulty = $1 ORDER BY sort_order',
+      [level]
+    );
+    const history = statusHistory(sample.levels[level], poses.length);
+
+    for (const [index, { id, slug }] of poses.entries()) {
+      const { status, daysEarlier = 0 } = history[index] ?? {};
+      const favorite = sample.favorites.includes(slug);
+      const note = sample.notes[slug] ?? '';
+      if (!status && !favorite && !note) continue;
+
+      const at = ago(sample.lastTrainedDaysAgo + daysEarlier, 'day');
+      await query(
+        db,
+        `INSERT INTO pose_progress
+           (user_id, pose_id, status, is_favorite, note, status_changed_at, updated_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+        [userId, id, status, favorite, note, status && at, at]
+      );
+    }
+  }
+}
+
+/** In teaching order: the first poses are the best known, and got there over six weeks. */
+function statusHistory(
+  parts: Record<Status, number> | undefined,
+  poseCount: number
+): { status: Status; daysEarlier: number }[] {
+  return [...STATUSES].reverse().flatMap((status, rank) => {
+    const length = Math.ceil((parts?.[status] ?? 0) * poseCount);
+    return Array.from({ length }, (_, index) => ({
+      status,
+      daysEarlier: rank + Math.round(42 * (1 - (index + 1) / length)),
+    }));
+  });
+}
+
+async function addFlow(
+  db: ClientBase,
+  ownerId: string,
+  flow: SampleFlow
+): Promise<void> {
+  const music = parseMusicLink(flow.music ?? '');
+  const { id } = await queryOne<{ id: string }>(
+    db,
+    `INSERT INTO flows
+       (owner_id, title, type, description, music_url, music_kind, created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $7) RETURNING id`,
+    [
+      ownerId,
+      flow.title,
+      flow.type,
+      flow.description,
+      music?.url,
+      music?.kind,
+      ago(flow.daysAgo, 'day'),
+    ]
+  );
+
+  await query(
+    db,
+    `INSERT INTO flow_items (flow_id, pose_id, position, cue)
+     SELECT $1, poses.id, row_number() OVER (ORDER BY place) - 1, cue
+     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS item (slug, cue, place)
+     JOIN poses USING (slug)`,
+    [id, flow.items.map(([slug]) => slug), flow.items.map(([, cue]) => cue)]
+  );
+
+  for (const { to, hoursAgo, seen } of flow.shares ?? []) {
+    const at = ago(hoursAgo, 'hour');
+    await query(
+      db,
+      `INSERT INTO flow_shares
+         (flow_id, sender_id, recipient_email, recipient_id, created_at, seen_at)
+       SELECT $1, $2, email, id, $4, $5 FROM profiles WHERE email = $3`,
+      [id, ownerId, testEmail(to), at, seen ? at : null]
+    );
+  }
+}
+
+function ago(amount: number, unit: 'day' | 'hour'): Date {
+  return dayjs().subtract(amount, unit).toDate();
+}

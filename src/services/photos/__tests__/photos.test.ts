@@ -1,0 +1,82 @@
+import * as Picker from 'expo-image-picker';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { createPhotos } from '../photos';
+
+const crop = vi.hoisted(() => vi.fn());
+
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: vi.fn(async () => ({ granted: true })),
+  requestCameraPermissionsAsync: vi.fn(async () => ({ granted: true })),
+  launchImageLibraryAsync: vi.fn(),
+  launchCameraAsync: vi.fn(),
+  getPendingResultAsync: vi.fn(async () => null),
+}));
+vi.mock('expo-image-manipulator', () => {
+  const upright = {
+    width: 3024,
+    height: 4032,
+    saveAsync: async ({ format }) => ({ uri: `file:///cover.${format}` }),
+    release() {},
+  };
+  const editor = {
+    crop(area) {
+      crop(area);
+      return editor;
+    },
+    resize: () => editor,
+    renderAsync: async () => upright,
+    release() {},
+  };
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => editor },
+  };
+});
+
+const photos = createPhotos(async (uri) => new Blob([uri]));
+const sidewaysHeic = {
+  assets: [{ uri: 'file:///photo.heic', width: 4032, height: 3024 }],
+};
+
+beforeEach(() => {
+  vi.resetAllMocks();
+});
+
+test('a HEIC photo is uploaded as a JPEG', async () => {
+  Picker.launchImageLibraryAsync.mockResolvedValue(sidewaysHeic);
+
+  const { form } = await photos.pickCover('library');
+
+  expect(await form.get('file').text()).toBe('file:///cover.jpeg');
+});
+
+test('a sideways photo is cropped by its upright size', async () => {
+  Picker.launchCameraAsync.mockResolvedValue(sidewaysHeic);
+
+  await photos.pickCover('camera');
+
+  expect(crop.mock.lastCall[0]).toMatchObject({ width: 3024, height: 1701 });
+});
+
+test.each([
+  ['library', Picker.requestMediaLibraryPermissionsAsync],
+  ['camera', Picker.requestCameraPermissionsAsync],
+])('denied access to the %s is reported', async (source, ask) => {
+  ask.mockResolvedValue({ granted: false });
+
+  expect(await photos.pickCover(source)).toEqual({ outcome: 'denied' });
+});
+
+test('closing the picker is a cancellation', async () => {
+  Picker.launchImageLibraryAsync.mockResolvedValue({ assets: null });
+
+  expect(await photos.pickCover('library')).toEqual({ outcome: 'cancelled' });
+});
+
+test('a photo taken while the system killed the app is recovered once', async () => {
+  Picker.getPendingResultAsync.mockResolvedValueOnce(sidewaysHeic);
+
+  expect((await photos.recoverCover()).outcome).toBe('picked');
+  expect((await photos.recoverCover()).outcome).toBe('cancelled');
+});
