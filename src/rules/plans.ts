@@ -30,6 +30,11 @@ export function canTrackProgress(tier: Tier): boolean {
   return tier === 'premium';
 }
 
+/** Whether there is any progress to show. A lapsed member's stays readable. */
+export function canSeeProgress(tier: Tier): boolean {
+  return tier !== 'free';
+}
+
 export function canShare(tier: Tier): boolean {
   return tier === 'premium';
 }

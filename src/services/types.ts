@@ -20,6 +20,7 @@ export interface Services {
   push: Push;
   photos: Photos;
   links: Links;
+  pictures: Pictures;
   /** A provider that is not configured is absent, and shows no button. */
   identityProviders: Partial<Record<ProviderName, IdentityProvider>>;
   /** What the player needs in order to play a video that wants these headers. */
@@ -98,4 +99,14 @@ export interface Links {
 export interface IdentityProvider {
   /** Shows Apple's or Google's own sheet. Null when the user cancels. */
   signIn: () => Promise<ProviderSignIn | null>;
+}
+
+/** The picture cache that expo-image draws from. */
+export interface Pictures {
+  /** Whether the picture is now on the phone. */
+  fetchAhead: (
+    url: string,
+    headers: Record<string, string>
+  ) => Promise<boolean>;
+  forgetAll: () => Promise<void>;
 }

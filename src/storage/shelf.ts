@@ -18,6 +18,8 @@ export interface Shelf {
   read: <Value>(name: string) => Promise<Value | undefined>;
   write: (name: string, value: unknown) => Promise<void>;
   remove: (name: string) => Promise<void>;
+  /** The stored names that start with `folder`. */
+  list: (folder: string) => Promise<string[]>;
   clear: () => Promise<void>;
 }
 
@@ -47,6 +49,14 @@ function createShelf(disk: Disk, prefix: string): Shelf {
     remove: (name) =>
       inTurn(() =>
         removeWhere(disk, (key) => key.split('#')[0] === prefix + name)
+      ),
+    list: (folder) =>
+      inTurn(async () =>
+        (await disk.getAllKeys())
+          .filter(
+            (key) => key.startsWith(prefix + folder) && !key.includes('#')
+          )
+          .map((key) => key.slice(prefix.length))
       ),
     clear: () =>
       inTurn(() => removeWhere(disk, (key) => key.startsWith(prefix))),

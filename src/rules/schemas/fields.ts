@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import type { RefusalCode } from '../refusals';
-import { countCharacters, toSingleLine } from '../text';
+import { countCharacters, toSingleLine, withoutInvisibles } from '../text';
 
 /**
  * On every answer of the API, as an ISO time. It sets the phone's clock, and
@@ -44,12 +44,18 @@ export const stamp = z.iso
   .refine((time) => /^(19|2\d)\d\d-/.test(time), { abort: true })
   .transform((time) => new Date(time).toISOString());
 
+// Wider than zod's own pattern, which refuses a&b@example.com and a@müller.de.
+const ADDRESS =
+  /^[\w'&+=#%~-]+(\.[\w'&+=#%~-]+)*@([\p{L}\d][\p{L}\d-]*\.)+\p{L}[\p{L}\d-]+$/u;
+
 /** Addresses compare without letter case or surrounding spaces. */
 export const email = z
   .string()
+  .overwrite(withoutInvisibles)
+  .normalize()
   .trim()
   .toLowerCase()
   // Phone keyboards curl the apostrophe in o'neill@.
   .overwrite((address) => address.replace(/[‘’]/g, "'"))
   .max(LIMITS.email, refuse('invalid_email'))
-  .pipe(z.email(refuse('invalid_email')));
+  .pipe(z.email({ pattern: ADDRESS, ...refuse('invalid_email') }));

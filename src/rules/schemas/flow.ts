@@ -5,12 +5,12 @@ import { id, line, paragraphs, refuse, stamp, storableText } from './fields';
 
 export const FLOW_TYPES = ['training', 'warmup', 'routine'] as const;
 
+export const cueSchema = line(LIMITS.cue, 'cue_too_long');
+
 const item = z.object({
   id,
   pose_id: id,
-  cue: line(LIMITS.cue, 'cue_too_long')
-    .nullish()
-    .transform((cue) => cue || null),
+  cue: cueSchema.nullish().transform((cue) => cue || null),
 });
 
 const items = z

@@ -1,0 +1,3 @@
+import CatalogScreen from '@/screens/CatalogScreen';
+
+export default CatalogScreen;

@@ -1,0 +1,3 @@
+import FlowsScreen from '@/screens/FlowsScreen';
+
+export default FlowsScreen;

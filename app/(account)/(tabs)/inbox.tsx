@@ -1,0 +1,3 @@
+import InboxScreen from '@/screens/InboxScreen';
+
+export default InboxScreen;

@@ -1,0 +1,3 @@
+import AddPosesScreen from '@/screens/AddPosesScreen';
+
+export default AddPosesScreen;

@@ -1,0 +1,3 @@
+import BlockedScreen from '@/screens/BlockedScreen';
+
+export default BlockedScreen;

@@ -1,0 +1,3 @@
+import FlowEditorScreen from '@/screens/FlowEditorScreen';
+
+export default FlowEditorScreen;

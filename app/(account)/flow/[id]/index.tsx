@@ -1,0 +1,3 @@
+import FlowScreen from '@/screens/FlowScreen';
+
+export default FlowScreen;

@@ -1,0 +1,3 @@
+import ShareScreen from '@/screens/ShareScreen';
+
+export default ShareScreen;

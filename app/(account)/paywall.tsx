@@ -1,0 +1,3 @@
+import PaywallScreen from '@/screens/PaywallScreen';
+
+export default PaywallScreen;

@@ -1,0 +1,3 @@
+import AddToFlowScreen from '@/screens/AddToFlowScreen';
+
+export default AddToFlowScreen;

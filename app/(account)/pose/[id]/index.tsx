@@ -1,0 +1,3 @@
+import PoseScreen from '@/screens/PoseScreen';
+
+export default PoseScreen;

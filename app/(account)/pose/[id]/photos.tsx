@@ -1,0 +1,3 @@
+import PhotoScreen from '@/screens/PhotoScreen';
+
+export default PhotoScreen;

@@ -1,0 +1,3 @@
+import SafetyScreen from '@/screens/SafetyScreen';
+
+export default SafetyScreen;

@@ -1,0 +1,3 @@
+import SharedFlowScreen from '@/screens/SharedFlowScreen';
+
+export default SharedFlowScreen;

@@ -1,0 +1,3 @@
+import StatusScreen from '@/screens/StatusScreen';
+
+export default StatusScreen;

@@ -1,0 +1,3 @@
+import SubscriptionScreen from '@/screens/SubscriptionScreen';
+
+export default SubscriptionScreen;

@@ -1,0 +1,3 @@
+import SignInLinkScreen from '@/screens/SignInLinkScreen';
+
+export default SignInLinkScreen;

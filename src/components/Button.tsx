@@ -1,0 +1,81 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { usePalette } from '@/context/SchemeContext';
+import { Icon } from './Icon';
+import type { Glyph } from './icons';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { face: 'border-edge bg-fill', tone: 'night' },
+  secondary: { face: 'border-line bg-panel', tone: 'ink' },
+  danger: { face: 'border-danger bg-panel', tone: 'danger' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: Glyph;
+  /** Draws the icon alone. Screen readers still hear the label. */
+  iconOnly?: boolean;
+  /** The smaller size, for a header. */
+  compact?: boolean;
+  /** Shows a spinner and takes no taps. */
+  busy?: boolean;
+  disabled?: boolean;
+  className?: string;
+}
+
+/** A key with a thick bottom edge that presses down. */
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  iconOnly,
+  compact,
+  busy,
+  disabled,
+  className,
+}: ButtonProps): ReactElement {
+  const { face, tone } = VARIANTS[variant];
+  const palette = usePalette();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={clsx(disabled && 'opacity-50', className)}
+    >
+      {({ pressed }) => (
+        <View
+          className={clsx(
+            'grow rounded border-2',
+            face,
+            pressed ? 'mt-0.5' : 'border-b-4'
+          )}
+        >
+          <View
+            className={clsx(
+              'grow flex-row items-center justify-center gap-2 py-1',
+              compact ? 'min-h-[38px]' : 'min-h-[46px]',
+              iconOnly ? 'w-10' : 'px-3'
+            )}
+          >
+            {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+            {icon && !busy && <Icon of={icon} tone={tone} />}
+            {!iconOnly && (
+              <Text variant="button" tone={tone} className="shrink text-center">
+                {label}
+              </Text>
+            )}
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import clsx from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+interface CardProps {
+  /** Makes the whole card a button. */
+  onPress?: () => void;
+  /** What screen readers say for that button, in place of its text. */
+  label?: string;
+  highlighted?: boolean;
+  className?: string;
+  children: ReactNode;
+}
+
+export function Card({
+  onPress,
+  label,
+  highlighted,
+  className,
+  children,
+}: CardProps): ReactElement {
+  const frame = clsx(
+    'overflow-hidden rounded border bg-panel',
+    highlighted ? 'border-accent' : 'border-line',
+    className
+  );
+  if (!onPress) return <View className={frame}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`${frame} active:opacity-70`}
+    >
+      {children}
+    </Pressable>
+  );
+}

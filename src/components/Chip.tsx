@@ -1,0 +1,53 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { Tone } from '@/theme';
+import { Icon } from './Icon';
+import type { Glyph } from './icons';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  role: 'checkbox' | 'radio';
+  checked: boolean;
+  onPress: () => void;
+  /** Its colour while checked. */
+  tone?: Tone;
+  icon?: Glyph;
+  /** Puts the icon above the label. */
+  stacked?: boolean;
+}
+
+/** Grows to share its row, and wraps to the next when the words are long. */
+export function Chip({
+  label,
+  role,
+  checked,
+  onPress,
+  tone = 'accent',
+  icon,
+  stacked,
+}: ChipProps): ReactElement {
+  const ink = checked ? tone : 'muted';
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      className={clsx(
+        'min-h-11 max-w-full grow items-center justify-center gap-1 rounded border-2 px-1.5 active:opacity-60',
+        stacked ? 'py-2' : 'flex-row py-1',
+        checked ? `border-${tone} bg-${tone}/10` : 'border-line'
+      )}
+    >
+      {icon && <Icon of={icon} tone={ink} size={stacked ? 20 : 16} />}
+      <Text
+        variant={stacked ? 'tag' : 'label'}
+        tone={ink}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScheme } from '@/context/SchemeContext';
+import { Button } from './Button';
+import { Text } from './Text';
+import { Themed } from './Themed';
+
+export interface DialogProps {
+  title: string;
+  body?: string;
+  cancelLabel?: string;
+  onClose: () => void;
+  /** Fields and buttons, above Cancel. */
+  children?: ReactNode;
+}
+
+/**
+ * A question over the current screen, open while it is mounted. It does not
+ * animate: iOS refuses to present a picker or a sheet while a modal is leaving.
+ */
+export function Dialog({
+  title,
+  body,
+  cancelLabel,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Themed scheme={scheme} className="flex-1 bg-shade/80">
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, marginTop: top, marginBottom: bottom }}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow items-center justify-center p-4"
+          >
+            <View
+              onAccessibilityEscape={onClose}
+              className="w-full max-w-md gap-3 rounded border-2 border-line bg-ground p-4"
+            >
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {body !== undefined && (
+                <Text tone="muted" className="pb-1">
+                  {body}
+                </Text>
+              )}
+              {children}
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onClose}
+              />
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </Themed>
+    </Modal>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { firstCharacters } from '@/rules/text';
+import type { Tone } from '@/theme';
+import { Icon } from './Icon';
+import type { Glyph } from './icons';
+import { Text } from './Text';
+
+interface EmblemProps {
+  /** An icon, or a name whose initial is shown. */
+  of: Glyph | string;
+  tone?: Tone;
+}
+
+/** The outlined square that leads a row. */
+export function Emblem({ of, tone = 'accent' }: EmblemProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className={`h-11 w-11 items-center justify-center rounded border border-${tone}`}
+    >
+      {typeof of === 'string' ? (
+        <Text variant="button" tone={tone}>
+          {firstCharacters(of, 1).toUpperCase()}
+        </Text>
+      ) : (
+        <Icon of={of} tone={tone} />
+      )}
+    </View>
+  );
+}

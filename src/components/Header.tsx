@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '@/hooks/navigation';
+import { IconButton } from './IconButton';
+import { ChevronLeft, X } from './icons';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title?: string;
+  /** A screen that rose from the bottom closes; others go back. */
+  exit?: 'back' | 'close';
+  /** Actions, at the far end. */
+  children?: ReactNode;
+}
+
+export function Header({
+  title,
+  exit = 'back',
+  children,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center justify-between gap-3 px-4 py-3">
+      <IconButton
+        icon={exit === 'back' ? ChevronLeft : X}
+        label={t(`common.${exit}`)}
+        onPress={goBack}
+      />
+      {title !== undefined && (
+        <Text role="heading" variant="heading" className="flex-1">
+          {title}
+        </Text>
+      )}
+      <View className="flex-row gap-2">{children}</View>
+    </View>
+  );
+}
+
+export function TabHeader({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pb-2 pt-3">
+      <Text role="heading" variant="title" className="shrink">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+const GUTTERS = { paddingHorizontal: 16, paddingBottom: 12 };
+
+// FlashList would otherwise hold the visible row in place, and hide a new first one.
+const NO_ANCHOR = { disabled: true };
+
+/** A recycling list with the app's gutters. Each row brings its own bottom margin. */
+export function List<Row>(
+  props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }
+): ReactElement {
+  return (
+    <FlashList
+      contentContainerStyle={GUTTERS}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useLoadState } from '@/hooks/useLoadState';
+import type { Topic } from '@/sync/accountData';
+import { NotLoaded } from './NotLoaded';
+import { ScrollBody } from './ScrollBody';
+import type { SkeletonShape } from './Skeleton';
+
+interface LoadedProps {
+  topics: readonly Topic[];
+  skeleton: SkeletonShape;
+  children: ReactNode;
+}
+
+/** Shows its children once the phone has the topics, however old they are. */
+export function Loaded({ topics, skeleton, children }: LoadedProps): ReactNode {
+  const missing = useLoadState(topics);
+  if (!missing) return children;
+  return (
+    <ScrollBody>
+      <NotLoaded query={missing} skeleton={skeleton} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,42 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import type { Tone } from '@/theme';
+
+/** Text follows the system size up to this multiple. */
+export const MAX_TEXT_SCALE = 2;
+
+const VARIANTS = {
+  wordmark: 'font-display text-[44px] leading-[52px] tracking-[3px]',
+  title: 'font-display text-[28px] leading-[34px]',
+  heading: 'font-display text-[18px] leading-[24px]',
+  button: 'font-display text-[16px] leading-[20px]',
+  label: 'font-display text-[13px] leading-[18px]',
+  tag: 'font-display text-[12px] leading-[16px]',
+  strong: 'font-strong text-[15px] leading-[21px]',
+  body: 'font-body text-[15px] leading-[21px]',
+  small: 'font-body text-[13px] leading-[18px]',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  className,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      className={clsx(VARIANTS[variant], `text-${tone}`, className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { usePoseFilter } from '@/hooks/usePoseFilter';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { Pose } from '@/rules/schemas/pose';
+import type { PoseMatch } from '@/rules/search';
+import { Announcement } from '../Announcement';
+import { List } from '../List';
+import { Loaded } from '../Loaded';
+import { NoMatches } from './NoMatches';
+import { PoseCard } from './PoseCard';
+import { PoseFilters } from './PoseFilters';
+
+/** Each card brings 6 of the 16-point gutter. */
+const GRID_PADDING = { paddingHorizontal: 10, paddingBottom: 10 };
+const CARD_WIDTH = 175;
+
+interface PoseBrowserProps {
+  /** The screen's header, given the live count to place. */
+  header: (count: ReactNode) => ReactNode;
+  /** Keep its identity stable, or every card re-renders with the screen. */
+  onPress: (pose: Pose) => void;
+  /** Turns on multi-select: the ids picked so far, in order. */
+  picked?: readonly string[];
+}
+
+/** Search, filters and the grid. The Catalog and "Add poses" are both this. */
+export function PoseBrowser({
+  header,
+  onPress,
+  picked,
+}: PoseBrowserProps): ReactElement {
+  const { t } = useTranslation();
+  const { filter, change, applied, matches, help } = usePoseFilter();
+  const refreshControl = usePullToRefresh();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(
+    1,
+    Math.round(width / (CARD_WIDTH * Math.max(1, fontScale)))
+  );
+
+  const grid = useRef<FlashListRef<PoseMatch>>(null);
+  useEffect(() => {
+    grid.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [applied]);
+
+  return (
+    <>
+      {header(
+        <Announcement variant="small" tone="muted">
+          {t('catalog.count', { count: matches.length })}
+        </Announcement>
+      )}
+      <PoseFilters filter={filter} onChange={change} />
+      <Loaded topics={['catalog']} skeleton="grid">
+        <List
+          ref={grid}
+          data={matches}
+          numColumns={columns}
+          keyExtractor={({ pose }) => pose.id}
+          renderItem={({ item: { pose, matchedName } }) => (
+            <PoseCard
+              pose={pose}
+              matchedName={matchedName}
+              query={applied.query}
+              onPress={onPress}
+              pickedAs={picked && picked.indexOf(pose.id) + 1}
+            />
+          )}
+          ListEmptyComponent={
+            <NoMatches filter={applied} help={help} onChange={change} />
+          }
+          contentContainerStyle={GRID_PADDING}
+          refreshControl={refreshControl}
+        />
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { showToast } from '@/context/toast';
+import type { FlowForm } from '@/hooks/useFlowForm';
+import { parseMusicLink } from '@/rules/musicLink';
+import { Announcement } from '../Announcement';
+import { Field } from '../Field';
+import { describeMusic } from '../flows/describeMusic';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Check, ClipboardPaste, X } from '../icons';
+
+/** Says what it recognised at once, but finds fault only after a paste, on leaving, or on Save. */
+export function MusicField({ form }: { form: FlowForm }): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    formState: { submitCount },
+  } = useController({ control: form.control, name: 'music_url' });
+  // Which try at saving the typing came after. The next try ends the typing too.
+  const [typedAfterSubmit, setTypedAfterSubmit] = useState<number>();
+  const text = value ?? '';
+  const link = parseMusicLink(text);
+  const isRefused =
+    !link && text.trim() !== '' && typedAfterSubmit !== submitCount;
+
+  function change(next: string): void {
+    const isPaste = next.length - text.length > 'https://'.length;
+    setTypedAfterSubmit(isPaste ? undefined : submitCount);
+    onChange(next || null);
+  }
+
+  /** Shows the link as it will be stored. */
+  function settle(next: string): void {
+    setTypedAfterSubmit(undefined);
+    onChange(parseMusicLink(next)?.url ?? (next.trim() || null));
+  }
+
+  async function paste(): Promise<void> {
+    const copied = await getStringAsync();
+    if (copied.trim()) settle(copied);
+    else showToast({ kind: 'problem', message: t('music.nothingToPaste') });
+  }
+
+  return (
+    <View className="gap-2">
+      <Field
+        ref={ref}
+        label={t('music.label')}
+        placeholder={t('music.placeholder')}
+        value={text}
+        onChangeText={change}
+        onBlur={() => settle(text)}
+        error={isRefused ? t('refusals.invalid_music_link') : undefined}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        trailing={
+          text === '' ? (
+            <IconButton
+              bare
+              icon={ClipboardPaste}
+              tone="accent"
+              label={t('music.paste')}
+              onPress={() => void paste()}
+            />
+          ) : (
+            <IconButton
+              bare
+              icon={X}
+              label={t('common.clear')}
+              onPress={() => settle('')}
+            />
+          )
+        }
+      />
+      {link && (
+        <View className="flex-row items-center gap-2">
+          <Icon of={Check} tone="competent" size={16} />
+          <Announcement variant="small" tone="competent" className="shrink">
+            {describeMusic(link, t)}
+          </Announcement>
+        </View>
+      )}
+    </View>
+  );
+}

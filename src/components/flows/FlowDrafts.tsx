@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAccount } from '@/context/AccountContext';
+import { showToast } from '@/context/toast';
+import type { FlowContent } from '@/rules/schemas/flow';
+import { Button } from '../Button';
+import { FilePenLine } from '../icons';
+import { Notice } from '../Notice';
+
+/** Flows that only this phone holds: the server refused them, or the app was killed mid-edit. */
+export function FlowDrafts(): ReactNode {
+  const { t } = useTranslation();
+  const { flowDrafts } = useAccount();
+  const drafts = useStore(flowDrafts.state);
+
+  function discard(id: string, draft: FlowContent): void {
+    flowDrafts.discard(id);
+    const run = (): void => void flowDrafts.keep(id, draft);
+    showToast({
+      kind: 'done',
+      message: t('drafts.discarded'),
+      action: { label: t('common.undo'), run },
+    });
+  }
+
+  return Object.entries(drafts).map(([id, draft]) => (
+    <View key={id} className="mb-3">
+      <Notice
+        icon={FilePenLine}
+        title={draft.title.trim() || t('editor.newTitle')}
+        body={t('drafts.flow')}
+      >
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            compact
+            variant="secondary"
+            label={t('common.discard')}
+            onPress={() => discard(id, draft)}
+            className="grow"
+          />
+          <Button
+            compact
+            label={t('drafts.resume')}
+            onPress={() => router.navigate(`/flow/${id}/edit`)}
+            className="grow"
+          />
+        </View>
+      </Notice>
+    </View>
+  ));
+}

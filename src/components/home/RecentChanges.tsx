@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/context/AccountContext';
+import { usePoses } from '@/hooks/usePoses';
+import { useShown } from '@/hooks/useShown';
+import { formatAgo } from '@/i18n/format';
+import { recentChanges } from '@/rules/dashboard';
+import { Card } from '../Card';
+import { PoseRow } from '../poses/PoseRow';
+import { Section } from '../Section';
+import { Text } from '../Text';
+
+export function RecentChanges(): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useAccount();
+  const changes = recentChanges(
+    usePoses(),
+    useShown((data) => data.progress)
+  );
+
+  return (
+    <Section title={t('home.recent')}>
+      <View>
+        {changes.map(({ pose, status, changedAt }) => {
+          const ago = formatAgo(changedAt, clock.now());
+          return (
+            <PoseRow
+              key={pose.id}
+              poseId={pose.id}
+              detail={status ? ago : t('home.statusCleared', { ago })}
+            />
+          );
+        })}
+        {changes.length === 0 && (
+          <Card className="p-3">
+            <Text tone="muted">{t('home.noChanges')}</Text>
+          </Card>
+        )}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LOCKS, type Locked } from '@/hooks/upgrade';
+import { usePose, usePoseName, usePoses } from '@/hooks/usePoses';
+import { canUsePose } from '@/rules/plans';
+import { Icon } from '../Icon';
+import { LayoutGrid, ListOrdered, Send, Star } from '../icons';
+import { Text } from '../Text';
+
+const BENEFITS = [
+  { name: 'catalog', icon: LayoutGrid },
+  { name: 'flows', icon: ListOrdered },
+  { name: 'sharing', icon: Send },
+  { name: 'progress', icon: Star },
+] as const;
+
+/** Why the thing that was tapped is locked, and what else Premium brings. */
+export function Pitch({ locked }: { locked: Locked }): ReactElement {
+  const { t } = useTranslation();
+  const pose = usePose(locked.pose);
+  const name = usePoseName(pose);
+  const count = usePoses().filter(
+    ({ difficulty }) => !canUsePose('free', difficulty)
+  ).length;
+  // A link can name any lock, or none.
+  const lock = LOCKS.find((known) => known === locked.lock) ?? 'general';
+
+  return (
+    <View className="gap-2 pt-4">
+      <View>
+        <Text role="heading" variant="title">
+          Lyrid{' '}
+          <Text variant="title" tone="accent">
+            {t('paywall.premium')}
+          </Text>
+        </Text>
+        <Text tone="muted">
+          {pose
+            ? t('paywall.why.pose', { name, count })
+            : t(`paywall.why.${lock}`)}
+        </Text>
+      </View>
+      {BENEFITS.map((benefit) => (
+        <View key={benefit.name} className="flex-row items-center gap-3">
+          <Icon of={benefit.icon} tone="accent" />
+          <Text className="flex-1">
+            {t(`paywall.benefits.${benefit.name}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import clsx from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useAccount } from '@/context/AccountContext';
+import { whenAllowed } from '@/hooks/upgrade';
+import { usePoseName } from '@/hooks/usePoses';
+import { useShown, useTier } from '@/hooks/useShown';
+import { canTrackProgress } from '@/rules/plans';
+import type { Pose } from '@/rules/schemas/pose';
+import { Icon } from '../Icon';
+import { Heart, Lock } from '../icons';
+
+/** It reads its own state, so a tap re-renders this heart and nothing else. */
+export function FavoriteButton({
+  pose,
+  framed,
+}: {
+  pose: Pose;
+  framed?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { actions } = useAccount();
+  const name = usePoseName(pose);
+  const favorite = useShown(
+    ({ progress }) => progress[pose.id]?.is_favorite ?? false
+  );
+  const allowed = canTrackProgress(useTier());
+  const toggle = (): void =>
+    actions.changeProgress(pose.id, { is_favorite: !favorite });
+
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={favorite}
+      aria-label={t('pose.favorite', { name })}
+      accessibilityHint={allowed ? undefined : t('paywall.needsPremium')}
+      onPress={() => whenAllowed(allowed, { lock: 'progress' }, toggle)}
+      className={clsx(
+        'h-11 w-11 items-center justify-center active:opacity-60',
+        framed && 'rounded border border-line bg-panel'
+      )}
+    >
+      <Icon
+        of={Heart}
+        size={22}
+        tone={favorite ? 'advanced' : 'ink'}
+        filled={favorite}
+      />
+      {!allowed && (
+        <View className="absolute bottom-1.5 right-1.5 rounded-sm bg-stage p-0.5">
+          <Icon of={Lock} size={11} tone="accent" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

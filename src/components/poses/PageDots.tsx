@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function PageDots({
+  count,
+  current,
+}: {
+  count: number;
+  current: number;
+}): ReactNode {
+  if (count < 2) return null;
+  return (
+    <View
+      aria-hidden
+      className="absolute bottom-4 flex-row gap-1.5 self-center"
+    >
+      {Array.from({ length: count }, (_, page) => (
+        <View
+          key={page}
+          className={
+            page === current ? 'h-1.5 w-5 bg-fill' : 'h-1.5 w-1.5 bg-muted'
+          }
+        />
+      ))}
+    </View>
+  );
+}

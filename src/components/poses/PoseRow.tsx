@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  useIsLocked,
+  useOpenPose,
+  usePose,
+  usePoseName,
+  useStatus,
+} from '@/hooks/usePoses';
+import { Card } from '../Card';
+import { Lock } from '../icons';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { StatusTag } from './PoseTags';
+import { PoseThumb } from './PoseThumb';
+
+interface PoseRowProps {
+  poseId: string;
+  /** Its place in a flow, from 1. */
+  number?: number;
+  /** A second line: a cue, or when something happened. */
+  detail?: string | null;
+}
+
+/** A pose in a list, with the viewer's own status. It opens the pose. */
+export const PoseRow = memo(function PoseRow({
+  poseId,
+  number,
+  detail,
+}: PoseRowProps): ReactElement {
+  const { t } = useTranslation();
+  const pose = usePose(poseId);
+  const name = usePoseName(pose);
+  const status = useStatus(poseId);
+  const locked = useIsLocked(pose);
+  const openPose = useOpenPose();
+
+  return (
+    <Card
+      onPress={pose && (() => openPose(pose))}
+      className="mb-2 flex-row items-center gap-3 p-1.5 pr-3"
+    >
+      {number !== undefined && (
+        <Text
+          variant="label"
+          tone="muted"
+          className="-mr-1.5 min-w-6 text-center"
+        >
+          {number}
+        </Text>
+      )}
+      <PoseThumb pose={pose} />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
+        <View className="grow basis-28">
+          <Text variant="strong" tone={pose ? 'ink' : 'muted'}>
+            {name}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {pose && status && <StatusTag status={status} />}
+        {locked && (
+          <Tag label={t('paywall.premium')} tone="muted" icon={Lock} />
+        )}
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/context/AccountContext';
+import { whenAllowed } from '@/hooks/upgrade';
+import { useStatus } from '@/hooks/usePoses';
+import { useTier } from '@/hooks/useShown';
+import { feel } from '@/motion/haptics';
+import { canTrackProgress } from '@/rules/plans';
+import { STATUSES, type Status } from '@/rules/schemas/progress';
+import { Chip } from '../Chip';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { GoldBurst } from './GoldBurst';
+import { STATUS_ICONS } from './statusIcons';
+
+const CHOICES = [null, ...STATUSES];
+/** Two by two when the words are too long for one row. */
+const PAIRS = [CHOICES.slice(0, 2), CHOICES.slice(2)];
+
+export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { actions } = useAccount();
+  const current = useStatus(poseId);
+  const allowed = canTrackProgress(useTier());
+  const [justMastered, setJustMastered] = useState(false);
+
+  function choose(status: Status | null): void {
+    if (status === current) return;
+    actions.changeProgress(poseId, { status });
+    setJustMastered(status === 'mastered');
+    if (status === 'mastered') feel.poseMastered();
+    else feel.statusChanged();
+  }
+
+  return (
+    <Section title={t('pose.status')} locked={!allowed}>
+      <View
+        role="radiogroup"
+        aria-label={t('pose.status')}
+        className="flex-row flex-wrap gap-1"
+      >
+        {PAIRS.map((pair) => (
+          <View
+            key={String(pair)}
+            className="max-w-full grow flex-row flex-wrap gap-1"
+          >
+            {pair.map((status) => (
+              <View key={String(status)} className="min-w-[68px] grow">
+                <Chip
+                  stacked
+                  role="radio"
+                  label={t(`status.${status ?? 'none'}`)}
+                  icon={STATUS_ICONS[status ?? 'none']}
+                  tone={status ?? 'ink'}
+                  checked={status === current}
+                  onPress={() =>
+                    whenAllowed(allowed, { lock: 'progress' }, () =>
+                      choose(status)
+                    )
+                  }
+                />
+                {status === 'mastered' && justMastered && <GoldBurst />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <Text variant="small" tone="muted">
+        {t(`statusMeaning.${current ?? 'none'}`)}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useShown } from '@/hooks/useShown';
+import { EmptyState } from '../EmptyState';
+import { FlowCard } from '../flows/FlowCard';
+import { Users } from '../icons';
+import { List } from '../List';
+
+export function ReceivedFlows(): ReactElement {
+  const { t } = useTranslation();
+  const shares = useShown((data) => data.inbox);
+
+  return (
+    <List
+      data={shares}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <FlowCard
+          flow={item.flow}
+          remark={{ text: t('shared.from', { name: item.sender_name }) }}
+          onPress={() => router.navigate(`/shared/${item.id}`)}
+        />
+      )}
+      refreshControl={usePullToRefresh()}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Users}
+          title={t('shared.empty')}
+          body={t('shared.emptyBody')}
+        />
+      }
+    />
+  );
+}

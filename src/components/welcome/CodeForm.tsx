@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { showFailure, showToast } from '@/context/toast';
+import { whenOnline } from '@/hooks/useOnline';
+import { useCodeSignIn, useMagicLink } from '@/hooks/useSignIn';
+import { explainFailure } from '@/i18n/explain';
+import { Announcement } from '../Announcement';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { KeyRound } from '../icons';
+import { TextButton } from '../TextButton';
+
+interface CodeFormProps {
+  address: string;
+  onChangeAddress: () => void;
+}
+
+/** For mail that is read on another device. On this one, its link signs in by itself. */
+export function CodeForm({
+  address,
+  onChangeAddress,
+}: CodeFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const signIn = useCodeSignIn();
+  const magicLink = useMagicLink();
+  const submit = (): void => whenOnline(() => signIn.mutate(code));
+
+  function resend(): void {
+    magicLink.mutate(address, {
+      onSuccess: () =>
+        showToast({ kind: 'done', message: t('welcome.resent') }),
+      onError: showFailure,
+    });
+  }
+
+  return (
+    <>
+      <Announcement className="text-center">
+        {t('welcome.sent', { address })}
+      </Announcement>
+      <Field
+        labelHidden
+        label={t('welcome.code')}
+        placeholder={t('welcome.code')}
+        icon={KeyRound}
+        value={code}
+        onChangeText={setCode}
+        error={
+          signIn.error && signIn.variables === code
+            ? explainFailure(signIn.error)
+            : undefined
+        }
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button
+        label={t('welcome.signIn')}
+        busy={signIn.isPending}
+        onPress={submit}
+      />
+      <View className="flex-row flex-wrap justify-center gap-x-6">
+        <TextButton
+          label={t('welcome.resend')}
+          onPress={() => whenOnline(resend)}
+        />
+        <TextButton
+          label={t('welcome.otherAddress')}
+          onPress={onChangeAddress}
+        />
+      </View>
+    </>
+  );
+}

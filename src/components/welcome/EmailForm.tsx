@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { whenOnline } from '@/hooks/useOnline';
+import { useMagicLink } from '@/hooks/useSignIn';
+import { explainFailure } from '@/i18n/explain';
+import { magicLinkSchema } from '@/rules/schemas/signIn';
+import { Button } from '../Button';
+import { FormField } from '../FormField';
+import { Mail } from '../icons';
+
+const resolver = zodResolver(magicLinkSchema.pick({ email: true }));
+
+export function EmailForm({
+  onSent,
+}: {
+  onSent: (address: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver,
+    defaultValues: { email: '' },
+  });
+  const { mutate, isPending, error } = useMagicLink();
+
+  function submit(): void {
+    void handleSubmit(({ email }) =>
+      whenOnline(() => mutate(email, { onSuccess: () => onSent(email) }))
+    )();
+  }
+
+  return (
+    <>
+      <FormField
+        labelHidden
+        control={control}
+        name="email"
+        label={t('welcome.email')}
+        placeholder={t('welcome.email')}
+        icon={Mail}
+        error={error ? explainFailure(error) : undefined}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <Button label={t('welcome.sendLink')} busy={isPending} onPress={submit} />
+    </>
+  );
+}

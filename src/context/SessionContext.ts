@@ -1,0 +1,5 @@
+import { createRequiredContext } from './required';
+import type { Session } from './session';
+
+export const [SessionContext, useSession] =
+  createRequiredContext<Session>('SessionContext');

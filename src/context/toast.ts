@@ -1,0 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+import { i18n } from '@/i18n';
+import { explainFailure } from '@/i18n/explain';
+
+export interface Toast {
+  kind: 'done' | 'problem' | 'offline' | 'share';
+  message: string;
+  detail?: string;
+  /** With an action, the whole toast is its button. */
+  action?: { label: string; run: () => void };
+}
+
+/** One toast at a time. It is a store, so that code outside React can speak too. */
+export const toastStore = createStore<{ toast: Toast | null; serial: number }>(
+  () => ({ toast: null, serial: 0 })
+);
+
+export function showToast(toast: Toast): void {
+  toastStore.setState(({ serial }) => ({ toast, serial: serial + 1 }));
+}
+
+/** Does nothing if another toast has taken its place. */
+export function hideToast(toast: Toast): void {
+  if (toastStore.getState().toast === toast)
+    toastStore.setState({ toast: null });
+}
+
+export function showFailure(error: unknown): void {
+  showToast({ kind: 'problem', message: explainFailure(error) });
+}
+
+export function showStorageFault(): void {
+  showToast({ kind: 'problem', message: i18n.t('problems.storage') });
+}

@@ -1,0 +1,37 @@
+import { useCallback, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { showFailure } from '@/context/toast';
+import { canUsePose } from '@/rules/plans';
+import { Refusal } from '@/rules/refusals';
+import type { Pose } from '@/rules/schemas/pose';
+import { whenAllowed } from './upgrade';
+import { useTier } from './useShown';
+
+interface PosePicker {
+  /** Pose ids, in the order tapped. */
+  picked: string[];
+  toggle: (pose: Pose) => void;
+}
+
+export function usePosePicker(room: number): PosePicker {
+  const tier = useTier();
+  // A store, so that `toggle` keeps its identity and untouched cards do not re-render.
+  const [store] = useState(() =>
+    createStore(() => ({ picked: [] as string[] }))
+  );
+
+  const toggle = useCallback(
+    ({ id, difficulty }: Pose) =>
+      whenAllowed(canUsePose(tier, difficulty), { pose: id }, () => {
+        const { picked } = store.getState();
+        if (picked.includes(id))
+          store.setState({ picked: picked.filter((other) => other !== id) });
+        else if (picked.length < room)
+          store.setState({ picked: [...picked, id] });
+        else showFailure(new Refusal('too_many_items'));
+      }),
+    [store, tier, room]
+  );
+
+  return { picked: useStore(store).picked, toggle };
+}

@@ -1,0 +1,18 @@
+import { isRefusalCode, Refusal } from '@/rules/refusals';
+import { i18n } from './index';
+
+/** Why a request failed, in the user's language. */
+export function explainFailure(error: unknown): string {
+  return error instanceof Refusal
+    ? i18n.t(`refusals.${error.code}`)
+    : i18n.t('problems.unreachable');
+}
+
+/** A form field's error in the user's language. Schemas report refusal codes. */
+export function explainField(
+  error: { message?: string } | undefined
+): string | undefined {
+  if (!error) return undefined;
+  const code = isRefusalCode(error.message) ? error.message : 'invalid_request';
+  return i18n.t(`refusals.${code}`);
+}

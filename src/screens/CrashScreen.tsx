@@ -1,0 +1,24 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { CircleAlert } from '@/components/icons';
+import { Themed } from '@/components/Themed';
+import { i18n } from '@/i18n';
+
+/** It stands in for the root layout, so it can count on none of that layout's providers. */
+export default function CrashScreen({
+  retry,
+}: ErrorBoundaryProps): ReactElement {
+  return (
+    <Themed scheme="dark" className="flex-1 bg-ground">
+      <EmptyState
+        icon={CircleAlert}
+        title={i18n.t('problems.crashTitle')}
+        body={i18n.t('problems.crashBody')}
+      >
+        <Button label={i18n.t('common.retry')} onPress={() => void retry()} />
+      </EmptyState>
+    </Themed>
+  );
+}

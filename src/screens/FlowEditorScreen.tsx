@@ -1,0 +1,81 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { CoverField } from '@/components/editor/CoverField';
+import { FlowFields } from '@/components/editor/FlowFields';
+import { ItemList } from '@/components/editor/ItemList';
+import { Header } from '@/components/Header';
+import { Plus } from '@/components/icons';
+import { Screen } from '@/components/Screen';
+import { showFailure } from '@/context/toast';
+import { afterPickingPoses } from '@/hooks/navigation';
+import { useCoverPicker } from '@/hooks/useCoverPicker';
+import { useFlowForm } from '@/hooks/useFlowForm';
+import { useFlowItems } from '@/hooks/useFlowItems';
+import { LIMITS } from '@/rules/limits';
+import { Refusal } from '@/rules/refusals';
+
+/** Save is in the header, where the keyboard never covers it. */
+export default function FlowEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id, pose } = useLocalSearchParams<{ id: string; pose?: string }>();
+  const { form, isNew, hasUnsavedChanges, keepDraft, save, discard } =
+    useFlowForm(id, pose);
+  const items = useFlowItems(form);
+  const cover = useCoverPicker({
+    beforePicking: keepDraft,
+    onUploaded: (key) => form.setValue('cover_key', key),
+  });
+  const [leaving, setLeaving] = useState(false);
+  usePreventRemove(hasUnsavedChanges, () => setLeaving(true));
+
+  function addPoses(): void {
+    const room = LIMITS.flowItems - form.getValues('items').length;
+    if (room === 0) return showFailure(new Refusal('too_many_items'));
+    afterPickingPoses.expect(items.add);
+    router.navigate(`/add-poses?room=${room}`);
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('editor.addPoses')}
+          onPress={addPoses}
+          className="flex-1"
+        />
+      }
+    >
+      <Header
+        exit="close"
+        title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      >
+        <Button
+          compact
+          label={t('common.save')}
+          disabled={cover.busy}
+          onPress={() => void form.handleSubmit(save)()}
+        />
+      </Header>
+      <ItemList form={form} actions={items}>
+        <CoverField form={form} picker={cover} />
+        <FlowFields form={form} />
+      </ItemList>
+      {leaving && (
+        <ConfirmDialog
+          title={t('common.unsavedTitle')}
+          body={t('common.unsavedBody')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={discard}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

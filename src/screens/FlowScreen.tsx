@@ -1,0 +1,135 @@
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FlowView } from '@/components/flows/FlowView';
+import { GoneScreen } from '@/components/GoneScreen';
+import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import {
+  Copy,
+  ListOrdered,
+  Lock,
+  Pencil,
+  Send,
+  Trash,
+} from '@/components/icons';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/context/AccountContext';
+import { showToast } from '@/context/toast';
+import { goBack } from '@/hooks/navigation';
+import { whenAllowed } from '@/hooks/upgrade';
+import { useFlow, useIsEditable, useWithRoomForFlow } from '@/hooks/useFlows';
+import { whenOnline } from '@/hooks/useOnline';
+import { useTier } from '@/hooks/useShown';
+import { titleOfCopy } from '@/rules/flowEdits';
+import { canShare } from '@/rules/plans';
+import type { Flow } from '@/rules/schemas/flow';
+
+export default function FlowScreen(): ReactElement {
+  const { t } = useTranslation();
+  const flow = useFlow(useLocalSearchParams<{ id: string }>().id);
+  if (!flow)
+    return (
+      <GoneScreen
+        topics={['flows']}
+        icon={ListOrdered}
+        title={t('flows.gone')}
+        body={t('flows.goneBody')}
+      />
+    );
+  return <OwnFlow flow={flow} />;
+}
+
+function OwnFlow({ flow }: { flow: Flow }): ReactElement {
+  const { t } = useTranslation();
+  const { actions } = useAccount();
+  const editable = useIsEditable(flow.id);
+  const withRoomForFlow = useWithRoomForFlow();
+  const [deleting, setDeleting] = useState(false);
+  const count = flow.share_count;
+  // A lapsed member still opens the sheet, to revoke what she shared before.
+  const opensSharing = canShare(useTier()) || count > 0;
+
+  function edit(): void {
+    whenAllowed(editable, { lock: 'editing' }, () =>
+      router.navigate(`/flow/${flow.id}/edit`)
+    );
+  }
+
+  function share(): void {
+    whenAllowed(opensSharing, { lock: 'sharing' }, () =>
+      whenOnline(() => router.navigate(`/flow/${flow.id}/share`))
+    );
+  }
+
+  function duplicate(): void {
+    const id = randomUUID();
+    actions.createFlow(id, {
+      ...flow,
+      title: titleOfCopy(flow.title, (title) =>
+        t('flows.copyTitle', { title })
+      ),
+    });
+    showToast({ kind: 'done', message: t('flows.duplicated') });
+    router.replace(`/flow/${id}`);
+  }
+
+  function remove(): void {
+    goBack();
+    actions.deleteFlow(flow.id);
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon={editable ? Pencil : Lock}
+            label={t('flows.edit')}
+            onPress={edit}
+            className="min-w-[45%] grow"
+          />
+          <Button
+            icon={opensSharing ? Send : Lock}
+            label={t('share.action')}
+            onPress={share}
+            className="min-w-[45%] grow"
+          />
+        </>
+      }
+    >
+      <Header>
+        <IconButton
+          icon={Copy}
+          label={t('flows.duplicate')}
+          onPress={() => withRoomForFlow(duplicate)}
+        />
+        <IconButton
+          icon={Trash}
+          tone="danger"
+          label={t('common.delete')}
+          onPress={() => setDeleting(true)}
+        />
+      </Header>
+      <FlowView
+        flow={flow}
+        remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
+      />
+      {deleting && (
+        <ConfirmDialog
+          title={t('flows.deleteTitle')}
+          body={t(count > 0 ? 'flows.deleteSharedBody' : 'flows.deleteBody', {
+            title: flow.title,
+          })}
+          confirmLabel={t('common.delete')}
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

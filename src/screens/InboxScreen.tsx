@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { TabHeader } from '@/components/Header';
+import { Bell } from '@/components/icons';
+import { List } from '@/components/List';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { InboxRow } from '@/components/sharing/InboxRow';
+import { PushPrompt } from '@/components/sharing/PushPrompt';
+import { TextButton } from '@/components/TextButton';
+import { useAccount } from '@/context/AccountContext';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useProfile, useShown } from '@/hooks/useShown';
+import type { ReceivedShare } from '@/rules/schemas/share';
+
+export default function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { actions, clock } = useAccount();
+  const address = useProfile().email;
+  const shares = useShown((data) => data.inbox);
+  const refreshControl = usePullToRefresh();
+  const unreadIds = shares
+    .filter((share) => !share.seen_at)
+    .map(({ id }) => id);
+
+  function groupOf(share: ReceivedShare): 'today' | 'earlier' {
+    return dayjs(share.created_at).isBefore(clock.now(), 'day')
+      ? 'earlier'
+      : 'today';
+  }
+
+  function renderShare(
+    share: ReceivedShare,
+    previous: ReceivedShare | undefined
+  ): ReactElement {
+    const startsGroup = !previous || groupOf(previous) !== groupOf(share);
+    return (
+      <>
+        {startsGroup && (
+          <View className="py-2">
+            <Section title={t(`inbox.${groupOf(share)}`)} />
+          </View>
+        )}
+        <InboxRow share={share} />
+      </>
+    );
+  }
+
+  return (
+    <Screen placement="tab">
+      <TabHeader title={t('tabs.inbox')}>
+        {unreadIds.length > 0 && (
+          <TextButton
+            label={t('inbox.markAllRead')}
+            onPress={() => actions.seeShares(unreadIds)}
+          />
+        )}
+      </TabHeader>
+      <Loaded topics={['inbox']} skeleton="rows">
+        <List
+          data={shares}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => renderShare(item, shares[index - 1])}
+          refreshControl={refreshControl}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Bell}
+              title={t('inbox.empty')}
+              body={t('inbox.emptyBody', { address })}
+            />
+          }
+          ListFooterComponent={PushPrompt}
+          ListFooterComponentStyle={{ paddingTop: 8 }}
+        />
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { Image } from 'expo-image';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { X } from '@/components/icons';
+import { Checkout } from '@/components/paywall/Checkout';
+import { Pitch } from '@/components/paywall/Pitch';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Themed } from '@/components/Themed';
+import { showToast } from '@/context/toast';
+import { afterUpgrade, goBack } from '@/hooks/navigation';
+import type { Locked } from '@/hooks/upgrade';
+import { useTier } from '@/hooks/useShown';
+import { i18n } from '@/i18n';
+import { POSE_ASPECT } from '@/theme';
+
+const ART: number[] = [
+  require('../../assets/premium-1.webp'),
+  require('../../assets/premium-2.webp'),
+  require('../../assets/premium-3.webp'),
+];
+
+/** It closes when the server grants Premium, and goes on to what the user wanted. */
+export default function PaywallScreen(): ReactElement {
+  const { t } = useTranslation();
+  const locked = useLocalSearchParams<Locked>();
+  const premium = useTier() === 'premium';
+
+  useEffect(() => {
+    if (!premium) return;
+    showToast({ kind: 'done', message: i18n.t('paywall.welcome') });
+    goBack();
+    afterUpgrade.deliver();
+  }, [premium]);
+
+  return (
+    <Screen onStage placement="modal">
+      <View className="flex-1">
+        <Themed scheme="dark" className="absolute right-2 top-2 z-10">
+          <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+        </Themed>
+        <ScrollBody
+          hero={
+            <View className="flex-row bg-stage px-4">
+              {ART.map((source, index) => (
+                <Image
+                  key={index}
+                  source={source}
+                  alt=""
+                  style={{ flex: 1, aspectRatio: POSE_ASPECT }}
+                />
+              ))}
+            </View>
+          }
+        >
+          <Pitch locked={locked} />
+          <Checkout />
+        </ScrollBody>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Choices } from '@/components/Choices';
+import { TabHeader } from '@/components/Header';
+import {
+  Crown,
+  ExternalLink,
+  FileText,
+  Languages,
+  Moon,
+  ShieldAlert,
+  ShieldCheck,
+  Smartphone,
+  Sun,
+  UserX,
+} from '@/components/icons';
+import { Row, Rows } from '@/components/Rows';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { LeaveRows } from '@/components/settings/LeaveRows';
+import { NotificationsRow } from '@/components/settings/NotificationsRow';
+import { OwnName } from '@/components/settings/OwnName';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { useLinks } from '@/hooks/useLinks';
+import { useProfile, useTier } from '@/hooks/useShown';
+import { useStalledEditCount } from '@/hooks/useWaitingEdits';
+import { LANGUAGE_NAMES } from '@/rules/languages';
+import { THEMES } from '@/rules/schemas/account';
+
+const THEME_ICONS = { light: Sun, dark: Moon, system: Smartphone };
+
+/** Each change applies at once, offline too, and follows the account to other phones. */
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { actions } = useAccount();
+  const { appVersion } = useServices();
+  const { openPage } = useLinks();
+  const { email, language, theme } = useProfile();
+  const tier = useTier();
+  const count = useStalledEditCount();
+
+  return (
+    <Screen placement="tab">
+      <TabHeader title={t('settings.title')} />
+      <ScrollBody>
+        <OwnName detail={email} />
+        <Section title={t('settings.appearance')}>
+          <Choices
+            label={t('settings.appearance')}
+            options={THEMES.map((value) => ({
+              value,
+              label: t(`settings.theme.${value}`),
+              icon: THEME_ICONS[value],
+            }))}
+            value={theme}
+            onChange={(chosen) => actions.changeSettings({ theme: chosen })}
+          />
+        </Section>
+        <Rows>
+          <Row
+            icon={Languages}
+            label={t('settings.language')}
+            value={
+              language === 'system'
+                ? t('settings.systemLanguage')
+                : LANGUAGE_NAMES[language]
+            }
+            onPress={() => router.navigate('/language')}
+          />
+          <NotificationsRow />
+          <Row
+            icon={Crown}
+            label={t('subscription.title')}
+            value={t(`subscription.tier.${tier}`)}
+            onPress={() => router.navigate('/subscription')}
+          />
+          <Row
+            icon={UserX}
+            label={t('blocked.title')}
+            onPress={() => router.navigate('/blocked')}
+          />
+        </Rows>
+        <Rows>
+          <Row
+            icon={ShieldAlert}
+            label={t('safety.title')}
+            onPress={() => router.navigate('/safety')}
+          />
+          <Row
+            icon={FileText}
+            hint={ExternalLink}
+            label={t('legal.terms')}
+            onPress={() => openPage('terms')}
+          />
+          <Row
+            icon={ShieldCheck}
+            hint={ExternalLink}
+            label={t('legal.privacy')}
+            onPress={() => openPage('privacy')}
+          />
+        </Rows>
+        <LeaveRows />
+        <Text variant="small" tone="muted" className="text-center">
+          Lyrid {appVersion} ·{' '}
+          {count > 0 ? t('sync.waiting', { count }) : t('sync.synced')}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}

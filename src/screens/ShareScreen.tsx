@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Lock } from '@/components/icons';
+import { OwnName } from '@/components/settings/OwnName';
+import { Recipients } from '@/components/sharing/Recipients';
+import { ShareForm } from '@/components/sharing/ShareForm';
+import { Sheet } from '@/components/Sheet';
+import { openPaywall } from '@/hooks/upgrade';
+import { useFlow } from '@/hooks/useFlows';
+import { useSharing } from '@/hooks/useSharing';
+import { useTier } from '@/hooks/useShown';
+import { canShare } from '@/rules/plans';
+
+/** The field and its button come first, where the keyboard leaves them in view. */
+export default function ShareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const title = useFlow(id)?.title ?? '';
+  const sharing = useSharing(id);
+  const allowed = canShare(useTier());
+
+  return (
+    <Sheet title={t('share.title', { title })} subtitle={t('share.subtitle')}>
+      {allowed ? (
+        <ShareForm sharing={sharing} />
+      ) : (
+        <Button
+          icon={Lock}
+          label={t('upgrade.lapsed.action')}
+          onPress={() => openPaywall({ lock: 'sharing' })}
+        />
+      )}
+      <OwnName detail={t('share.senderName')} />
+      <Recipients sharing={sharing} />
+    </Sheet>
+  );
+}

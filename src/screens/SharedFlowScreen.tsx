@@ -1,0 +1,112 @@
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { EmptyState } from '@/components/EmptyState';
+import { FlowView } from '@/components/flows/FlowView';
+import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import { Copy, Flag, Trash, Users } from '@/components/icons';
+import { NotLoaded } from '@/components/NotLoaded';
+import { Page } from '@/components/Page';
+import { PersonRow } from '@/components/PersonRow';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/context/AccountContext';
+import { showToast } from '@/context/toast';
+import { goBack } from '@/hooks/navigation';
+import { useReportShare } from '@/hooks/useBlocks';
+import { useWithRoomForFlow } from '@/hooks/useFlows';
+import { whenOnline } from '@/hooks/useOnline';
+import { useReceivedShare } from '@/hooks/useReceivedShare';
+import { formatAgo } from '@/i18n/format';
+import type { ReceivedShare } from '@/rules/schemas/share';
+
+export default function SharedFlowScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { share, check } = useReceivedShare(
+    useLocalSearchParams<{ id: string }>().id
+  );
+  if (share) return <SharedFlow share={share} />;
+
+  return (
+    <Page>
+      {check.isSuccess ? (
+        <EmptyState
+          icon={Users}
+          title={t('shared.gone')}
+          body={t('shared.goneBody')}
+        />
+      ) : (
+        <NotLoaded query={check} skeleton="covers" />
+      )}
+    </Page>
+  );
+}
+
+function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
+  const { t } = useTranslation();
+  const { actions, clock } = useAccount();
+  const withRoomForFlow = useWithRoomForFlow();
+  const report = useReportShare();
+  const [asking, setAsking] = useState<'remove' | 'report'>();
+  const name = share.sender_name;
+
+  function saveCopy(): void {
+    const id = randomUUID();
+    actions.copyShare(share, id);
+    showToast({ kind: 'done', message: t('shared.copied') });
+    router.replace(`/flow/${id}`);
+  }
+
+  function confirm(): void {
+    goBack();
+    if (asking === 'report') report(share.id);
+    else actions.leaveShare(share.id);
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          icon={Copy}
+          label={t('shared.saveCopy')}
+          onPress={() => withRoomForFlow(saveCopy)}
+          className="flex-1"
+        />
+      }
+    >
+      <Header>
+        <IconButton
+          icon={Flag}
+          label={t('shared.report.action')}
+          onPress={() => whenOnline(() => setAsking('report'))}
+        />
+        <IconButton
+          icon={Trash}
+          tone="danger"
+          label={t('shared.remove.action')}
+          onPress={() => setAsking('remove')}
+        />
+      </Header>
+      <FlowView flow={share.flow}>
+        <PersonRow
+          name={name}
+          detail={t('share.when', {
+            ago: formatAgo(share.created_at, clock.now()),
+          })}
+        />
+      </FlowView>
+      {asking && (
+        <ConfirmDialog
+          title={t(`shared.${asking}.title`)}
+          body={t(`shared.${asking}.body`, { name })}
+          confirmLabel={t(`shared.${asking}.action`)}
+          onConfirm={confirm}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { List } from '@/components/List';
+import { PoseRow } from '@/components/poses/PoseRow';
+import { STATUS_ICONS } from '@/components/poses/statusIcons';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { usePoses } from '@/hooks/usePoses';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useShown } from '@/hooks/useShown';
+import { posesWithStatus } from '@/rules/dashboard';
+import { STATUSES } from '@/rules/schemas/progress';
+
+/** The poses behind one of Home's counts. */
+export default function StatusScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ status: string }>();
+  const status =
+    STATUSES.find((known) => known === params.status) ?? 'learning';
+  const poses = posesWithStatus(
+    usePoses(),
+    useShown((data) => data.progress),
+    status
+  );
+
+  return (
+    <Screen>
+      <Header title={t(`status.${status}`)}>
+        <Text variant="small" tone="muted">
+          {t('catalog.count', { count: poses.length })}
+        </Text>
+      </Header>
+      <List
+        data={poses}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PoseRow
+            poseId={item.id}
+            detail={t(`difficulty.${item.difficulty}`)}
+          />
+        )}
+        refreshControl={usePullToRefresh()}
+        ListEmptyComponent={
+          <EmptyState
+            icon={STATUS_ICONS[status]}
+            title={t('home.noneWithStatus')}
+            body={t('home.noChanges')}
+          >
+            <Button
+              label={t('home.browse')}
+              onPress={() => router.dismissTo('/catalog')}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

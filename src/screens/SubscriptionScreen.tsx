@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Crown, ExternalLink, Settings } from '@/components/icons';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Row, Rows } from '@/components/Rows';
+import { Text } from '@/components/Text';
+import { openPaywall } from '@/hooks/upgrade';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useLinks } from '@/hooks/useLinks';
+import { useShown } from '@/hooks/useShown';
+import { formatDate } from '@/i18n/format';
+
+/** Only the store can change or cancel a subscription, so this shows it and leads there. */
+export default function SubscriptionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { openSubscriptions } = useLinks();
+  const { tier, plan, expires_at } = useShown(({ me }) => me.entitlement);
+
+  function describe(): string {
+    if (tier === 'free') return t('paywall.why.general');
+    if (tier === 'lapsed') return t('upgrade.lapsed.body');
+    if (!expires_at) return t('subscription.noEnd');
+    // Premium that staff granted has no plan, and does not renew.
+    return t(plan ? `subscription.renews.${plan}` : 'subscription.until', {
+      date: formatDate(expires_at, language),
+    });
+  }
+
+  return (
+    <Page title={t('subscription.title')}>
+      <Notice
+        icon={Crown}
+        title={t(`subscription.tier.${tier}`)}
+        body={describe()}
+      >
+        {tier !== 'premium' && (
+          <Button label={t(`upgrade.${tier}.action`)} onPress={openPaywall} />
+        )}
+      </Notice>
+      <Rows>
+        <Row
+          icon={Settings}
+          hint={ExternalLink}
+          label={t('subscription.manage')}
+          onPress={openSubscriptions}
+        />
+      </Rows>
+      <Text variant="small" tone="muted">
+        {t('subscription.manageHint')}
+      </Text>
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LegalLinks } from '@/components/LegalLinks';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { CodeForm } from '@/components/welcome/CodeForm';
+import { EmailForm } from '@/components/welcome/EmailForm';
+import { ProviderButtons } from '@/components/welcome/ProviderButtons';
+
+/** Signing in and signing up are one step. The picture takes whatever height the form leaves. */
+export default function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [sentTo, setSentTo] = useState<string>();
+
+  return (
+    <Screen onStage>
+      <ScrollBody
+        hero={
+          <View className="min-h-52 grow-[100] bg-stage">
+            <Image
+              source={require('../../assets/welcome.webp')}
+              alt=""
+              contentFit="contain"
+              contentPosition="top"
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        }
+      >
+        <View className="items-center pt-4">
+          <Text role="heading" variant="wordmark" tone="accent">
+            LYRID
+          </Text>
+          <Text tone="muted" className="text-center">
+            {t('welcome.tagline')}
+          </Text>
+        </View>
+        <View className="gap-3">
+          {sentTo ? (
+            <CodeForm
+              address={sentTo}
+              onChangeAddress={() => setSentTo(undefined)}
+            />
+          ) : (
+            <>
+              <EmailForm onSent={setSentTo} />
+              <ProviderButtons />
+              <LegalLinks note={t('welcome.consent')} />
+            </>
+          )}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

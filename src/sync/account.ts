@@ -1,0 +1,130 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Api } from '@/api/client';
+import type { Refusal } from '@/rules/refusals';
+import type { FlowContent } from '@/rules/schemas/flow';
+import type { Shelf } from '@/storage/shelf';
+import { TOPICS, type AccountData, type Topic } from './accountData';
+import { createActions, type Actions } from './actions';
+import { applyEdit } from './applyEdit';
+import { CACHE_FOLDER, openCache, type Cache } from './cache';
+import type { Clock } from './clock';
+import { deliver } from './deliver';
+import { openDrafts, type Drafts } from './drafts';
+import type { Edit } from './edit';
+import { openQueue, type Queue } from './queue';
+
+interface AccountOptions {
+  api: Api;
+  clock: Clock;
+  /** The user's own. Another user of this phone sees and sends nothing on it. */
+  shelf: Shelf;
+  /** Holds the catalog, which is the same for everyone. */
+  phoneShelf: Shelf;
+  onRefusal: (refusal: Refusal) => void;
+  onStorageFault: (error: unknown) => void;
+}
+
+/** One signed-in user's data on this phone. It knows nothing of React. */
+export interface Account {
+  api: Api;
+  clock: Clock;
+  cache: Cache;
+  queue: Queue;
+  /** What screens show: the cache, with the waiting edits applied on top. */
+  shown: StoreApi<AccountData>;
+  actions: Actions;
+  noteDrafts: Drafts<string>;
+  flowDrafts: Drafts<FlowContent>;
+  /** Starts talking to the server. Opening reads only the disk. */
+  connect: () => void;
+  /** Sends what waits and fetches the topics anew. Rejects if a fetch fails. */
+  refresh: (topics?: readonly Topic[]) => Promise<void>;
+  close: () => void;
+  /** Takes the user's cached data off the disk. Edits and drafts stay. */
+  forgetCache: () => Promise<void>;
+}
+
+export async function openAccount(options: AccountOptions): Promise<Account> {
+  const { api, clock, shelf, phoneShelf, onRefusal, onStorageFault } = options;
+  const shelfOf = (topic: Topic): Shelf =>
+    topic === 'catalog' ? phoneShelf : shelf;
+
+  const cache = await openCache({ api, shelfOf, onStorageFault });
+  const noteDrafts = await openDrafts<string>(
+    shelf,
+    'note-drafts/',
+    onStorageFault
+  );
+  const flowDrafts = await openDrafts<FlowContent>(
+    shelf,
+    'flow-drafts/',
+    onStorageFault
+  );
+
+  async function onRefused(edit: Edit, refusal: Refusal): Promise<void> {
+    if (edit.kind === 'progress' && edit.change.note) {
+      await noteDrafts.keep(edit.change.pose_id, edit.change.note);
+    }
+    if (edit.kind === 'createFlow' || edit.kind === 'changeFlow') {
+      await flowDrafts.keep(edit.flow.id, edit.flow);
+    }
+    onRefusal(refusal);
+    // The phone allowed it, so what it knows of the plan or the flow is out of date.
+    TOPICS.forEach(cache.refetch);
+  }
+
+  const queue = await openQueue({
+    shelf,
+    deliver: (edit) => deliver(edit, api, cache),
+    onRefused,
+    onStorageFault,
+  });
+
+  function current(): AccountData {
+    return queue.state
+      .getState()
+      .waiting.reduce((data, { edit }) => applyEdit(data, edit), cache.data());
+  }
+
+  const shown = createStore(current);
+  // Unchanged rows keep their identity, so a tap re-renders only what it changed.
+  const show = (): void =>
+    shown.setState(replaceEqualDeep(shown.getState(), current()), true);
+  cache.onChange(show);
+  queue.state.subscribe(show);
+
+  return {
+    api,
+    clock,
+    cache,
+    queue,
+    shown,
+    noteDrafts,
+    flowDrafts,
+    actions: createActions(queue.add, shown.getState, clock),
+    connect() {
+      cache.keepFresh();
+      void queue.flush();
+    },
+    async refresh(topics = TOPICS) {
+      await queue.flush();
+      await Promise.all(
+        topics.map((topic) =>
+          cache.client.refetchQueries(
+            { queryKey: [topic], type: 'active' },
+            { throwOnError: true }
+          )
+        )
+      );
+    },
+    close() {
+      queue.close();
+      cache.close();
+    },
+    async forgetCache() {
+      for (const name of await shelf.list(CACHE_FOLDER))
+        await shelf.remove(name);
+    },
+  };
+}
