@@ -1,0 +1,242 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  test,
+  vi,
+} from 'vitest';
+import { createApi } from '@/api/client';
+import { i18n } from '@/i18n';
+import { writeAppearance } from '@/storage/appearance';
+import { phoneShelf } from '@/storage/shelf';
+import { freePort } from '../../../../dev/server/ports';
+import { createTestDatabase } from '../../../../server/test/database';
+import { newFlow } from '../../../../server/test/flows';
+import { startMailbox } from '../../../../server/test/mailbox';
+import { signInDirectly } from '../../../../server/test/users';
+import { createPush } from '../push';
+import { disk, phone, resetPhone, runBackgroundTasks, tap } from './fakePhone';
+
+vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('react-native', async () => (await import('./fakePhone')).reactNative);
+vi.mock(
+  'expo-localization',
+  async () => (await import('./fakePhone')).localization
+);
+vi.mock(
+  'expo-task-manager',
+  async () => (await import('./fakePhone')).taskManager
+);
+vi.mock(
+  'expo-background-task',
+  async () => (await import('./fakePhone')).backgroundTask
+);
+vi.mock(
+  'expo-notifications',
+  async () => (await import('./fakePhone')).notifications
+);
+
+const PATIENTLY = { timeout: 50_000 };
+
+let database, mailbox, apiUrl, server, coach, student, push;
+
+async function startServer() {
+  server = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      DATABASE_URL: database.url,
+      SMTP_URL: mailbox.url,
+      MAIL_FROM: 'hello@lyrid.test',
+      PUBLIC_URL: apiUrl,
+      HOST: '127.0.0.1',
+      PORT: new URL(apiUrl).port,
+    },
+  });
+  await vi.waitFor(() => fetch(`${apiUrl}/health`), PATIENTLY);
+}
+
+async function killServer() {
+  server.kill('SIGKILL');
+  await once(server, 'exit');
+}
+
+async function signIn(tier, name?) {
+  const { token, profile } = await signInDirectly(database.pool, tier, {
+    name,
+  });
+  return { ...createApi({ apiUrl, token }), email: profile.email };
+}
+
+function launchApp() {
+  push = createPush({
+    platform: 'android',
+    shelf: phoneShelf(disk),
+    connect: async () => student,
+  });
+}
+
+async function share(title, email = student.email) {
+  const flow = await coach.createFlow(newFlow({ title }));
+  return coach.shareFlow(flow.id, email);
+}
+
+const shownTitles = () => phone.shown.map(({ content }) => content.body);
+
+beforeAll(async () => {
+  database = await createTestDatabase();
+  mailbox = await startMailbox();
+  apiUrl = `http://127.0.0.1:${await freePort()}`;
+  await startServer();
+});
+
+afterAll(async () => {
+  await killServer();
+  await mailbox.close();
+  await database.drop();
+});
+
+beforeEach(async () => {
+  coach = await signIn('premium', 'Coach');
+  student = await signIn('free');
+  launchApp();
+  await student.registerDevice(await push.register());
+});
+
+afterEach(resetPhone);
+
+test('a push shows once when the server restarts between the share and its collection', async () => {
+  await share('Showcase');
+  await killServer();
+  expect(await runBackgroundTasks()).toEqual(['failed']);
+  await startServer();
+
+  await runBackgroundTasks();
+  launchApp();
+  await runBackgroundTasks();
+
+  expect(phone.shown).toMatchObject([
+    { content: { title: 'Coach shared a flow', body: 'Showcase' } },
+  ]);
+  expect(phone.channels.has(phone.shown[0].trigger.channelId)).toBe(true);
+  expect(await student.pushes(false)).toEqual({ pushes: [] });
+});
+
+test('an open app hears a share, which the background check then leaves alone', async () => {
+  const heard = vi.fn();
+  const unsubscribe = push.onReceive(heard);
+
+  const { id } = await share('Showcase');
+  await vi.waitFor(() => expect(heard).toHaveBeenCalled(), PATIENTLY);
+  unsubscribe();
+  await runBackgroundTasks();
+
+  expect(heard.mock.calls).toMatchObject([[{ share_id: id }]]);
+  expect(phone.shown).toEqual([]);
+});
+
+test.each([
+  ['el', 'de-DE', 'el'],
+  ['system', 'pt-BR', 'pt'],
+])(
+  'with the setting %s on a %s phone, a notification is in %s',
+  async (language, tag, lng) => {
+    await writeAppearance(phoneShelf(disk), { language, theme: 'system' });
+    phone.languageTag = tag;
+    await share('Showcase');
+
+    await runBackgroundTasks();
+
+    expect(i18n.language).toBe(lng);
+    expect(phone.shown[0].content.title).toBe(
+      i18n.t('push.title', { name: 'Coach', lng })
+    );
+  }
+);
+
+test.each(["Coach's <studio> & co", '{{name}} $t(push.channel)', '$& $1'])(
+  'the name %s is shown as typed',
+  async (name) => {
+    await coach.changeProfile({ display_name: name });
+    await share('Showcase');
+
+    await runBackgroundTasks();
+
+    expect(phone.shown[0].content.title).toBe(`${name} shared a flow`);
+  }
+);
+
+test('after a background check the badge counts the unread shares', async () => {
+  const read = await share('Read');
+  await share('Unread');
+  await runBackgroundTasks();
+  await student.markSeen([read.id]);
+  await share('New');
+
+  await runBackgroundTasks();
+
+  expect(phone.badge).toBe(2);
+});
+
+test('the tap that launched the app opens its share once', async () => {
+  const { id } = await share('Showcase');
+  await runBackgroundTasks();
+  const opened = vi.fn();
+
+  tap(phone.tray[0]);
+  const unsubscribe = push.onOpen(opened);
+  // The system may also tell the listener.
+  tap(phone.tray[0]);
+  unsubscribe();
+  push.onOpen(opened);
+
+  expect(opened.mock.calls).toEqual([[id]]);
+});
+
+test('signing out empties the tray and the badge, and ends the background check', async () => {
+  await share('Showcase');
+  await runBackgroundTasks();
+
+  await push.unregister();
+
+  expect(phone).toMatchObject({ tray: [], badge: 0 });
+  expect(await runBackgroundTasks()).toEqual([]);
+});
+
+test('the next person gets nothing meant for someone who signed out offline', async () => {
+  const last = student;
+  await share('Waiting for the last');
+  await push.unregister();
+
+  student = await signIn('free');
+  await student.registerDevice(await push.register());
+  await share('Sent later to the last', last.email);
+  await share('For the next');
+  await runBackgroundTasks();
+
+  expect(shownTitles()).toEqual(['For the next']);
+});
+
+test('a phone that has never been asked gets a token only after the prompt', async () => {
+  phone.permission = { status: 'denied', canAskAgain: true };
+  expect(await push.register()).toBeNull();
+  expect(await push.permission()).toBe('askable');
+
+  expect(await push.requestPermission()).toBe('granted');
+  expect(await push.register()).toMatchObject({ platform: 'android' });
+});
+
+test('with permission withdrawn a share reaches only the inbox', async () => {
+  phone.permission = { status: 'denied', canAskAgain: false };
+  await share('Showcase');
+
+  await runBackgroundTasks();
+
+  expect(await push.permission()).toBe('denied');
+  expect(phone.shown).toEqual([]);
+  expect((await student.inbox()).shares).toHaveLength(1);
+});
