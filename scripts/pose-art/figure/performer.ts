@@ -64,7 +64,7 @@ const OUTFITS: Outfit[] = [
   { cut: 'unitard', top: '#DC3550', leggings: '#DC3550', trim: '#FBE4E8' },
   { cut: 'unitard', top: '#22B59C', leggings: '#22B59C', trim: '#E2F8F1' },
   { cut: 'unitard', top: '#5C9AF2', leggings: '#5C9AF2', trim: '#EAF2FE' },
-  { cut: 'unitard', top: '#F5675F', leggings: '#F5675F', trim: '#FEEDE8' },
+  { cut: 'unitard', top: '#EA66B4', leggings: '#EA66B4', trim: '#FDEAF5' },
 ];
 
 export interface Performer {
