@@ -28,12 +28,17 @@ function permissionPrompts(): ExpoConfig['locales'] {
       const locale = JSON.parse(readFileSync(path.join(LOCALES, file), 'utf8'));
       const prompts = { ...english.permissions, ...locale.permissions };
       const ios = {
-        NSPhotoLibraryUsageDescription: prompts.photos,
-        NSCameraUsageDescription: prompts.camera,
+        NSPhotoLibraryUsageDescription: escapeQuotes(prompts.photos),
+        NSCameraUsageDescription: escapeQuotes(prompts.camera),
       };
       return [path.basename(file, '.json'), { ios }];
     })
   );
+}
+
+/** Expo writes a prompt between double quotes just as it is. */
+function escapeQuotes(text: string): string {
+  return text.replace(/["\\]/g, '\\$&');
 }
 
 const plugins: NonNullable<ExpoConfig['plugins']> = [
