@@ -1,3 +1,5 @@
+import { REFUSAL_STATUS, type RefusalCode } from '@/rules/refusals';
+
 interface Answer<Body> {
   status: number;
   headers: Headers;
@@ -62,4 +64,9 @@ async function readBody(response: Response): Promise<unknown> {
   if (type.startsWith('application/json')) return response.json();
   if (type.startsWith('text/')) return response.text();
   return Buffer.from(await response.arrayBuffer());
+}
+
+/** What an answer that refuses with this code matches. */
+export function refusal(code: RefusalCode): object {
+  return { status: REFUSAL_STATUS[code], body: { code } };
 }

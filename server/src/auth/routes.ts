@@ -34,8 +34,7 @@ export async function signInRoutes(
 
   app.post('/auth/magic-link', async (request, reply) => {
     const { email, language } = magicLinkSchema.parse(request.body);
-    const client = clientOf(request);
-    await linksPerClient.spend(client);
+    await linksPerClient.spend(clientOf(request));
     await linksPerAddress.spend(email);
 
     const code = await issueCode(pool, email);

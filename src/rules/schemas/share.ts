@@ -1,10 +1,14 @@
 import * as z from 'zod';
-import { email, id } from './fields';
+import { email, id, refuse } from './fields';
 import type { SharedFlow } from './flow';
+
+const SEEN_AT_ONCE = 10_000;
 
 export const newShareSchema = z.object({ recipient_email: email });
 
-export const seenSharesSchema = z.object({ ids: z.array(id) });
+export const seenSharesSchema = z.object({
+  ids: z.array(id).max(SEEN_AT_ONCE, refuse('too_large')),
+});
 
 export const shareCopySchema = z.object({ id });
 
