@@ -7,6 +7,7 @@ import {
   writeAppearance,
   type Appearance,
 } from '@/storage/appearance';
+import { readDismissed, writeDismissed } from '@/storage/dismissed';
 import type { Shelf } from '@/storage/shelf';
 import type { Account } from '@/sync/account';
 import { NO_DATA, type AccountData } from '@/sync/accountData';
@@ -20,7 +21,7 @@ interface PreferencesState extends Appearance {
 /** What this phone remembers of its look. It is read before the first screen, so nothing flashes. */
 export interface Preferences {
   state: StoreApi<PreferencesState>;
-  /** Takes the language and theme from the account, now and as they change. */
+  /** Takes the language and theme from this account alone, now and as they change. */
   follow: (account: Account) => void;
   dismiss: (name: string) => void;
 }
@@ -28,8 +29,7 @@ export interface Preferences {
 export async function openPreferences(shelf: Shelf): Promise<Preferences> {
   const appearance =
     (await readAppearance(shelf).catch(showStorageFault)) ?? SYSTEM_APPEARANCE;
-  const dismissed =
-    (await shelf.read<string[]>('dismissed').catch(showStorageFault)) ?? [];
+  const dismissed = (await readDismissed(shelf).catch(showStorageFault)) ?? [];
   const state = createStore<PreferencesState>(() => ({
     ...appearance,
     dismissed,
@@ -47,16 +47,19 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
     writeAppearance(shelf, { language, theme }).catch(showStorageFault);
   }
 
+  let unfollow: (() => void) | undefined;
+
   return {
     state,
     follow(account) {
+      unfollow?.();
       adopt(account.shown.getState());
-      account.shown.subscribe(adopt);
+      unfollow = account.shown.subscribe(adopt);
     },
     dismiss(name) {
       const names = [...state.getState().dismissed, name];
       state.setState({ dismissed: names });
-      shelf.write('dismissed', names).catch(showStorageFault);
+      writeDismissed(shelf, names).catch(showStorageFault);
     },
   };
 }

@@ -9,6 +9,7 @@ import type { SignedIn } from '@/rules/schemas/signIn';
 import type { Services } from '@/services/types';
 import { createSessionStore, type StoredSession } from '@/storage/sessionStore';
 import { phoneShelf, userShelf } from '@/storage/shelf';
+import { takeTurns } from '@/storage/turns';
 import type { Disk } from '@/storage/types';
 import { openAccount, type Account } from '@/sync/account';
 import { openClock } from '@/sync/clock';
@@ -47,6 +48,8 @@ export async function openSession(
   const state = createStore<{ user: SignedInUser | null }>(() => ({
     user: null,
   }));
+  // Two changes of user at once could pair one user's edits with the other's token.
+  const inTurn = takeTurns();
 
   async function enter(
     { userId, token }: StoredSession,
@@ -56,11 +59,12 @@ export async function openSession(
       api: createApi({
         ...connection,
         token,
-        onSignedOut: () => expire(account),
+        onSignedOut: () => void inTurn(() => expire(account)),
       }),
       clock,
       shelf: userShelf(disk, userId),
       phoneShelf: phone,
+      storeReceipt: () => services.billing.getEntitlement(),
       onRefusal: (refusal) =>
         showToast({
           kind: 'problem',
@@ -69,43 +73,61 @@ export async function openSession(
         }),
       onStorageFault: showStorageFault,
     });
-    if (me) await account.cache.update('me', () => me);
+    if (me) await account.cache.put('me', me);
     preferences.follow(account);
     state.setState({ user: { userId, account } });
   }
 
-  /** Unsent edits and drafts stay, for when the same user signs in here again. */
-  async function leave(): Promise<void> {
-    const { user } = state.getState();
-    if (!user) return;
-    user.account.close();
+  /** With `forgetCache`, edits and drafts wait for the same user to sign in here again. */
+  async function leave(
+    account: Account,
+    forget: () => Promise<void>
+  ): Promise<void> {
+    account.close();
     state.setState({ user: null });
     const steps = [
       sessions.clear(),
-      user.account.forgetCache(),
+      forget(),
       services.push.unregister(),
       services.pictures.forgetAll(),
     ];
     await Promise.all(steps.map((step) => step.catch(showStorageFault)));
   }
 
-  function expire(account: Account): void {
+  async function expire(account: Account): Promise<void> {
     // A late 401 for an earlier session must not end this one.
     if (state.getState().user?.account !== account) return;
     showFailure(new Refusal('signed_out'));
-    void leave();
+    await leave(account, account.forgetCache);
   }
 
   async function signOut(): Promise<void> {
+    const account = state.getState().user?.account;
+    if (!account) return;
     // Offline the server is not told. Its session then expires, with the token erased.
-    state
-      .getState()
-      .user?.account.api.signOut()
-      .catch(() => {});
-    await leave();
+    account.api.signOut().catch(() => {});
+    await leave(account, account.forgetCache);
   }
 
-  const stored = await sessions.read();
+  async function signIn({ token, ...me }: SignedIn): Promise<void> {
+    await signOut();
+    const session = { userId: me.profile.id, token };
+    await sessions.write(session).catch(showStorageFault);
+    await enter(session, me);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    // Read before its turn comes, by when someone else may have signed in.
+    const account = state.getState().user?.account;
+    await inTurn(async () => {
+      if (!account || state.getState().user?.account !== account)
+        throw new Refusal('signed_out');
+      await account.api.deleteAccount();
+      await leave(account, account.forgetAll);
+    });
+  }
+
+  const stored = await sessions.read().catch(showStorageFault);
   if (stored) await enter(stored);
 
   return {
@@ -113,19 +135,8 @@ export async function openSession(
     preferences,
     publicApi: createApi(connection),
     publicQueries: createQueryClient(),
-    signOut,
-    async signIn({ token, ...me }) {
-      await signOut();
-      const session = { userId: me.profile.id, token };
-      await sessions.write(session).catch(showStorageFault);
-      await enter(session, me);
-    },
-    async deleteAccount() {
-      const { user } = state.getState();
-      if (!user) return;
-      await user.account.api.deleteAccount();
-      await leave();
-      await userShelf(disk, user.userId).clear().catch(showStorageFault);
-    },
+    signIn: (signedIn) => inTurn(() => signIn(signedIn)),
+    signOut: () => inTurn(signOut),
+    deleteAccount,
   };
 }

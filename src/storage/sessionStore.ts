@@ -36,8 +36,11 @@ export function createSessionStore(
       await disk.setItem(USER_KEY, userId);
     },
     async clear() {
-      await disk.multiRemove([USER_KEY]);
-      await secrets.remove(TOKEN_KEY);
+      // Either is enough to sign out, so neither waits on the other.
+      await Promise.all([
+        disk.multiRemove([USER_KEY]),
+        secrets.remove(TOKEN_KEY),
+      ]);
     },
   };
 }

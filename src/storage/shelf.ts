@@ -1,3 +1,4 @@
+import { takeTurns } from './turns';
 import type { Disk } from './types';
 
 /** Raise it, and migrate in `read`, whenever a stored shape changes. */
@@ -13,14 +14,17 @@ interface Envelope {
   pieces?: string[];
 }
 
-/** Named JSON values of any size. Every method rejects when the disk fails. */
+/** Named JSON values of any size. A method rejects when the disk fails. */
 export interface Shelf {
   read: <Value>(name: string) => Promise<Value | undefined>;
   write: (name: string, value: unknown) => Promise<void>;
   remove: (name: string) => Promise<void>;
   /** The stored names that start with `folder`. */
   list: (folder: string) => Promise<string[]>;
-  clear: () => Promise<void>;
+  /** Tries again each write that failed and is still the latest. It never rejects. */
+  retryWrites: () => Promise<void>;
+  /** Removes everything for good: later writes to this shelf are dropped. */
+  destroy: () => Promise<void>;
 }
 
 /** What belongs to the phone, whoever is signed in. */
@@ -33,23 +37,27 @@ export function userShelf(disk: Disk, userId: string): Shelf {
 }
 
 function createShelf(disk: Disk, prefix: string): Shelf {
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  // An older write must never land on a newer one.
+  const inTurn = takeTurns();
+  const unwritten = new Map<string, unknown>();
+  let destroyed = false;
 
-  // One step at a time, so that an older write never lands on a newer one.
-  function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(step, step);
-    lastTurn = turn;
-    return turn;
+  async function store(name: string, value: unknown): Promise<void> {
+    if (destroyed) return;
+    unwritten.set(name, value);
+    await write(disk, prefix + name, value);
+    unwritten.delete(name);
   }
 
   return {
     read: <Value>(name: string) =>
       inTurn(() => read(disk, prefix + name) as Promise<Value | undefined>),
-    write: (name, value) => inTurn(() => write(disk, prefix + name, value)),
+    write: (name, value) => inTurn(() => store(name, value)),
     remove: (name) =>
-      inTurn(() =>
-        removeWhere(disk, (key) => key.split('#')[0] === prefix + name)
-      ),
+      inTurn(() => {
+        unwritten.delete(name);
+        return removeWhere(disk, (key) => key.split('#')[0] === prefix + name);
+      }),
     list: (folder) =>
       inTurn(async () =>
         (await disk.getAllKeys())
@@ -58,8 +66,17 @@ function createShelf(disk: Disk, prefix: string): Shelf {
           )
           .map((key) => key.slice(prefix.length))
       ),
-    clear: () =>
-      inTurn(() => removeWhere(disk, (key) => key.startsWith(prefix))),
+    retryWrites: () =>
+      inTurn(async () => {
+        // Each was reported when it first failed.
+        for (const [name, value] of unwritten)
+          await store(name, value).catch(() => {});
+      }),
+    destroy: () =>
+      inTurn(() => {
+        destroyed = true;
+        return removeWhere(disk, (key) => key.startsWith(prefix));
+      }),
   };
 }
 
@@ -89,9 +106,21 @@ async function write(disk: Disk, key: string, value: unknown): Promise<void> {
   } else {
     const numbers = oldPieces.map((piece) => Number(piece.split('#')[1]));
     const firstFree = Math.max(0, ...numbers) + 1;
-    const pieces: string[] = [];
+    await writePieces(disk, key, json, firstFree);
+  }
+  if (oldPieces.length > 0) await disk.multiRemove(oldPieces);
+}
+
+async function writePieces(
+  disk: Disk,
+  key: string,
+  json: string,
+  firstNumber: number
+): Promise<void> {
+  const pieces: string[] = [];
+  try {
     for (const text of split(json)) {
-      const piece = `${key}#${firstFree + pieces.length}`;
+      const piece = `${key}#${firstNumber + pieces.length}`;
       await disk.setItem(piece, text);
       pieces.push(piece);
     }
@@ -99,8 +128,11 @@ async function write(disk: Disk, key: string, value: unknown): Promise<void> {
       key,
       JSON.stringify({ version: FORMAT_VERSION, pieces })
     );
+  } catch (error) {
+    // Left behind, they would take the last of the room that edits need.
+    await removeWhere(disk, (stored) => pieces.includes(stored));
+    throw error;
   }
-  if (oldPieces.length > 0) await disk.multiRemove(oldPieces);
 }
 
 /** Never cuts inside an emoji: half of one does not survive being stored as UTF-8. */

@@ -1,17 +1,22 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
 import type { Refusal } from '@/rules/refusals';
 import type { FlowContent } from '@/rules/schemas/flow';
+import type { Billing } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';
 import { TOPICS, type AccountData, type Topic } from './accountData';
 import { createActions, type Actions } from './actions';
 import { applyEdit } from './applyEdit';
-import { CACHE_FOLDER, openCache, type Cache } from './cache';
+import { openCache, type Cache } from './cache';
 import type { Clock } from './clock';
 import { deliver } from './deliver';
 import { openDrafts, type Drafts } from './drafts';
-import type { Edit } from './edit';
+import { lastSaved, type Edit } from './edit';
 import { openQueue, type Queue } from './queue';
 
 interface AccountOptions {
@@ -21,6 +26,7 @@ interface AccountOptions {
   shelf: Shelf;
   /** Holds the catalog, which is the same for everyone. */
   phoneShelf: Shelf;
+  storeReceipt: Billing['getEntitlement'];
   onRefusal: (refusal: Refusal) => void;
   onStorageFault: (error: unknown) => void;
 }
@@ -43,6 +49,8 @@ export interface Account {
   close: () => void;
   /** Takes the user's cached data off the disk. Edits and drafts stay. */
   forgetCache: () => Promise<void>;
+  /** Takes all of the user's off the disk, and stores nothing more. */
+  forgetAll: () => Promise<void>;
 }
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
@@ -64,10 +72,11 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   async function onRefused(edit: Edit, refusal: Refusal): Promise<void> {
     if (edit.kind === 'progress' && edit.change.note) {
-      await noteDrafts.keep(edit.change.pose_id, edit.change.note);
+      await noteDrafts.rescue(edit.change.pose_id, edit.change.note);
     }
     if (edit.kind === 'createFlow' || edit.kind === 'changeFlow') {
-      await flowDrafts.keep(edit.flow.id, edit.flow);
+      const flow = lastSaved(waitingEdits(), edit.flow.id);
+      if (flow) await flowDrafts.rescue(flow.id, flow);
     }
     onRefusal(refusal);
     // The phone allowed it, so what it knows of the plan or the flow is out of date.
@@ -76,15 +85,17 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   const queue = await openQueue({
     shelf,
-    deliver: (edit) => deliver(edit, api, cache),
+    deliver: (edit) => deliver(edit, api, cache, options.storeReceipt),
     onRefused,
     onStorageFault,
   });
 
+  function waitingEdits(): Edit[] {
+    return queue.state.getState().waiting.map(({ edit }) => edit);
+  }
+
   function current(): AccountData {
-    return queue.state
-      .getState()
-      .waiting.reduce((data, { edit }) => applyEdit(data, edit), cache.data());
+    return waitingEdits().reduce(applyEdit, cache.data());
   }
 
   const shown = createStore(current);
@@ -93,6 +104,15 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     shown.setState(replaceEqualDeep(shown.getState(), current()), true);
   cache.onChange(show);
   queue.state.subscribe(show);
+
+  // Being back online or in front cuts short a wait of up to a minute.
+  function resume(isBack: boolean): void {
+    if (!isBack) return;
+    void queue.flush();
+    void phoneShelf.retryWrites();
+  }
+  const stops: (() => void)[] = [];
+  let closed = false;
 
   return {
     api,
@@ -104,6 +124,11 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     flowDrafts,
     actions: createActions(queue.add, shown.getState, clock),
     connect() {
+      if (closed) return;
+      stops.push(
+        onlineManager.subscribe(resume),
+        focusManager.subscribe(resume)
+      );
       cache.keepFresh();
       void queue.flush();
     },
@@ -119,12 +144,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       );
     },
     close() {
+      closed = true;
+      for (const stop of stops) stop();
       queue.close();
       cache.close();
     },
-    async forgetCache() {
-      for (const name of await shelf.list(CACHE_FOLDER))
-        await shelf.remove(name);
-    },
+    forgetCache: cache.forget,
+    forgetAll: shelf.destroy,
   };
 }

@@ -4,7 +4,7 @@ import type { Shelf } from '@/storage/shelf';
 import { NO_DATA, TOPICS, type AccountData, type Topic } from './accountData';
 import { createQueryClient } from './queryClient';
 
-export const CACHE_FOLDER = 'cache/';
+const CACHE_FOLDER = 'cache/';
 
 const REFRESH_MS = 5 * 60_000;
 const REFRESH_AFTER_FAILURE_MS = 20_000;
@@ -25,10 +25,13 @@ export interface Cache {
   client: QueryClient;
   queryOf: (topic: Topic) => TopicQuery;
   data: () => AccountData;
-  /** Puts in what the server just answered. Resolves once that is on disk. */
-  update: <T extends Topic>(
+  /** Puts in a whole topic. Resolves once it is on disk. */
+  put: <T extends Topic>(topic: T, data: AccountData[T]) => Promise<void>;
+  /** Merges in the answer to a request just sent. Resolves once that is on disk. */
+  update: <T extends Topic, Answer>(
     topic: T,
-    change: (data: AccountData[T]) => AccountData[T]
+    request: Promise<Answer>,
+    merge: (data: AccountData[T], answer: Answer) => AccountData[T]
   ) => Promise<void>;
   /** Fetches the topic anew, in the background. */
   refetch: (topic: Topic) => void;
@@ -36,6 +39,8 @@ export interface Cache {
   /** Fetches each topic now, and again on reconnecting or returning to the app. */
   keepFresh: () => void;
   close: () => void;
+  /** Takes the user's data off the disk. The catalog stays. */
+  forget: () => Promise<void>;
 }
 
 export async function openCache({
@@ -102,6 +107,14 @@ export async function openCache({
     void client.refetchQueries({ queryKey: [topic], type: 'active' });
   }
 
+  async function put<T extends Topic>(
+    topic: T,
+    data: AccountData[T]
+  ): Promise<void> {
+    client.setQueryData([topic], data);
+    await onDisk.get(topic)?.written;
+  }
+
   await Promise.all(TOPICS.map(restore));
   onChange(() => TOPICS.forEach(persist));
 
@@ -110,6 +123,7 @@ export async function openCache({
     queryOf,
     refetch,
     onChange,
+    put,
     data: () => ({
       me: get('me'),
       catalog: get('catalog'),
@@ -117,17 +131,23 @@ export async function openCache({
       flows: get('flows'),
       inbox: get('inbox'),
     }),
-    async update(topic, change) {
+    async update(topic, request, merge) {
       const queryKey = [topic];
+      const before = get(topic);
+      const answer = await request;
+
       const state = client.getQueryState(queryKey);
+      // What was fetched while the answer was on its way may be newer than it.
+      const overtaken = get(topic) !== before;
       const owesFetch =
         state?.fetchStatus !== 'idle' || state.status !== 'success';
 
       // A fetch that began before the edit would bring the old row back.
       await client.cancelQueries({ queryKey });
-      client.setQueryData(queryKey, change(get(topic)));
-      if (owesFetch) refetch(topic);
-      await onDisk.get(topic)?.written;
+      // One row must not pass for the whole of a topic that has yet to load.
+      if (client.getQueryData(queryKey))
+        await put(topic, merge(get(topic), answer));
+      if (overtaken || owesFetch) refetch(topic);
     },
     keepFresh() {
       for (const topic of TOPICS) {
@@ -142,6 +162,11 @@ export async function openCache({
     close() {
       for (const stop of stops) stop();
       void client.cancelQueries();
+    },
+    async forget() {
+      const own = TOPICS.filter((topic) => topic !== 'catalog');
+      for (const topic of own)
+        await shelfOf(topic).remove(CACHE_FOLDER + topic);
     },
   };
 }

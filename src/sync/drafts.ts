@@ -7,6 +7,8 @@ export interface Drafts<Draft> {
   /** By the id of the pose or flow. */
   state: StoreApi<Record<string, Draft>>;
   keep: (id: string, draft: Draft) => Promise<void>;
+  /** Keeps refused writing, unless there is a draft: that was written since. */
+  rescue: (id: string, draft: Draft) => Promise<void>;
   discard: (id: string) => void;
 }
 
@@ -22,11 +24,16 @@ export async function openDrafts<Draft>(
     )
   );
 
+  async function keep(id: string, draft: Draft): Promise<void> {
+    state.setState({ [id]: draft });
+    await shelf.write(folder + id, draft).catch(onStorageFault);
+  }
+
   return {
     state,
-    async keep(id, draft) {
-      state.setState({ [id]: draft });
-      await shelf.write(folder + id, draft).catch(onStorageFault);
+    keep,
+    async rescue(id, draft) {
+      if (state.getState()[id] === undefined) await keep(id, draft);
     },
     discard(id) {
       const { [id]: discarded, ...others } = state.getState();

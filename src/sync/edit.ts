@@ -44,6 +44,16 @@ export function supersedes(newer: Edit, older: Edit): boolean {
   return false;
 }
 
+/** The flow as the last of these edits saved it, unless one of them deletes it. */
+export function lastSaved(edits: Edit[], flowId: string): Flow | undefined {
+  let saved: Flow | undefined;
+  for (const edit of edits) {
+    if (edit.kind === 'deleteFlow' && edit.flowId === flowId) return undefined;
+    if ('flow' in edit && edit.flow.id === flowId) saved = edit.flow;
+  }
+  return saved;
+}
+
 function hasFieldsOf(newer: object, older: object): boolean {
   return Object.keys(older).every((field) => field in newer);
 }

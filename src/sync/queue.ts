@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Refusal, REFUSAL_STATUS } from '@/rules/refusals';
+import type { Refusal } from '@/rules/refusals';
 import { readFolder } from '@/storage/readFolder';
 import type { Shelf } from '@/storage/shelf';
 import { supersedes, type Edit } from './edit';
+import { isFinal } from './verdicts';
 
 /** One entry an edit, numbered in order, so that damage to one spares the rest. */
 const FOLDER = 'edits/';
@@ -12,7 +13,9 @@ const LONGEST_RETRY_MS = 60_000;
 interface Entry {
   name: string;
   edit: Edit;
-  stored?: Promise<unknown>;
+  /** Names of the outdated entries that stay on disk until this one is safe. */
+  replaces: string[];
+  stored?: Promise<void>;
 }
 
 interface QueueState {
@@ -46,7 +49,7 @@ export async function openQueue({
 }: QueueOptions): Promise<Queue> {
   const numberOf = (name: string): number => Number(name.slice(FOLDER.length));
   const restored = [...(await readFolder<Edit>(shelf, FOLDER, onStorageFault))]
-    .map(([name, edit]) => ({ name, edit }))
+    .map(([name, edit]): Entry => ({ name, edit, replaces: [] }))
     .sort((a, b) => numberOf(a.name) - numberOf(b.name));
   const state = createStore<QueueState>(() => ({
     waiting: restored,
@@ -62,18 +65,27 @@ export async function openQueue({
   function add(edit: Edit): void {
     const { waiting } = state.getState();
     const outdated = waiting.filter((entry) => supersedes(edit, entry.edit));
-    const name = FOLDER + ++lastNumber;
+    const entry: Entry = {
+      name: FOLDER + ++lastNumber,
+      edit,
+      replaces: outdated.flatMap(({ replaces, name }) => [...replaces, name]),
+    };
     // On a full disk the edit still goes out: the server is then its only safe place.
-    const stored = shelf
-      .write(name, edit)
-      .then(() =>
-        Promise.all(outdated.map((entry) => shelf.remove(entry.name)))
-      )
-      .catch(onStorageFault);
+    entry.stored = store(entry).catch(onStorageFault);
 
-    const kept = waiting.filter((entry) => !outdated.includes(entry));
-    state.setState({ waiting: [...kept, { name, edit, stored }] });
+    const kept = waiting.filter((other) => !outdated.includes(other));
+    state.setState({ waiting: [...kept, entry] });
     void flush();
+  }
+
+  async function store(entry: Entry): Promise<void> {
+    await shelf.write(entry.name, entry.edit);
+    await removeAll(entry.replaces);
+    entry.replaces = [];
+  }
+
+  async function removeAll(names: string[]): Promise<void> {
+    for (const name of names) await shelf.remove(name);
   }
 
   /** A purchase goes first, since the edits that wait may need Premium. */
@@ -86,6 +98,7 @@ export async function openQueue({
   /** Rejects when the server gave no verdict, and the edit must wait. */
   async function settle(entry: Entry): Promise<void> {
     await entry.stored;
+    if (closed) return;
     try {
       await deliver(entry.edit);
     } catch (error) {
@@ -95,7 +108,9 @@ export async function openQueue({
     }
     if (closed) return;
 
-    await shelf.remove(entry.name).catch(onStorageFault);
+    await removeAll([...entry.replaces, entry.name]).catch(onStorageFault);
+    // On a full disk, that has made room for the edit's draft or answer.
+    await shelf.retryWrites();
     state.setState(({ waiting }) => ({
       waiting: waiting.filter((other) => other !== entry),
       failures: 0,
@@ -122,7 +137,7 @@ export async function openQueue({
   async function flush(): Promise<void> {
     clearTimeout(retry);
     if (nextEntry()) sending ??= sendAll();
-    await sending;
+    await Promise.all([sending, shelf.retryWrites()]);
   }
 
   function close(): void {
@@ -131,11 +146,4 @@ export async function openQueue({
   }
 
   return { state, add, flush, close };
-}
-
-/** Being signed out or too fast passes, as do the server's own faults. */
-function isFinal(error: unknown): error is Refusal {
-  if (!(error instanceof Refusal)) return false;
-  const status: number = REFUSAL_STATUS[error.code];
-  return status < 500 && status !== 401 && status !== 429;
 }

@@ -1,0 +1,42 @@
+import { afterAll, onTestFinished } from 'vitest';
+import type { Tier } from '@/rules/schemas/account';
+import type { Progress } from '@/rules/schemas/progress';
+import { startTestApi, type TestUser } from '../../../server/test/api';
+import { createFlow, itemsOf, shareFlow } from '../../../server/test/flows';
+import { startPhone, type PhoneOptions } from './phone';
+import { receipts } from './receipts';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** The real API for one test file, and phones that last for one test. */
+export async function openStudio() {
+  const api = await startTestApi({ services: { receipts } });
+  afterAll(() => api.close());
+
+  async function phoneOf(user: TestUser, options?: PhoneOptions) {
+    const phone = await startPhone(api.url, user, options);
+    onTestFinished(() => phone.close());
+    return phone;
+  }
+
+  async function member(tier: Tier = 'premium', options?: PhoneOptions) {
+    const user = await api.signIn(tier);
+    return { user, phone: await phoneOf(user, options) };
+  }
+
+  async function shareWith({ email }: TestUser) {
+    const coach = await api.signIn('premium', { name: 'Coach' });
+    const items = itemsOf(api.poses.mermaid);
+    const flow = await createFlow(coach, { title: 'Homework', items });
+    return { coach, share: await shareFlow(coach, flow.id, email) };
+  }
+
+  return { api, pose: api.poses.mermaid.id, phoneOf, member, shareWith };
+}
+
+/** The server's rows, by pose. */
+export async function progressOf(user: TestUser) {
+  const { body } = await user.get<{ progress: Progress[] }>('/progress');
+  return Object.fromEntries(body.progress.map((row) => [row.pose_id, row]));
+}
