@@ -19,27 +19,33 @@ export function createMemoryDisk(stored: Record<string, string> = {}) {
   const keysWith = (part: string) =>
     [...entries.keys()].filter((key) => key.includes(part));
 
+  let calls = 0;
+  function begin() {
+    calls += 1;
+    return nextTurn();
+  }
+
   const disk: Disk = {
     async getItem(key) {
-      await nextTurn();
+      await begin();
       if (unreadable.has(key)) throw new Error('disk I/O error');
       if (sizeOf(entries.get(key)) > LARGEST_READABLE)
         throw new Error('Row too big to fit into CursorWindow');
       return entries.get(key) ?? null;
     },
     async setItem(key, value) {
-      await nextTurn();
+      await begin();
       if (used() - sizeOf(entries.get(key)) + sizeOf(value) > capacity)
         throw new Error('database or disk is full');
       entries.set(key, Buffer.from(value).toString());
       writes.push(key);
     },
     async getAllKeys() {
-      await nextTurn();
+      await begin();
       return [...entries.keys()].sort();
     },
     async multiRemove(keys) {
-      await nextTurn();
+      await begin();
       if (keys.length === 0) throw new Error('Invalid key');
       for (const key of keys) entries.delete(key);
     },
@@ -51,6 +57,10 @@ export function createMemoryDisk(stored: Record<string, string> = {}) {
     unreadable,
     writes,
     keysWith,
+    /** Resolves once the app has stopped using the disk. */
+    async idle() {
+      for (let seen = -1; seen !== calls; await nextTurn()) seen = calls;
+    },
     /** Leaves room for only so many more bytes. */
     fill(room = 0) {
       capacity = used() + room;

@@ -99,6 +99,12 @@ export async function startNetwork(apiUrl: string) {
     next(route: string, fate: Fate) {
       planned.set(route, fate);
     },
+    /** Resolves once the next such request has left the phone. It goes no further. */
+    swallow(route: string) {
+      return new Promise<void>((swallowed) => {
+        planned.set(route, () => new Promise(() => swallowed()));
+      });
+    },
     /** Resolves once the API has answered the next such request, with a function that lets the reply through. */
     holdReply(route: string) {
       return new Promise<() => void>((held) => {

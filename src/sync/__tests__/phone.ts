@@ -7,6 +7,7 @@ import type { Billing } from '@/services/types';
 import { createMemoryDisk } from '@/storage/__tests__/memoryDisk';
 import { phoneShelf, userShelf } from '@/storage/shelf';
 import { openAccount, type Account } from '../account';
+import type { Topic } from '../accountData';
 import { openClock } from '../clock';
 import { loseRequest, pass, startNetwork } from './network';
 
@@ -62,6 +63,7 @@ export async function startPhone(
   let account = await launch();
   account.connect();
   await settled(account);
+  await disk.idle();
 
   return {
     network,
@@ -81,6 +83,12 @@ export async function startPhone(
     get waiting() {
       return waitingEdits(account);
     },
+    get noteDrafts() {
+      return account.noteDrafts.state.getState();
+    },
+    get flowDrafts() {
+      return account.flowDrafts.state.getState();
+    },
     setSkew(ms: number) {
       skewMs = ms;
     },
@@ -97,6 +105,16 @@ export async function startPhone(
       account.actions.changeFlow(opened, { ...opened, ...fields });
     },
     settled: () => settled(account),
+    /** Waits for the queue to empty by itself. */
+    allSent: () =>
+      new Promise<void>((sent) => {
+        account.queue.state.subscribe(
+          ({ waiting }) => waiting.length === 0 && sent()
+        );
+      }),
+    /** Fetches without sending first. */
+    refetch: (topic: Topic) =>
+      account.cache.client.refetchQueries({ queryKey: [topic] }),
     goOffline: () => network.always(loseRequest),
     /** Mends the network, sends all that waits and fetches everything. */
     async sync() {
@@ -107,9 +125,8 @@ export async function startPhone(
     },
     /** Kills the app, whatever it has in flight, and opens it from the disk. */
     async restart() {
-      const { waiting } = account.queue.state.getState();
       account.close();
-      for (const { stored } of waiting) await stored;
+      await disk.idle();
       account = await launch();
       account.connect();
     },

@@ -1,0 +1,122 @@
+import { expect, test } from 'vitest';
+import { pass } from './network';
+import { openStudio, progressOf } from './studio';
+
+const { api, pose, member } = await openStudio();
+
+async function offlineWithNote(note: string) {
+  const { user, phone } = await member();
+  phone.goOffline();
+  phone.actions.changeProgress(pose, { note });
+  await phone.settled();
+  return { user, phone };
+}
+
+test('a full disk is reported, and the edit still reaches the server', async () => {
+  const { user, phone } = await member();
+  phone.disk.fill();
+  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  await phone.settled();
+  expect(phone.storageFaults).not.toEqual([]);
+  expect((await progressOf(user))[pose].note).toBe('Hips up');
+});
+
+test.each(['waiting', 'sent'])(
+  'a %s edit that a full disk turned away is stored once there is room',
+  async (state) => {
+    const { phone } = await member();
+    if (state === 'waiting') phone.goOffline();
+    phone.disk.fill();
+    phone.actions.changeProgress(pose, { note: 'Hips up' });
+    await phone.settled();
+
+    phone.goOffline();
+    phone.disk.makeRoom();
+    await phone.settled();
+    await phone.restart();
+    expect(phone.shown.progress[pose].note).toBe('Hips up');
+  }
+);
+
+test('on a full disk, the last autosave that fitted outlasts a restart', async () => {
+  const { phone } = await offlineWithNote('Hips');
+  phone.disk.fill();
+  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  await phone.restart();
+  expect(phone.shown.progress[pose].note).toBe('Hips');
+});
+
+test('on a full disk, an old autosave does not come back once a newer one is sent', async () => {
+  const { phone } = await offlineWithNote('Hips');
+  phone.disk.fill();
+  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  await phone.sync();
+  await phone.restart();
+  expect(phone.waiting).toEqual([]);
+});
+
+test('on a full disk, a refused note takes the room that its edit had', async () => {
+  const { user, phone } = await offlineWithNote('Hips up');
+  await api.setTier(user.id, 'lapsed');
+  phone.disk.fill();
+  await phone.sync();
+  await phone.restart();
+  expect(phone.noteDrafts).toEqual({ [pose]: 'Hips up' });
+});
+
+test('a damaged cache is reported, and spares the queue', async () => {
+  const { user, phone } = await offlineWithNote('Hips up');
+  phone.disk.garble('/cache/');
+  await phone.restart();
+  expect(phone.storageFaults).not.toEqual([]);
+
+  await phone.sync();
+  expect((await progressOf(user))[pose].note).toBe('Hips up');
+});
+
+test('a damaged cache is whole again after the next sync', async () => {
+  const { phone } = await member();
+  const before = phone.shown;
+  phone.disk.garble('/cache/');
+  await phone.restart();
+  await phone.sync();
+  phone.goOffline();
+  await phone.restart();
+  expect(phone.shown).toEqual(before);
+});
+
+test('the answer to one edit does not pass for a topic that has yet to load', async () => {
+  const { phone } = await offlineWithNote('Hips up');
+  phone.disk.garble('/cache/progress');
+  await phone.restart();
+  await phone.settled();
+  phone.network.next('PUT /progress', pass);
+  await phone.settled();
+
+  expect(phone.waiting).toEqual([]);
+  expect(phone.account.cache.client.getQueryData(['progress'])).toBeUndefined();
+});
+
+test('a damaged edit is reported, and spares the others', async () => {
+  const { phone } = await offlineWithNote('Hips up');
+  phone.createFlow();
+  phone.disk.garble('/edits/1');
+  await phone.restart();
+  expect(phone.storageFaults).toHaveLength(1);
+  expect(phone.waiting).toMatchObject([{ kind: 'createFlow' }]);
+});
+
+test('an unreadable edit is reported, and is there once the disk reads it again', async () => {
+  const { phone } = await offlineWithNote('Hips up');
+  phone.disk.unreadable.add(phone.disk.keysWith('/edits/')[0]);
+  await phone.restart();
+  expect(phone.storageFaults).toHaveLength(1);
+
+  phone.createFlow();
+  phone.disk.unreadable.clear();
+  await phone.restart();
+  expect(phone.waiting.map(({ kind }) => kind)).toEqual([
+    'progress',
+    'createFlow',
+  ]);
+});
