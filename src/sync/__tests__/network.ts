@@ -22,7 +22,9 @@ export type Fate = (forward: () => Promise<Reply>) => Promise<Reply | void>;
 
 export const pass: Fate = (forward) => forward();
 export const loseRequest: Fate = async () => {};
-export const loseReply: Fate = async (forward) => void (await forward());
+export const loseReply: Fate = async (forward) => {
+  await forward();
+};
 export const hang: Fate = () => new Promise(() => {});
 
 /** A page from something other than the API. */
