@@ -13,15 +13,16 @@ import { InboxRow } from '@/components/sharing/InboxRow';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/context/AccountContext';
+import { useInbox } from '@/hooks/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useProfile, useShown } from '@/hooks/useShown';
+import { useProfile } from '@/hooks/useShown';
 import type { ReceivedShare } from '@/rules/schemas/share';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { actions, clock } = useAccount();
   const address = useProfile().email;
-  const shares = useShown((data) => data.inbox);
+  const shares = useInbox();
   const refreshControl = usePullToRefresh();
   const unreadIds = shares
     .filter((share) => !share.seen_at)

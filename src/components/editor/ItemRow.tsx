@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -32,6 +32,7 @@ export const ItemRow = memo(function ItemRow({
   const locked = useIsLocked(pose);
   const startDrag = useReorderableDrag();
   const dragging = useIsActive();
+  const [sliding, setSliding] = useState(false);
 
   const remove = (): void => actions.remove(item.id, name);
   const spokenActions = [
@@ -53,6 +54,8 @@ export const ItemRow = memo(function ItemRow({
       <Swipeable
         renderRightActions={RemoveHint}
         rightThreshold={72}
+        onSwipeableOpenStartDrag={() => setSliding(true)}
+        onSwipeableClose={() => setSliding(false)}
         onSwipeableOpen={remove}
       >
         <View
@@ -63,7 +66,7 @@ export const ItemRow = memo(function ItemRow({
         >
           <Pressable
             role="button"
-            onPress={() => onEditCue(item)}
+            onPress={() => !sliding && onEditCue(item)}
             className="flex-1 flex-row items-center gap-3 p-1.5 active:opacity-70"
           >
             <Text

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInbox } from '@/hooks/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useShown } from '@/hooks/useShown';
 import { EmptyState } from '../EmptyState';
 import { FlowCard } from '../flows/FlowCard';
 import { Users } from '../icons';
@@ -10,7 +10,7 @@ import { List } from '../List';
 
 export function ReceivedFlows(): ReactElement {
   const { t } = useTranslation();
-  const shares = useShown((data) => data.inbox);
+  const shares = useInbox();
 
   return (
     <List

@@ -1,0 +1,35 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import english from '../src/i18n/locales/en.json';
+import { SCENES, stageScene } from './support/scenes';
+import { expect, test } from './support/test';
+
+// Scenes take turns in light and dark: they share one kit, so both palettes get checked.
+for (const [index, [name, scene]] of Object.entries(SCENES).entries()) {
+  test.describe(() => {
+    test.use({
+      colorScheme: index % 2 ? 'light' : 'dark',
+      reducedMotion: 'reduce',
+    });
+
+    test(`axe finds nothing serious in ${name}`, async ({
+      backend,
+      newMember,
+      newPhone,
+    }) => {
+      const { page } = await stageScene(scene, english, {
+        backend,
+        newMember,
+        newPhone,
+      });
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .exclude('[data-testid="dev-overlay"]')
+        .analyze();
+
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+      expect(serious).toEqual([]);
+    });
+  });
+}

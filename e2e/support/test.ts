@@ -1,0 +1,127 @@
+import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { startDevBackend, type DevBackend } from '../../dev/server/backend';
+import type { SwitchPositions } from '../../dev/switches';
+import { issueCode } from '../../server/src/auth/codes';
+import { createBlankDatabase } from '../../server/test/database';
+import { createFlow } from '../../server/test/flows';
+import { createHttpClient, type HttpClient } from '../../server/test/http';
+import { signInDirectly, type Person } from '../../server/test/users';
+import type { Tier } from '../../src/rules/schemas/account';
+import type { Flow, NewFlow } from '../../src/rules/schemas/flow';
+import { PREVIEW_DIRECTORY } from './exportPreview';
+import { Phone } from './phone';
+
+export interface Member extends HttpClient {
+  id: string;
+  email: string;
+  /** Makes a flow of these poses through the API, as her other phone would. */
+  addFlow: (
+    title: string,
+    slugs: string[],
+    more?: Partial<NewFlow>
+  ) => Promise<Flow>;
+}
+
+export interface Fixtures {
+  newMember: (tier: Tier, person?: Person) => Promise<Member>;
+  /** A fresh install, signed in by link if a member is given. */
+  newPhone: (
+    member?: { email: string },
+    switches?: Partial<SwitchPositions>
+  ) => Promise<Phone>;
+}
+
+interface WorkerFixtures {
+  /** Whether the dev overlay is mounted. */
+  overlay: boolean;
+  /** The real API on a throwaway database with the real catalog. */
+  backend: DevBackend;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  overlay: [true, { scope: 'worker', option: true }],
+
+  backend: [
+    async ({ overlay }, provide) => {
+      const database = await createBlankDatabase();
+      const backend = await startDevBackend({
+        databaseUrl: database.url,
+        preview: { directory: PREVIEW_DIRECTORY, overlay },
+      });
+      await provide(backend);
+      await backend.close();
+      await database.drop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  async newMember({ backend }, provide) {
+    const { rows } = await backend.pool.query('SELECT slug, id FROM poses');
+    const poseIds = new Map(rows.map(({ slug, id }) => [slug, id]));
+    const itemOf = (slug: string) => ({
+      id: randomUUID(),
+      pose_id: poseIds.get(slug),
+      cue: null,
+    });
+
+    await provide(async (tier, person) => {
+      const { token, profile } = await signInDirectly(
+        backend.pool,
+        tier,
+        person
+      );
+      const http = createHttpClient(backend.apiUrl, token);
+      return {
+        ...http,
+        id: profile.id,
+        email: profile.email,
+        addFlow: (title, slugs, more) =>
+          createFlow(http, { title, items: slugs.map(itemOf), ...more }),
+      };
+    });
+  },
+
+  async newPhone({ backend, browser }, provide) {
+    const contexts: BrowserContext[] = [];
+    const crashes: Error[] = [];
+
+    await provide(async (member, switches = {}) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const phone = new Phone(await context.newPage(), backend.apiUrl);
+      phone.page.on('pageerror', (error) => crashes.push(error));
+      await context.exposeFunction('recordLink', (url: string) =>
+        phone.openedLinks.push(url)
+      );
+      await context.addInitScript(actAsPhone, switches);
+
+      const route = member
+        ? `/sign-in?code=${await issueCode(backend.pool, member.email)}`
+        : '/';
+      await phone.page.goto(backend.previewUrl + route);
+      if (member) await expect(phone.page.getByRole('tablist')).toBeVisible();
+      return phone;
+    });
+
+    for (const context of contexts) await context.close();
+    // What staff changed in one journey must not reach the next.
+    await backend.pool.query(`
+      UPDATE app_versions SET latest = '1.0.0', min_supported = '1.0.0';
+      UPDATE poses SET published = true WHERE NOT published;
+      DELETE FROM rate_limits`);
+    expect(crashes).toEqual([]);
+  },
+});
+
+/** Runs in the page before the app: sets the stand-ins, and keeps links from leaving this computer. */
+function actAsPhone(switches: Partial<SwitchPositions>) {
+  if (location.protocol !== 'http:') return;
+  localStorage['lyrid-dev/switches'] ??= JSON.stringify(switches);
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => localStorage.offline !== 'true',
+  });
+  window.open = (url) => Reflect.get(window, 'recordLink')(url);
+}
+
+export { expect };
