@@ -30,7 +30,7 @@ import { authorization, createTransport, type Connection } from './transport';
 /** For the whole catalog or a cover on a weak signal, and for held-open requests. */
 const SLOW_TIMEOUT_MS = 90_000;
 
-export interface MediaSource {
+interface MediaSource {
   uri: string;
   headers: Record<string, string>;
 }
