@@ -49,6 +49,7 @@ function printAddresses(backend: DevBackend): void {
     '',
     'Lyrid is starting. Ctrl-C stops everything.',
     row('Browser preview', backend.previewUrl),
+    row('Expo Go', backend.expoGoUrl),
     row('API', backend.apiUrl),
     row('Mailbox', backend.mailboxUrl),
     '',
@@ -81,10 +82,11 @@ async function runExpo(
       cwd: __dirname,
       stdio: 'inherit',
       env: {
-        // With these, Expo asks nothing of the internet.
+        // With these, Expo needs no internet and no account.
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless, it shows no QR code, downloads no debugger and stays off Bonjour.
+        EXPO_UNSTABLE_HEADLESS: String(address === LOOPBACK),
         ...process.env,
         REACT_NATIVE_PACKAGER_HOSTNAME: address,
         EXPO_PUBLIC_API_URL: apiUrl,

@@ -56,7 +56,7 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
-  overlay: { maxHeight: '50%', backgroundColor: GREY },
+  overlay: { maxHeight: '47%', backgroundColor: GREY },
   bar: { minHeight: 24, alignItems: 'center', justifyContent: 'center' },
   barText: { color: WHITE, fontSize: 12, fontWeight: '600' },
   app: { flex: 1 },

@@ -32,6 +32,7 @@ interface DevBackendOptions {
 export interface DevBackend {
   apiUrl: string;
   previewUrl: string;
+  expoGoUrl: string;
   mailboxUrl: string;
   /** Opens the app as the test login, any number of times. */
   loginUrl: (login: TestLogin) => string;
@@ -59,6 +60,7 @@ export async function startDevBackend({
   const appPort = ports.app ?? (await freePort());
   const apiUrl = `http://${network.address}:${apiPort}`;
   const previewUrl = `http://localhost:${appPort}`;
+  const expoGoUrl = `exp://${network.address}:${appPort}`;
 
   const api = await buildApp({
     config: readConfig({
@@ -82,13 +84,13 @@ export async function startDevBackend({
     origin: THIS_COMPUTER,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
-    // Without a remembered preflight, a browser that is offline shows no cached picture.
+    // Spares the preview a preflight before every request.
     maxAge: 7200,
   });
   addMailRoutes(api, mailbox);
   addLoginRoutes(api, pool, {
     previewUrl,
-    expoGoUrl: preview ? undefined : `exp://${network.address}:${appPort}`,
+    expoGoUrl: preview ? undefined : expoGoUrl,
   });
   await api.listen({ host: network.host, port: apiPort });
 
@@ -102,6 +104,7 @@ export async function startDevBackend({
   return {
     apiUrl,
     previewUrl,
+    expoGoUrl,
     mailboxUrl: `${apiUrl}/dev/mail`,
     loginUrl: (login) => `${apiUrl}/dev/login/${login}`,
     mailbox,
