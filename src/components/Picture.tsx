@@ -1,7 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useAccount } from '@/context/AccountContext';
-import { useOnline } from '@/hooks/useOnline';
 
 const FILL: ImageStyle = { width: '100%', height: '100%' };
 
@@ -23,27 +23,31 @@ export const Picture = memo(function Picture({
   fit = 'contain',
 }: PictureProps): ReactElement {
   const { api } = useAccount();
-  const online = useOnline();
-  const [failure, setFailure] = useState<{
-    mediaKey: string;
-    online: boolean;
-  }>();
-  const hasFailed = failure?.mediaKey === mediaKey;
-  const isWorthRetrying = hasFailed && failure.online !== online;
-  const shownKey =
-    hasFailed && !isWorthRetrying ? (fallbackKey ?? mediaKey) : mediaKey;
+  const [failedKey, setFailedKey] = useState<string>();
+  const [attempt, setAttempt] = useState(0);
+  const hasFailed = failedKey === mediaKey;
+  const shownKey = hasFailed ? (fallbackKey ?? mediaKey) : mediaKey;
+
+  useEffect(() => {
+    if (!hasFailed) return undefined;
+    return onlineManager.subscribe((online) => {
+      if (!online) return;
+      setFailedKey(undefined);
+      setAttempt((count) => count + 1);
+    });
+  }, [hasFailed]);
 
   return (
     <Image
       // A new view asks again. The same one would keep its failure.
-      key={isWorthRetrying ? 'retry' : 'first'}
+      key={attempt}
       source={api.media(shownKey)}
       recyclingKey={shownKey}
       cachePolicy="memory-disk"
       contentFit={fit}
       accessible={description !== undefined}
       accessibilityLabel={description ?? ''}
-      onError={() => !hasFailed && setFailure({ mediaKey, online })}
+      onError={() => setFailedKey(mediaKey)}
       style={FILL}
     />
   );

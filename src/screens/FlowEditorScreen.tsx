@@ -9,17 +9,31 @@ import { FlowFields } from '@/components/editor/FlowFields';
 import { ItemList } from '@/components/editor/ItemList';
 import { Header } from '@/components/Header';
 import { Plus } from '@/components/icons';
+import { NotLoaded } from '@/components/NotLoaded';
+import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { showFailure } from '@/context/toast';
 import { afterPickingPoses } from '@/hooks/navigation';
 import { useCoverPicker } from '@/hooks/useCoverPicker';
 import { useFlowForm } from '@/hooks/useFlowForm';
 import { useFlowItems } from '@/hooks/useFlowItems';
+import { useLoadState } from '@/hooks/useLoadState';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 
-/** Save is in the header, where the keyboard never covers it. */
+/** It waits for the flows: without them, an existing flow would open as a blank one. */
 export default function FlowEditorScreen(): ReactElement {
+  const missing = useLoadState(['flows']);
+  if (!missing) return <Editor />;
+  return (
+    <Page>
+      <NotLoaded query={missing} skeleton="rows" />
+    </Page>
+  );
+}
+
+/** Save is in the header, where the keyboard never covers it. */
+function Editor(): ReactElement {
   const { t } = useTranslation();
   const { id, pose } = useLocalSearchParams<{ id: string; pose?: string }>();
   const { form, isNew, hasUnsavedChanges, keepDraft, save, discard } =

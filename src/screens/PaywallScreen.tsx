@@ -39,12 +39,21 @@ export default function PaywallScreen(): ReactElement {
   return (
     <Screen onStage placement="modal">
       <View className="flex-1">
-        <Themed scheme="dark" className="absolute right-2 top-2 z-10">
-          <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+        <Themed
+          scheme="dark"
+          className="absolute right-1 top-1 z-10 rounded bg-stage/60"
+        >
+          <IconButton
+            bare
+            tone="ink"
+            icon={X}
+            label={t('common.close')}
+            onPress={goBack}
+          />
         </Themed>
         <ScrollBody
           hero={
-            <View className="flex-row bg-stage px-4">
+            <View className="flex-row bg-stage px-4 pb-2">
               {ART.map((source, index) => (
                 <Image
                   key={index}

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useLoadState } from '@/hooks/useLoadState';
 import { usePoseFilter } from '@/hooks/usePoseFilter';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Pose } from '@/rules/schemas/pose';
@@ -34,6 +35,7 @@ export function PoseBrowser({
 }: PoseBrowserProps): ReactElement {
   const { t } = useTranslation();
   const { filter, change, applied, matches, help } = usePoseFilter();
+  const loaded = !useLoadState(['catalog']);
   const refreshControl = usePullToRefresh();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
@@ -49,9 +51,11 @@ export function PoseBrowser({
   return (
     <>
       {header(
-        <Announcement variant="small" tone="muted">
-          {t('catalog.count', { count: matches.length })}
-        </Announcement>
+        loaded && (
+          <Announcement variant="small" tone="muted">
+            {t('catalog.count', { count: matches.length })}
+          </Announcement>
+        )
       )}
       <PoseFilters filter={filter} onChange={change} />
       <Loaded topics={['catalog']} skeleton="grid">

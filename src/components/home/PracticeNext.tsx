@@ -12,7 +12,7 @@ import { Picture } from '../Picture';
 import { Section } from '../Section';
 import { MAX_TEXT_SCALE, Text } from '../Text';
 
-const CARD_WIDTH = 148;
+const CARD_WIDTH = 160;
 
 /** The rule gives a newcomer nothing, so she gets the first poses of the catalog instead. */
 export function PracticeNext(): ReactNode {

@@ -61,15 +61,6 @@ export function ShareForm({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button
-        icon={Send}
-        label={t('share.action')}
-        busy={busy}
-        onPress={submit}
-      />
-      {results?.map((result) => (
-        <Result key={result.address} {...result} />
-      ))}
       {recent.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="small" tone="muted">
@@ -93,6 +84,15 @@ export function ShareForm({
           ))}
         </View>
       )}
+      <Button
+        icon={Send}
+        label={t('share.action')}
+        busy={busy}
+        onPress={submit}
+      />
+      {results?.map((result) => (
+        <Result key={result.address} {...result} />
+      ))}
     </View>
   );
 }
