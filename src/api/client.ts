@@ -67,10 +67,7 @@ export interface Api {
   endShare: (id: string) => Promise<void>;
   inbox: () => Promise<{ shares: ReceivedShare[] }>;
   markSeen: (ids: string[]) => Promise<void>;
-  copyShare: (
-    shareId: string,
-    copy: Pick<Flow, 'id' | 'updated_at'>
-  ) => Promise<Flow>;
+  copyShare: (shareId: string, flowId: string) => Promise<Flow>;
   reportShare: (id: string) => Promise<void>;
   blocks: () => Promise<{ blocks: Block[] }>;
   unblock: (id: string) => Promise<void>;
@@ -132,8 +129,8 @@ export function createApi(connection: Connection): Api {
     endShare: (id) => remove(`/shares/${id}`),
     inbox: () => get('/inbox'),
     markSeen: (ids) => post('/inbox/seen', { ids }),
-    copyShare: (shareId, { id, updated_at }) =>
-      post(`/shares/${shareId}/copy`, { id, updated_at }),
+    copyShare: (shareId, flowId) =>
+      post(`/shares/${shareId}/copy`, { id: flowId }),
     reportShare: (id) => post(`/shares/${id}/report`),
     blocks: () => get('/blocks'),
     unblock: (id) => remove(`/blocks/${id}`),

@@ -65,7 +65,7 @@ function send(edit: Edit, api: Api, cache: Cache): Promise<void> {
         (flows) => without(flows, edit.flowId)
       );
     case 'copyShare':
-      return storeFlow(api.copyShare(edit.shareId, edit.flow));
+      return storeFlow(api.copyShare(edit.shareId, edit.flow.id));
     case 'seeShares':
       return cache.update('inbox', api.markSeen(edit.shareIds), (inbox) =>
         withSeen(inbox, edit.shareIds)

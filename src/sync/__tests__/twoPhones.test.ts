@@ -3,7 +3,7 @@ import { flowsOf, itemsOf } from '../../../server/test/flows';
 import type { PhoneOptions } from './phone';
 import { DAY_MS, MINUTE_MS, openStudio, progressOf } from './studio';
 
-const { api, pose, member, phoneOf } = await openStudio();
+const { api, pose, member, phoneOf, shareWith } = await openStudio();
 afterEach(() => void vi.useRealTimers());
 
 const aMinutePasses = () => vi.setSystemTime(Date.now() + MINUTE_MS);
@@ -119,4 +119,18 @@ test('a deletion that arrives after an edit still deletes the flow', async () =>
   second.changeFlow(flowId, { title: 'Showcase' });
   for (const phone of [second, first, second]) await phone.sync();
   expect([first.shown.flows, second.shown.flows]).toEqual([[], []]);
+});
+
+test('a shared flow that is copied and renamed offline keeps its new name', async () => {
+  const { user, phone } = await member();
+  await shareWith(user);
+  await phone.sync();
+  phone.goOffline();
+  const id = crypto.randomUUID();
+  phone.actions.copyShare(phone.shown.inbox[0], id);
+  phone.changeFlow(id, { title: 'My version' });
+
+  aMinutePasses();
+  await phone.sync();
+  expect(await flowsOf(user)).toMatchObject([{ title: 'My version' }]);
 });
