@@ -32,7 +32,9 @@ async function withoutCatalog(
   await expect(page.getByRole('progressbar')).toBeHidden();
   await page.route('**/poses*', answer);
   await page.evaluate(() =>
-    localStorage.removeItem('lyrid/phone/cache/catalog')
+    localStorage.removeItem(
+      `lyrid/user/${localStorage['lyrid/session-user']}/cache/catalog`
+    )
   );
   await page.reload();
 }

@@ -63,7 +63,6 @@ export async function openSession(
       }),
       clock,
       shelf: userShelf(disk, userId),
-      phoneShelf: phone,
       storeReceipt: () => services.billing.getEntitlement(),
       onRefusal: (refusal) =>
         showToast({

@@ -24,8 +24,6 @@ interface AccountOptions {
   clock: Clock;
   /** The user's own. Another user of this phone sees and sends nothing on it. */
   shelf: Shelf;
-  /** Holds the catalog, which is the same for everyone. */
-  phoneShelf: Shelf;
   storeReceipt: Billing['getEntitlement'];
   onRefusal: (refusal: Refusal) => void;
   onStorageFault: (error: unknown) => void;
@@ -54,11 +52,9 @@ export interface Account {
 }
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
-  const { api, clock, shelf, phoneShelf, onRefusal, onStorageFault } = options;
-  const shelfOf = (topic: Topic): Shelf =>
-    topic === 'catalog' ? phoneShelf : shelf;
+  const { api, clock, shelf, onRefusal, onStorageFault } = options;
 
-  const cache = await openCache({ api, shelfOf, onStorageFault });
+  const cache = await openCache({ api, shelf, onStorageFault });
   const noteDrafts = await openDrafts<string>(
     shelf,
     'note-drafts/',
@@ -107,9 +103,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   // Being back online or in front cuts short a wait of up to a minute.
   function resume(isBack: boolean): void {
-    if (!isBack) return;
-    void queue.flush();
-    void phoneShelf.retryWrites();
+    if (isBack) void queue.flush();
   }
   const stops: (() => void)[] = [];
   let closed = false;

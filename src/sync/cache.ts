@@ -11,7 +11,7 @@ const REFRESH_AFTER_FAILURE_MS = 20_000;
 
 interface CacheOptions {
   api: Api;
-  shelfOf: (topic: Topic) => Shelf;
+  shelf: Shelf;
   onStorageFault: (error: unknown) => void;
 }
 
@@ -39,13 +39,13 @@ export interface Cache {
   /** Fetches each topic now, and again on reconnecting or returning to the app. */
   keepFresh: () => void;
   close: () => void;
-  /** Takes the user's data off the disk. The catalog stays. */
+  /** Takes it all off the disk, so that the next sign-in starts from the server's state. */
   forget: () => Promise<void>;
 }
 
 export async function openCache({
   api,
-  shelfOf,
+  shelf,
   onStorageFault,
 }: CacheOptions): Promise<Cache> {
   const client = createQueryClient();
@@ -78,9 +78,7 @@ export async function openCache({
   const onDisk = new Map<Topic, { data: unknown; written?: Promise<void> }>();
 
   async function restore(topic: Topic): Promise<void> {
-    const data = await shelfOf(topic)
-      .read(CACHE_FOLDER + topic)
-      .catch(onStorageFault);
+    const data = await shelf.read(CACHE_FOLDER + topic).catch(onStorageFault);
     client.setQueryData([topic], data);
     onDisk.set(topic, { data });
   }
@@ -89,7 +87,7 @@ export async function openCache({
   function persist(topic: Topic): void {
     const data = client.getQueryData([topic]);
     if (data === onDisk.get(topic)?.data) return;
-    const written = shelfOf(topic)
+    const written = shelf
       .write(CACHE_FOLDER + topic, data)
       .catch(onStorageFault);
     onDisk.set(topic, { data, written });
@@ -164,9 +162,7 @@ export async function openCache({
       void client.cancelQueries();
     },
     async forget() {
-      const own = TOPICS.filter((topic) => topic !== 'catalog');
-      for (const topic of own)
-        await shelfOf(topic).remove(CACHE_FOLDER + topic);
+      for (const topic of TOPICS) await shelf.remove(CACHE_FOLDER + topic);
     },
   };
 }

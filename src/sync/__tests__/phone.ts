@@ -50,7 +50,6 @@ export async function startPhone(
       }),
       clock,
       shelf: userShelf(disk, profile.id),
-      phoneShelf: shelf,
       storeReceipt: () => store.getEntitlement(),
       onRefusal: ({ code }) => refusals.push(code),
       onStorageFault,
