@@ -9,8 +9,10 @@ CREATE FUNCTION languages() RETURNS text[] LANGUAGE sql IMMUTABLE AS $$
   SELECT '{en,cs,de,es,fr,it,nl,pl,pt,sk,el,ru,uk}'::text[]
 $$;
 
-CREATE DOMAIN email_address AS text
-  CHECK (VALUE = lower(btrim(VALUE)) AND VALUE LIKE '_%@_%' AND char_length(VALUE) <= 254);
+-- "C" judges only A to Z: a locale may disagree with the API about other letters.
+CREATE DOMAIN email_address AS text CHECK (
+  VALUE = lower(btrim(VALUE) COLLATE "C") AND VALUE LIKE '_%@_%' AND char_length(VALUE) <= 254
+);
 
 -- When a field was last written. The last write wins field by field, so each
 -- field that phones edit has one of these beside it.

@@ -10,9 +10,11 @@ CREATE TABLE flow_shares (
   created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
   revoked_at timestamptz(3),
   seen_at timestamptz(3),
-  -- When the recipient removed it. The sender still sees the share: its going
-  -- would tell them that the address has an account.
-  left_at timestamptz(3)
+  -- When the recipient removed it, or their block turned it away. The sender
+  -- still sees the share: its going would tell them that the address has an account.
+  left_at timestamptz(3),
+  -- When sharing again brought it back. Only the recipient sees this date.
+  restored_at timestamptz(3)
 );
 CREATE UNIQUE INDEX ON flow_shares (flow_id, recipient_email) WHERE revoked_at IS NULL;
 CREATE INDEX ON flow_shares (flow_id);
@@ -31,7 +33,8 @@ CREATE INDEX ON blocks (sender_id);
 
 -- What recipients may see. The inbox, covers, copies and pushes all ask this view.
 CREATE VIEW received_shares AS
-  SELECT s.id, s.flow_id, s.sender_id, s.recipient_id, s.created_at, s.seen_at
+  SELECT s.id, s.flow_id, s.sender_id, s.recipient_id, s.seen_at,
+    coalesce(s.restored_at, s.created_at) AS created_at
   FROM flow_shares s
   JOIN flows f ON f.id = s.flow_id AND f.deleted_at IS NULL
   WHERE s.revoked_at IS NULL AND s.left_at IS NULL AND NOT EXISTS (

@@ -1,6 +1,7 @@
 /** Limits that only the server applies. Those that forms share are in src/rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
+  bodyDepth: 10,
   requestSeconds: 120,
   coverPixels: 50_000_000,
   unusedCovers: 200,

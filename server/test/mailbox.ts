@@ -16,12 +16,15 @@ export interface Mailbox {
   mailsTo: (address: string) => Mail[];
   /** The sign-in code in the newest mail to the address. */
   codeFor: (address: string) => string;
+  /** Answers mail for the address with 550 and this reason from now on. */
+  refuse: (address: string, reason: string) => void;
   close: () => Promise<void>;
 }
 
 /** A real SMTP server on a loopback port, which keeps what it is sent. */
 export async function startMailbox(): Promise<Mailbox> {
   const mails = new Map<string, Mail[]>();
+  const refusals = new Map<string, Error>();
   const mailsTo = (address: string): Mail[] => mails.get(address) ?? [];
 
   const smtp = new SMTPServer({
@@ -29,6 +32,7 @@ export async function startMailbox(): Promise<Mailbox> {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) => done(refusals.get(address)),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const mail = { subject, text, html: html || '' };
@@ -51,6 +55,7 @@ export async function startMailbox(): Promise<Mailbox> {
       if (!code) throw new Error(`No sign-in code was mailed to ${address}`);
       return code;
     },
+    refuse: (address, reason) => refusals.set(address, new Error(reason)),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -1,3 +1,6 @@
+/** How long a test waits for something, with room for a loaded machine. */
+export const PATIENCE = { timeout: 30_000 };
+
 export function atOnce<Result>(
   times: number,
   attempt: (index: number) => Promise<Result>

@@ -1,42 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 import { startTestApi, type TestApi } from '../../test/api';
-import {
-  createFlow,
-  itemsOf,
-  minutesFromNow,
-  newFlow,
-  shareFlow,
-  uploadCover,
-} from '../../test/flows';
+import { itemsOf, minutesFromNow, newFlow } from '../../test/flows';
 import { createHttpClient, refusal } from '../../test/http';
-import { atOnce } from '../../test/races';
 import { newAddress } from '../../test/users';
+import { memberOn } from './member';
 
 let api: TestApi;
 beforeAll(async () => {
   api = await startTestApi();
   return api.close;
 });
-
-/** A user on the plan who has one of everything, made while they had Premium. */
-async function memberOn(tier) {
-  const [user, coach, pest] = await atOnce(3, () => api.signIn('premium'));
-  const receiveFrom = async (sender) =>
-    (await shareFlow(sender, (await createFlow(sender)).id, user.email)).id;
-
-  const cover = await uploadCover(user);
-  const flow = (await createFlow(user, { cover_key: cover })).id;
-  const sent = (await shareFlow(user, flow, coach.email)).id;
-  await user.post(`/shares/${await receiveFrom(pest)}/report`);
-  await user.post('/device-token', { token: randomUUID(), platform: 'ios' });
-  const received = await receiveFrom(coach);
-  const block = (await user.get('/blocks')).body.blocks[0].id;
-  const push = (await user.get('/pushes')).body.pushes[0].id;
-
-  await api.setTier(user.id, tier);
-  return { user, ids: { cover, flow, sent, received, block, push } };
-}
 
 // One body that suits every route, since each reads only its own fields.
 function call(client, route, ids) {
@@ -105,7 +79,7 @@ async function outcomes(newClient, ids) {
 it.each([undefined, 'made-up'])(
   'refuses every route with the token %s',
   async (token) => {
-    const { ids } = await memberOn('premium');
+    const { ids } = await memberOn(api, 'premium');
     expect(await outcomes(() => createHttpClient(api.url, token), ids)).toEqual(
       ROUTES.map(([route]) => [route, 'signed_out'])
     );
@@ -115,7 +89,7 @@ it.each([undefined, 'made-up'])(
 it.each(['free', 'lapsed'])(
   'holds a %s user to the plan on every route',
   async (tier) => {
-    const { user, ids } = await memberOn(tier);
+    const { user, ids } = await memberOn(api, tier);
     expect(
       await outcomes(() => api.signIn(tier, { email: user.email }), ids)
     ).toEqual(ROUTES.map(([route, owner]) => [route, owner]));
@@ -123,7 +97,7 @@ it.each(['free', 'lapsed'])(
 );
 
 it('lets another user change nothing on any route', async () => {
-  const { user, ids } = await memberOn('premium');
+  const { user, ids } = await memberOn(api, 'premium');
   const paths = [
     '/me',
     '/progress',
@@ -143,7 +117,7 @@ it('lets another user change nothing on any route', async () => {
 });
 
 it('lists nothing of one user’s for another', async () => {
-  await memberOn('premium');
+  await memberOn(api, 'premium');
   const stranger = await api.signIn('premium');
   for (const path of ['/flows', '/inbox', '/blocks', '/pushes?wait=false'])
     expect(Object.values((await stranger.get(path)).body)).toEqual([[]]);

@@ -1,49 +1,28 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
 import { createBlankDatabase } from '../../test/database';
 import { createHttpClient } from '../../test/http';
 import { startMailbox } from '../../test/mailbox';
-
-function run(entry, env) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', `server/src/${entry}.ts`],
-    {
-      env: { ...process.env, DATABASE_URL: '', USER: '', ...env },
-    }
-  );
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return { child, exitCode: once(child, 'exit').then(([code]) => code) };
-}
+import { runEntry, startServerProcess } from '../../test/process';
 
 it('names a missing setting and exits', async () => {
-  const { child, exitCode } = run('main', {});
-  expect(await text(child.stderr)).toMatch(/^DATABASE_URL is not set$/m);
-  expect(await exitCode).toBe(1);
+  expect(await runEntry('main', { DATABASE_URL: '' }).ended).toEqual({
+    exitCode: 1,
+    errors: expect.stringMatching(/^DATABASE_URL is not set$/m),
+  });
 });
 
-it('serves a newly migrated database, and exits cleanly when told to', async () => {
-  const [database, mailbox] = [
-    await createBlankDatabase(),
-    await startMailbox(),
-  ];
+it('serves a newly migrated database until it is told to stop', async () => {
+  const database = await createBlankDatabase();
   onTestFinished(database.drop);
+  const mailbox = await startMailbox();
   onTestFinished(mailbox.close);
-  expect(await run('migrate', { DATABASE_URL: database.url }).exitCode).toBe(0);
-
-  const { child, exitCode } = run('main', {
-    DATABASE_URL: database.url,
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'hello@lyrid.test',
-    PUBLIC_URL: 'https://api.lyrid.test',
-    HOST: '127.0.0.1',
-    PORT: '0',
+  const settings = { DATABASE_URL: database.url, SMTP_URL: mailbox.url };
+  expect(await runEntry('migrate', settings).ended).toMatchObject({
+    exitCode: 0,
   });
-  const [url] = /http:[^"]+/.exec(String(await once(child.stdout, 'data')));
-  expect((await createHttpClient(url).get('/health')).status).toBe(204);
 
-  child.kill('SIGTERM');
-  expect(await exitCode).toBe(0);
+  const server = await startServerProcess(settings);
+  onTestFinished(() => server.stop());
+  expect((await createHttpClient(server.url).get('/health')).status).toBe(204);
+  expect(await server.stop('SIGTERM')).toBe(0);
 });

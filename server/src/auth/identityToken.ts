@@ -1,6 +1,7 @@
 import { errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
-import { email, storableText } from '@/rules/schemas/fields';
+import { storableText } from '@/rules/schemas/fields';
 import type { ProviderSignIn } from '@/rules/schemas/signIn';
+import { mailboxAddress } from './address';
 
 /** Who a provider says that someone is. */
 export interface Identity {
@@ -49,7 +50,7 @@ export async function verifyIdentityToken(
     if (!payload.sub || payload.nonce !== proof.nonce) return null;
     return {
       subject: payload.sub,
-      email: email.safeParse(payload.email).data,
+      email: mailboxAddress.safeParse(payload.email).data,
       vouched: vouches(payload),
       name: storableText.safeParse(payload.name).data,
     };

@@ -6,6 +6,10 @@ import { signInMail } from '../pages/signIn';
 // Well inside the app's own wait, so that it hears why no mail is coming.
 const SMTP_TIMEOUT_MS = 8000;
 
+// RFC 3463's bad mailbox, domain and syntax. Other refusals, such as a denied
+// relay, are our fault and not the address's.
+const UNKNOWN_MAILBOX = /\b5\d\d[ -]5\.1\.[123]\b/;
+
 type SendCode = (
   email: string,
   code: string,
@@ -28,4 +32,9 @@ export function createMailer(config: Config): SendCode {
       ...signInMail(config.publicUrl, code, language),
     });
   };
+}
+
+/** Whether sending failed because the mail server knows no such address. */
+export function isUnknownMailbox(error: unknown): boolean {
+  return error instanceof Error && UNKNOWN_MAILBOX.test(error.message);
 }

@@ -13,10 +13,13 @@ import { transaction } from '../database/query';
 import { sendNothing } from '../http/answers';
 import { clientOf, createRateLimit } from '../http/rateLimit';
 import { accountForAddress, accountForIdentity } from './accounts';
+import { mailboxAddress } from './address';
 import { issueCode, spendCode } from './codes';
 import type { IdentityVerifier } from './identityToken';
-import { createMailer } from './mailer';
+import { createMailer, isUnknownMailbox } from './mailer';
 import { startSession } from './sessions';
+
+const linkRequestSchema = magicLinkSchema.extend({ email: mailboxAddress });
 
 export async function signInRoutes(
   app: FastifyInstance,
@@ -33,7 +36,7 @@ export async function signInRoutes(
   );
 
   app.post('/auth/magic-link', async (request, reply) => {
-    const { email, language } = magicLinkSchema.parse(request.body);
+    const { email, language } = linkRequestSchema.parse(request.body);
     await linksPerClient.spend(clientOf(request));
     await linksPerAddress.spend(email);
 
@@ -41,6 +44,7 @@ export async function signInRoutes(
     try {
       await sendCode(email, code, language);
     } catch (err) {
+      if (isUnknownMailbox(err)) throw new Refusal('invalid_email');
       request.log.error({ err }, 'Sign-in mail failed');
       // Trying again during our outage must not lock the address out.
       await linksPerAddress.refund(email);

@@ -15,6 +15,15 @@ import {
 } from './planChecks';
 import { readFlow, requireOwnFlow } from './read';
 
+// A copy saved offline is made only when the phone reconnects, and must not
+// outrank the edits that are queued behind it.
+const BEFORE_ANY_EDIT = new Date(0).toISOString();
+
+/** A copy has no `updated_at`. */
+type FirstContent = Omit<NewFlow, 'id' | 'updated_at'> & {
+  updated_at?: string;
+};
+
 const WRITE_FIELDS = `
   UPDATE flows stored SET
     ${setIfNewer('title', '$2', '$3')},
@@ -47,7 +56,7 @@ export function addFlow(
   pool: Pool,
   caller: Caller,
   flowId: string,
-  prepare: (db: ClientBase) => Promise<Omit<NewFlow, 'id'>>
+  prepare: (db: ClientBase) => Promise<FirstContent>
 ): Promise<JsonRow> {
   const { userId } = caller;
   return transaction(pool, async (db) => {
@@ -57,19 +66,19 @@ export function addFlow(
     ]);
     if (taken) return readFlow(db, userId, flowId);
 
-    const content = await prepare(db);
+    const flow = await prepare(db);
     await requireRoomForFlow(db, caller);
-    const flow = { ...content, updated_at: editStamp(content.updated_at) };
     const [added] = await query(
       db,
       `INSERT INTO flows (id, owner_id, title, type, updated_at)
        VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING id`,
-      [flowId, userId, flow.title, flow.type, flow.updated_at]
+      [flowId, userId, flow.title, flow.type, editStamp(flow.updated_at)]
     );
     // Another user has just taken the id.
     if (!added) throw new Refusal('flow_gone');
 
-    await writeFields(db, userId, flowId, flow);
+    const updated_at = flow.updated_at ?? BEFORE_ANY_EDIT;
+    await writeFields(db, userId, flowId, { ...flow, updated_at });
     if (flow.items) await replaceItems(db, flowId, flow.items);
     return readFlow(db, userId, flowId);
   });

@@ -8,6 +8,9 @@ import { RATES } from '../limits';
 
 const IPV6_NETWORK_BYTES = 8;
 
+// Some proxies forward a client as 192.0.2.1:5000 or [2001:db8::1]:5000.
+const WITH_PORT = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
+
 interface RateLimit {
   /** Counts one use by `who`, and refuses once there have been too many. */
   spend: (who: string) => Promise<void>;
@@ -46,9 +49,11 @@ export function createRateLimit(
 
 /** An IPv4 address, or an IPv6 network: one subscriber has all of its addresses. */
 export function clientOf({ ip }: FastifyRequest): string {
-  if (!ipaddr.isValid(ip)) return 'unknown';
+  const [, ipv4, ipv6] = WITH_PORT.exec(ip) ?? [];
+  const address = ipv4 ?? ipv6 ?? ip;
+  if (!ipaddr.isValid(address)) return 'unknown';
   return ipaddr
-    .process(ip)
+    .process(address)
     .toByteArray()
     .slice(0, IPV6_NETWORK_BYTES)
     .join('.');

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 import { LIMITS } from '@/rules/limits';
@@ -25,7 +26,9 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
     .catch(refuseImage);
   if (!part) return refuseImage();
 
-  const bytes = await part.toBuffer().catch(refuseImage);
+  // Refuses at the limit, without waiting for the rest, which is read and dropped.
+  const bytes = part.toBuffer();
+  await Promise.race([bytes, once(part.file, 'limit')]).catch(refuseImage);
   if (part.file.truncated) throw new Refusal('image_too_large');
   return bytes;
 }

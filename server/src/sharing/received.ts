@@ -3,7 +3,6 @@ import { Refusal } from '@/rules/refusals';
 import type { SharedFlow } from '@/rules/schemas/flow';
 import type { Caller } from '../auth/sessions';
 import { asJson, jsonList, type JsonRow } from '../database/json';
-import { editStamp } from '../database/lastWriteWins';
 import { query, queryOne } from '../database/query';
 import { SHARED_FLOW_FIELDS } from '../flows/read';
 import { addFlow } from '../flows/write';
@@ -56,6 +55,6 @@ export function copyShare(
     const cover_key =
       original.cover_key &&
       (await copyCover(db, caller.userId, original.cover_key));
-    return { ...original, cover_key, updated_at: editStamp() };
+    return { ...original, cover_key, updated_at: undefined };
   });
 }

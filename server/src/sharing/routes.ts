@@ -4,12 +4,17 @@ import {
   seenSharesSchema,
   shareCopySchema,
 } from '@/rules/schemas/share';
+import { mailboxAddress } from '../auth/address';
 import type { Context } from '../context';
 import { gzipLargeAnswers, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
 import { listBlocks, reportShare, unblock } from './blocks';
 import { copyShare, markSeen, readInbox } from './received';
 import { endShare, listShares, shareFlow } from './sent';
+
+const shareRequestSchema = newShareSchema.extend({
+  recipient_email: mailboxAddress,
+});
 
 export async function sharingRoutes(
   app: FastifyInstance,
@@ -19,7 +24,7 @@ export async function sharingRoutes(
   await gzipLargeAnswers(app);
 
   app.post('/flows/:id/shares', (request) => {
-    const { recipient_email } = newShareSchema.parse(request.body);
+    const { recipient_email } = shareRequestSchema.parse(request.body);
     return shareFlow(context, request.caller, pathId(request), recipient_email);
   });
 

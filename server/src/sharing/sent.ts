@@ -29,7 +29,23 @@ const SENDER_STANDING = `
      WHERE sender_id = $1 AND created_at > now() - interval '1 day') AS shares_today
   FROM profiles WHERE id = $1`;
 
-/** Sharing again gives the same share. It arrives anew only if the recipient had removed it. */
+const ADD_SHARE = `
+  WITH recipient AS (SELECT id FROM profiles WHERE email = $3::text AND email_confirmed)
+  INSERT INTO flow_shares (flow_id, sender_id, recipient_email, recipient_id, left_at)
+  VALUES ($1, $2, $3, (SELECT id FROM recipient),
+    (SELECT now() FROM blocks WHERE user_id = (SELECT id FROM recipient) AND sender_id = $2))
+  RETURNING ${SENT_SHARE_FIELDS}`;
+
+const RESTORE_SHARE = `
+  UPDATE flow_shares s SET left_at = NULL, seen_at = NULL, restored_at = clock_timestamp()
+  WHERE id = $1 AND left_at IS NOT NULL
+    AND NOT EXISTS (SELECT FROM blocks WHERE user_id = s.recipient_id AND sender_id = s.sender_id)
+  RETURNING id`;
+
+/**
+ * Sharing again gives the same share, which arrives anew only if the recipient
+ * had removed it. A blocked sender's share counts as removed from the start.
+ */
 export function shareFlow(
   { pool, services }: Context,
   caller: Caller,
@@ -110,24 +126,12 @@ async function addShare(
   if (sender.shares_today >= SERVER_LIMITS.sharesPerDay)
     throw new Refusal('too_many_shares');
 
-  return queryOne(
-    db,
-    `INSERT INTO flow_shares (flow_id, sender_id, recipient_email, recipient_id)
-     VALUES ($1, $2, $3::text, (SELECT id FROM profiles WHERE email = $3 AND email_confirmed))
-     RETURNING ${SENT_SHARE_FIELDS}`,
-    [flowId, senderId, email]
-  );
+  return queryOne(db, ADD_SHARE, [flowId, senderId, email]);
 }
 
 async function restoreIfLeft(
   db: ClientBase,
   shareId: string
 ): Promise<boolean> {
-  const restored = await query(
-    db,
-    `UPDATE flow_shares SET left_at = NULL, seen_at = NULL
-     WHERE id = $1 AND left_at IS NOT NULL RETURNING id`,
-    [shareId]
-  );
-  return restored.length > 0;
+  return (await query(db, RESTORE_SHARE, [shareId])).length > 0;
 }

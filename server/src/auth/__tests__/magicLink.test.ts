@@ -42,6 +42,14 @@ describe('a mailed code', () => {
     expect(me.body.profile).toEqual(body.profile);
   });
 
+  it.each(['xx', '\0', '\ud83d'])(
+    'starts in English for the language %j',
+    async (language) => {
+      const { body } = await verify(await mailedCode(), language);
+      expect(body.profile.language).toBe('en');
+    }
+  );
+
   it('cuts a long address down to a display name', async () => {
     const { body } = await verify(
       await mailedCode(`${'a'.repeat(60)}@example.com`)
@@ -128,6 +136,44 @@ describe('a mailed code', () => {
         Buffer.from(secret).toString('hex')
       );
     }
+  });
+});
+
+describe('an address', () => {
+  const askForLink = (email) => api.guest.post('/auth/magic-link', { email });
+
+  it.each(['a@müller.test', 'a@straße.test', 'a@пример.испытание'])(
+    'at an international domain gets its mail and signs in: %s',
+    async (email) => {
+      const { body } = await verify(await mailedCode(email));
+      expect(body.profile.email).toBe(email);
+    }
+  );
+
+  it.each(['b@MÜLLER.test', 'b@xn--mller-kva.test', 'b@ｍüller.test'])(
+    'spelled %s finds the account of its mailbox',
+    async (spelling) => {
+      const user = await api.signIn('free', { email: 'b@müller.test' });
+      await askForLink(spelling);
+      const { body } = await verify(api.mailbox.codeFor(user.email));
+      expect(body.profile.id).toBe(user.id);
+    }
+  );
+
+  it('at a domain that cannot exist is refused', async () => {
+    expect(await askForLink('a@xn--a.test')).toMatchObject(
+      refusal('invalid_email')
+    );
+  });
+
+  it.each([
+    ['5.1.1 No such user', 'invalid_email'],
+    ['5.1.2 Domain not found', 'invalid_email'],
+    ['5.7.1 Relaying denied', 'mail_unavailable'],
+  ])('that the mail server refuses with %j gets %s', async (reason, code) => {
+    const email = newAddress();
+    api.mailbox.refuse(email, reason);
+    expect(await askForLink(email)).toMatchObject(refusal(code));
   });
 });
 

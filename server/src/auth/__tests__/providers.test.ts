@@ -147,6 +147,14 @@ describe('an address', () => {
     );
   });
 
+  it('that a provider spells in ASCII joins the account at that international domain', async () => {
+    const user = await api.signIn('free', { email: 'coach@müller.test' });
+    const { body } = await signIn('apple', {
+      email: 'coach@xn--mller-kva.test',
+    });
+    expect(body.profile.id).toBe(user.id);
+  });
+
   it('receives shares only once it is confirmed', async () => {
     const [coach, email] = [await api.signIn('premium'), newAddress()];
     await shareFlow(coach, (await createFlow(coach)).id, email);

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { isNewPose } from '@/rules/catalog';
+import { untilBlocked } from '../../../test/activity';
 import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
 import {
   FIXTURE_POSES,
@@ -70,15 +71,7 @@ describe('GET /poses', () => {
     const quickEdit = api.pool.query(
       `UPDATE poses SET sort_order = 1 WHERE slug = 'delilah'`
     );
-    await vi.waitUntil(
-      async () => {
-        const waiting = await api.pool.query(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-        );
-        return waiting.rowCount > 0;
-      },
-      { timeout: 10_000 }
-    );
+    await untilBlocked(api.pool);
 
     const changed = await changedBy(() =>
       Promise.all([slowEditor.query('COMMIT'), quickEdit])

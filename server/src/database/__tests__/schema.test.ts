@@ -9,6 +9,7 @@ import { startTestApi, type TestApi } from '../../../test/api';
 import { createBlankDatabase } from '../../../test/database';
 import { createFlow, itemsOf, minutesFromNow } from '../../../test/flows';
 import { atOnce } from '../../../test/races';
+import { mailboxAddress } from '../../auth/address';
 import { migrate, requireMigrated } from '../migrate';
 import { transaction } from '../query';
 
@@ -47,6 +48,22 @@ it.each([
     await expect(write(limit + 1)).rejects.toThrow('check constraint');
   }
 );
+
+it('stores an accepted address with any letter that has a case', async () => {
+  const addresses = Array.from({ length: 0x20000 }, (_, code) =>
+    String.fromCodePoint(code)
+  )
+    .filter((letter) => /\p{Cased}/u.test(letter))
+    .flatMap(
+      (letter) => mailboxAddress.safeParse(`a@${letter}.test`).data ?? []
+    );
+  const { rowCount } = await api.pool.query(
+    'SELECT unnest($1::text[])::email_address',
+    [addresses]
+  );
+  expect(addresses).toContain('a@ü.test');
+  expect(rowCount).toBe(addresses.length);
+});
 
 it('has room for as many items as a flow may hold', async () => {
   const place = (position) =>

@@ -1,6 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import sharp from 'sharp';
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import {
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from 'vitest';
 import { LIMITS } from '@/rules/limits';
 import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
 import {
@@ -11,9 +22,13 @@ import {
   uploadCover,
 } from '../../../test/flows';
 import { refusal } from '../../../test/http';
-import { atOnce, countStatuses } from '../../../test/races';
+import { atOnce, countStatuses, PATIENCE } from '../../../test/races';
 import { sweep } from '../../database/sweep';
 import { RATES, SERVER_LIMITS } from '../../limits';
+import { readUpload } from '../upload';
+
+// The real function runs. Watching it tells what became of an abandoned upload.
+vi.mock('../upload', { spy: true });
 
 let api: TestApi;
 beforeAll(async () => {
@@ -42,6 +57,23 @@ async function halfOf(format) {
   });
   const whole = await noise.toFormat(format).toBuffer();
   return whole.subarray(0, whole.length / 2);
+}
+
+/** Sends the start of a file, and leaves the request open. */
+function startUpload(bytes) {
+  const sending = request(`${api.url}/media`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+  });
+  onTestFinished(() => void sending.destroy());
+  sending.write(
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+  );
+  sending.write(bytes);
+  return sending;
 }
 
 describe('an upload', () => {
@@ -78,6 +110,23 @@ describe('an upload', () => {
       size
     );
     expect((await upload(padded)).status).toBe(status);
+  });
+
+  it('that never ends is refused as soon as it passes the limit', async () => {
+    const sending = startUpload(Buffer.alloc(LIMITS.coverBytes + 1024));
+    const [answer] = await once(sending, 'response');
+    expect(await json(answer)).toMatchObject({ code: 'image_too_large' });
+  });
+
+  it('is let go when the phone loses its connection halfway', async () => {
+    const { mock } = vi.mocked(readUpload).mockClear();
+    const sending = startUpload(await halfOf('jpeg'));
+    const { value: reading } = await vi.waitUntil(
+      () => mock.results[0],
+      PATIENCE
+    );
+    await once(sending.destroy(), 'error');
+    await expect(reading).rejects.toThrow('invalid_image');
   });
 
   it('of 100 megapixels is refused from its header', async () => {

@@ -60,13 +60,31 @@ describe('the inbox', () => {
     ]);
   });
 
-  it('lists the newest first, and shows every device what was seen', async () => {
+  it('lists the newest first', async () => {
     const newer = await shareAnother();
+    expect(await inboxOf(student)).toMatchObject([
+      { id: newer.id },
+      { id: share.id },
+    ]);
+  });
+
+  it('has a removed share on top when it is sent again', async () => {
+    const other = await shareAnother();
+    await student.delete(`/shares/${share.id}`);
+    await shareFlow(coach, flow.id, student.email);
+    expect(await inboxOf(student)).toMatchObject([
+      { id: share.id },
+      { id: other.id },
+    ]);
+  });
+
+  it('shows every device what was seen', async () => {
+    await shareAnother();
     await student.post('/inbox/seen', { ids: [share.id, randomUUID()] });
     const tablet = await api.signIn('free', { email: student.email });
     expect(await inboxOf(tablet)).toMatchObject([
-      { id: newer.id, seen_at: null },
-      { id: share.id, seen_at: expect.any(String) },
+      { seen_at: null },
+      { seen_at: expect.any(String) },
     ]);
   });
 
@@ -131,6 +149,15 @@ describe('a saved copy', () => {
     expect((await copy(body.id)).body).toEqual(body);
   });
 
+  it('takes an edit that was made offline, before the server heard of the copy', async () => {
+    const edit = { title: 'Mine', items: [], updated_at: minutesFromNow(-90) };
+    const { id } = (await copy()).body;
+    expect((await student.put(`/flows/${id}`, edit)).body).toMatchObject({
+      title: 'Mine',
+      items: [],
+    });
+  });
+
   it('cannot take the original’s id', async () => {
     expect(await copy(flow.id)).toMatchObject(refusal('flow_gone'));
   });
@@ -160,21 +187,71 @@ describe('a report', () => {
       refusal('share_gone')
     );
   });
+});
 
-  it('blocks the sender until the recipient unblocks them', async () => {
-    await report();
-    const later = await shareAnother();
-    expect(await inboxOf(student)).toEqual([]);
+describe('a reported sender', () => {
+  const blocksOf = async (user) => (await user.get('/blocks')).body.blocks;
+  const unblock = async () =>
+    student.delete(`/blocks/${(await blocksOf(student))[0].id}`);
+  const inboxIds = async () => (await inboxOf(student)).map(({ id }) => id);
 
-    const { blocks } = (await student.get('/blocks')).body;
-    expect(blocks).toEqual([
+  let earlier;
+  beforeEach(async () => {
+    earlier = await shareAnother();
+    await student.post(`/shares/${share.id}/report`);
+  });
+
+  it('is listed as blocked', async () => {
+    expect(await blocksOf(student)).toEqual([
       {
         id: expect.any(String),
         sender_name: 'Coach',
         created_at: expect.any(String),
       },
     ]);
-    await student.delete(`/blocks/${blocks[0].id}`);
-    expect(await inboxOf(student)).toMatchObject([{ id: later.id }]);
+  });
+
+  it('has nothing in the inbox, old or new', async () => {
+    await shareAnother();
+    expect(await inboxIds()).toEqual([]);
+  });
+
+  it('still reaches other people', async () => {
+    const classmate = await api.signIn('free');
+    await shareFlow(coach, flow.id, classmate.email);
+    expect(await inboxOf(classmate)).toHaveLength(1);
+  });
+
+  it.each([
+    ['another flow', shareAnother],
+    ['the reported flow again', () => shareFlow(coach, flow.id, student.email)],
+    [
+      'the reported flow after revoking it',
+      async () => {
+        await coach.delete(`/shares/${share.id}`);
+        await shareFlow(coach, flow.id, student.email);
+      },
+    ],
+  ])(
+    'who sent %s gets only earlier shares back when unblocked',
+    async (_sent, send) => {
+      await send();
+      await unblock();
+      expect(await inboxIds()).toEqual([earlier.id]);
+    }
+  );
+
+  it('can send a new flow once unblocked', async () => {
+    await unblock();
+    const later = await shareAnother();
+    expect(await inboxIds()).toEqual([later.id, earlier.id]);
+  });
+
+  it('can send a flow that was turned away once unblocked', async () => {
+    const { id } = await createFlow(coach);
+    await shareFlow(coach, id, student.email);
+    await unblock();
+    const again = await shareFlow(coach, id, student.email);
+    expect(await inboxIds()).toEqual([again.id, earlier.id]);
   });
 });

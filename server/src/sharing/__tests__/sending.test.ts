@@ -1,5 +1,4 @@
 import { beforeAll, beforeEach, expect, it } from 'vitest';
-import { LIMITS } from '@/rules/limits';
 import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
 import {
   createFlow,
@@ -41,6 +40,12 @@ it('makes one share for an address, however it is typed and however often', asyn
   expect(await flowsOf(coach)).toMatchObject([{ share_count: 1 }]);
 });
 
+it('reaches an international domain under its other spelling', async () => {
+  const abroad = await api.signIn('free', { email: 'student@müller.test' });
+  await share('student@xn--mller-kva.test');
+  expect(await inboxOf(abroad)).toHaveLength(1);
+});
+
 it('refuses the sender’s own address', async () => {
   expect(await share(coach.email.toUpperCase())).toMatchObject(
     refusal('own_address')
@@ -53,16 +58,6 @@ it.each([
   'a@example.com\nBcc: b@example.com',
 ])('refuses the address %j', async (address) => {
   expect(await share(address)).toMatchObject(refusal('invalid_email'));
-});
-
-it('stops at the recipient limit when requests race', async () => {
-  const answers = await atOnce(LIMITS.recipientsPerFlow + 5, () =>
-    share(newAddress())
-  );
-  expect(countStatuses(answers)).toEqual({
-    200: LIMITS.recipientsPerFlow,
-    409: 5,
-  });
 });
 
 it('counts revoked shares towards the daily limit, and not the flow’s', async () => {

@@ -1,0 +1,177 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import english from '@/i18n/locales/en.json';
+import { startTestApi, type TestApi } from '../../test/api';
+import { fileForm, minutesFromNow } from '../../test/flows';
+import { newAddress } from '../../test/users';
+import { issueCode } from '../auth/codes';
+import { GOOD_REQUESTS } from './goodRequests';
+import { memberOn } from './member';
+import { spoilersOf } from './spoilers';
+
+// Each run tries every kind of fault in every part of the request.
+const SEEDED = { seed: 10, numRuns: 3, endOnFailure: true };
+
+const ROUTES = Object.keys(GOOD_REQUESTS);
+const NEVER_REFUSING = [
+  'GET /health',
+  'GET /sign-in',
+  'GET /terms',
+  'GET /privacy',
+  'GET /delete-account',
+];
+
+// These believe anything, so that only the API's own checks can refuse.
+const provider = {
+  verify: async () => ({
+    subject: 'coach',
+    email: newAddress(),
+    vouched: true,
+  }),
+};
+const receipts = {
+  verify: async () => ({
+    purchaseId: 'first',
+    plan: 'monthly',
+    expiresAt: new Date(minutesFromNow(60)),
+  }),
+};
+
+const served = [];
+function noteRoutes({ fastify }) {
+  fastify.addHook('onRoute', ({ method, url }) => {
+    if (method !== 'HEAD') served.push(`${method} ${url}`);
+  });
+}
+
+let api: TestApi;
+let member, stranger;
+beforeAll(async () => {
+  subscribe('fastify.initialization', noteRoutes);
+  api = await startTestApi({
+    services: { receipts, identities: { apple: provider, google: provider } },
+  });
+  unsubscribe('fastify.initialization', noteRoutes);
+  [member, stranger] = [await newMember(), await newMember()];
+  return api.close;
+});
+
+async function newMember() {
+  const { user, ids } = await memberOn(api, 'premium');
+  const code = await issueCode(api.pool, user.email);
+  return { ...user, ids: { ...ids, code, pose: api.poses.mermaid.id } };
+}
+
+const goodRequest = (route, { token, ids } = member) => ({
+  token,
+  ...GOOD_REQUESTS[route](ids),
+});
+
+async function send(route, { token, param, query = {}, body, file, json }) {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/:\w+/, () => param);
+  const search = Object.entries(query).map((pair) => pair.join('='));
+  const answer = await fetch(`${api.url}${path}?${search.join('&')}`, {
+    method,
+    headers: { authorization: `Bearer ${token}` },
+    body: json ?? (file ? fileForm(file) : JSON.stringify(body)),
+  });
+  return { status: answer.status, text: await answer.text() };
+}
+
+/** Every row of every table, but for the counts of requests. */
+async function everythingStored() {
+  const { rows } = await api.pool.query(
+    `SELECT query_to_xml(format('SELECT t::text FROM %I t ORDER BY 1', tablename), true, true, '')
+     FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits' ORDER BY tablename`
+  );
+  return rows;
+}
+
+async function expectNoChange(act) {
+  const before = await everythingStored();
+  await act();
+  expect(await everythingStored()).toEqual(before);
+}
+
+function forEachSpoiled(route, check) {
+  const good = goodRequest(route);
+  const property = fc.asyncProperty(
+    fc.tuple(...spoilersOf(route, good)),
+    async (parts) => {
+      for (const part of parts)
+        check(
+          await send(route, { ...good, ...part }),
+          JSON.stringify(part).slice(0, 500)
+        );
+    }
+  );
+  return expectNoChange(async () => {
+    // fc.assert would print megabytes of bodies. The check names the one at fault.
+    const { errorInstance } = await fc.check(property, SEEDED);
+    if (errorInstance) throw errorInstance;
+  });
+}
+
+it('has a request for every route that the API serves', () => {
+  expect(new Set(ROUTES)).toEqual(new Set(served));
+});
+
+it('starts from requests that the API accepts', async () => {
+  const { email, ids } = await newMember();
+  for (const route of ROUTES) {
+    const { token } = await api.signIn('premium', { email });
+    const { status } = await send(route, goodRequest(route, { token, ids }));
+    expect(status, route).toBeOneOf([200, 204]);
+  }
+});
+
+describe('bad input', () => {
+  it.each(ROUTES.filter((route) => !NEVER_REFUSING.includes(route)))(
+    'to %s is clearly refused and changes nothing',
+    (route) =>
+      forEachSpoiled(route, ({ status, text }, sent) => {
+        expect(status, sent).toBeOneOf([400, 401, 404, 413]);
+        const { code, message } = JSON.parse(text);
+        expect(english.refusals, sent).toHaveProperty([code], message);
+      })
+  );
+
+  it.each(NEVER_REFUSING)('in a link to %s is passed over', (route) =>
+    forEachSpoiled(route, ({ status }, sent) =>
+      expect(status, sent).toBeOneOf([200, 204])
+    )
+  );
+});
+
+describe('another user’s id', () => {
+  const expectAnswer = (route, request, status) =>
+    expectNoChange(async () =>
+      expect(await send(route, request)).toMatchObject({ status })
+    );
+
+  it.each(ROUTES.filter((route) => route.includes(':')))(
+    'in the path of %s finds nothing',
+    (route) => {
+      const { param } = goodRequest(route, stranger);
+      // To this phone the push is gone, which is all that acknowledging asks for.
+      const status = route === 'DELETE /pushes/:id' ? 204 : 404;
+      return expectAnswer(route, { ...goodRequest(route), param }, status);
+    }
+  );
+
+  it.each(['POST /flows', 'POST /shares/:id/copy'])(
+    'cannot be given to a new flow by %s',
+    (route) => {
+      const request = goodRequest(route);
+      request.body.id = stranger.ids.flow;
+      return expectAnswer(route, request, 404);
+    }
+  );
+
+  it('among the shares to mark seen is passed over', () => {
+    const body = { ids: [stranger.ids.received, stranger.ids.sent] };
+    return expectAnswer('POST /inbox/seen', { token: member.token, body }, 204);
+  });
+});

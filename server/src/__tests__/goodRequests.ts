@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { blankPicture, itemsOf, minutesFromNow } from '../../test/flows';
+import { newAddress } from '../../test/users';
+
+const photo = await blankPicture(160, 90).jpeg().toBuffer();
+const updated_at = minutesFromNow(0);
+
+const flowFields = ({ cover, pose }) => ({
+  title: 'Showcase',
+  type: 'routine',
+  description: 'Slowly',
+  cover_key: cover,
+  music_url: 'youtu.be/abcdefghijk',
+  items: itemsOf({ id: pose }).map((item) => ({ ...item, cue: 'Hold' })),
+  updated_at,
+});
+
+const page = () => ({
+  open: true,
+  query: { code: '7K2M9XQ4B8TD', lang: 'el' },
+});
+
+const providerSignIn = () => ({
+  open: true,
+  body: {
+    identity_token: 'genuine',
+    nonce: randomUUID(),
+    name: 'Coach',
+    authorization_code: 'abc',
+    language: 'el',
+  },
+});
+
+/**
+ * For each route, a request with every field that it takes, given the caller's
+ * ids. An `open` route needs no token. Routes that delete come last.
+ */
+export const GOOD_REQUESTS = {
+  'GET /health': page,
+  'GET /sign-in': page,
+  'GET /terms': page,
+  'GET /privacy': page,
+  'GET /delete-account': page,
+  'GET /version': () => ({ open: true, query: { platform: 'ios' } }),
+  'POST /auth/magic-link': () => ({
+    open: true,
+    body: { email: newAddress(), language: 'el' },
+  }),
+  'POST /auth/verify': ({ code }) => ({
+    open: true,
+    body: { code, language: 'el' },
+  }),
+  'POST /auth/apple': providerSignIn,
+  'POST /auth/google': providerSignIn,
+  'GET /me': () => ({}),
+  'PUT /me': () => ({
+    body: {
+      display_name: 'Coach',
+      language: 'el',
+      theme: 'dark',
+      push_enabled: true,
+      updated_at,
+    },
+  }),
+  'POST /entitlement': () => ({ body: { receipt: 'genuine' } }),
+  'GET /poses': () => ({ query: { since: '10' } }),
+  'GET /progress': () => ({}),
+  'PUT /progress': ({ pose }) => ({
+    body: {
+      pose_id: pose,
+      status: 'learning',
+      is_favorite: true,
+      note: 'Hips up',
+      updated_at,
+    },
+  }),
+  'GET /flows': () => ({}),
+  'POST /flows': (ids) => ({ body: { id: randomUUID(), ...flowFields(ids) } }),
+  'PUT /flows/:id': (ids) => ({ param: ids.flow, body: flowFields(ids) }),
+  'PUT /flows/:id/items': (ids) => ({
+    param: ids.flow,
+    body: { items: flowFields(ids).items, updated_at },
+  }),
+  'GET /flows/:id/shares': ({ flow }) => ({ param: flow }),
+  'POST /flows/:id/shares': ({ flow }) => ({
+    param: flow,
+    body: { recipient_email: newAddress() },
+  }),
+  'GET /inbox': () => ({}),
+  'POST /inbox/seen': ({ received }) => ({ body: { ids: [received] } }),
+  'POST /shares/:id/copy': ({ received }) => ({
+    param: received,
+    body: { id: randomUUID() },
+  }),
+  'GET /blocks': () => ({}),
+  'GET /pushes': () => ({ query: { wait: 'false' } }),
+  'POST /device-token': () => ({
+    body: { token: randomUUID(), platform: 'ios' },
+  }),
+  'POST /media': () => ({ file: photo }),
+  'GET /media/:key': ({ cover }) => ({ param: cover }),
+  'POST /shares/:id/report': ({ received }) => ({ param: received }),
+  'DELETE /pushes/:id': ({ push }) => ({ param: push }),
+  'DELETE /blocks/:id': ({ block }) => ({ param: block }),
+  'DELETE /shares/:id': ({ sent }) => ({ param: sent }),
+  'DELETE /flows/:id': ({ flow }) => ({ param: flow }),
+  'POST /auth/sign-out': () => ({}),
+  'DELETE /account': () => ({}),
+};

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { createFlow, shareFlow, uploadCover } from '../../test/flows';
+import { atOnce } from '../../test/races';
+
+/** A user on the plan who has one of everything, made while they had Premium. */
+export async function memberOn(api, tier) {
+  const [user, coach, pest] = await atOnce(3, () => api.signIn('premium'));
+  const receiveFrom = async (sender) =>
+    (await shareFlow(sender, (await createFlow(sender)).id, user.email)).id;
+
+  const cover = await uploadCover(user);
+  const flow = (await createFlow(user, { cover_key: cover })).id;
+  const sent = (await shareFlow(user, flow, coach.email)).id;
+  await user.post(`/shares/${await receiveFrom(pest)}/report`);
+  await user.post('/device-token', { token: randomUUID(), platform: 'ios' });
+  const received = await receiveFrom(coach);
+  const block = (await user.get('/blocks')).body.blocks[0].id;
+  const push = (await user.get('/pushes')).body.pushes[0].id;
+
+  await api.setTier(user.id, tier);
+  return { user, ids: { cover, flow, sent, received, block, push } };
+}
