@@ -1,4 +1,7 @@
-/** Torso, neck, arms and legs as one dressed surface. */
+/**
+ * The dressed trunk and limbs. Each is meshed alone, because two that shared a
+ * cell would grow a web. They use one grid, so their meshes agree at the joins.
+ */
 import { Box3 } from 'three';
 import { bodyFields } from './bodyFields';
 import { costumePaint, seamMarker } from './costume';
@@ -10,11 +13,11 @@ import type { Skeleton } from './skeleton';
 /** Nothing reaches further from a joint than the toes do from the ankle. */
 const REACH_PAST_JOINTS = 0.23;
 
-export function bodyModel(
+export function bodyModels(
   body: Skeleton,
   performer: Performer,
   cell: number
-): Model {
+): Model[] {
   const joints = [
     body.head,
     ...body.spine,
@@ -25,22 +28,20 @@ export function bodyModel(
     .setFromPoints(joints.map((joint) => joint.position))
     .expandByScalar(REACH_PAST_JOINTS);
   const fields = bodyFields(body);
-  const { positions, normals, triangles } = meshField(
-    fields.whole,
-    bounds,
-    cell
-  );
-
   const markAt = seamMarker(body, fields, performer.outfit);
-  const marks = new Float32Array(positions.length);
-  for (let i = 0; i < marks.length; i += 3) {
-    marks.set(markAt(positions[i], positions[i + 1], positions[i + 2]), i);
-  }
-  return {
-    positions,
-    normals,
-    triangles,
-    marks,
-    paint: costumePaint(performer),
-  };
+  const paint = costumePaint(performer);
+
+  return fields.parts.map(({ shape, region }) => {
+    const { positions, normals, triangles } = meshField(
+      shape,
+      bounds,
+      cell,
+      region
+    );
+    const marks = new Float32Array(positions.length);
+    for (let i = 0; i < marks.length; i += 3) {
+      marks.set(markAt(positions[i], positions[i + 1], positions[i + 2]), i);
+    }
+    return { positions, normals, triangles, marks, paint };
+  });
 }

@@ -10,6 +10,7 @@ export interface Surface {
 
 /** Fields only estimate distance, so a skipped block is this many sides clear. */
 const SKIP_MARGIN = 1.4;
+const EVERYWHERE: Field = () => -Infinity;
 /** Corner `c` of a cell has its x, y and z in the three bits of `c`. */
 const CORNERS = Array.from({ length: 8 }, (_, c) => ({
   x: c & 1,
@@ -68,8 +69,16 @@ function connect(
   return new Uint32Array(triangles);
 }
 
-/** `cell` is the grid's spacing. Only cells near the surface are visited. */
-export function meshField(field: Field, bounds: Box3, cell: number): Surface {
+/**
+ * `cell` is the grid's spacing. Only cells near the surface are visited, and
+ * the mesh is left open a few cells outside `region`.
+ */
+export function meshField(
+  field: Field,
+  bounds: Box3,
+  cell: number,
+  region: Field = EVERYWHERE
+): Surface {
   const { min } = bounds;
   const size = bounds
     .getSize(new Vector3())
@@ -85,15 +94,15 @@ export function meshField(field: Field, bounds: Box3, cell: number): Surface {
 
   const indexOf = (i: number, j: number, k: number) =>
     i + j * strides[1] + k * strides[2];
-  const fieldAt = (i: number, j: number, k: number) =>
-    field(min.x + i * cell, min.y + j * cell, min.z + k * cell);
+  const valueAt = (of: Field, i: number, j: number, k: number) =>
+    of(min.x + i * cell, min.y + j * cell, min.z + k * cell);
 
   function addVertex(i: number, j: number, k: number): void {
     let inside = 0;
     for (let c = 0; c < CORNERS.length; c++) {
       const { x, y, z } = CORNERS[c];
       const index = indexOf(i + x, j + y, k + z);
-      samples[index] ||= fieldAt(i + x, j + y, k + z);
+      samples[index] ||= valueAt(field, i + x, j + y, k + z);
       distances[c] = samples[index];
       if (distances[c] < 0) inside++;
     }
@@ -112,8 +121,9 @@ export function meshField(field: Field, bounds: Box3, cell: number): Surface {
     if (i >= size.x - 1 || j >= size.y - 1 || k >= size.z - 1) return;
     if (span === 1) return addVertex(i, j, k);
     const half = span / 2;
-    const distance = fieldAt(i + half, j + half, k + half);
-    if (Math.abs(distance) > SKIP_MARGIN * span * cell) return;
+    const clear = SKIP_MARGIN * span * cell;
+    if (valueAt(region, i + half, j + half, k + half) > clear) return;
+    if (Math.abs(valueAt(field, i + half, j + half, k + half)) > clear) return;
     for (const { x, y, z } of CORNERS) {
       visit(i + x * half, j + y * half, k + z * half, half);
     }

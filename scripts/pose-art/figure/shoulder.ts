@@ -1,6 +1,6 @@
 /** The muscles that carry the line of the arm into the neck and the ribs. */
 import { LOFTS } from './anatomy';
-import { blend, placed, taper, type Field, type Triple } from './shapes';
+import { blend, placed, taper, upOf, type Field, type Triple } from './shapes';
 import {
   mirrorOf,
   pointOn,
@@ -63,7 +63,6 @@ export function shoulderFields(
 
   const on = (frame: Frame, [x, y, z]: Readonly<Triple>) =>
     pointOn(frame, mirrorOf(side) * x, y, z).toArray();
-  const upOf = (frame: Frame) => pointOn(frame, 0, 1, 0).sub(frame.position);
   const raised = Math.max(0, -upOf(bone).dot(upOf(chest)));
   const { level, overhead } = LATISSIMUS_END;
   const trapezius = taper(

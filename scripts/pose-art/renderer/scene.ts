@@ -5,7 +5,7 @@ import {
   TorusGeometry,
   type BufferGeometry,
 } from 'three';
-import { bodyModel } from '../figure/bodyModel';
+import { bodyModels } from '../figure/bodyModel';
 import { handSurface, type HandShapeName } from '../figure/hand';
 import { headModel } from '../figure/headModel';
 import {
@@ -138,7 +138,7 @@ export function buildScene(
   });
   return {
     subject: [
-      bodyModel(body, performer, cell),
+      ...bodyModels(body, performer, cell),
       headModel(body.head, performer, cell / 2),
       ...hands,
       ...hoopModels(pose),
