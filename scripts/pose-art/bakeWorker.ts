@@ -1,7 +1,6 @@
 /** Bakes the poses that it is given. generate.ts runs one of these a core. */
-import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { fail } from './command';
+import { fail, messageOf } from './command';
 import { MEDIA_FOLDER } from './paths';
 import { renderPoseMedia } from './renderer/media';
 import { selectPoses } from './shapeFiles';
@@ -14,18 +13,25 @@ async function bake(pose: Pose): Promise<void> {
   const { rig, faults } = placePose(pose);
   if (faults.length > 0) throw new Error(report(slug, faults));
   const directory = path.join(MEDIA_FOLDER, slug);
-  mkdirSync(directory, { recursive: true });
   await renderPoseMedia(
     { ...rig, contacts: goals.contacts },
     { slug, camera: shape.camera, directory }
   );
   markBaked(pose, rig);
+  console.log(`Baked ${slug}`);
 }
 
 async function main(): Promise<void> {
-  const { poses, problems } = selectPoses(process.argv.slice(2));
-  problems.forEach(fail);
-  for (const pose of poses) await bake(pose);
+  // Each is read when its turn comes, as a shape can change during a long bake.
+  for (const slug of process.argv.slice(2)) {
+    const { poses, problems } = selectPoses([slug]);
+    problems.forEach(fail);
+    try {
+      for (const pose of poses) await bake(pose);
+    } catch (error) {
+      fail(`${slug} was not baked: ${messageOf(error)}`);
+    }
+  }
 }
 
 main().catch(fail);

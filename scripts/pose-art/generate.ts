@@ -1,8 +1,9 @@
 /** Bakes the media of every pose that changed, on all cores. */
-import { execFile } from 'node:child_process';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { parseArgs, promisify } from 'node:util';
+import { parseArgs } from 'node:util';
 import which from 'which';
 import { fail } from './command';
 import { selectPoses } from './shapeFiles';
@@ -10,26 +11,23 @@ import { isBaked, placePose } from './solutions';
 import { report } from './solver/check';
 
 const WORKER = path.join(__dirname, 'bakeWorker.ts');
-const run = promisify(execFile);
 
+async function bakeInWorker(slugs: string[]): Promise<void> {
+  const [exitCode, signal] = await once(fork(WORKER, slugs), 'exit');
+  if (exitCode === 0) return;
+  fail(`A worker ended with ${signal ?? exitCode}: some poses were not baked`);
+}
+
+/** Deals the poses out to one worker a core, since a worker is slow to start. */
 async function bakeAll(slugs: string[]): Promise<void> {
   if (!which.sync('ffmpeg', { nothrow: true })) {
     throw new Error('Baking the spins needs ffmpeg on the PATH.');
   }
-  const queue = slugs.values();
-  let finished = 0;
-  const drainQueue = async () => {
-    for (const slug of queue) {
-      try {
-        await run(process.execPath, [...process.execArgv, WORKER, slug]);
-        console.log(`[${++finished}/${slugs.length}] ${slug}`);
-      } catch (error) {
-        fail(`[${++finished}/${slugs.length}] ${slug} was not baked`);
-        fail(error);
-      }
-    }
-  };
-  await Promise.all(Array.from({ length: availableParallelism() }, drainQueue));
+  const workers = Math.min(availableParallelism(), slugs.length);
+  const shares = Array.from({ length: workers }, (_, worker) =>
+    slugs.filter((_slug, i) => i % workers === worker)
+  );
+  await Promise.all(shares.map(bakeInWorker));
 }
 
 async function main(): Promise<void> {
