@@ -61,6 +61,19 @@ describe('a body', () => {
     expect(await user.post('/flows', body)).toMatchObject(refusal(code));
   });
 
+  it.each([
+    ['/auth/magic-link', 'email', 'invalid_email'],
+    ['/flows', 'title', 'title_too_long'],
+  ])(
+    'for %s with a flood of accents in its %s does not hang the server',
+    async (path, field, code) => {
+      const flood = `a${'\u0301\u0323'.repeat(260_000)}`;
+      expect(await user.post(path, newFlow({ [field]: flood }))).toMatchObject(
+        refusal(code)
+      );
+    }
+  );
+
   it('that is a flood of wrong ids is refused', async () => {
     const ids = Array.from({ length: 500_000 }, () => 1);
     expect(await user.post('/inbox/seen', { ids })).toMatchObject(

@@ -23,9 +23,18 @@ export const storableText = z
   .string()
   .refine(isStorable, refuse('invalid_text'));
 
+// No character is made of more than this many UTF-16 units before normalizing.
+const LONGEST_CHARACTER = 6;
+
+/** Leaves alone text that cannot fit: normalizing a flood of accents takes a minute. */
+function normalizeWithin(limit: number): (text: string) => string {
+  return (text) =>
+    text.length > limit * LONGEST_CHARACTER ? text : text.normalize();
+}
+
 export function paragraphs(limit: number, tooLong: RefusalCode): z.ZodString {
   return storableText
-    .normalize()
+    .overwrite(normalizeWithin(limit))
     .refine((text) => countCharacters(text) <= limit, refuse(tooLong));
 }
 
@@ -52,8 +61,8 @@ const ADDRESS =
 export const email = z
   .string()
   .overwrite(withoutInvisibles)
-  .normalize()
   .trim()
+  .overwrite(normalizeWithin(LIMITS.email))
   .toLowerCase()
   // Phone keyboards curl the apostrophe in o'neill@.
   .overwrite((address) => address.replace(/[‘’]/g, "'"))

@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import {
   afterAll,
   afterEach,
@@ -13,10 +11,10 @@ import { createApi } from '@/api/client';
 import { i18n } from '@/i18n';
 import { writeAppearance } from '@/storage/appearance';
 import { phoneShelf } from '@/storage/shelf';
-import { freePort } from '../../../../dev/server/ports';
 import { createTestDatabase } from '../../../../server/test/database';
 import { newFlow } from '../../../../server/test/flows';
 import { startMailbox } from '../../../../server/test/mailbox';
+import { startServerProcess } from '../../../../server/test/process';
 import { signInDirectly } from '../../../../server/test/users';
 import { createPush } from '../push';
 import { disk, phone, resetPhone, runBackgroundTasks, tap } from './fakePhone';
@@ -45,24 +43,12 @@ const PATIENTLY = { timeout: 50_000 };
 let database, mailbox, apiUrl, server, coach, student, push;
 
 async function startServer() {
-  server = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      SMTP_URL: mailbox.url,
-      MAIL_FROM: 'hello@lyrid.test',
-      PUBLIC_URL: apiUrl,
-      HOST: '127.0.0.1',
-      PORT: new URL(apiUrl).port,
-    },
+  server = await startServerProcess({
+    DATABASE_URL: database.url,
+    SMTP_URL: mailbox.url,
+    PORT: apiUrl ? new URL(apiUrl).port : '0',
   });
-  await vi.waitFor(() => fetch(`${apiUrl}/health`), PATIENTLY);
-}
-
-async function killServer() {
-  server.kill('SIGKILL');
-  await once(server, 'exit');
+  apiUrl = server.url;
 }
 
 async function signIn(tier, name?) {
@@ -90,12 +76,11 @@ const shownTitles = () => phone.shown.map(({ content }) => content.body);
 beforeAll(async () => {
   database = await createTestDatabase();
   mailbox = await startMailbox();
-  apiUrl = `http://127.0.0.1:${await freePort()}`;
   await startServer();
 });
 
 afterAll(async () => {
-  await killServer();
+  await server.stop();
   await mailbox.close();
   await database.drop();
 });
@@ -111,7 +96,7 @@ afterEach(resetPhone);
 
 test('a push shows once when the server restarts between the share and its collection', async () => {
   await share('Showcase');
-  await killServer();
+  await server.stop();
   expect(await runBackgroundTasks()).toEqual(['failed']);
   await startServer();
 
