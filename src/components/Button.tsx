@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { usePalette } from '@/context/SchemeContext';
+import { useOneTap } from '@/hooks/useOneTap';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
 import { Text } from './Text';
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { face, tone } = VARIANTS[variant];
   const palette = usePalette();
+  const press = useOneTap(onPress);
 
   return (
     <Pressable
@@ -48,20 +50,20 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
       className={clsx(disabled && 'opacity-50', className)}
     >
       {({ pressed }) => (
         <View
           className={clsx(
-            'grow rounded border-2',
+            'rounded border-2',
             face,
             pressed ? 'mt-0.5' : 'border-b-4'
           )}
         >
           <View
             className={clsx(
-              'grow flex-row items-center justify-center gap-2 py-1',
+              'flex-row items-center justify-center gap-2 py-1',
               compact ? 'min-h-[38px]' : 'min-h-[46px]',
               iconOnly ? 'w-10' : 'px-3'
             )}

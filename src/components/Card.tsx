@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useOneTap } from '@/hooks/useOneTap';
 
 interface CardProps {
   /** Makes the whole card a button. */
@@ -19,6 +20,7 @@ export function Card({
   className,
   children,
 }: CardProps): ReactElement {
+  const press = useOneTap(onPress);
   const frame = clsx(
     'overflow-hidden rounded border bg-panel',
     highlighted ? 'border-accent' : 'border-line',
@@ -29,7 +31,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
       className={`${frame} active:opacity-70`}
     >
       {children}

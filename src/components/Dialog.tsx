@@ -1,10 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/context/SchemeContext';
 import { Button } from './Button';
+import { ToastCard } from './shell/ToastCard';
 import { Text } from './Text';
 import { Themed } from './Themed';
 
@@ -13,6 +15,8 @@ export interface DialogProps {
   body?: string;
   cancelLabel?: string;
   onClose: () => void;
+  /** Its window is up, and can take the keyboard. */
+  onShow?: () => void;
   /** Fields and buttons, above Cancel. */
   children?: ReactNode;
 }
@@ -26,19 +30,24 @@ export function Dialog({
   body,
   cancelLabel,
   onClose,
+  onShow,
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const scheme = useScheme();
   const { top, bottom } = useSafeAreaInsets();
+  // A notification can open another screen, which a modal would stay above.
+  const onScreen = useIsFocused();
 
   return (
     <Modal
+      visible={onScreen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <Themed scheme={scheme} className="flex-1 bg-shade/80">
         <KeyboardAvoidingView
@@ -70,6 +79,8 @@ export function Dialog({
             </View>
           </ScrollView>
         </KeyboardAvoidingView>
+        {/* On Android this is a window of its own, above the app's toast. */}
+        {Platform.OS === 'android' && <ToastCard />}
       </Themed>
     </Modal>
   );

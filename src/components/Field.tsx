@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/context/SchemeContext';
 import { countCharacters } from '@/rules/text';
+import { MAX_TEXT_SCALE } from '@/theme';
 import { Announcement } from './Announcement';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
-import { MAX_TEXT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 /** The counter appears once this share of the limit is used. */
 const NEAR_LIMIT = 0.9;
@@ -74,7 +75,7 @@ export function Field({
           keyboardAppearance={scheme}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 px-3 py-2.5 font-body text-[15px] text-ink outline-none',
+            'min-w-0 flex-1 px-3 py-2.5 font-body text-[15px] text-ink web:outline-none',
             input.multiline ? 'max-h-44 min-h-20' : 'min-h-11'
           )}
           onFocus={(event) => {

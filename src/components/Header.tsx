@@ -5,6 +5,7 @@ import { goBack } from '@/hooks/navigation';
 import { IconButton } from './IconButton';
 import { ChevronLeft, X } from './icons';
 import { Text } from './Text';
+import { TextColumn } from './TextColumn';
 
 interface HeaderProps {
   title?: string;
@@ -21,16 +22,18 @@ export function Header({
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center justify-between gap-3 px-4 py-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-3 px-4 py-3">
       <IconButton
         icon={exit === 'back' ? ChevronLeft : X}
         label={t(`common.${exit}`)}
         onPress={goBack}
       />
       {title !== undefined && (
-        <Text role="heading" variant="heading" className="flex-1">
-          {title}
-        </Text>
+        <TextColumn width={80}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+        </TextColumn>
       )}
       <View className="flex-row gap-2">{children}</View>
     </View>
@@ -46,7 +49,7 @@ export function TabHeader({
 }): ReactElement {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pb-2 pt-3">
-      <Text role="heading" variant="title" className="shrink">
+      <Text role="heading" variant="title" numberOfLines={3} className="shrink">
         {title}
       </Text>
       {children}

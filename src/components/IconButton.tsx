@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useOneTap } from '@/hooks/useOneTap';
 import type { Tone } from '@/theme';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
@@ -21,11 +22,12 @@ export function IconButton({
   tone,
   bare,
 }: IconButtonProps): ReactElement {
+  const press = useOneTap(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={press}
       className={clsx(
         'h-11 w-11 items-center justify-center active:opacity-60',
         !bare && 'rounded border border-line bg-panel'

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from './Card';
 import { Emblem } from './Emblem';
 import { Text } from './Text';
+import { TextColumn } from './TextColumn';
 
 interface PersonRowProps {
   name: string;
@@ -20,12 +21,12 @@ export function PersonRow({
     <Card className="flex-row items-center gap-3 p-3">
       <Emblem of={name} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-36">
+        <TextColumn width={144}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">
             {detail}
           </Text>
-        </View>
+        </TextColumn>
         {children}
       </View>
     </Card>

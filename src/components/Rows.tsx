@@ -1,5 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useOneTap } from '@/hooks/useOneTap';
 import type { Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -39,10 +40,11 @@ export function Row({
   tone,
   hint = ChevronRight,
 }: RowProps): ReactElement {
+  const press = useOneTap(onPress);
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={press}
       className="min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-60"
     >
       <Icon of={icon} tone={tone} />

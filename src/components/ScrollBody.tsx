@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useTextScale } from '@/hooks/useTextScale';
 
 /** Room kept between a focused field and the keyboard: its error and its button. */
 const KEYBOARD_CLEARANCE = 120;
@@ -19,7 +20,7 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE * useTextScale()}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{ flexGrow: 1 }}

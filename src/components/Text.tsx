@@ -4,10 +4,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import type { Tone } from '@/theme';
-
-/** Text follows the system size up to this multiple. */
-export const MAX_TEXT_SCALE = 2;
+import { MAX_TEXT_SCALE, type Tone } from '@/theme';
 
 const VARIANTS = {
   wordmark: 'font-display text-[44px] leading-[52px] tracking-[3px]',

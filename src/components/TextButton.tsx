@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useOneTap } from '@/hooks/useOneTap';
 import type { Tone } from '@/theme';
 import { Text } from './Text';
 
@@ -17,11 +18,12 @@ export function TextButton({
   onPress,
   tone = 'accent',
 }: TextButtonProps): ReactElement {
+  const press = useOneTap(onPress);
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={press}
       className="min-h-11 min-w-11 max-w-full items-center justify-center active:opacity-60"
     >
       <Text variant="label" tone={tone}>

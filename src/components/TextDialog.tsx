@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -27,10 +27,16 @@ export function TextDialog({
   ...dialog
 }: TextDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
   });
+  const [leaving, setLeaving] = useState(false);
+
+  function close(): void {
+    if (getValues('text') === initialText) dialog.onClose();
+    else setLeaving(true);
+  }
 
   function submit(): void {
     void handleSubmit(({ text }) => {
@@ -39,10 +45,26 @@ export function TextDialog({
     })();
   }
 
+  if (leaving) {
+    return (
+      <Dialog
+        title={t('common.unsavedTitle')}
+        body={t('common.unsavedBody')}
+        cancelLabel={t('common.keepEditing')}
+        onClose={() => setLeaving(false)}
+      >
+        <Button
+          variant="danger"
+          label={t('common.discard')}
+          onPress={dialog.onClose}
+        />
+      </Dialog>
+    );
+  }
   return (
-    <Dialog {...dialog}>
+    // Android shows no keyboard for a field that is focused before its window is up.
+    <Dialog {...dialog} onClose={close} onShow={() => setFocus('text')}>
       <FormField
-        autoFocus
         control={control}
         name="text"
         label={label}

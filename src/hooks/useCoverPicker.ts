@@ -61,7 +61,9 @@ export function useCoverPicker({
   }
 
   return {
-    pick: (source) => whenOnline(() => upload(open(source))),
+    pick(source) {
+      if (!isPending) whenOnline(() => upload(open(source)));
+    },
     busy: isPending,
     denied,
     acknowledgeDenial: () => setDenied(undefined),

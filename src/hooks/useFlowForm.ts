@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useAccount } from '@/context/AccountContext';
@@ -72,6 +72,8 @@ export function useFlowForm(
     changedFlowFields(saved, start).length > 0
   );
   const [exit, setExit] = useState<{ leave: () => void }>();
+  // Validation takes a moment, so a second Save can come before `exit` has rendered.
+  const finished = useRef(false);
 
   useEffect(() => {
     if (exit) return undefined;
@@ -99,12 +101,13 @@ export function useFlowForm(
   useEffect(() => exit?.leave(), [exit]);
 
   function finish(leave: () => void): void {
+    finished.current = true;
     flowDrafts.discard(id);
     setExit({ leave });
   }
 
   function save(content: FlowContent): void {
-    if (exit) return;
+    if (finished.current) return;
     if (flow) {
       whenAllowed(editable, { lock: 'editing' }, () => {
         actions.changeFlow(opened ?? flow, content);

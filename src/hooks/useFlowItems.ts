@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 import { hideToast, showFailure, showToast, type Toast } from '@/context/toast';
 import { i18n } from '@/i18n';
@@ -12,6 +13,8 @@ import { newFlowItem } from './useFlows';
 export interface ItemActions {
   add: (poseIds: string[]) => void;
   move: (from: number, to: number) => void;
+  /** For screen readers: moves a pose by one place, and says where it now is. */
+  step: (from: number, by: 1 | -1, name: string) => void;
   setCue: (itemId: string, cue: string | null) => void;
   /** Offers Undo, under the pose's name. */
   remove: (itemId: string, name: string) => void;
@@ -34,9 +37,15 @@ export function useFlowItems({ getValues, setValue }: FlowForm): ItemActions {
 
     return {
       add: (poseIds) => replace([...items(), ...poseIds.map(newFlowItem)]),
-      move(from, to) {
-        if (to >= 0 && to < items().length)
-          replace(reorderItems(items(), from, to));
+      move: (from, to) => replace(reorderItems(items(), from, to)),
+      step(from, by, name) {
+        const to = items()[from + by] ? from + by : from;
+        replace(reorderItems(items(), from, to));
+        const place = i18n.t('common.usedOfLimit', {
+          used: to + 1,
+          limit: items().length,
+        });
+        AccessibilityInfo.announceForAccessibility(`${name}, ${place}`);
       },
       setCue: (itemId, cue) =>
         replace(

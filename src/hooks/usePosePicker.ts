@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { showFailure } from '@/context/toast';
 import { canUsePose } from '@/rules/plans';
@@ -21,7 +22,9 @@ export function usePosePicker(room: number): PosePicker {
   );
 
   const toggle = useCallback(
-    ({ id, difficulty }: Pose) =>
+    ({ id, difficulty }: Pose) => {
+      // It would cover the button that adds what was picked.
+      Keyboard.dismiss();
       whenAllowed(canUsePose(tier, difficulty), { pose: id }, () => {
         const { picked } = store.getState();
         if (picked.includes(id))
@@ -29,7 +32,8 @@ export function usePosePicker(room: number): PosePicker {
         else if (picked.length < room)
           store.setState({ picked: [...picked, id] });
         else showFailure(new Refusal('too_many_items'));
-      }),
+      });
+    },
     [store, tier, room]
   );
 

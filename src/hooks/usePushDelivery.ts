@@ -16,7 +16,7 @@ function openShare(shareId: string): void {
 export function usePushDelivery(): void {
   const { push } = useServices();
   const { api, cache } = useAccount();
-  const { on } = usePushSetting();
+  const { on, permission } = usePushSetting();
   const unread = useUnreadCount();
 
   const { data: registered } = useQuery({
@@ -49,5 +49,8 @@ export function usePushDelivery(): void {
   // A tap made while signed out is heard here too, once the user has signed in.
   useEffect(() => push.onOpen(openShare), [push]);
 
-  useEffect(() => void push.setBadge(unread), [push, unread]);
+  // iOS drops a badge that is set before it is allowed.
+  useEffect(() => {
+    if (permission === 'granted') void push.setBadge(unread);
+  }, [push, permission, unread]);
 }

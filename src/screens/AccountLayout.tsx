@@ -26,9 +26,7 @@ export default function AccountLayout(): ReactNode {
   return (
     <AccountContext key={user.userId} value={user.account}>
       <QueryClientProvider client={user.account.cache.client}>
-        <Stack
-          screenOptions={{ headerShown: false, freezeOnBlur: true, animation }}
-        >
+        <Stack screenOptions={{ headerShown: false, animation }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="paywall" options={MODAL} />
           <Stack.Screen name="add-poses" options={MODAL} />

@@ -91,13 +91,13 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
             icon={editable ? Pencil : Lock}
             label={t('flows.edit')}
             onPress={edit}
-            className="min-w-[45%] grow"
+            className="min-w-[140px] grow"
           />
           <Button
             icon={opensSharing ? Send : Lock}
             label={t('share.action')}
             onPress={share}
-            className="min-w-[45%] grow"
+            className="min-w-[140px] grow"
           />
         </>
       }

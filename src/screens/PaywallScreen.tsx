@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,13 +28,15 @@ export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const locked = useLocalSearchParams<Locked>();
   const premium = useTier() === 'premium';
+  // A notification may have opened a screen on top, and that is not ours to close.
+  const onTop = useIsFocused();
 
   useEffect(() => {
-    if (!premium) return;
+    if (!premium || !onTop) return;
     showToast({ kind: 'done', message: i18n.t('paywall.welcome') });
     goBack();
     afterUpgrade.deliver();
-  }, [premium]);
+  }, [premium, onTop]);
 
   return (
     <Screen onStage placement="modal">

@@ -9,6 +9,7 @@ import { AppTheme } from '@/components/shell/AppTheme';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { SessionContext, useSession } from '@/context/SessionContext';
 import { useLaunch } from '@/hooks/useLaunch';
+import { usePhoneLanguage } from '@/hooks/usePhoneLanguage';
 import { useUpdate } from '@/hooks/useUpdate';
 import { i18n } from '@/i18n';
 import UpdateRequiredScreen from './UpdateRequiredScreen';
@@ -39,6 +40,7 @@ export default function RootLayout(): ReactNode {
 function Gate(): ReactElement {
   const signedIn = useStore(useSession().state, ({ user }) => user !== null);
   const update = useUpdate();
+  usePhoneLanguage();
   if (update?.required)
     return <UpdateRequiredScreen storeUrl={update.store_url} />;
 

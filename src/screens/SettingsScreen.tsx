@@ -27,7 +27,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useLinks } from '@/hooks/useLinks';
 import { useProfile, useTier } from '@/hooks/useShown';
-import { useStalledEditCount } from '@/hooks/useWaitingEdits';
+import { useWaitingEditCount } from '@/hooks/useWaitingEdits';
 import { LANGUAGE_NAMES } from '@/rules/languages';
 import { THEMES } from '@/rules/schemas/account';
 
@@ -41,7 +41,7 @@ export default function SettingsScreen(): ReactElement {
   const { openPage } = useLinks();
   const { email, language, theme } = useProfile();
   const tier = useTier();
-  const count = useStalledEditCount();
+  const count = useWaitingEditCount();
 
   return (
     <Screen placement="tab">

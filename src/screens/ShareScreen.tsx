@@ -24,7 +24,7 @@ export default function ShareScreen(): ReactElement {
   return (
     <Sheet title={t('share.title', { title })} subtitle={t('share.subtitle')}>
       {allowed ? (
-        <ShareForm sharing={sharing} />
+        <ShareForm flowId={id} sharing={sharing} />
       ) : (
         <Button
           icon={Lock}

@@ -31,7 +31,12 @@ export default function WelcomeScreen(): ReactElement {
         }
       >
         <View className="items-center pt-4">
-          <Text role="heading" variant="wordmark" tone="accent">
+          <Text
+            role="heading"
+            variant="wordmark"
+            tone="accent"
+            maxFontSizeMultiplier={1.5}
+          >
             LYRID
           </Text>
           <Text tone="muted" className="text-center">

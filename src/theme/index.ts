@@ -9,6 +9,9 @@ export type Palette = Record<Tone, string>;
 
 export const PALETTES: Record<Scheme, Palette> = colors;
 
+/** Text follows the system size up to this multiple. */
+export const MAX_TEXT_SCALE = 2;
+
 /** Width over height. */
 export const POSE_ASPECT = 4 / 5;
 export const COVER_ASPECT = 16 / 9;

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useLoadState } from '@/hooks/useLoadState';
 import { usePoseFilter } from '@/hooks/usePoseFilter';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { Pose } from '@/rules/schemas/pose';
 import type { PoseMatch } from '@/rules/search';
 import { Announcement } from '../Announcement';
@@ -37,11 +38,9 @@ export function PoseBrowser({
   const { filter, change, applied, matches, help } = usePoseFilter();
   const loaded = !useLoadState(['catalog']);
   const refreshControl = usePullToRefresh();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(
-    1,
-    Math.round(width / (CARD_WIDTH * Math.max(1, fontScale)))
-  );
+  const { width } = useWindowDimensions();
+  const cardWidth = CARD_WIDTH * useTextScale();
+  const columns = Math.max(1, Math.round(width / cardWidth));
 
   const grid = useRef<FlashListRef<PoseMatch>>(null);
   useEffect(() => {

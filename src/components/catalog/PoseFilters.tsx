@@ -57,6 +57,9 @@ export function PoseFilters({
           role="checkbox"
           aria-checked={favoritesOnly}
           aria-label={t('catalog.favoritesOnly')}
+          accessibilityHint={
+            hasFavorites ? undefined : t('paywall.needsPremium')
+          }
           onPress={() =>
             whenAllowed(hasFavorites, { lock: 'progress' }, () =>
               onChange({ favoritesOnly: !favoritesOnly })

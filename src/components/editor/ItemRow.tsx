@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,6 +11,9 @@ import { Icon } from '../Icon';
 import { GripVertical, Lock, Trash } from '../icons';
 import { PoseThumb } from '../poses/PoseThumb';
 import { Text } from '../Text';
+
+/** Further than any screen is wide: a swipe to the right is the system's, for going back. */
+const NEVER = 10_000;
 
 interface ItemRowProps {
   item: FlowItem;
@@ -33,18 +36,19 @@ export const ItemRow = memo(function ItemRow({
   const startDrag = useReorderableDrag();
   const dragging = useIsActive();
   const [sliding, setSliding] = useState(false);
+  const dragStart = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const remove = (): void => actions.remove(item.id, name);
   const spokenActions = [
     {
       name: 'moveUp',
       label: t('editor.moveUp'),
-      run: () => actions.move(index, index - 1),
+      run: () => actions.step(index, -1, name),
     },
     {
       name: 'moveDown',
       label: t('editor.moveDown'),
-      run: () => actions.move(index, index + 1),
+      run: () => actions.step(index, 1, name),
     },
     { name: 'remove', label: t('common.remove'), run: remove },
   ];
@@ -54,9 +58,10 @@ export const ItemRow = memo(function ItemRow({
       <Swipeable
         renderRightActions={RemoveHint}
         rightThreshold={72}
+        dragOffsetFromLeftEdge={NEVER}
         onSwipeableOpenStartDrag={() => setSliding(true)}
         onSwipeableClose={() => setSliding(false)}
-        onSwipeableOpen={remove}
+        onSwipeableWillOpen={remove}
       >
         <View
           className={clsx(
@@ -66,6 +71,7 @@ export const ItemRow = memo(function ItemRow({
         >
           <Pressable
             role="button"
+            accessibilityHint={locked ? t('paywall.needsPremium') : undefined}
             onPress={() => !sliding && onEditCue(item)}
             className="flex-1 flex-row items-center gap-3 p-1.5 active:opacity-70"
           >
@@ -99,8 +105,10 @@ export const ItemRow = memo(function ItemRow({
                 .find(({ name }) => name === nativeEvent.actionName)
                 ?.run()
             }
-            onPressIn={startDrag}
-            className="w-12 touch-none items-center justify-center"
+            // A drag that began after the finger had left would take over the next scroll.
+            onPressIn={() => (dragStart.current = setTimeout(startDrag))}
+            onTouchEnd={() => clearTimeout(dragStart.current)}
+            className="w-12 items-center justify-center web:touch-none"
           >
             <Icon of={GripVertical} tone={dragging ? 'accent' : 'muted'} />
           </Pressable>

@@ -1,22 +1,26 @@
 import dayjs from 'dayjs';
-import type { ReactElement, ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useOpenPose, usePoseName, usePoses } from '@/hooks/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
+import { useTextScale } from '@/hooks/useTextScale';
 import { practiceNext, startHere, type Suggestion } from '@/rules/practiceNext';
+import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
 import { Picture } from '../Picture';
 import { Section } from '../Section';
-import { MAX_TEXT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
 
 const CARD_WIDTH = 160;
 
 /** The rule gives a newcomer nothing, so she gets the first poses of the catalog instead. */
 export function PracticeNext(): ReactNode {
   const { t } = useTranslation();
+  const { clock } = useAccount();
   const poses = usePoses();
   const tier = useTier();
   const progress = useShown((data) => data.progress);
@@ -38,26 +42,30 @@ export function PracticeNext(): ReactNode {
         contentContainerClassName="gap-3 px-4"
       >
         {suggestions.map((suggestion) => (
-          <SuggestionCard key={suggestion.pose.id} suggestion={suggestion} />
+          <SuggestionCard
+            key={suggestion.pose.id}
+            pose={suggestion.pose}
+            reason={reasonFor(suggestion, clock.now(), t)}
+          />
         ))}
       </ScrollView>
     </Section>
   );
 }
 
-function SuggestionCard({
-  suggestion,
+const SuggestionCard = memo(function SuggestionCard({
+  pose,
+  reason,
 }: {
-  suggestion: Suggestion;
+  pose: Pose;
+  reason: string;
 }): ReactElement {
-  const { pose } = suggestion;
   const name = usePoseName(pose);
-  const reason = useReason(suggestion);
   const openPose = useOpenPose();
-  const { fontScale } = useWindowDimensions();
+  const width = CARD_WIDTH * useTextScale();
 
   return (
-    <View style={{ width: CARD_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) }}>
+    <View style={{ width }}>
       <Card
         label={`${name}, ${reason}`}
         onPress={() => openPose(pose)}
@@ -75,15 +83,12 @@ function SuggestionCard({
       </Card>
     </View>
   );
-}
+});
 
-function useReason(suggestion: Suggestion): string {
-  const { t } = useTranslation();
-  const { clock } = useAccount();
-
+function reasonFor(suggestion: Suggestion, now: number, t: TFunction): string {
   switch (suggestion.reason) {
     case 'learning': {
-      const count = dayjs(clock.now())
+      const count = dayjs(now)
         .startOf('day')
         .diff(dayjs(suggestion.since).startOf('day'), 'day');
       return count > 0

@@ -11,6 +11,7 @@ import { Icon } from '../Icon';
 import { Circle, CircleDot } from '../icons';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { TextColumn } from '../TextColumn';
 
 interface OffersProps {
   offers: readonly Offer[];
@@ -46,7 +47,7 @@ export function Offers({
             aria-checked={checked}
             onPress={() => onChoose(plan)}
             className={clsx(
-              'flex-row items-center gap-3 rounded border-2 bg-panel px-3 py-2.5 active:opacity-70',
+              'flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 rounded border-2 bg-panel px-3 py-2.5 active:opacity-70',
               checked ? 'border-accent' : 'border-line'
             )}
           >
@@ -54,7 +55,10 @@ export function Offers({
               of={checked ? CircleDot : Circle}
               tone={checked ? 'accent' : 'muted'}
             />
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <TextColumn
+              width={96}
+              className="flex-row flex-wrap items-center gap-x-3 gap-y-1"
+            >
               <Text variant="button">{t(`plans.${plan}`)}</Text>
               {saving > 0 && (
                 <Tag
@@ -64,7 +68,7 @@ export function Offers({
                   })}
                 />
               )}
-            </View>
+            </TextColumn>
             <View className="items-end">
               <Text variant="heading">
                 {formatPrice(price, currency, language)}

@@ -12,6 +12,7 @@ import { Card } from '../Card';
 import { Lock } from '../icons';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { TextColumn } from '../TextColumn';
 import { StatusTag } from './PoseTags';
 import { PoseThumb } from './PoseThumb';
 
@@ -52,7 +53,7 @@ export const PoseRow = memo(function PoseRow({
       )}
       <PoseThumb pose={pose} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
-        <View className="grow basis-28">
+        <TextColumn width={112}>
           <Text variant="strong" tone={pose ? 'ink' : 'muted'}>
             {name}
           </Text>
@@ -61,7 +62,7 @@ export const PoseRow = memo(function PoseRow({
               {detail}
             </Text>
           ) : null}
-        </View>
+        </TextColumn>
         {pose && status && <StatusTag status={status} />}
         {locked && (
           <Tag label={t('paywall.premium')} tone="muted" icon={Lock} />

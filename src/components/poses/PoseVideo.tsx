@@ -83,11 +83,14 @@ function Player({
 function Spinner(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator
+    <View
+      accessible
+      role="progressbar"
       aria-label={t('common.loading')}
-      color={usePalette().accent}
-      className="absolute inset-0"
-    />
+      className="absolute inset-0 justify-center"
+    >
+      <ActivityIndicator aria-hidden color={usePalette().accent} />
+    </View>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { whenAllowed } from '@/hooks/upgrade';
 import { useStatus } from '@/hooks/usePoses';
 import { useTier } from '@/hooks/useShown';
+import { useTextScale } from '@/hooks/useTextScale';
 import { feel } from '@/motion/haptics';
 import { canTrackProgress } from '@/rules/plans';
 import { STATUSES, type Status } from '@/rules/schemas/progress';
@@ -15,8 +16,9 @@ import { GoldBurst } from './GoldBurst';
 import { STATUS_ICONS } from './statusIcons';
 
 const CHOICES = [null, ...STATUSES];
-/** Two by two when the words are too long for one row. */
-const PAIRS = [CHOICES.slice(0, 2), CHOICES.slice(2)];
+const LETTER_WIDTH = 7.5;
+/** What gutters, gaps and frames take from a row of all four. */
+const AROUND_WORDS = 124;
 
 export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +26,12 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
   const current = useStatus(poseId);
   const allowed = canTrackProgress(useTier());
   const [justMastered, setJustMastered] = useState(false);
+
+  const labelOf = (status: Status | null): string =>
+    t(`status.${status ?? 'none'}`);
+  const words =
+    CHOICES.map(labelOf).join('').length * LETTER_WIDTH * useTextScale();
+  const twoByTwo = words > useWindowDimensions().width - AROUND_WORDS;
 
   function choose(status: Status | null): void {
     if (status === current) return;
@@ -40,29 +48,23 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
         aria-label={t('pose.status')}
         className="flex-row flex-wrap gap-1"
       >
-        {PAIRS.map((pair) => (
+        {CHOICES.map((status) => (
           <View
-            key={String(pair)}
-            className="max-w-full grow flex-row flex-wrap gap-1"
+            key={String(status)}
+            className={twoByTwo ? 'min-w-[40%] grow' : 'min-w-[68px] grow'}
           >
-            {pair.map((status) => (
-              <View key={String(status)} className="min-w-[68px] grow">
-                <Chip
-                  stacked
-                  role="radio"
-                  label={t(`status.${status ?? 'none'}`)}
-                  icon={STATUS_ICONS[status ?? 'none']}
-                  tone={status ?? 'ink'}
-                  checked={status === current}
-                  onPress={() =>
-                    whenAllowed(allowed, { lock: 'progress' }, () =>
-                      choose(status)
-                    )
-                  }
-                />
-                {status === 'mastered' && justMastered && <GoldBurst />}
-              </View>
-            ))}
+            <Chip
+              stacked
+              role="radio"
+              label={labelOf(status)}
+              icon={STATUS_ICONS[status ?? 'none']}
+              tone={status ?? 'ink'}
+              checked={status === current}
+              onPress={() =>
+                whenAllowed(allowed, { lock: 'progress' }, () => choose(status))
+              }
+            />
+            {status === 'mastered' && justMastered && <GoldBurst />}
           </View>
         ))}
       </View>

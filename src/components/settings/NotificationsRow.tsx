@@ -23,7 +23,8 @@ export function NotificationsRow(): ReactElement {
           {t('settings.notifications')}
         </Text>
         <Switch
-          aria-label={t('settings.notifications')}
+          // The native switch ignores aria-label.
+          accessibilityLabel={t('settings.notifications')}
           value={on}
           onValueChange={turn}
           hitSlop={12}

@@ -1,25 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
+import { useKeptText } from '@/hooks/useKeptText';
 import type { ShareResult, Sharing } from '@/hooks/useSharing';
-import { explainFailure } from '@/i18n/explain';
 import { readAddresses } from '@/rules/addresses';
-import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
-import { Check, CircleAlert, Mail, Plus, Send } from '../icons';
+import { Mail, Plus, Send } from '../icons';
 import { Text } from '../Text';
+import { ShareResults } from './ShareResults';
 
 const RECENT_SHOWN = 4;
 
 export function ShareForm({
+  flowId,
   sharing: { current, share, busy },
 }: {
+  flowId: string;
   sharing: Sharing;
 }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useKeptText(`addresses-${flowId}`);
   const [results, setResults] = useState<ShareResult[]>();
 
   const taken = [
@@ -31,6 +33,9 @@ export function ShareForm({
     .slice(0, RECENT_SHOWN);
 
   function submit(): void {
+    if (busy) return;
+    // The results appear where the keyboard is.
+    Keyboard.dismiss();
     share(text, (outcome) => {
       setResults(outcome);
       // What failed stays in the field, to mend or to send again.
@@ -90,24 +95,7 @@ export function ShareForm({
         busy={busy}
         onPress={submit}
       />
-      {results?.map((result) => (
-        <Result key={result.address} {...result} />
-      ))}
-    </View>
-  );
-}
-
-function Result({ address, failure }: ShareResult): ReactElement {
-  const { t } = useTranslation();
-  const tone = failure ? 'danger' : 'competent';
-  return (
-    <View className="flex-row gap-2">
-      <Icon of={failure ? CircleAlert : Check} tone={tone} size={18} />
-      <Announcement variant="small" tone={tone} className="flex-1">
-        {failure
-          ? t('share.failed', { address, reason: explainFailure(failure) })
-          : t('share.done', { address })}
-      </Announcement>
+      {results && results.length > 0 && <ShareResults results={results} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text as NativeText, View } from 'react-native';
+import { Platform, Pressable, Text as NativeText, View } from 'react-native';
 import { useUnreadCount } from '@/hooks/useInbox';
 import { Icon } from '../Icon';
 import { Bell, House, LayoutGrid, ListOrdered, Settings } from '../icons';
@@ -15,6 +15,9 @@ export const TABS = [
   { route: 'inbox', label: 'inbox', icon: Bell },
   { route: 'settings', label: 'settings', icon: Settings },
 ] as const;
+
+// iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -39,7 +42,7 @@ export function TabBar({
           return (
             <Pressable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={route === current}
               aria-label={
                 count > 0

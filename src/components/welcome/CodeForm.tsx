@@ -25,9 +25,13 @@ export function CodeForm({
   const [code, setCode] = useState('');
   const signIn = useCodeSignIn();
   const magicLink = useMagicLink();
-  const submit = (): void => whenOnline(() => signIn.mutate(code));
+
+  function submit(): void {
+    if (!signIn.isPending) whenOnline(() => signIn.mutate(code));
+  }
 
   function resend(): void {
+    if (magicLink.isPending) return;
     magicLink.mutate(address, {
       onSuccess: () =>
         showToast({ kind: 'done', message: t('welcome.resent') }),

@@ -25,6 +25,7 @@ export function EmailForm({
   const { mutate, isPending, error } = useMagicLink();
 
   function submit(): void {
+    if (isPending) return;
     void handleSubmit(({ email }) =>
       whenOnline(() => mutate(email, { onSuccess: () => onSent(email) }))
     )();

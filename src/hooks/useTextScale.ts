@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_TEXT_SCALE } from '@/theme';
+
+/** How much larger than usual text is drawn, for the widths that must grow with it. */
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+}
