@@ -17,6 +17,20 @@ config.cacheVersion = JSON.stringify(
   )
 );
 
+// Without "module", @hookform/resolvers brings a second copy of react-hook-form.
+config.resolver.resolverMainFields = [
+  'react-native',
+  'browser',
+  'module',
+  'main',
+];
+
+// Babel compiles imports, as in bare React Native. Expo's own way adds a getter
+// for every export, which makes the bytecode larger.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false },
+});
+
 module.exports = withNativeWind(config, {
   input: `${__dirname}/src/theme/global.css`,
   inlineRem: 16,
