@@ -16,6 +16,11 @@ const LOCALES = path.join(__dirname, 'src/i18n/locales');
 /** Android's default of 6 is too little for the catalog, flows and unsent edits. */
 const STORAGE_MEGABYTES = 200;
 
+/** The stores want a number that rises with each release: 1.2.3 is 10203. */
+const buildNumber = version
+  .split('.')
+  .reduce((number, part) => number * 100 + Number(part), 0);
+
 const { ground, accent } = colors.dark;
 const appleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
@@ -82,11 +87,13 @@ const app: ExpoConfig = {
   plugins,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     usesAppleSignIn: appleSignIn,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: ground,

@@ -1,5 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { getBaseConfig } = require('./metro.base');
 
 if (!/^https?:\/\/\S+$/i.test(process.env.EXPO_PUBLIC_API_URL?.trim() ?? '')) {
   console.error(
@@ -8,7 +8,7 @@ if (!/^https?:\/\/\S+$/i.test(process.env.EXPO_PUBLIC_API_URL?.trim() ?? '')) {
   process.exit(1);
 }
 
-const config = getDefaultConfig(__dirname);
+const config = getBaseConfig(__dirname);
 
 // These are compiled into the bundle, and Metro would reuse the last build's.
 config.cacheVersion = JSON.stringify(
@@ -16,20 +16,6 @@ config.cacheVersion = JSON.stringify(
     name.startsWith('EXPO_PUBLIC_')
   )
 );
-
-// Without "module", @hookform/resolvers brings a second copy of react-hook-form.
-config.resolver.resolverMainFields = [
-  'react-native',
-  'browser',
-  'module',
-  'main',
-];
-
-// Babel compiles imports, as in bare React Native. Expo's own way adds a getter
-// for every export, which makes the bytecode larger.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false },
-});
 
 module.exports = withNativeWind(config, {
   input: `${__dirname}/src/theme/global.css`,
