@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { LANGUAGES } from '@/rules/languages';
+import { LIMITS } from '@/rules/limits';
+import { SERVER_LIMITS } from '../../../server/src/limits';
+import { legalTextsOf, stringsOf } from './texts';
+
+const STATED = {
+  'mail.validity': [LIMITS.signInCodeMinutes],
+  'refusals.name_too_long': [LIMITS.displayName],
+  'refusals.title_too_long': [LIMITS.flowTitle],
+  'refusals.description_too_long': [LIMITS.flowDescription],
+  'refusals.cue_too_long': [LIMITS.cue],
+  'refusals.note_too_long': [LIMITS.note],
+  'refusals.too_many_items': [LIMITS.flowItems],
+  'refusals.too_many_recipients': [LIMITS.recipientsPerFlow],
+  'refusals.image_too_large': [
+    LIMITS.coverBytes / 2 ** 20,
+    SERVER_LIMITS.coverPixels / 1e6,
+  ],
+  'privacy.sections.3.text': [SERVER_LIMITS.unusedCoverDays],
+};
+
+/** The numbers in each text that has any, however their thousands are set off. */
+function numbersIn(language: string) {
+  const texts = [...stringsOf(language), ...legalTextsOf(language)];
+  return Object.fromEntries(
+    texts.flatMap(([key, text]) => {
+      const numbers = text.replace(/(?<=\d)[\s.,](?=\d{3})/g, '').match(/\d+/g);
+      return numbers ? [[key, numbers.map(Number)]] : [];
+    })
+  );
+}
+
+test('every number written in English is the limit that applies', () => {
+  const { 'editor.cuePlaceholder': _example, ...numbers } = numbersIn('en');
+  expect(numbers).toEqual(STATED);
+});
+
+test('the free plan is the "one flow" that English spells out', () => {
+  expect(stringsOf('en').get('refusals.flow_limit')).toContain('one flow');
+  expect(LIMITS.freeFlows).toBe(1);
+});
+
+test.each(LANGUAGES.slice(1))('%s states the same limits', (language) => {
+  expect(numbersIn(language)).toMatchObject(STATED);
+});
