@@ -1,0 +1,7 @@
+import './everyScreen';
+import './launching';
+
+// What does not depend on the platform runs on one: these here, the rest on iOS.
+import './editor';
+import './music';
+import './sharing';

@@ -1,0 +1,140 @@
+import { describe, expect, test } from '@jest/globals';
+import { act, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { readdirSync } from 'node:fs';
+import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { showToast } from '@/context/toast';
+import { i18n } from '@/i18n';
+import { addFlow, api, poses, receiveShare, setProgress } from './support/data';
+import { layoutFaults } from './support/layoutFaults';
+import { launch, openAs, setDisplay, settled } from './support/phone';
+import { find, see, tap, type, visit } from './support/user';
+
+const { t } = i18n;
+
+/** Each screen behind sign-in, and some text that shows it is up. */
+const SCREENS = {
+  '/': () => t('home.byLevel'),
+  '/catalog': () => 'Heel Hang',
+  '/flows': () => t('flows.mine'),
+  '/inbox': () => t('inbox.markAllRead'),
+  '/settings': () => t('settings.signOut'),
+  '/status/[status]': () => t('difficulty.beginner'),
+  '/pose/[id]': () => t('pose.status'),
+  '/pose/[id]/photos': () => 'Knee Hang',
+  '/pose/[id]/add': () => t('editor.newTitle'),
+  '/flow/[id]': () => t('flows.edit'),
+  '/flow/[id]/edit': () => t('editor.gestures'),
+  '/flow/[id]/share': () => t('share.revoke'),
+  '/add-poses': () => t('editor.pickPoses'),
+  '/shared/[id]': () => t('shared.saveCopy'),
+  '/paywall': () => t('paywall.buy'),
+  '/subscription': () => t('subscription.manageHint'),
+  '/language': () => 'Polski',
+  '/blocked': () => t('blocked.empty'),
+  '/safety': () => t('safety.intro'),
+};
+
+const USUAL = { width: 390, height: 844, fontScale: 1 };
+const CRAMPED = { width: 320, height: 568, fontScale: 2 };
+
+describe('every screen', () => {
+  test('no route is left out of these tests', () => {
+    const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+      .filter((file) => /(?<!_layout)\.tsx$/.test(file))
+      .map((file) => `/${file}`.replace(/\/\(\w+\)|\/index|\.tsx/g, '') || '/');
+    expect(routes.sort()).toEqual(
+      [...Object.keys(SCREENS), '/welcome', '/sign-in', '/+not-found'].sort()
+    );
+  });
+
+  test.each([
+    ['a usual phone, with Premium', USUAL, 'premium', 'en'],
+    [
+      'a small phone at 200% text, lapsed and in German',
+      CRAMPED,
+      'lapsed',
+      'de',
+    ],
+  ] as const)('behind sign-in fits %s', async (_, display, tier, language) => {
+    const user = await api.signIn('premium', { name: 'Trainee' });
+    const flow = await addFlow(user, ['knee-hang', 'gazelle'], {
+      description: 'Slowly, on a low hoop.',
+      music_url: 'https://youtu.be/abcdefghijk?t=42',
+    });
+    await world.shareFlow(user, flow.id, 'student@example.com');
+    const share = await receiveShare(user);
+    await setProgress(user, 'knee-hang', {
+      status: 'learning',
+      note: 'Left side',
+    });
+    await user.put('/me', { language, updated_at: new Date().toISOString() });
+    await api.setTier(user.id, tier);
+    const ids: Record<string, string> = {
+      pose: poses['knee-hang'].id,
+      flow: flow.id,
+      shared: share.id,
+      status: 'learning',
+    };
+    setDisplay(display);
+    await openAs(user);
+
+    const faults = [];
+    for (const [route, landmark] of Object.entries(SCREENS)) {
+      if (route === '/paywall' && tier === 'premium') continue;
+      await visit(route.replace(/\[\w+\]/, ids[route.split('/')[1]]));
+      await see(landmark());
+      await settled();
+      faults.push(...layoutFaults().map((fault) => `${route}: ${fault}`));
+      if (router.canDismiss()) await act(async () => router.back());
+    }
+    await tap(t('settings.changeName'));
+    expect([...faults, ...layoutFaults()]).toEqual([]);
+  });
+
+  test('before sign-in fits a small phone at 200% text', async () => {
+    setDisplay(CRAMPED);
+    await launch();
+    await find('Continue with Google');
+    expect(layoutFaults()).toEqual([]);
+
+    await type('Email address', 'newcomer@example.com');
+    await tap('Email me a sign-in link');
+    await find('Sign in');
+    await act(async () =>
+      showToast({
+        kind: 'done',
+        message: 'Draft discarded',
+        action: { label: 'Open draft', run() {} },
+      })
+    );
+    expect(layoutFaults()).toEqual([]);
+
+    await visit('/sign-in?code=wrong');
+    await see('That link did not sign you in');
+    expect(layoutFaults()).toEqual([]);
+  });
+
+  test('a toast is in reach while a dialog is open', async () => {
+    await openAs('free', '/settings');
+    await tap('Delete account');
+    await act(async () => showToast({ kind: 'done', message: 'Saved' }));
+    const topWindow = Platform.OS === 'ios' ? FullWindowOverlay : Modal;
+    expect(
+      within(screen.UNSAFE_getByType(topWindow)).getByText('Saved')
+    ).toBeOnTheScreen();
+  });
+
+  test('a link that leads nowhere opens Home', async () => {
+    await openAs('free', '/nowhere');
+    expect(await see('Start here')).toBeOnTheScreen();
+  });
+
+  test('a version below the minimum gets the update screen', async () => {
+    setDisplay(CRAMPED);
+    await launch({ appVersion: '0.0.1' });
+    await see('Time to update');
+    expect(layoutFaults()).toEqual([]);
+  });
+});

@@ -1,0 +1,9 @@
+import './everyScreen';
+import './launching';
+
+// What does not depend on the platform runs on one: these here, the rest on Android.
+import './catalog';
+import './note';
+import './pose';
+import './plans';
+import './push';

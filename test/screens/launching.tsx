@@ -1,0 +1,91 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { render, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { AppRegistry } from 'react-native';
+import CrashScreen from '@/screens/CrashScreen';
+import { paletteVariables } from '@/theme';
+import { api } from './support/data';
+import {
+  launch,
+  network,
+  openAs,
+  quit,
+  remember,
+  setSystem,
+  settled,
+} from './support/phone';
+import { find, see, tap, until } from './support/user';
+
+describe('the release entry', () => {
+  let Root: ComponentType;
+
+  function launchRelease() {
+    process.env.EXPO_PUBLIC_API_URL = api.url;
+    jest
+      .spyOn(AppRegistry, 'registerComponent')
+      .mockImplementation((name, provide) => {
+        Root = provide();
+        return name;
+      });
+    require('../../index');
+    render(<Root />);
+    return settled();
+  }
+
+  test('offers no provider that the build was not given', async () => {
+    await launchRelease();
+    await find('Email me a sign-in link');
+    expect(screen.queryByText(/^Continue with/)).not.toBeOnTheScreen();
+  });
+
+  test('says on the Paywall that purchases are not available', async () => {
+    await remember(await api.signIn('free'));
+    await launchRelease();
+    await tap('See Premium');
+    await see('Purchases are not available');
+    expect(screen.queryByText('Buy')).not.toBeOnTheScreen();
+  });
+});
+
+describe('launching', () => {
+  test('a warm start draws Home in the stored theme and language before any request', async () => {
+    const user = await api.signIn('premium');
+    await user.put('/me', {
+      theme: 'dark',
+      language: 'el',
+      updated_at: new Date().toISOString(),
+    });
+    await openAs(user);
+    await quit();
+
+    const colourAtEachRequest: unknown[] = [];
+    network.mockImplementation(() => {
+      colourAtEachRequest.push(
+        screen.queryByText('Γοργόνα')?.props.style.color
+      );
+      return new Promise(() => {});
+    });
+    await launch();
+
+    const darkInk = paletteVariables('dark')['--ink'].replaceAll(' ', ', ');
+    await until(() => expect(colourAtEachRequest).not.toHaveLength(0));
+    expect(colourAtEachRequest[0]).toContain(darkInk);
+  });
+
+  test('the screen for a crash needs none of the providers', async () => {
+    const retry = jest.fn(async () => {});
+    render(<CrashScreen error={new Error('Broken')} retry={retry} />);
+    await tap('Try again');
+    expect(retry).toHaveBeenCalledTimes(1);
+  });
+
+  test('"System" follows the phone when its language changes', async () => {
+    await openAs('free', '/language');
+    await tap('System', 'radio');
+    await tap('Back');
+    await setSystem({
+      locales: [{ languageTag: 'el-GR', currencyCode: 'EUR' }],
+    });
+    expect(await see('Γοργόνα')).toBeOnTheScreen();
+  });
+});

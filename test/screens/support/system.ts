@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import type { AppStateStatus } from 'react-native';
+import { createStore, useStore } from 'zustand';
+
+/** What the phone's operating system knows. Tests change it, and the native modules tell the app. */
+export const system = createStore(() => ({
+  online: true,
+  appState: 'active' as AppStateStatus,
+  locales: [{ languageTag: 'en-US', currencyCode: 'USD' }],
+  keychain: {} as Record<string, string | undefined>,
+}));
+
+type System = ReturnType<typeof system.getState>;
+
+export function watch<Key extends keyof System>(
+  key: Key,
+  listener: (value: System[Key]) => void
+) {
+  return system.subscribe((now, before) => {
+    if (now[key] !== before[key]) listener(now[key]);
+  });
+}
+
+const connection = () => ({ isConnected: system.getState().online });
+
+export const netInfo = {
+  configure() {},
+  fetch: async () => connection(),
+  refresh: async () => connection(),
+  addEventListener(listener: (state: object) => void) {
+    listener(connection());
+    return watch('online', () => listener(connection()));
+  },
+};
+
+export const localization = {
+  getLocales: () => system.getState().locales,
+  useLocales: () => useStore(system, ({ locales }) => locales),
+};
+
+async function setSecret(key: string, value?: string) {
+  system.setState(({ keychain }) => ({
+    keychain: { ...keychain, [key]: value },
+  }));
+}
+
+export const secureStore = {
+  getItemAsync: async (key: string) => system.getState().keychain[key] ?? null,
+  setItemAsync: setSecret,
+  deleteItemAsync: (key: string) => setSecret(key),
+};
+
+export const video = {
+  VideoView: 'VideoView',
+  useVideoPlayer(source: unknown, setUp: (player: object) => void) {
+    const [player] = useState(() => {
+      const created = {
+        source,
+        status: 'readyToPlay',
+        playing: false,
+        play: () => void (created.playing = true),
+        addListener: () => ({ remove() {} }),
+      };
+      setUp(created);
+      return created;
+    });
+    return player;
+  },
+};

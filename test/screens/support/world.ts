@@ -1,0 +1,16 @@
+import { fakeReceiptVerifier } from '../../../dev/server/verifiers';
+import { startTestApi } from '../../../server/test/api';
+import * as flows from '../../../server/test/flows';
+
+declare global {
+  /** What needs plain Node: the real API, its test helpers, and the phone's layout engine. */
+  var world: Awaited<ReturnType<typeof startWorld>>;
+}
+
+export async function startWorld() {
+  return {
+    ...flows,
+    yoga: await import('yoga-layout'),
+    api: await startTestApi({ services: { receipts: fakeReceiptVerifier } }),
+  };
+}
