@@ -11,7 +11,7 @@ import type { Billing } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';
 import { TOPICS, type AccountData, type Topic } from './accountData';
 import { createActions, type Actions } from './actions';
-import { applyEdit } from './applyEdit';
+import { applyEdits } from './applyEdits';
 import { openCache, type Cache } from './cache';
 import type { Clock } from './clock';
 import { deliver } from './deliver';
@@ -91,7 +91,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   }
 
   function current(): AccountData {
-    return waitingEdits().reduce(applyEdit, cache.data());
+    return applyEdits(cache.data(), waitingEdits());
   }
 
   const shown = createStore(current);

@@ -3,14 +3,27 @@ import type { Progress, ProgressChange } from '@/rules/schemas/progress';
 import { withFlow, without, withSeen, type AccountData } from './accountData';
 import type { Edit } from './edit';
 
-/** What the user sees while the edit waits. Applying it twice changes nothing more. */
-export function applyEdit(data: AccountData, edit: Edit): AccountData {
-  switch (edit.kind) {
-    case 'progress': {
+/** What the user sees while the edits wait. Applying one twice changes nothing more. */
+export function applyEdits(data: AccountData, edits: Edit[]): AccountData {
+  // One copy serves all progress edits: hundreds may wait, and each tap replays them.
+  const progress = { ...data.progress };
+  let shown = { ...data, progress };
+  for (const edit of edits) {
+    if (edit.kind === 'progress') {
       const { pose_id } = edit.change;
-      const row = changedProgress(data.progress[pose_id], edit.change);
-      return { ...data, progress: { ...data.progress, [pose_id]: row } };
+      progress[pose_id] = changedProgress(progress[pose_id], edit.change);
+    } else {
+      shown = applyEdit(shown, edit);
     }
+  }
+  return shown;
+}
+
+function applyEdit(
+  data: AccountData,
+  edit: Exclude<Edit, { kind: 'progress' }>
+): AccountData {
+  switch (edit.kind) {
     case 'profile': {
       const profile = { ...data.me.profile, ...edit.change };
       return { ...data, me: { ...data.me, profile } };
