@@ -21,7 +21,7 @@ interface SessionRow {
 
 const LIFETIME = `interval '${SERVER_LIMITS.sessionDays} days'`;
 
-const FIND_SESSION = `
+export const FIND_SESSION = `
   SELECT s.id, s.user_id, e.premium, e.expires_at,
     s.expires_at < now() + ${LIFETIME} - interval '1 day' AS renewal_due
   FROM sessions s LEFT JOIN entitlements e USING (user_id)

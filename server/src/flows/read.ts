@@ -15,7 +15,7 @@ const OWNED_FLOWS = `
     (SELECT count(*) FROM flow_shares WHERE flow_id = f.id AND revoked_at IS NULL) AS share_count
   FROM flows f WHERE f.owner_id = $1 AND f.deleted_at IS NULL`;
 
-const LIST_FLOWS = asJson(`
+export const LIST_FLOWS = asJson(`
   SELECT ${jsonList(`${OWNED_FLOWS} ORDER BY f.created_at DESC, f.id DESC`)} AS flows`);
 
 const READ_FLOW = asJson(`${OWNED_FLOWS} AND f.id = $2`);

@@ -11,7 +11,7 @@ const PROGRESS_FIELDS = `
 const LIST_PROGRESS = asJson(`
   SELECT ${jsonList(`SELECT ${PROGRESS_FIELDS} FROM pose_progress WHERE user_id = $1`)} AS progress`);
 
-const CHANGE_PROGRESS = `
+export const CHANGE_PROGRESS = `
   WITH changed AS (
     INSERT INTO pose_progress AS stored (
       user_id, pose_id, updated_at, status, status_stamp, status_changed_at,
