@@ -1,3 +1,4 @@
+import './browser.css';
 import { createPhotos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import type { Device } from './device';

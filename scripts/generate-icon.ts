@@ -42,7 +42,11 @@ const BUNDLED_POSES = [
   { file: 'welcome.webp', slug: 'delilah', source: '1.webp' },
   { file: 'premium-1.webp', slug: 'no-hands-gazelle', source: 'thumb.webp' },
   { file: 'premium-2.webp', slug: 'amazon', source: 'thumb.webp' },
-  { file: 'premium-3.webp', slug: 'french-gazelle', source: 'thumb.webp' },
+  {
+    file: 'premium-3.webp',
+    slug: 'single-knee-hang-foot-grab',
+    source: 'thumb.webp',
+  },
 ];
 
 const GRADIENTS = `

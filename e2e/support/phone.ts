@@ -148,7 +148,7 @@ export class Phone {
       [...document.querySelectorAll('[data-expoimage]')]
         .filter(
           (frame) =>
-            frame.checkVisibility() &&
+            frame.checkVisibility({ visibilityProperty: true }) &&
             frame.getBoundingClientRect().top < innerHeight &&
             frame.getBoundingClientRect().left < innerWidth
         )

@@ -75,7 +75,7 @@ export function Field({
           keyboardAppearance={scheme}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 px-3 py-2.5 font-body text-[15px] text-ink web:outline-none',
+            'min-w-0 flex-1 px-3 py-2.5 font-body text-[15px] text-ink',
             input.multiline ? 'max-h-44 min-h-20' : 'min-h-11'
           )}
           onFocus={(event) => {

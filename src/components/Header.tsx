@@ -7,6 +7,9 @@ import { ChevronLeft, X } from './icons';
 import { Text } from './Text';
 import { TextColumn } from './TextColumn';
 
+/** A longer title, such as a greeting with a full name, takes the smaller size. */
+const LONG_TITLE = 22;
+
 interface HeaderProps {
   title?: string;
   /** A screen that rose from the bottom closes; others go back. */
@@ -49,7 +52,12 @@ export function TabHeader({
 }): ReactElement {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pb-2 pt-3">
-      <Text role="heading" variant="title" numberOfLines={3} className="shrink">
+      <Text
+        role="heading"
+        variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+        numberOfLines={3}
+        className="shrink"
+      >
         {title}
       </Text>
       {children}

@@ -5,7 +5,6 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { showToast } from '@/context/toast';
 import { i18n } from '@/i18n';
-import { useUnreadCount } from './useInbox';
 import { usePushSetting } from './usePushSetting';
 
 function openShare(shareId: string): void {
@@ -16,8 +15,7 @@ function openShare(shareId: string): void {
 export function usePushDelivery(): void {
   const { push } = useServices();
   const { api, cache } = useAccount();
-  const { on, permission } = usePushSetting();
-  const unread = useUnreadCount();
+  const { on } = usePushSetting();
 
   const { data: registered } = useQuery({
     queryKey: ['push-registration'],
@@ -48,9 +46,4 @@ export function usePushDelivery(): void {
 
   // A tap made while signed out is heard here too, once the user has signed in.
   useEffect(() => push.onOpen(openShare), [push]);
-
-  // iOS drops a badge that is set before it is allowed.
-  useEffect(() => {
-    if (permission === 'granted') void push.setBadge(unread);
-  }, [push, permission, unread]);
 }

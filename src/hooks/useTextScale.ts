@@ -6,3 +6,8 @@ export function useTextScale(): number {
   const { fontScale } = useWindowDimensions();
   return Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
 }
+
+/** On the smallest phones, or with large text, a row has no room for long words. */
+export function useIsCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < 360;
+}

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { AccountContext, useAccount } from '@/context/AccountContext';
 import { useSession } from '@/context/SessionContext';
+import { useIconBadge } from '@/hooks/useIconBadge';
 import { usePicturesAhead } from '@/hooks/usePicturesAhead';
 import { useRenewalReport } from '@/hooks/usePurchase';
 import { usePushDelivery } from '@/hooks/usePushDelivery';
@@ -48,6 +49,7 @@ function BackgroundWork(): null {
   const account = useAccount();
   useEffect(() => account.connect(), [account]);
   usePushDelivery();
+  useIconBadge();
   usePicturesAhead();
   useRenewalReport();
   return null;

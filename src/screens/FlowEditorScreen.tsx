@@ -8,7 +8,7 @@ import { CoverField } from '@/components/editor/CoverField';
 import { FlowFields } from '@/components/editor/FlowFields';
 import { ItemList } from '@/components/editor/ItemList';
 import { Header } from '@/components/Header';
-import { Plus } from '@/components/icons';
+import { Check, Plus } from '@/components/icons';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
@@ -18,6 +18,7 @@ import { useCoverPicker } from '@/hooks/useCoverPicker';
 import { useFlowForm } from '@/hooks/useFlowForm';
 import { useFlowItems } from '@/hooks/useFlowItems';
 import { useLoadState } from '@/hooks/useLoadState';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 
@@ -43,6 +44,7 @@ function Editor(): ReactElement {
     beforePicking: keepDraft,
     onUploaded: (key) => form.setValue('cover_key', key),
   });
+  const cramped = useIsCramped();
   const [leaving, setLeaving] = useState(false);
   usePreventRemove(hasUnsavedChanges, () => setLeaving(true));
 
@@ -71,6 +73,8 @@ function Editor(): ReactElement {
       >
         <Button
           compact
+          iconOnly={cramped}
+          icon={cramped ? Check : undefined}
           label={t('common.save')}
           disabled={cover.busy}
           onPress={() => void form.handleSubmit(save)()}

@@ -60,7 +60,7 @@ export default function PaywallScreen(): ReactElement {
                 <Image
                   key={index}
                   source={source}
-                  alt=""
+                  accessibilityLabel=""
                   style={{ flex: 1, aspectRatio: POSE_ASPECT }}
                 />
               ))}

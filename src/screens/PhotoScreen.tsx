@@ -6,6 +6,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { Header } from '@/components/Header';
 import { Picture } from '@/components/Picture';
 import { PageDots } from '@/components/poses/PageDots';
+import { PoseGone } from '@/components/poses/PoseGone';
 import { Screen } from '@/components/Screen';
 import { Themed } from '@/components/Themed';
 import { usePose, usePoseName } from '@/hooks/usePoses';
@@ -20,7 +21,8 @@ export default function PhotoScreen(): ReactElement {
   const name = usePoseName(pose);
   const { width } = useWindowDimensions();
   const [page, setPage] = useState(first);
-  const keys = pose?.photo_keys ?? [];
+  if (!pose) return <PoseGone />;
+  const keys = pose.photo_keys;
 
   return (
     <Themed scheme="dark" className="flex-1">
@@ -36,7 +38,7 @@ export default function PhotoScreen(): ReactElement {
               <View style={{ width, aspectRatio: POSE_ASPECT }}>
                 <Picture
                   mediaKey={key}
-                  fallbackKey={pose?.thumb_key}
+                  fallbackKey={pose.thumb_key}
                   description={t('pose.photoOf', {
                     name,
                     number: index + 1,

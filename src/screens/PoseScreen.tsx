@@ -3,18 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { GoneScreen } from '@/components/GoneScreen';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import {
-  ChevronLeft,
-  ImageOff,
-  ListPlus,
-  Lock,
-  ShieldAlert,
-} from '@/components/icons';
+import { ChevronLeft, ListPlus, Lock, ShieldAlert } from '@/components/icons';
 import { FavoriteButton } from '@/components/poses/FavoriteButton';
 import { NoteEditor } from '@/components/poses/NoteEditor';
+import { PoseGone } from '@/components/poses/PoseGone';
 import { PoseMedia } from '@/components/poses/PoseMedia';
 import { LevelTag } from '@/components/poses/PoseTags';
 import { StatusPicker } from '@/components/poses/StatusPicker';
@@ -35,14 +29,7 @@ export default function PoseScreen(): ReactElement {
   const language = useLanguage();
   const pose = usePose(id);
   const locked = useIsLocked(pose);
-  if (!pose)
-    return (
-      <GoneScreen
-        topics={['catalog']}
-        icon={ImageOff}
-        title={t('pose.unavailable')}
-      />
-    );
+  if (!pose) return <PoseGone />;
 
   const names = otherNames(pose, language).join(', ');
   const action = locked ? (

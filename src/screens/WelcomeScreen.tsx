@@ -22,7 +22,7 @@ export default function WelcomeScreen(): ReactElement {
           <View className="min-h-52 grow-[100] bg-stage">
             <Image
               source={require('../../assets/welcome.webp')}
-              alt=""
+              accessibilityLabel=""
               contentFit="contain"
               contentPosition="top"
               style={StyleSheet.absoluteFill}

@@ -6,6 +6,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useIsLocked, usePoseName, useStatus } from '@/hooks/usePoses';
 import { isNewPose } from '@/rules/catalog';
 import type { Pose } from '@/rules/schemas/pose';
+import { highlightMatch } from '@/rules/searchHighlight';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -40,7 +41,9 @@ export const PoseCard = memo(function PoseCard({
   const status = useStatus(pose.id);
   const locked = useIsLocked(pose);
   const isNew = isNewPose(pose, useAccount().clock.now());
-  const foundByOtherName = matchedName !== name;
+  const foundByOtherName =
+    matchedName !== name &&
+    !highlightMatch(name, query).some(({ matched }) => matched);
 
   const spoken = [
     name,

@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { showToast } from '@/context/toast';
 import type { FlowForm } from '@/hooks/useFlowForm';
 import { parseMusicLink } from '@/rules/musicLink';
@@ -31,6 +31,8 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
     const isPaste = next.length - text.length > 'https://'.length;
     setTypedAfterSubmit(isPaste ? undefined : submitCount);
     onChange(next || null);
+    // The verdict shows under the field, where the keyboard would hide it.
+    if (isPaste && Keyboard.isVisible()) Keyboard.dismiss();
   }
 
   /** Shows the link as it will be stored. */
@@ -53,7 +55,7 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
         placeholder={t('music.placeholder')}
         value={text}
         onChangeText={change}
-        onBlur={() => settle(text)}
+        onBlur={() => settle(form.getValues('music_url') ?? '')}
         error={isRefused ? t('refusals.invalid_music_link') : undefined}
         inputMode="url"
         autoCapitalize="none"

@@ -51,7 +51,7 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
         {CHOICES.map((status) => (
           <View
             key={String(status)}
-            className={twoByTwo ? 'min-w-[40%] grow' : 'min-w-[68px] grow'}
+            className={twoByTwo ? 'min-w-[49%] grow' : 'min-w-[68px] grow'}
           >
             <Chip
               stacked

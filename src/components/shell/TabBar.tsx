@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, Text as NativeText, View } from 'react-native';
 import { useUnreadCount } from '@/hooks/useInbox';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Bell, House, LayoutGrid, ListOrdered, Settings } from '../icons';
 import { Text } from '../Text';
@@ -25,6 +27,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const unread = useUnreadCount();
   const current = state.routes[state.index]?.name;
 
@@ -50,7 +53,10 @@ export function TabBar({
                   : t(`tabs.${label}`)
               }
               onPress={() => navigation.navigate(route)}
-              className="min-h-14 flex-1 items-center gap-1 pb-1.5 pt-2.5 active:opacity-60"
+              className={clsx(
+                'min-h-14 items-center gap-1 pb-1.5 pt-2.5 active:opacity-60',
+                cramped ? 'min-w-11 shrink grow' : 'flex-1'
+              )}
             >
               <Icon of={icon} tone={tone} size={24} />
               {/* Five labels share the width, so each shrinks to fit, as in the system's tab bars. */}
@@ -58,7 +64,10 @@ export function TabBar({
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
-                className={`font-strong text-[11px] text-${tone}`}
+                className={clsx(
+                  `font-strong text-${tone}`,
+                  cramped ? 'text-[10px]' : 'text-[11px]'
+                )}
               >
                 {t(`tabs.${label}`)}
               </NativeText>

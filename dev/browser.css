@@ -1,0 +1,25 @@
+/*
+ * A phone keeps a covered screen laid out. The browser's navigator collapses
+ * it, and a FlashList on it would lose its scroll position.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* The browser's Switch ignores thumbColor while it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
+/* A field's own border shows its focus. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Tailwind's reset paints empty fields a grey of its own. */
+#root :placeholder-shown,
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}
