@@ -4,6 +4,7 @@ import {
   addedPoseIds,
   canAddFlow,
   canEditFlow,
+  canSeeProgress,
   canShare,
   canTrackProgress,
   canUsePose,
@@ -31,6 +32,13 @@ test('Premium opens everything', () => {
   expect(canShare('premium')).toBe(true);
   expect(canAddFlow('premium', 1000)).toBe(true);
   expect(canEditFlow('premium', 'any', [])).toBe(true);
+});
+
+test('progress shows for anyone who has had Premium', () => {
+  expect(['free', 'premium', 'lapsed'].filter(canSeeProgress)).toEqual([
+    'premium',
+    'lapsed',
+  ]);
 });
 
 describe.each(['free', 'lapsed'])('a %s user', (tier) => {
