@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { createApi } from '@/api/client';
+import { apiOfStoredSession } from '@/api/storedSession';
 import { App } from '@/App';
 import { billingWithoutStore } from '@/services/billing';
 import { configuredProviders } from '@/services/identity/providers';
@@ -35,10 +35,7 @@ const services: Services = {
   push: createPush({
     platform,
     shelf: phoneShelf(AsyncStorage),
-    async connect() {
-      const session = await sessions.read();
-      return session && createApi({ apiUrl, token: session.token });
-    },
+    connect: () => apiOfStoredSession(apiUrl, sessions),
   }),
   identityProviders: configuredProviders(platform, {
     appleSignIn: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true',

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createApi } from '@/api/client';
+import { apiOfStoredSession } from '@/api/storedSession';
 import { appVersion, platform } from '@/services/install';
 import type { Services } from '@/services/types';
 import { createSessionStore } from '@/storage/sessionStore';
@@ -25,9 +25,8 @@ export function createDevServices(apiUrl: string, device: Device): Services {
     photos: withFakeAccess(device.photos, switches),
     billing: createFakeBilling({ switches, sessions, disk: AsyncStorage }),
     identityProviders: createFakeProviders(switches),
-    push: device.createPush(phoneShelf(AsyncStorage), async () => {
-      const session = await sessions.read();
-      return session && createApi({ apiUrl, token: session.token });
-    }),
+    push: device.createPush(phoneShelf(AsyncStorage), () =>
+      apiOfStoredSession(apiUrl, sessions)
+    ),
   };
 }

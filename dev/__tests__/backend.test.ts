@@ -1,33 +1,13 @@
-import NetInfo from '@react-native-community/netinfo';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createApi } from '@/api/client';
 import { STATUSES } from '@/rules/schemas/progress';
 import { readSignInCode } from '@/rules/signInCode';
-import { disk } from '@/services/push/__tests__/fakePhone';
-import { createReceiver } from '@/services/push/receiver';
-import { phoneShelf } from '@/storage/shelf';
 import { createBlankDatabase } from '../../server/test/database';
-import { newFlow } from '../../server/test/flows';
-import { newAddress, signInDirectly } from '../../server/test/users';
-import { createFakeBilling } from '../fakeBilling';
+import { newAddress } from '../../server/test/users';
 import { createFakeProviders } from '../fakeIdentity';
-import { createFakePush } from '../fakePush';
 import { startDevBackend } from '../server/backend';
 import { SAMPLE_FLOWS } from '../server/samples/flows';
 import { createSwitches } from '../switches';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-constants', () => ({ default: {} }));
-vi.mock('expo-localization', () => ({
-  getLocales: () => [{ currencyCode: 'CZK' }],
-}));
-vi.mock('@react-native-community/netinfo', () => ({
-  default: { fetch: vi.fn(async () => ({ isConnected: true })) },
-}));
-vi.mock('react-native', async () => ({
-  ...(await import('@/services/push/__tests__/fakePhone')).reactNative,
-  Platform: { OS: 'web' },
-}));
 
 let neighbour, databaseName, databaseUrl, backend;
 
@@ -65,22 +45,6 @@ async function followToApp(url) {
 async function signIn(login) {
   const code = await followToApp(backend.loginUrl(login));
   return apiAs((await apiAs().signInWithCode(code, 'en')).token);
-}
-
-async function newUser(tier, positions?) {
-  const { token, profile } = await signInDirectly(backend.pool, tier);
-  const api = apiAs(token);
-  const switches = createSwitches(positions);
-  const sessions = { read: async () => ({ userId: profile.id, token }) };
-  return {
-    api,
-    email: profile.email,
-    billing: createFakeBilling({ switches, sessions, disk }),
-    push: createFakePush(
-      switches,
-      createReceiver(phoneShelf(disk), async () => api)
-    ),
-  };
 }
 
 test.each([
@@ -187,80 +151,3 @@ test.each(['apple', 'google'])(
     expect(second.profile).toEqual(first.profile);
   }
 );
-
-test('the fake store prices both plans in the local currency', async () => {
-  const { billing } = await newUser('free');
-
-  expect(await billing.getOffers()).toMatchObject([
-    { plan: 'monthly', currency: 'CZK' },
-    { plan: 'yearly', currency: 'CZK' },
-  ]);
-});
-
-test('one account restoring does not take the purchase of another', async () => {
-  const buyer = await newUser('free');
-  const restorer = await newUser('free');
-
-  await buyer.api.reportReceipt(
-    (await buyer.billing.purchase('monthly')).receipt
-  );
-  expect(await restorer.billing.getEntitlement()).toBeNull();
-  await restorer.api.reportReceipt((await restorer.billing.restore()).receipt);
-
-  expect((await buyer.api.me()).entitlement).toMatchObject({
-    tier: 'premium',
-    plan: 'monthly',
-  });
-  expect((await restorer.api.me()).entitlement.tier).toBe('premium');
-});
-
-test('the fake store cancels, and finds nothing, on demand', async () => {
-  const { billing } = await newUser('free', {
-    purchase: 'cancels',
-    restore: 'nothing',
-  });
-
-  expect([await billing.purchase('yearly'), await billing.restore()]).toEqual([
-    null,
-    null,
-  ]);
-});
-
-test.each(['purchase', 'restore'])(
-  '%s fails on demand, and offline',
-  async (action) => {
-    const { billing } = await newUser('free', { [action]: 'fails' });
-    await expect(billing[action]('yearly')).rejects.toThrow('set to fail');
-
-    NetInfo.fetch.mockResolvedValueOnce({ isConnected: false });
-    await expect(billing[action]('yearly')).rejects.toThrow(
-      'needs a connection'
-    );
-  }
-);
-
-test('a share reaches the fake push, and tapping it opens that share', async () => {
-  const sender = await newUser('premium');
-  const { api, push, email } = await newUser('free');
-  const opened = vi.fn();
-  await push.requestPermission();
-  await api.registerDevice(await push.register());
-  const arrival = new Promise((resolve) => push.onReceive(resolve));
-  push.onOpen(opened);
-
-  const flow = await sender.api.createFlow(newFlow());
-  const share = await sender.api.shareFlow(flow.id, email);
-  const received = await arrival;
-  push.tapLastNotification();
-
-  expect(push.record.getState().sends).toEqual([received]);
-  expect(opened.mock.calls).toEqual([[share.id]]);
-  await push.unregister();
-});
-
-test('the fake push gives no token once its prompt is denied', async () => {
-  const { push } = await newUser('free', { notificationPrompt: 'deny' });
-
-  expect(await push.requestPermission()).toBe('denied');
-  expect(await push.register()).toBeNull();
-});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useLoadState } from '@/hooks/useLoadState';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import type { Topic } from '@/sync/accountData';
 import { NotLoaded } from './NotLoaded';
 import { ScrollBody } from './ScrollBody';
@@ -13,7 +13,7 @@ interface LoadedProps {
 
 /** Shows its children once the phone has the topics, however old they are. */
 export function Loaded({ topics, skeleton, children }: LoadedProps): ReactNode {
-  const missing = useLoadState(topics);
+  const missing = useMissingTopic(topics);
   if (!missing) return children;
   return (
     <ScrollBody>

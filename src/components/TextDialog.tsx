@@ -45,6 +45,7 @@ export function TextDialog({
     })();
   }
 
+  // The same Dialog, so that its modal stays up: iOS presents none while one is leaving.
   if (leaving) {
     return (
       <Dialog

@@ -15,7 +15,7 @@ import { openAccount, type Account } from '@/sync/account';
 import { openClock } from '@/sync/clock';
 import { createQueryClient } from '@/sync/queryClient';
 import { openPreferences, type Preferences } from './preferences';
-import { showFailure, showStorageFault, showToast } from './toast';
+import { clearToast, showFailure, showStorageFault, showToast } from './toast';
 
 interface SignedInUser {
   userId: string;
@@ -83,6 +83,8 @@ export async function openSession(
     forget: () => Promise<void>
   ): Promise<void> {
     account.close();
+    // It may name this user's flows, or act on them.
+    clearToast();
     state.setState({ user: null });
     const steps = [
       sessions.clear(),
@@ -96,8 +98,8 @@ export async function openSession(
   async function expire(account: Account): Promise<void> {
     // A late 401 for an earlier session must not end this one.
     if (state.getState().user?.account !== account) return;
-    showFailure(new Refusal('signed_out'));
     await leave(account, account.forgetCache);
+    showFailure(new Refusal('signed_out'));
   }
 
   async function signOut(): Promise<void> {

@@ -19,10 +19,13 @@ export function showToast(toast: Toast): void {
   toastStore.setState(({ serial }) => ({ toast, serial: serial + 1 }));
 }
 
+export function clearToast(): void {
+  toastStore.setState({ toast: null });
+}
+
 /** Does nothing if another toast has taken its place. */
 export function hideToast(toast: Toast): void {
-  if (toastStore.getState().toast === toast)
-    toastStore.setState({ toast: null });
+  if (toastStore.getState().toast === toast) clearToast();
 }
 
 export function showFailure(error: unknown): void {

@@ -21,12 +21,15 @@ export interface CoverPicker {
 interface CoverPickerOptions {
   /** Runs before the picker opens, as Android may kill the app behind it. */
   beforePicking: () => Promise<void>;
+  /** Only a draft takes up the photo picked then. Any other flow is not the one it was for. */
+  resumesDraft: boolean;
   onUploaded: (key: string) => void;
 }
 
 /** Picks a photo and uploads it. Anything short of success leaves the cover as it was. */
 export function useCoverPicker({
   beforePicking,
+  resumesDraft,
   onUploaded,
 }: CoverPickerOptions): CoverPicker {
   const { photos } = useServices();
@@ -51,7 +54,9 @@ export function useCoverPicker({
       }),
   });
 
-  useEffect(() => upload(photos.recoverCover()), [upload, photos]);
+  useEffect(() => {
+    if (resumesDraft) upload(photos.recoverCover());
+  }, [resumesDraft, upload, photos]);
 
   async function open(source: PhotoSource): Promise<CoverPick> {
     await beforePicking();

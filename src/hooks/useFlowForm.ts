@@ -35,6 +35,7 @@ const resolver = zodResolver(
 interface FlowEditing {
   form: FlowForm;
   isNew: boolean;
+  resumesDraft: boolean;
   hasUnsavedChanges: boolean;
   /** Stores the draft now, before the system gets a chance to kill the app. */
   keepDraft: () => Promise<void>;
@@ -54,10 +55,11 @@ export function useFlowForm(
 
   // Fixed at opening, so that a sync never changes the form.
   const [opened] = useState(flow);
+  const [draft] = useState(() => flowDrafts.state.getState()[id]);
   const saved = opened ?? BLANK;
   const [start] = useState(
     () =>
-      flowDrafts.state.getState()[id] ??
+      draft ??
       opened ?? {
         ...BLANK,
         items: firstPoseId ? [newFlowItem(firstPoseId)] : [],
@@ -126,6 +128,7 @@ export function useFlowForm(
   return {
     form,
     isNew: !opened,
+    resumesDraft: draft !== undefined,
     hasUnsavedChanges: changed && !exit,
     keepDraft: () => flowDrafts.keep(id, form.getValues()),
     save,

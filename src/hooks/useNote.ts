@@ -2,10 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
-import { showToast } from '@/context/toast';
-import { i18n } from '@/i18n';
 import { explainField } from '@/i18n/explain';
 import { noteSchema } from '@/rules/schemas/progress';
+import { discardWithUndo } from './discardWithUndo';
 import { useShown } from './useShown';
 
 const AUTOSAVE_MS = 1000;
@@ -81,15 +80,9 @@ export function useNote(poseId: string): Note {
     },
     discardDraft() {
       unsaved.current = undefined;
-      noteDrafts.discard(poseId);
       setHeld(undefined);
       setState('untouched');
-      const run = (): void => void noteDrafts.keep(poseId, text);
-      showToast({
-        kind: 'done',
-        message: i18n.t('drafts.discarded'),
-        action: { label: i18n.t('common.undo'), run },
-      });
+      discardWithUndo(noteDrafts, poseId, text);
     },
   };
 }

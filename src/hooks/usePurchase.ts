@@ -3,7 +3,6 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
@@ -12,7 +11,6 @@ import { i18n } from '@/i18n';
 import type { Plan } from '@/rules/schemas/account';
 import type { Offer, StoreReceipt } from '@/services/types';
 import { whenOnline } from './useOnline';
-import { useTier } from './useShown';
 
 interface Purchase {
   offers: UseQueryResult<Offer[]>;
@@ -73,23 +71,4 @@ export function usePurchase(): Purchase {
     restoring: restoring.isPending,
     unconfirmed,
   };
-}
-
-/**
- * Tells the server of renewals, which the store makes while the app is closed.
- * An account that never subscribed is passed over: the receipt on this phone
- * may be someone else's, and only Restore should move it.
- */
-export function useRenewalReport(): void {
-  const { billing } = useServices();
-  const { actions } = useAccount();
-  const { data } = useQuery({
-    queryKey: ['store-receipt'],
-    queryFn: () => billing.getEntitlement(),
-    enabled: useTier() !== 'free',
-  });
-
-  useEffect(() => {
-    if (data) actions.reportReceipt(data.receipt);
-  }, [actions, data]);
 }

@@ -1,6 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
+import { showToast } from '@/context/toast';
+import { i18n } from '@/i18n';
 import type { PushPermission } from '@/services/types';
 import { useShown } from './useShown';
 
@@ -27,14 +29,19 @@ export function usePushSetting(): PushSetting {
     networkMode: 'always',
   });
 
-  async function turn(on: boolean): Promise<void> {
-    if (on !== wanted) actions.changeSettings({ push_enabled: on });
-    if (on) queries.setQueryData(queryKey, await push.requestPermission());
-  }
+  const { mutate: ask } = useMutation({
+    mutationFn: () => push.requestPermission(),
+    onSuccess: (answer) => queries.setQueryData(queryKey, answer),
+    onError: () =>
+      showToast({ kind: 'problem', message: i18n.t('problems.crashTitle') }),
+  });
 
   return {
     permission,
     on: wanted && permission === 'granted',
-    turn: (on) => void turn(on),
+    turn(on) {
+      if (on !== wanted) actions.changeSettings({ push_enabled: on });
+      if (on) ask();
+    },
   };
 }

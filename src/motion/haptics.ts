@@ -7,7 +7,7 @@ import {
 } from 'expo-haptics';
 
 /** Named for what happened, so that one event feels the same everywhere. */
-export const feel = {
+export const vibrateFor = {
   statusChanged: (): void => void selectionAsync(),
   poseMastered: (): void =>
     void notificationAsync(NotificationFeedbackType.Success),

@@ -7,8 +7,8 @@ import { AccountContext, useAccount } from '@/context/AccountContext';
 import { useSession } from '@/context/SessionContext';
 import { useIconBadge } from '@/hooks/useIconBadge';
 import { usePicturesAhead } from '@/hooks/usePicturesAhead';
-import { useRenewalReport } from '@/hooks/usePurchase';
 import { usePushDelivery } from '@/hooks/usePushDelivery';
+import { useRenewalReport } from '@/hooks/useRenewalReport';
 
 const MODAL: NativeStackNavigationOptions = { presentation: 'modal' };
 const SHEET: NativeStackNavigationOptions = {

@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DangerDialog } from '@/components/DangerDialog';
 import { CoverField } from '@/components/editor/CoverField';
 import { FlowFields } from '@/components/editor/FlowFields';
 import { ItemList } from '@/components/editor/ItemList';
@@ -17,14 +17,14 @@ import { afterPickingPoses } from '@/hooks/navigation';
 import { useCoverPicker } from '@/hooks/useCoverPicker';
 import { useFlowForm } from '@/hooks/useFlowForm';
 import { useFlowItems } from '@/hooks/useFlowItems';
-import { useLoadState } from '@/hooks/useLoadState';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useIsCramped } from '@/hooks/useTextScale';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 
 /** It waits for the flows: without them, an existing flow would open as a blank one. */
 export default function FlowEditorScreen(): ReactElement {
-  const missing = useLoadState(['flows']);
+  const missing = useMissingTopic(['flows']);
   if (!missing) return <Editor />;
   return (
     <Page>
@@ -37,11 +37,19 @@ export default function FlowEditorScreen(): ReactElement {
 function Editor(): ReactElement {
   const { t } = useTranslation();
   const { id, pose } = useLocalSearchParams<{ id: string; pose?: string }>();
-  const { form, isNew, hasUnsavedChanges, keepDraft, save, discard } =
-    useFlowForm(id, pose);
+  const {
+    form,
+    isNew,
+    resumesDraft,
+    hasUnsavedChanges,
+    keepDraft,
+    save,
+    discard,
+  } = useFlowForm(id, pose);
   const items = useFlowItems(form);
   const cover = useCoverPicker({
     beforePicking: keepDraft,
+    resumesDraft,
     onUploaded: (key) => form.setValue('cover_key', key),
   });
   const cramped = useIsCramped();
@@ -85,7 +93,7 @@ function Editor(): ReactElement {
         <FlowFields form={form} />
       </ItemList>
       {leaving && (
-        <ConfirmDialog
+        <DangerDialog
           title={t('common.unsavedTitle')}
           body={t('common.unsavedBody')}
           confirmLabel={t('common.discard')}

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DangerDialog } from '@/components/DangerDialog';
 import { FlowView } from '@/components/flows/FlowView';
 import { GoneScreen } from '@/components/GoneScreen';
 import { Header } from '@/components/Header';
@@ -50,7 +50,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
   const withRoomForFlow = useWithRoomForFlow();
   const [deleting, setDeleting] = useState(false);
   const count = flow.share_count;
-  // A lapsed member still opens the sheet, to revoke what she shared before.
+  // A lapsed member still opens the sheet, to revoke earlier shares.
   const opensSharing = canShare(useTier()) || count > 0;
 
   function edit(): void {
@@ -120,7 +120,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
       />
       {deleting && (
-        <ConfirmDialog
+        <DangerDialog
           title={t('flows.deleteTitle')}
           body={t(count > 0 ? 'flows.deleteSharedBody' : 'flows.deleteBody', {
             title: flow.title,

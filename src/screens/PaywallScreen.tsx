@@ -38,6 +38,9 @@ export default function PaywallScreen(): ReactElement {
     afterUpgrade.deliver();
   }, [premium, onTop]);
 
+  // Closing it gives up on that. A link may open the next Paywall, even for another user.
+  useEffect(() => () => afterUpgrade.expect(undefined), []);
+
   return (
     <Screen onStage placement="modal">
       <View className="flex-1">

@@ -22,7 +22,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useIsLocked, usePose } from '@/hooks/usePoses';
 import { otherNames, poseDescription, poseName } from '@/rules/catalog';
 
-/** A locked pose opens here only so that a lapsed member can read her status and note. */
+/** A locked pose opens here only so that a lapsed member can read their status and note. */
 export default function PoseScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DangerDialog } from '@/components/DangerDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FlowView } from '@/components/flows/FlowView';
 import { Header } from '@/components/Header';
@@ -99,7 +99,7 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
         />
       </FlowView>
       {asking && (
-        <ConfirmDialog
+        <DangerDialog
           title={t(`shared.${asking}.title`)}
           body={t(`shared.${asking}.body`, { name })}
           confirmLabel={t(`shared.${asking}.action`)}

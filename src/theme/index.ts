@@ -14,7 +14,8 @@ export const MAX_TEXT_SCALE = 2;
 
 /** Width over height. */
 export const POSE_ASPECT = 4 / 5;
-export const COVER_ASPECT = 16 / 9;
+export const COVER_SIDES: [width: number, height: number] = [16, 9];
+export const COVER_ASPECT = COVER_SIDES[0] / COVER_SIDES[1];
 
 /** The palette as the CSS variables that Tailwind's classes read: `--ink: 27 26 51`. */
 export function paletteVariables(scheme: Scheme): Record<string, string> {

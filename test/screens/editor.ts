@@ -4,10 +4,10 @@ import { impactAsync } from 'expo-haptics';
 import { FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { LIMITS } from '@/rules/limits';
-import type { CoverPick, Services } from '@/services/types';
-import { addFlow, api, poseRoute, poses, type Slug } from './support/data';
+import { poseRoute, poses } from './support/data';
+import { editFlow, openFlow } from './support/flow';
 import { layOut } from './support/layout';
-import { openAs, setSystem, synced } from './support/phone';
+import { openAs, synced } from './support/phone';
 import {
   doubleTap,
   field,
@@ -24,42 +24,10 @@ import {
 const FULL = 'A flow holds up to 200 poses.';
 const QUESTION = 'Discard your changes?';
 
-async function openFlow(slugs: Slug[], services?: Partial<Services>) {
-  const user = await api.signIn('premium');
-  const flow = await addFlow(user, slugs, {
-    cover_key: await world.uploadCover(user),
-  });
-  await openAs(user, `/flow/${flow.id}`, services);
-
-  async function save() {
-    await tap('Save');
-    await find('Edit');
-    await synced();
-    return (await world.flowsOf(user))[0];
-  }
-  return { user, flow, save };
-}
-
-async function editFlow(slugs: Slug[], services?: Partial<Services>) {
-  const opened = await openFlow(slugs, services);
-  await tap('Edit');
-  return opened;
-}
-
 async function speakAction(name: string, actionName: string) {
   fireEvent(await find(`Move or remove: ${name}`), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
-}
-
-function photosOf(bytes: Uint8Array) {
-  return {
-    pickCover: jest.fn(async (): Promise<CoverPick> => ({
-      outcome: 'picked',
-      form: world.fileForm(bytes),
-    })),
-    recoverCover: async (): Promise<CoverPick> => ({ outcome: 'cancelled' }),
-  };
 }
 
 describe("a flow's poses", () => {
@@ -160,26 +128,6 @@ describe('leaving', () => {
     await doubleTap('Close');
     await find('Edit');
     expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
-  });
-});
-
-describe('the cover stays', () => {
-  test('when the upload is refused', async () => {
-    const { flow, save } = await editFlow([], {
-      photos: photosOf(Buffer.from('No picture')),
-    });
-    await tap('Change cover');
-    await see('That file is not a photo Lyrid can read.');
-    expect((await save()).cover_key).toBe(flow.cover_key);
-  });
-
-  test('offline, where the picker does not open', async () => {
-    const photos = photosOf(Buffer.from(''));
-    await editFlow([], { photos });
-    await setSystem({ online: false });
-    await tap('Change cover');
-    await see('You are offline. This needs a connection.');
-    expect(photos.pickCover).not.toHaveBeenCalled();
   });
 });
 

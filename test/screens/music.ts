@@ -31,6 +31,15 @@ describe('the music field', () => {
     expect(await field('Music link')).toHaveDisplayValue('');
   });
 
+  test('finds nothing to paste in a clipboard that it may not read', async () => {
+    jest.mocked(getStringAsync).mockRejectedValue(new Error('Not allowed'));
+    await openEditor();
+
+    await tap('Paste');
+
+    await see(/^Nothing to paste/);
+  });
+
   test('says when there is nothing to paste', async () => {
     jest.mocked(getStringAsync).mockResolvedValue('');
     await openEditor();

@@ -45,7 +45,7 @@ describe('a free user', () => {
 });
 
 describe('a lapsed member', () => {
-  test('reads her status and note on a pose that is now locked', async () => {
+  test('reads their status and note on a pose that is now locked', async () => {
     const user = await api.signIn('premium');
     await setProgress(user, 'gazelle', {
       status: 'competent',
@@ -59,7 +59,7 @@ describe('a lapsed member', () => {
     expect(screen.queryByLabelText('Your note')).not.toBeOnTheScreen();
   });
 
-  test('edits only her oldest flow', async () => {
+  test('edits only the oldest flow', async () => {
     const user = await api.signIn('premium');
     await addFlow(user, [], { title: 'Oldest' });
     await addFlow(user, [], { title: 'Newer' });
@@ -86,16 +86,45 @@ describe('the Paywall', () => {
     await find('See Premium');
   });
 
-  test('names a failure, nothing to restore and being offline', async () => {
-    switches.setState({ purchase: 'fails', restore: 'nothing' });
+  test('says that a purchase failed', async () => {
+    switches.setState({ purchase: 'fails' });
     await openAs('free', '/paywall');
+
     await tap('Buy');
+
     await see('The purchase did not go through. Try again.');
+  });
+
+  test('says that there is nothing to restore', async () => {
+    switches.setState({ restore: 'nothing' });
+    await openAs('free', '/paywall');
+
     await tap('Restore');
+
     await see('This store account has no active subscription to restore.');
+  });
+
+  test('says that buying needs a connection', async () => {
+    await openAs('free', '/paywall');
+    await find('Buy');
     await setSystem({ online: false });
+
     await tap('Buy');
+
     await see('You are offline. This needs a connection.');
+  });
+
+  test('once closed, forgets the status that was tapped', async () => {
+    const user = await openAs('free', poseRoute('mermaid'));
+    await tap('Learning', 'radio');
+    await tap('Close');
+
+    await visit('/paywall');
+    await tap('Buy');
+    await field('Your note');
+    await synced();
+
+    expect(await progressOf(user, 'mermaid')).toBeUndefined();
   });
 
   test('goes on to set the status that was tapped', async () => {

@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { api, receiveShare } from './support/data';
-import { tapNotification, tray } from './support/notifications';
+import { notifications, tapNotification, tray } from './support/notifications';
 import { launch, openAs, synced } from './support/phone';
 import {
   field,
@@ -32,6 +32,17 @@ describe('notifications', () => {
     await until(() =>
       expect(tray.getState()).toMatchObject({ prompts: 1, badge: 1 })
     );
+  });
+
+  test('say so when the system fails to ask', async () => {
+    notifications.setNotificationChannelAsync.mockRejectedValueOnce(
+      new Error('No channel')
+    );
+    await openAs('free');
+
+    await tap('Turn on notifications');
+
+    await see('Something went wrong');
   });
 
   test('once denied, leave the toggle off, a way to settings, and the inbox', async () => {

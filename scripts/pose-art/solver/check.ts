@@ -106,7 +106,7 @@ export function check(goals: Goals, rig: Rig): Fault[] {
     judge('overlap', depths),
     judge('range', excesses),
     judge('balance', [inMm('centre of mass', imbalance(rig).length())]),
-    judge('drop', [inMm('nothing holds her up', freeFall(goals, rig))]),
+    judge('drop', [inMm('nothing holds the body up', freeFall(goals, rig))]),
     judge('tilt', [['hoop', tilt]], goals.allowedTiltDegrees),
     judge('slide', slides(goals, rig)),
     judge('drift', drifts(goals, rig)),

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useLoadState } from '@/hooks/useLoadState';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePoseFilter } from '@/hooks/usePoseFilter';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -36,7 +36,7 @@ export function PoseBrowser({
 }: PoseBrowserProps): ReactElement {
   const { t } = useTranslation();
   const { filter, change, applied, matches, help } = usePoseFilter();
-  const loaded = !useLoadState(['catalog']);
+  const loaded = !useMissingTopic(['catalog']);
   const refreshControl = usePullToRefresh();
   const { width } = useWindowDimensions();
   const cardWidth = CARD_WIDTH * useTextScale();

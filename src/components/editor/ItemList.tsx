@@ -16,7 +16,7 @@ import ReorderableList, {
 import type { FlowForm } from '@/hooks/useFlowForm';
 import type { ItemActions } from '@/hooks/useFlowItems';
 import { usePose, usePoseName } from '@/hooks/usePoses';
-import { feel } from '@/motion/haptics';
+import { vibrateFor } from '@/motion/haptics';
 import { LIMITS } from '@/rules/limits';
 import { cueSchema, type FlowItem } from '@/rules/schemas/flow';
 import { Section } from '../Section';
@@ -73,7 +73,7 @@ export function ItemList({
         shouldUpdateActiveItem
         onReorder={({ from, to }) => {
           actions.move(from, to);
-          feel.poseDropped();
+          vibrateFor.poseDropped();
         }}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -42,7 +42,8 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
   }
 
   async function paste(): Promise<void> {
-    const copied = await getStringAsync();
+    // A clipboard that may not be read has nothing to give.
+    const copied = await getStringAsync().catch(() => '');
     if (copied.trim()) settle(copied);
     else showToast({ kind: 'problem', message: t('music.nothingToPaste') });
   }

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
-import { showToast } from '@/context/toast';
-import type { FlowContent } from '@/rules/schemas/flow';
+import { discardWithUndo } from '@/hooks/discardWithUndo';
 import { Button } from '../Button';
 import { FilePenLine } from '../icons';
 import { Notice } from '../Notice';
@@ -15,16 +14,6 @@ export function FlowDrafts(): ReactNode {
   const { t } = useTranslation();
   const { flowDrafts } = useAccount();
   const drafts = useStore(flowDrafts.state);
-
-  function discard(id: string, draft: FlowContent): void {
-    flowDrafts.discard(id);
-    const run = (): void => void flowDrafts.keep(id, draft);
-    showToast({
-      kind: 'done',
-      message: t('drafts.discarded'),
-      action: { label: t('common.undo'), run },
-    });
-  }
 
   return Object.entries(drafts).map(([id, draft]) => (
     <View key={id} className="mb-3">
@@ -38,7 +27,7 @@ export function FlowDrafts(): ReactNode {
             compact
             variant="secondary"
             label={t('common.discard')}
-            onPress={() => discard(id, draft)}
+            onPress={() => discardWithUndo(flowDrafts, id, draft)}
             className="grow"
           />
           <Button

@@ -17,7 +17,7 @@ import { Text } from '../Text';
 
 const CARD_WIDTH = 160;
 
-/** The rule gives a newcomer nothing, so she gets the first poses of the catalog instead. */
+/** The rule gives newcomers nothing, so they get the first poses of the catalog instead. */
 export function PracticeNext(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useAccount();

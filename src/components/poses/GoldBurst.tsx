@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { usePalette } from '@/context/SchemeContext';
-import { DURATION } from '@/motion/durations';
+import { MOTION_MS } from '@/motion/durations';
 
 const SPARKS = 10;
 const REACH = 48;
@@ -29,7 +29,7 @@ function Spark({ angle }: { angle: number }): ReactElement {
   const backgroundColor = usePalette().fill;
   const travelled = useSharedValue(0);
   useEffect(
-    () => travelled.set(withTiming(1, { duration: DURATION.burst })),
+    () => travelled.set(withTiming(1, { duration: MOTION_MS.burst })),
     [travelled]
   );
 

@@ -6,7 +6,7 @@ import { whenAllowed } from '@/hooks/upgrade';
 import { useStatus } from '@/hooks/usePoses';
 import { useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
-import { feel } from '@/motion/haptics';
+import { vibrateFor } from '@/motion/haptics';
 import { canTrackProgress } from '@/rules/plans';
 import { STATUSES, type Status } from '@/rules/schemas/progress';
 import { Chip } from '../Chip';
@@ -37,8 +37,8 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
     if (status === current) return;
     actions.changeProgress(poseId, { status });
     setJustMastered(status === 'mastered');
-    if (status === 'mastered') feel.poseMastered();
-    else feel.statusChanged();
+    if (status === 'mastered') vibrateFor.poseMastered();
+    else vibrateFor.statusChanged();
   }
 
   return (

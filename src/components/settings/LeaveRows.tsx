@@ -9,7 +9,7 @@ import { useWaitingEditCount } from '@/hooks/useWaitingEdits';
 import { explainFailure } from '@/i18n/explain';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DangerDialog } from '../DangerDialog';
 import { Dialog } from '../Dialog';
 import { LogOut, Trash } from '../icons';
 import { Row, Rows } from '../Rows';
@@ -43,7 +43,7 @@ export function LeaveRows(): ReactElement {
         />
       </Rows>
       {asking === 'signOut' && (
-        <ConfirmDialog
+        <DangerDialog
           title={t('settings.unsentTitle', { count })}
           body={t('settings.unsentBody')}
           confirmLabel={t('settings.signOut')}

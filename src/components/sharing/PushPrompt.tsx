@@ -6,7 +6,7 @@ import { Button } from '../Button';
 import { BellRing } from '../icons';
 import { Notice } from '../Notice';
 
-/** The system lets us ask only once or twice, so we ask when the user says she wants it. */
+/** The system lets us ask only once or twice, so we ask only after a tap here. */
 export function PushPrompt(): ReactNode {
   const { t } = useTranslation();
   const { permission, turn } = usePushSetting();

@@ -5,7 +5,7 @@ import type { Sharing } from '@/hooks/useSharing';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
 import type { SentShare } from '@/rules/schemas/share';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DangerDialog } from '../DangerDialog';
 import { NotLoaded } from '../NotLoaded';
 import { PersonRow } from '../PersonRow';
 import { Section } from '../Section';
@@ -52,7 +52,7 @@ export function Recipients({
         </PersonRow>
       ))}
       {revoking && (
-        <ConfirmDialog
+        <DangerDialog
           title={t('share.revokeTitle')}
           body={t('share.revokeBody', { address: revoking.recipient_email })}
           confirmLabel={t('share.revoke')}

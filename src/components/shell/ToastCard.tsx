@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { hideToast, toastStore } from '@/context/toast';
 import { useOneTap } from '@/hooks/useOneTap';
-import { DURATION } from '@/motion/durations';
+import { MOTION_MS } from '@/motion/durations';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { BellRing, CircleAlert, CircleCheck, WifiOff, X } from '../icons';
@@ -37,7 +37,7 @@ export function ToastCard(): ReactNode {
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(DURATION.settle)}
+      entering={FadeInUp.duration(MOTION_MS.toast)}
       style={{
         position: 'absolute',
         top: top + HEADER_HEIGHT,

@@ -3,6 +3,7 @@ import english from '@/i18n/locales/en.json';
 import { flowContent, waitingEdits } from '@/sync/__tests__/phone';
 import { openStudio, progressOf } from '@/sync/__tests__/studio';
 import { createFlow } from '../../../server/test/flows';
+import { showToast, toastStore } from '../toast';
 import { installApp } from './app';
 
 const { api, pose } = await openStudio();
@@ -125,6 +126,17 @@ test("an earlier user's settings no longer change the phone's look", async () =>
   await app.session.signIn(await api.signIn('free'));
   actions.changeSettings({ theme: 'dark' });
   expect(app.session.preferences.state.getState().theme).toBe('system');
+});
+
+test("an earlier user's toast is not left for the next", async () => {
+  const { app } = await signedIn();
+  showToast({
+    kind: 'share',
+    message: 'Coach shared a flow',
+    detail: 'Week 3',
+  });
+  await app.session.signIn(await api.signIn('free'));
+  expect(toastStore.getState().toast).toBeNull();
 });
 
 test('after account deletion nothing of the user stays on the phone', async () => {

@@ -1,9 +1,7 @@
+import { COVER_ASPECT } from '@/theme';
+
 /** A cover is at most 1600 by 900, which is within the upload limit even uncompressed. */
 const MAX_WIDTH = 1600;
-
-export const COVER_ASPECT: [number, number] = [16, 9];
-
-const RATIO = COVER_ASPECT[0] / COVER_ASPECT[1];
 
 interface Size {
   width: number;
@@ -19,7 +17,7 @@ interface CoverCrop {
 /** The largest 16:9 area in the middle of an upright photo, in whole pixels. */
 export function coverCrop(photo: Size): CoverCrop {
   const kept = coverOfWidth(
-    Math.min(photo.width, Math.floor(photo.height * RATIO))
+    Math.min(photo.width, Math.floor(photo.height * COVER_ASPECT))
   );
   return {
     area: {
@@ -32,5 +30,5 @@ export function coverCrop(photo: Size): CoverCrop {
 }
 
 function coverOfWidth(width: number): Size {
-  return { width, height: Math.round(width / RATIO) };
+  return { width, height: Math.round(width / COVER_ASPECT) };
 }

@@ -1,8 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { COVER_SIDES } from '@/theme';
 import type { CoverPick, Photos } from '../types';
-import { COVER_ASPECT, coverCrop } from './coverCrop';
+import { coverCrop } from './coverCrop';
 
 const JPEG_QUALITY = 0.85;
 
@@ -10,7 +11,7 @@ const PICKER_OPTIONS: Picker.ImagePickerOptions = {
   mediaTypes: 'images',
   // The iOS editor ignores `aspect` and only crops squares.
   allowsEditing: Platform.OS === 'android',
-  aspect: COVER_ASPECT,
+  aspect: COVER_SIDES,
 };
 
 const SOURCES = {

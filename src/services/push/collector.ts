@@ -1,5 +1,6 @@
 import type { SharePush } from '@/rules/schemas/device';
 import type { Shelf } from '@/storage/shelf';
+import { takeTurns } from '@/storage/turns';
 
 const SHOWN = 'shown-pushes';
 const REMEMBERED_PUSHES = 500;
@@ -38,14 +39,8 @@ export function createCollector(
   shelf: Shelf,
   connect: () => Promise<PushApi | null>
 ): Collector {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
   // The background check and the open app can be handed the same push at once.
-  function inTurn(step: () => Promise<boolean>): Promise<boolean> {
-    const turn = lastTurn.then(step, step);
-    lastTurn = turn;
-    return turn;
-  }
+  const inTurn = takeTurns();
 
   /** Whether the push has been shown, now or before. */
   async function showOnce(
@@ -80,8 +75,6 @@ export function createCollector(
       }
       return pushes.length;
     },
-    async settled() {
-      await Promise.allSettled([lastTurn]);
-    },
+    settled: () => inTurn(async () => {}),
   };
 }

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { createStore } from 'zustand';
 
 /** The system's side of notifications, under the release Push. */
@@ -24,7 +25,7 @@ export const notifications = {
   PermissionStatus: { GRANTED: 'granted' },
   AndroidImportance: {},
   setNotificationHandler() {},
-  async setNotificationChannelAsync() {},
+  setNotificationChannelAsync: jest.fn(async () => {}),
   async dismissAllNotificationsAsync() {},
   getPermissionsAsync,
   requestPermissionsAsync() {

@@ -5,7 +5,7 @@ import type { Topic } from '@/sync/accountData';
 const isLoaded = (): boolean => true;
 
 /** The query of the first topic that the phone does not have yet, if any. */
-export function useLoadState(
+export function useMissingTopic(
   topics: readonly Topic[]
 ): UseQueryResult | undefined {
   const { cache } = useAccount();

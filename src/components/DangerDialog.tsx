@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps extends DialogProps {
+interface DangerDialogProps extends DialogProps {
   confirmLabel: string;
   onConfirm: () => void;
 }
 
 /** Asks before something that cannot be undone. Either answer closes it. */
-export function ConfirmDialog({
+export function DangerDialog({
   confirmLabel,
   onConfirm,
   children,
   ...dialog
-}: ConfirmDialogProps): ReactElement {
+}: DangerDialogProps): ReactElement {
   return (
     <Dialog {...dialog}>
       {children}
