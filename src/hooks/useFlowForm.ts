@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useAccount } from '@/context/AccountContext';
-import { changedFlowFields } from '@/rules/flowEdits';
+import { applyDraft, changedFlowFields } from '@/rules/flowEdits';
 import { flowContentSchema, type FlowContent } from '@/rules/schemas/flow';
 import { goBack } from './navigation';
 import { whenAllowed } from './upgrade';
@@ -57,20 +57,21 @@ export function useFlowForm(
   const [opened] = useState(flow);
   const [draft] = useState(() => flowDrafts.state.getState()[id]);
   const saved = opened ?? BLANK;
-  const [start] = useState(
-    () =>
-      draft ??
+  const [start] = useState(() => {
+    if (draft) return applyDraft(opened, draft);
+    return (
       opened ?? {
         ...BLANK,
         items: firstPoseId ? [newFlowItem(firstPoseId)] : [],
       }
-  );
+    );
+  });
   const form = useForm<FlowContent>({
     resolver,
     defaultValues: start,
     mode: 'onTouched',
   });
-  const [changed, setChanged] = useState(
+  const [differs, setDiffers] = useState(
     changedFlowFields(saved, start).length > 0
   );
   const [exit, setExit] = useState<{ leave: () => void }>();
@@ -82,9 +83,10 @@ export function useFlowForm(
     return form.subscribe({
       formState: { values: true },
       callback({ values }) {
-        const differs = changedFlowFields(saved, values).length > 0;
-        setChanged(differs);
-        if (differs) void flowDrafts.keep(id, { ...values });
+        const changed = changedFlowFields(saved, values);
+        setDiffers(changed.length > 0);
+        if (changed.length > 0)
+          void flowDrafts.keep(id, { ...values, changed });
         else flowDrafts.discard(id);
       },
     });
@@ -129,8 +131,14 @@ export function useFlowForm(
     form,
     isNew: !opened,
     resumesDraft: draft !== undefined,
-    hasUnsavedChanges: changed && !exit,
-    keepDraft: () => flowDrafts.keep(id, form.getValues()),
+    hasUnsavedChanges: differs && !exit,
+    keepDraft() {
+      const values = form.getValues();
+      return flowDrafts.keep(id, {
+        ...values,
+        changed: changedFlowFields(saved, values),
+      });
+    },
     save,
     discard: () => finish(goBack),
   };

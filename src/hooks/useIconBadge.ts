@@ -22,6 +22,7 @@ export function useIconBadge(): void {
   const trusted = unreadAtLaunch > 0 || (isFetchedAfterMount && isSuccess);
 
   useEffect(() => {
-    if (allowed && trusted) void push.setBadge(unread);
+    // Some Android launchers have no badges. The tab shows the count anyway.
+    if (allowed && trusted) push.setBadge(unread).catch(() => {});
   }, [push, allowed, trusted, unread]);
 }

@@ -4,6 +4,11 @@ import { countCharacters, firstCharacters } from './text';
 
 export type FlowField = keyof FlowContent;
 
+/** The whole flow, in case it is gone by the time the draft is opened. */
+export interface FlowDraft extends FlowContent {
+  changed: FlowField[];
+}
+
 const FLOW_FIELDS = flowContentSchema.keyof().options;
 
 export function changedFlowFields(
@@ -20,6 +25,14 @@ export function pickFlowFields(
   fields: readonly FlowField[]
 ): Partial<FlowContent> {
   return Object.fromEntries(fields.map((field) => [field, content[field]]));
+}
+
+/** The draft's changes on the flow as it is now, so that other changes made since stay. */
+export function applyDraft(
+  flow: FlowContent | undefined,
+  draft: FlowDraft
+): FlowContent {
+  return flow ? { ...flow, ...pickFlowFields(draft, draft.changed) } : draft;
 }
 
 /** Marks a title as a copy's. A long one is shortened, so that the mark fits the limit. */

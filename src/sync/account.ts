@@ -5,8 +5,8 @@ import {
 } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
+import type { FlowDraft } from '@/rules/flowEdits';
 import type { Refusal } from '@/rules/refusals';
-import type { FlowContent } from '@/rules/schemas/flow';
 import type { Billing } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';
 import { TOPICS, type AccountData, type Topic } from './accountData';
@@ -16,7 +16,7 @@ import { openCache, type Cache } from './cache';
 import type { Clock } from './clock';
 import { deliver } from './deliver';
 import { openDrafts, type Drafts } from './drafts';
-import { lastSaved, type Edit } from './edit';
+import { draftOf, type Edit } from './edit';
 import { openQueue, type Queue } from './queue';
 
 interface AccountOptions {
@@ -39,7 +39,7 @@ export interface Account {
   shown: StoreApi<AccountData>;
   actions: Actions;
   noteDrafts: Drafts<string>;
-  flowDrafts: Drafts<FlowContent>;
+  flowDrafts: Drafts<FlowDraft>;
   /** Starts talking to the server. Opening reads only the disk. */
   connect: () => void;
   /** Sends what waits and fetches the topics anew. Rejects if a fetch fails. */
@@ -60,7 +60,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     'note-drafts/',
     onStorageFault
   );
-  const flowDrafts = await openDrafts<FlowContent>(
+  const flowDrafts = await openDrafts<FlowDraft>(
     shelf,
     'flow-drafts/',
     onStorageFault
@@ -71,8 +71,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       await noteDrafts.rescue(edit.change.pose_id, edit.change.note);
     }
     if (edit.kind === 'createFlow' || edit.kind === 'changeFlow') {
-      const flow = lastSaved(waitingEdits(), edit.flow.id);
-      if (flow) await flowDrafts.rescue(flow.id, flow);
+      const draft = draftOf(waitingEdits(), edit.flow.id);
+      if (draft) await flowDrafts.rescue(edit.flow.id, draft);
     }
     onRefusal(refusal);
     // The phone allowed it, so what it knows of the plan or the flow is out of date.

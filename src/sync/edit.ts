@@ -1,4 +1,4 @@
-import type { FlowField } from '@/rules/flowEdits';
+import type { FlowDraft, FlowField } from '@/rules/flowEdits';
 import type { ProfileChange } from '@/rules/schemas/account';
 import type { Flow } from '@/rules/schemas/flow';
 import type { ProgressChange } from '@/rules/schemas/progress';
@@ -44,14 +44,16 @@ export function supersedes(newer: Edit, older: Edit): boolean {
   return false;
 }
 
-/** The flow as the last of these edits saved it, unless one of them deletes it. */
-export function lastSaved(edits: Edit[], flowId: string): Flow | undefined {
-  let saved: Flow | undefined;
+/** All that the edits do to one flow, as a draft. None if they go on to delete it. */
+export function draftOf(edits: Edit[], flowId: string): FlowDraft | undefined {
+  let draft: FlowDraft | undefined;
   for (const edit of edits) {
     if (edit.kind === 'deleteFlow' && edit.flowId === flowId) return undefined;
-    if ('flow' in edit && edit.flow.id === flowId) saved = edit.flow;
+    if (!('flow' in edit) || edit.flow.id !== flowId) continue;
+    const fields = edit.kind === 'changeFlow' ? edit.fields : [];
+    draft = { ...edit.flow, changed: [...(draft?.changed ?? []), ...fields] };
   }
-  return saved;
+  return draft;
 }
 
 function hasFieldsOf(newer: object, older: object): boolean {

@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { changedFlowFields, pickFlowFields, titleOfCopy } from '../flowEdits';
+import {
+  applyDraft,
+  changedFlowFields,
+  pickFlowFields,
+  titleOfCopy,
+} from '../flowEdits';
 import { LIMITS } from '../limits';
 
 const SIT = { id: 'a', pose_id: 'sit', cue: null };
@@ -65,4 +70,22 @@ test('a copy of the longest title fits the limit, with no emoji cut in half', ()
 test('a title that is cut after a space gets no second one', () => {
   const word = 'a'.repeat(LIMITS.flowTitle - markAsCopy(' ').length);
   expect(titleOfCopy(`${word} solo`, markAsCopy)).toBe(markAsCopy(word));
+});
+
+const DRAFT = { ...FLOW, title: 'Week 4', changed: ['title'] };
+
+test('a draft of the title keeps a pose that was added since', () => {
+  const items = [SIT, HANG, { ...SIT, id: 'c' }];
+  expect(applyDraft({ ...FLOW, items }, DRAFT)).toEqual({
+    ...FLOW,
+    title: 'Week 4',
+    items,
+  });
+});
+
+test('a draft of a flow that is gone opens whole', () => {
+  expect(applyDraft(undefined, DRAFT)).toMatchObject({
+    ...FLOW,
+    title: 'Week 4',
+  });
 });

@@ -7,7 +7,7 @@ import { openStudio, progressOf } from './studio';
 
 const { api, pose, member } = await openStudio();
 
-/** She has one flow, and her phone has yet to hear that Premium ran out. */
+/** The account has one flow, and the phone has yet to hear that Premium ran out. */
 async function lapsedOffline() {
   const { user, phone } = await member();
   const flowId = phone.createFlow();
@@ -62,7 +62,7 @@ test('a refusal does not write over a draft that was typed since', async () => {
   expect(phone.flowDrafts[id].title).toBe('Typed since');
 });
 
-test('a refused flow that she had already deleted leaves no draft', async () => {
+test('a refused flow that was already deleted leaves no draft', async () => {
   const { phone } = await lapsedOffline();
   phone.actions.deleteFlow(phone.createFlow());
   await phone.sync();
@@ -90,7 +90,7 @@ test('a receipt is reported again after a failure and a restart', async () => {
   expect(phone.shown.me.entitlement.tier).toBe('premium');
 });
 
-test('no edit is refused when the store renewed Premium while she was offline', async () => {
+test('no edit is refused when the store renewed Premium while the phone was offline', async () => {
   const { user, phone } = await lapsedOffline();
   phone.store.getEntitlement = async () => ({ receipt: paidReceipt() });
   phone.actions.changeProgress(pose, { status: 'mastered' });

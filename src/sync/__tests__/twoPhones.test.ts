@@ -110,7 +110,10 @@ test('a flow deleted on one phone stays deleted, and its edit on another becomes
 
   expect([await flowsOf(user), second.shown.flows]).toEqual([[], []]);
   expect(second.refusals).toEqual(['flow_gone']);
-  expect(second.flowDrafts[flowId].title).toBe('Showcase');
+  expect(second.flowDrafts[flowId]).toMatchObject({
+    title: 'Showcase',
+    changed: ['title'],
+  });
 });
 
 test('a deletion that arrives after an edit still deletes the flow', async () => {
