@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import english from '../src/i18n/locales/en.json';
-import { SCENES, stageScene } from './support/scenes';
+import { SCENES } from './support/scenes';
+import { stageScene } from './support/stageScene';
 import { expect, test } from './support/test';
 
 // Scenes take turns in light and dark: they share one kit, so both palettes get checked.

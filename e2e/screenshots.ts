@@ -1,4 +1,5 @@
-import { SCENES, stageScene } from './support/scenes';
+import { SCENES } from './support/scenes';
+import { stageScene } from './support/stageScene';
 import { expect, test } from './support/test';
 
 const USUAL = { width: 390, height: 844 };

@@ -66,7 +66,7 @@ test('tapping an old push for a revoked share opens "No longer shared"', async (
   await expect(phone.text('No longer shared')).toBeVisible();
 });
 
-test("a reported sender's shares stop arriving until she is unblocked", async ({
+test("a reported sender's shares stop arriving until unblocked", async ({
   newMember,
   newPhone,
 }) => {

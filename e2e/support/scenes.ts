@@ -1,9 +1,9 @@
 import type { DevBackend } from '../../dev/server/backend';
 import type { SwitchPositions } from '../../dev/switches';
-import { testEmail, type TestLogin } from '../../dev/testLogins';
+import type { TestLogin } from '../../dev/testLogins';
 import type english from '../../src/i18n/locales/en.json';
 import type { Phone } from './phone';
-import { expect, type Fixtures } from './test';
+import { expect } from './test';
 
 interface Stage {
   phone: Phone;
@@ -12,17 +12,14 @@ interface Stage {
   backend: DevBackend;
 }
 
-interface Scene {
+export interface Scene {
   /** Signed out if absent. */
   as?: TestLogin;
   switches?: Partial<SwitchPositions>;
-  /** `{gazelle}` stands for that pose's id; `{flow}`, `{long}` and `{share}` for one of hers. */
+  /** `{gazelle}` stands for that pose's id; `{flow}`, `{long}` and `{share}` for one of the account's. */
   route?: string;
   act?: (stage: Stage) => Promise<unknown>;
 }
-
-const LONG_TITLE =
-  'Winter showcase duet with the slow spinning opening and the double drop finales!';
 
 /** Forgets the cached catalog, and answers each request for it as `answer` does. */
 async function withoutCatalog(
@@ -210,45 +207,3 @@ export const SCENES: Record<string, Scene> = {
   blocked: { as: 'premium', route: '/blocked' },
   safety: { as: 'premium', route: '/safety' },
 };
-
-/** Opens the scene on a fresh install, and waits until it has settled. */
-export async function stageScene(
-  scene: Scene,
-  t: typeof english,
-  { backend, newMember, newPhone }: Fixtures & { backend: DevBackend }
-) {
-  const email = scene.as && testEmail(scene.as);
-  const firstId = async (sql: string, value: unknown) =>
-    (await backend.pool.query(sql, [value])).rows[0].id;
-
-  async function idOf(name: string) {
-    if (name === 'long') {
-      const slugs = Array(50)
-        .fill(['delilah', 'man-in-the-moon', 'knee-hang-with-hands', 'amazon'])
-        .flat();
-      return (
-        await (await newMember('premium', { email })).addFlow(LONG_TITLE, slugs)
-      ).id;
-    }
-    if (name === 'share')
-      return firstId(
-        'SELECT id FROM flow_shares WHERE recipient_email = $1 ORDER BY created_at DESC',
-        email
-      );
-    if (name === 'flow')
-      return firstId(
-        'SELECT f.id FROM flows f JOIN profiles p ON p.id = f.owner_id WHERE p.email = $1 ORDER BY f.created_at DESC',
-        email
-      );
-    return firstId('SELECT id FROM poses WHERE slug = $1', name);
-  }
-
-  const [placeholder = '', name] = /{(.+)}/.exec(scene.route ?? '') ?? [];
-  const route = scene.route?.replace(placeholder, name ? await idOf(name) : '');
-
-  const phone = await newPhone(email ? { email } : undefined, scene.switches);
-  if (route) await phone.relaunch(route);
-  await phone.settle();
-  await scene.act?.({ phone, t, backend });
-  return phone;
-}

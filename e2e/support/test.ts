@@ -15,7 +15,7 @@ import { Phone } from './phone';
 export interface Member extends HttpClient {
   id: string;
   email: string;
-  /** Makes a flow of these poses through the API, as her other phone would. */
+  /** Makes a flow of these poses through the API, as another phone would. */
   addFlow: (
     title: string,
     slugs: string[],
