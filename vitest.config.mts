@@ -6,6 +6,8 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     include: ['{src,server,scripts,catalog,dev,test}/**/*.test.ts'],
+    // They mostly wait on PostgreSQL, and many more would use up its connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

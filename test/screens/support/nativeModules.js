@@ -21,7 +21,12 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
-jest.mock('expo-haptics');
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  impactAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-notifications', () => require('./notifications').notifications);
 jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 jest.mock('expo-background-task', () => ({
