@@ -72,3 +72,22 @@ test('a pose that staff unpublish becomes a placeholder, and its flow still save
   await phone.tap('Save');
   expect((await saved).status()).toBe(200);
 });
+
+test('cards never overlap as a query is typed', async ({
+  newMember,
+  newPhone,
+}) => {
+  const phone = await newPhone(await newMember('premium'));
+  await phone.openTab('Catalog');
+  await expect(phone.poseCards.first()).toBeVisible();
+  await phone.field('Search poses').pressSequentially('hocks');
+
+  const overlaps = () =>
+    phone.poseCards.evaluateAll((cards) => {
+      const boxes = cards.map((card) => card.getBoundingClientRect());
+      return boxes.filter((upper) =>
+        boxes.some((lower) => lower.top > upper.top && lower.top < upper.bottom)
+      ).length;
+    });
+  await expect.poll(overlaps).toBe(0);
+});

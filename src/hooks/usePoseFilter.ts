@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { Difficulty, Pose } from '@/rules/schemas/pose';
 import { createPoseSearch, type PoseMatch } from '@/rules/search';
 import { suggestQuery } from '@/rules/searchSuggestion';
@@ -25,11 +25,8 @@ export type SearchHelp =
   | { kind: 'spelling'; query: string };
 
 interface FilteredPoses {
-  /** As the controls show it. */
   filter: PoseFilter;
   change: (change: Partial<PoseFilter>) => void;
-  /** What `matches` answers. It may trail `filter` by a frame, so typing never waits for cards. */
-  applied: PoseFilter;
   matches: readonly PoseMatch[];
   help: SearchHelp | undefined;
 }
@@ -37,11 +34,11 @@ interface FilteredPoses {
 export function usePoseFilter(): FilteredPoses {
   const poses = usePoses();
   const language = useLanguage();
+  // Never deferred: FlashList drops layouts as it renders, and throws if that render is paused.
   const [filter, setFilter] = useState(NO_FILTER);
-  const applied = useDeferredValue(filter);
   // Read only when it filters, so that a heart does not otherwise re-render the grid.
   const progress = useShown((data) =>
-    applied.favoritesOnly ? data.progress : undefined
+    filter.favoritesOnly ? data.progress : undefined
   );
   const search = useMemo(
     () => createPoseSearch(poses, language),
@@ -49,7 +46,7 @@ export function usePoseFilter(): FilteredPoses {
   );
 
   const found = useMemo(() => {
-    const { query, levels } = applied;
+    const { query, levels } = filter;
     const isWanted = (pose: Pose): boolean =>
       !progress || progress[pose.id]?.is_favorite === true;
     const matches = search(query, levels).filter(({ pose }) => isWanted(pose));
@@ -68,11 +65,10 @@ export function usePoseFilter(): FilteredPoses {
     }
 
     return { matches, help: matches.length === 0 ? findHelp() : undefined };
-  }, [applied, search, progress, poses, language]);
+  }, [filter, search, progress, poses, language]);
 
   return {
     filter,
-    applied,
     ...found,
     change: (change) => setFilter((before) => ({ ...before, ...change })),
   };

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePoseFilter } from '@/hooks/usePoseFilter';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -35,17 +35,22 @@ export function PoseBrowser({
   picked,
 }: PoseBrowserProps): ReactElement {
   const { t } = useTranslation();
-  const { filter, change, applied, matches, help } = usePoseFilter();
+  const { filter, change, matches, help } = usePoseFilter();
   const loaded = !useMissingTopic(['catalog']);
   const refreshControl = usePullToRefresh();
   const { width } = useWindowDimensions();
   const cardWidth = CARD_WIDTH * useTextScale();
   const columns = Math.max(1, Math.round(width / cardWidth));
+  // FlashList's own grid keeps a row's old height when its cards change, and they overlap.
+  const rows = Array.from(
+    { length: Math.ceil(matches.length / columns) },
+    (_, row) => matches.slice(row * columns, (row + 1) * columns)
+  );
 
-  const grid = useRef<FlashListRef<PoseMatch>>(null);
+  const grid = useRef<FlashListRef<PoseMatch[]>>(null);
   useEffect(() => {
     grid.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [applied]);
+  }, [filter]);
 
   return (
     <>
@@ -60,20 +65,24 @@ export function PoseBrowser({
       <Loaded topics={['catalog']} skeleton="grid">
         <List
           ref={grid}
-          data={matches}
-          numColumns={columns}
-          keyExtractor={({ pose }) => pose.id}
-          renderItem={({ item: { pose, matchedName } }) => (
-            <PoseCard
-              pose={pose}
-              matchedName={matchedName}
-              query={applied.query}
-              onPress={onPress}
-              pickedAs={picked && picked.indexOf(pose.id) + 1}
-            />
+          data={rows}
+          renderItem={({ item: row }) => (
+            <View className="flex-row">
+              {row.map(({ pose, matchedName }, column) => (
+                <View key={column} style={{ width: `${100 / columns}%` }}>
+                  <PoseCard
+                    pose={pose}
+                    matchedName={matchedName}
+                    query={filter.query}
+                    onPress={onPress}
+                    pickedAs={picked && picked.indexOf(pose.id) + 1}
+                  />
+                </View>
+              ))}
+            </View>
           )}
           ListEmptyComponent={
-            <NoMatches filter={applied} help={help} onChange={change} />
+            <NoMatches filter={filter} help={help} onChange={change} />
           }
           contentContainerStyle={GRID_PADDING}
           refreshControl={refreshControl}
