@@ -12,16 +12,18 @@ test('a pasted list is shared address by address, and what failed stays in the f
   await phone.tap('Share');
   const addresses = phone.field('One or more email addresses');
   await addresses.fill(
-    `Duo Partner <Duo@Example.com>; student@example, ${coach.email}`
+    `student.example.com\nDuo Partner <Duo@Example.com>; ${coach.email}`
   );
   await phone.tap('Share');
 
   await expect(phone.text('Shared with duo@example.com')).toBeVisible();
-  await expect(phone.text(/^student@example: Enter an address/)).toBeVisible();
+  await expect(
+    phone.text(/^student.example.com: Enter an address/)
+  ).toBeVisible();
   await expect(
     phone.text(`${coach.email}: That is your own address.`)
   ).toBeVisible();
-  await expect(addresses).toHaveValue(`student@example, ${coach.email}`);
+  await expect(addresses).toHaveValue(`student.example.com, ${coach.email}`);
 });
 
 test('a saved copy keeps its premium poses, locked, and outlives the original', async ({
@@ -92,4 +94,19 @@ test("a reported sender's shares stop arriving until unblocked", async ({
     .toEqual({ blocks: [] });
   await send('Second');
   expect(await inboxOf(student)).toMatchObject([{ flow: { title: 'Second' } }]);
+});
+
+test("last week's class is one tap away", async ({ newMember, newPhone }) => {
+  const coach = await newMember('premium');
+  const lastWeek = await coach.addFlow('Week 3', []);
+  for (let student = 1; student <= 12; student++)
+    await shareFlow(coach, lastWeek.id, `student${student}@example.com`);
+  await coach.addFlow('Week 4', []);
+  const phone = await newPhone(coach);
+  await phone.openFlow('Week 4');
+  await phone.tap('Share');
+  await phone.tap('Add all');
+  await phone.tap('Share');
+
+  await expect(phone.text('Shared with · 12 of 50')).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { issueCode } from '../server/src/auth/codes';
 import { newAddress } from '../server/test/users';
 import { expect, test } from './support/test';
 
@@ -29,6 +30,19 @@ test('a code typed in lower case signs in, after a wrong one is refused', async 
   await phone
     .field('Code from the email')
     .fill(backend.mailbox.codeFor(address).toLowerCase());
+  await phone.tap('Sign in');
+  await expect(phone.find('heading', /^Hello, /)).toBeVisible();
+});
+
+test('a code can be typed after the app was closed', async ({
+  backend,
+  newPhone,
+}) => {
+  const phone = await newPhone();
+  await phone.tap('I have a code');
+  await phone
+    .field('Code from the email')
+    .fill(await issueCode(backend.pool, newAddress()));
   await phone.tap('Sign in');
   await expect(phone.find('heading', /^Hello, /)).toBeVisible();
 });

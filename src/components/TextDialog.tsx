@@ -13,6 +13,8 @@ interface TextDialogProps extends DialogProps {
   initialText: string;
   schema: z.ZodType<string, string>;
   limit: number;
+  /** Lets a long line wrap in its field. */
+  multiline?: boolean;
   onSave: (text: string) => void;
 }
 
@@ -23,6 +25,7 @@ export function TextDialog({
   initialText,
   schema,
   limit,
+  multiline,
   onSave,
   ...dialog
 }: TextDialogProps): ReactElement {
@@ -71,6 +74,8 @@ export function TextDialog({
         label={label}
         placeholder={placeholder}
         limit={limit}
+        multiline={multiline}
+        submitBehavior="submit"
         enterKeyHint="done"
         onSubmitEditing={submit}
       />

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { email } from './schemas/fields';
 import { withoutInvisibles } from './text';
 
@@ -21,6 +22,11 @@ const ADDRESS_LIKE = /(?<![^\s<>])([^\s<>@]*@[^\s<>]*)/;
 /** Leaves out the bullets, quotes, brackets and full stops around a piece. */
 const BARE_PIECE = /[\p{L}\p{N}_+@](?:.*[\p{L}\p{N}@])?/su;
 const LIST_NUMBER = /^\s*\d{1,3}[.)]\s/;
+/** A spreadsheet's cell that holds a name or a number. */
+const NAME_CELL = /^[^@.]*$/;
+/** "head coach@example.com" may be one address with a stray space, and its end a stranger's. */
+const SPACE_IN_ADDRESS =
+  /^[^@<>]*[\p{L}\p{N}][._+-]? +[^\s@<>]+@[^\s@<>]*\s*$/u;
 
 /** The addresses in what someone typed or pasted, in order and without repeats. */
 export function readAddresses(text: string): Address[] {
@@ -34,10 +40,17 @@ export function readAddresses(text: string): Address[] {
   return [...addresses.values()];
 }
 
-/**
- * Only what is clearly a name is dropped. Other words stay as pieces, since
- * "head coach@example.com" may be one address with a stray space in it.
- */
+/** One address, which may come with a name or "mailto:" around it. */
+export const pastedEmail = z
+  .string()
+  .overwrite((text) =>
+    readAddresses(text)
+      .map((piece) => piece.text)
+      .join(' ')
+  )
+  .pipe(email);
+
+/** Only what is clearly a name is dropped. Other words stay as pieces, to be reported. */
 function splitList(text: string): string[] {
   return withoutInvisibles(text)
     .normalize('NFKC')
@@ -45,10 +58,20 @@ function splitList(text: string): string[] {
     .replace(QUOTED_NAME, '')
     .replace(NAME_IN_BRACKETS, '')
     .split(/[;\n\r\u2028\u2029]/)
+    .flatMap(withoutNameCells)
     .map((entry) => entry.replace(LIST_NUMBER, '').replace(SURNAME_FIRST, ''))
     .flatMap((entry) => entry.split(','))
-    .flatMap((entry) => withoutNames(entry).split(ADDRESS_LIKE))
+    .flatMap((entry) =>
+      SPACE_IN_ADDRESS.test(entry)
+        ? entry
+        : withoutNames(entry).split(ADDRESS_LIKE)
+    )
     .flatMap((piece) => BARE_PIECE.exec(piece)?.[0] ?? []);
+}
+
+function withoutNameCells(line: string): string[] {
+  if (!line.includes('@')) return [line];
+  return line.split('\t').filter((cell) => !NAME_CELL.test(cell));
 }
 
 function withoutNames(entry: string): string {

@@ -21,3 +21,14 @@ export function toSingleLine(text: string): string {
 export function withoutInvisibles(text: string): string {
   return text.replace(/\p{Cf}/gu, '');
 }
+
+/** How much of `after` is new, which tells a paste from a keystroke. */
+export function insertedLength(before: string, after: string): number {
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < shorter && before[head] === after[head]) head++;
+  let tail = 0;
+  while (head + tail < shorter && before.at(-1 - tail) === after.at(-1 - tail))
+    tail++;
+  return after.length - head - tail;
+}

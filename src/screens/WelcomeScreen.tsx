@@ -6,6 +6,7 @@ import { LegalLinks } from '@/components/LegalLinks';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import { CodeForm } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { ProviderButtons } from '@/components/welcome/ProviderButtons';
@@ -13,7 +14,7 @@ import { ProviderButtons } from '@/components/welcome/ProviderButtons';
 /** Signing in and signing up are one step. The picture takes whatever height the form leaves. */
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const [sentTo, setSentTo] = useState<string>();
+  const [mail, setMail] = useState<{ address?: string }>();
 
   return (
     <Screen onStage>
@@ -44,16 +45,22 @@ export default function WelcomeScreen(): ReactElement {
           </Text>
         </View>
         <View className="gap-3">
-          {sentTo ? (
+          {mail ? (
             <CodeForm
-              address={sentTo}
-              onChangeAddress={() => setSentTo(undefined)}
+              address={mail.address}
+              onChangeAddress={() => setMail(undefined)}
             />
           ) : (
             <>
-              <EmailForm onSent={setSentTo} />
+              <EmailForm onSent={(address) => setMail({ address })} />
               <ProviderButtons />
-              <LegalLinks note={t('welcome.consent')} />
+              <View>
+                <TextButton
+                  label={t('welcome.haveCode')}
+                  onPress={() => setMail({})}
+                />
+                <LegalLinks note={t('welcome.consent')} />
+              </View>
             </>
           )}
         </View>

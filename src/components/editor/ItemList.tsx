@@ -96,6 +96,7 @@ export function ItemList({
       />
       {cueItem && (
         <TextDialog
+          multiline
           title={cuePoseName}
           label={t('editor.cue')}
           placeholder={t('editor.cuePlaceholder')}

@@ -6,6 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { showToast } from '@/context/toast';
 import type { FlowForm } from '@/hooks/useFlowForm';
 import { parseMusicLink } from '@/rules/musicLink';
+import { insertedLength } from '@/rules/text';
 import { Announcement } from '../Announcement';
 import { Field } from '../Field';
 import { describeMusic } from '../flows/describeMusic';
@@ -28,7 +29,7 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
     !link && text.trim() !== '' && typedAfterSubmit !== submitCount;
 
   function change(next: string): void {
-    const isPaste = next.length - text.length > 'https://'.length;
+    const isPaste = insertedLength(text, next) > 'https://'.length;
     setTypedAfterSubmit(isPaste ? undefined : submitCount);
     onChange(next || null);
     // The verdict shows under the field, where the keyboard would hide it.

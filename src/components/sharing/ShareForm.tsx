@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeptText } from '@/hooks/useKeptText';
 import type { ShareResult, Sharing } from '@/hooks/useSharing';
 import { readAddresses } from '@/rules/addresses';
 import { Button } from '../Button';
 import { Field } from '../Field';
-import { Icon } from '../Icon';
-import { Mail, Plus, Send } from '../icons';
-import { Text } from '../Text';
+import { Send } from '../icons';
+import { RecentAddresses } from './RecentAddresses';
 import { ShareResults } from './ShareResults';
-
-const RECENT_SHOWN = 4;
 
 export function ShareForm({
   flowId,
@@ -28,9 +25,9 @@ export function ShareForm({
     ...readAddresses(text).map(({ email }) => email),
     ...(current.data?.shares ?? []).map((sent) => sent.recipient_email),
   ];
-  const recent = (current.data?.recent ?? [])
-    .filter((address) => !taken.includes(address))
-    .slice(0, RECENT_SHOWN);
+  const recent = (current.data?.recent ?? []).filter(
+    (address) => !taken.includes(address)
+  );
 
   function submit(): void {
     if (busy) return;
@@ -50,45 +47,26 @@ export function ShareForm({
     <View className="gap-3">
       <Field
         labelHidden
+        multiline
         label={t('share.addresses')}
         placeholder={t('share.addresses')}
-        icon={Mail}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
         error={
           results?.length === 0 && text === ''
             ? t('refusals.invalid_email')
             : undefined
         }
         inputMode="email"
-        enterKeyHint="send"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      {recent.length > 0 && (
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="small" tone="muted">
-            {t('share.recent')}
-          </Text>
-          {recent.map((address) => (
-            <Pressable
-              key={address}
-              role="button"
-              aria-label={t('share.addRecent', { address })}
-              onPress={() =>
-                setText(text.trim() ? `${text.trim()}, ${address}` : address)
-              }
-              className="min-h-11 max-w-full flex-row items-center gap-1.5 rounded border-2 border-line px-3 active:opacity-60"
-            >
-              <Icon of={Plus} tone="muted" size={14} />
-              <Text variant="small" tone="muted" className="shrink">
-                {address}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
-      )}
+      <RecentAddresses
+        addresses={recent}
+        onAdd={(added) =>
+          setText([text.trim(), ...added].filter(Boolean).join('\n'))
+        }
+      />
       <Button
         icon={Send}
         label={t('share.action')}

@@ -12,7 +12,8 @@ import { KeyRound } from '../icons';
 import { TextButton } from '../TextButton';
 
 interface CodeFormProps {
-  address: string;
+  /** Unknown when the app was closed since the mail was asked for. */
+  address?: string;
   onChangeAddress: () => void;
 }
 
@@ -30,9 +31,9 @@ export function CodeForm({
     if (!signIn.isPending) whenOnline(() => signIn.mutate(code));
   }
 
-  function resend(): void {
+  function resend(to: string): void {
     if (magicLink.isPending) return;
-    magicLink.mutate(address, {
+    magicLink.mutate(to, {
       onSuccess: () =>
         showToast({ kind: 'done', message: t('welcome.resent') }),
       onError: showFailure,
@@ -41,9 +42,11 @@ export function CodeForm({
 
   return (
     <>
-      <Announcement className="text-center">
-        {t('welcome.sent', { address })}
-      </Announcement>
+      {address !== undefined && (
+        <Announcement className="text-center">
+          {t('welcome.sent', { address })}
+        </Announcement>
+      )}
       <Field
         labelHidden
         label={t('welcome.code')}
@@ -68,12 +71,14 @@ export function CodeForm({
         onPress={submit}
       />
       <View className="flex-row flex-wrap justify-center gap-x-6">
+        {address !== undefined && (
+          <TextButton
+            label={t('welcome.resend')}
+            onPress={() => whenOnline(() => resend(address))}
+          />
+        )}
         <TextButton
-          label={t('welcome.resend')}
-          onPress={() => whenOnline(resend)}
-        />
-        <TextButton
-          label={t('welcome.otherAddress')}
+          label={t(address ? 'welcome.otherAddress' : 'common.back')}
           onPress={onChangeAddress}
         />
       </View>

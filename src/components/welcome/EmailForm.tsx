@@ -2,15 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { whenOnline } from '@/hooks/useOnline';
 import { useMagicLink } from '@/hooks/useSignIn';
 import { explainFailure } from '@/i18n/explain';
-import { magicLinkSchema } from '@/rules/schemas/signIn';
+import { pastedEmail } from '@/rules/addresses';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Mail } from '../icons';
 
-const resolver = zodResolver(magicLinkSchema.pick({ email: true }));
+const resolver = zodResolver(z.object({ email: pastedEmail }));
 
 export function EmailForm({
   onSent,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readAddresses } from '../addresses';
+import { pastedEmail, readAddresses } from '../addresses';
 import { email } from '../schemas/fields';
 import { anyText, SEEDED } from './fixtures';
 
@@ -45,6 +45,7 @@ test.each([
   `Coach <${COACH}> New Student <${STUDENT}>`,
   `${COACH} New Student <${STUDENT}>`,
   `Coach, Head <${COACH}>; Student, New <${STUDENT}>`,
+  `Head Coach\t${COACH}\n2\tNew Student\t${STUDENT}`,
   `1. ${COACH}\r\n2) ${STUDENT}`,
 ])('%j is two addresses', (text) => {
   expect(emails(text)).toEqual([COACH, STUDENT]);
@@ -89,12 +90,12 @@ test('a mistyped address in angle brackets is reported without its name', () => 
   ]);
 });
 
-test('a space inside an address does not pass unnoticed', () => {
-  expect(readAddresses(`head. ${COACH}`)[0]).toEqual({
-    text: 'head',
-    email: null,
-  });
-});
+test.each([`head. ${COACH}`, `head ${COACH}`])(
+  '%j is refused whole, and its end is not taken for the address',
+  (text) => {
+    expect(readAddresses(text)).toEqual([{ text, email: null }]);
+  }
+);
 
 test('a list written in any mix of ways gives its addresses in order', () => {
   const entry = fc.record({
@@ -124,4 +125,15 @@ test('whatever surrounds an address, each piece is judged as the server would', 
     }),
     SEEDED
   );
+});
+
+test.each(WRITINGS.map((write) => write(COACH)))(
+  '%j signs in as one address',
+  (text) => {
+    expect(pastedEmail.parse(text)).toBe(COACH);
+  }
+);
+
+test('two addresses do not pass for one', () => {
+  expect(pastedEmail.safeParse(`${COACH}, ${STUDENT}`).success).toBe(false);
 });

@@ -77,6 +77,7 @@ describe('how it may be typed', () => {
     'nest bird',
     'birdsnest',
     'birdsn',
+    'bird & nest',
     'irds',
     '  BIRDS   NEST. ',
     '“bird’s nest”',

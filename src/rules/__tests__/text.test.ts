@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   countCharacters,
   firstCharacters,
+  insertedLength,
   toSingleLine,
   withoutInvisibles,
 } from '../text';
@@ -45,4 +46,18 @@ test('a single line is unchanged by a second pass', () => {
 
 test('invisible characters are dropped and spaces kept', () => {
   expect(withoutInvisibles('\ufeff\u202aWarm\u00ad up\u200b')).toBe('Warm up');
+});
+
+test.each([
+  ['a key at the end', 'hoo', 'hoop', 1],
+  ['a key in the middle', 'hop', 'hoop', 1],
+  ['a deletion', 'hoop', 'hop', 0],
+  [
+    'a shorter paste over everything',
+    'https://youtu.be/abcdefghijk',
+    'https://example.com',
+    11,
+  ],
+])('%s inserts its own length', (_, before, after, length) => {
+  expect(insertedLength(before, after)).toBe(length);
 });

@@ -26,7 +26,7 @@ const SPECIAL_LETTERS = new RegExp(
  * Spaces, hyphens and a sentence's punctuation. "." and "?" count only after a
  * word, or "g.zelle" would work like a pattern. Other symbols are ordinary text.
  */
-const WORD_BREAK = /[\s\p{Pd}−,;:!¡¿…"“”„«»()/]|[.?](?![\p{L}\p{N}])/u;
+const WORD_BREAK = /[\s\p{Pd}−,;:!¡¿…"“”„«»()/&]|[.?](?![\p{L}\p{N}])/u;
 
 /** Text in lower case, without accents, and with plain apostrophes. */
 export function fold(text: string): string {
