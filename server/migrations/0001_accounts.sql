@@ -95,7 +95,9 @@ CREATE TABLE app_versions (
   platform platform PRIMARY KEY,
   latest semver NOT NULL,
   min_supported semver NOT NULL,
-  store_url text NOT NULL CHECK (store_url LIKE 'https://%')
+  store_url text NOT NULL CHECK (store_url LIKE 'https://%'),
+  CONSTRAINT latest_is_at_least_min_supported
+    CHECK (string_to_array(latest, '.')::numeric[] >= string_to_array(min_supported, '.')::numeric[])
 );
 
 -- Apple numbers an app when it is listed. Until then, a search finds it.

@@ -147,6 +147,12 @@ describe('the version', () => {
     ).rejects.toThrow('semver');
   });
 
+  it('cannot require a version that is not out', async () => {
+    await expect(
+      api.pool.query(`UPDATE app_versions SET min_supported = '2.0.0'`)
+    ).rejects.toThrow('latest_is_at_least_min_supported');
+  });
+
   it('is refused for an unknown platform', async () => {
     expect(await api.guest.get('/version?platform=web')).toMatchObject(
       refusal('invalid_request')
