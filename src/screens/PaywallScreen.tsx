@@ -43,37 +43,32 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen onStage placement="modal">
-      <View className="flex-1">
-        <Themed
-          scheme="dark"
-          className="absolute right-1 top-1 z-10 rounded bg-stage/60"
-        >
-          <IconButton
-            bare
-            tone="ink"
-            icon={X}
-            label={t('common.close')}
-            onPress={goBack}
-          />
-        </Themed>
-        <ScrollBody
-          hero={
-            <View className="flex-row bg-stage px-4 pb-2">
-              {ART.map((source, index) => (
-                <Image
-                  key={index}
-                  source={source}
-                  accessibilityLabel=""
-                  style={{ flex: 1, aspectRatio: POSE_ASPECT }}
-                />
-              ))}
+      <ScrollBody
+        hero={
+          <Themed scheme="dark" className="flex-row bg-stage px-4 pb-2">
+            <View className="absolute right-1 top-1 z-10">
+              <IconButton
+                bare
+                tone="ink"
+                icon={X}
+                label={t('common.close')}
+                onPress={goBack}
+              />
             </View>
-          }
-        >
-          <Pitch locked={locked} />
-          <Checkout />
-        </ScrollBody>
-      </View>
+            {ART.map((source, index) => (
+              <Image
+                key={index}
+                source={source}
+                accessibilityLabel=""
+                style={{ flex: 1, aspectRatio: POSE_ASPECT }}
+              />
+            ))}
+          </Themed>
+        }
+      >
+        <Pitch locked={locked} />
+        <Checkout />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -50,55 +50,53 @@ export default function PoseScreen(): ReactElement {
 
   return (
     <Screen onStage footer={action}>
-      <View className="flex-1">
-        <Themed scheme="dark" className="absolute left-4 top-3 z-10">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={goBack}
-          />
-        </Themed>
-        <ScrollBody
-          key={id}
-          hero={
-            <Themed scheme="dark" className="bg-stage">
-              <PoseMedia pose={pose} />
-              <View className="absolute right-4 top-3">
-                <FavoriteButton framed pose={pose} />
-              </View>
-            </Themed>
-          }
-        >
-          <View className="gap-1 pt-3">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-              <Text role="heading" variant="title" className="shrink">
-                {poseName(pose, language)}
-              </Text>
-              <LevelTag difficulty={pose.difficulty} />
+      <ScrollBody
+        key={id}
+        hero={
+          <Themed scheme="dark" className="bg-stage">
+            <View className="absolute left-4 top-3 z-10">
+              <IconButton
+                icon={ChevronLeft}
+                label={t('common.back')}
+                onPress={goBack}
+              />
             </View>
-            {names !== '' && (
-              <Text variant="small" tone="muted">
-                {t('pose.alsoCalled', { names })}
-              </Text>
-            )}
-            {!locked && (
-              <Text className="pt-1">{poseDescription(pose, language)}</Text>
-            )}
-          </View>
-          <StatusPicker poseId={id} />
-          <NoteEditor poseId={id} />
-          <Pressable
-            role="link"
-            onPress={() => router.navigate('/safety')}
-            className="min-h-11 flex-row items-center gap-2 active:opacity-60"
-          >
-            <Icon of={ShieldAlert} tone="muted" size={16} />
-            <Text variant="small" tone="muted" className="shrink underline">
-              {t('safety.reminder')}
+            <PoseMedia pose={pose} />
+            <View className="absolute right-4 top-3">
+              <FavoriteButton framed pose={pose} />
+            </View>
+          </Themed>
+        }
+      >
+        <View className="gap-1 pt-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Text role="heading" variant="title" className="shrink">
+              {poseName(pose, language)}
             </Text>
-          </Pressable>
-        </ScrollBody>
-      </View>
+            <LevelTag difficulty={pose.difficulty} />
+          </View>
+          {names !== '' && (
+            <Text variant="small" tone="muted">
+              {t('pose.alsoCalled', { names })}
+            </Text>
+          )}
+          {!locked && (
+            <Text className="pt-1">{poseDescription(pose, language)}</Text>
+          )}
+        </View>
+        <StatusPicker poseId={id} />
+        <NoteEditor poseId={id} />
+        <Pressable
+          role="link"
+          onPress={() => router.navigate('/safety')}
+          className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+        >
+          <Icon of={ShieldAlert} tone="muted" size={16} />
+          <Text variant="small" tone="muted" className="shrink underline">
+            {t('safety.reminder')}
+          </Text>
+        </Pressable>
+      </ScrollBody>
     </Screen>
   );
 }
