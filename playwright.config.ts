@@ -1,16 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
-
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-const executablePath =
-  process.env.CHROMIUM_PATH ||
-  BROWSERS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+import { findChromium } from './dev/server/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'out/journeys',
-  globalSetup: './e2e/support/exportPreview.ts',
+  globalSetup: './dev/server/exportPreview.ts',
   reporter: 'list',
   fullyParallel: true,
   workers: 2,
@@ -18,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: executablePath ?? undefined },
+    launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     screenshot: 'only-on-failure',

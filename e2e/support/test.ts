@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { startDevBackend, type DevBackend } from '../../dev/server/backend';
+import { PREVIEW_DIRECTORY } from '../../dev/server/exportPreview';
 import type { SwitchPositions } from '../../dev/switches';
 import { issueCode } from '../../server/src/auth/codes';
 import { createBlankDatabase } from '../../server/test/database';
@@ -9,7 +10,6 @@ import { createHttpClient, type HttpClient } from '../../server/test/http';
 import { signInDirectly, type Person } from '../../server/test/users';
 import type { Tier } from '../../src/rules/schemas/account';
 import type { Flow, NewFlow } from '../../src/rules/schemas/flow';
-import { PREVIEW_DIRECTORY } from './exportPreview';
 import { Phone } from './phone';
 
 export interface Member extends HttpClient {

@@ -1,0 +1,14 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const found =
+    process.env.CHROMIUM_PATH ||
+    NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!found)
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.'
+    );
+  return found;
+}
