@@ -5,19 +5,24 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { List } from '@/components/List';
+import { Loaded } from '@/components/Loaded';
 import { PoseRow } from '@/components/poses/PoseRow';
 import { STATUS_ICONS } from '@/components/poses/statusIcons';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePoses } from '@/hooks/usePoses';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShown } from '@/hooks/useShown';
 import { posesWithStatus } from '@/rules/dashboard';
 import { STATUSES } from '@/rules/schemas/progress';
 
+const TOPICS = ['catalog', 'progress'] as const;
+
 /** The poses behind one of Home's counts. */
 export default function StatusScreen(): ReactElement {
   const { t } = useTranslation();
+  const loaded = !useMissingTopic(TOPICS);
   const params = useLocalSearchParams<{ status: string }>();
   const status =
     STATUSES.find((known) => known === params.status) ?? 'learning';
@@ -30,33 +35,37 @@ export default function StatusScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t(`status.${status}`)}>
-        <Text variant="small" tone="muted">
-          {t('catalog.count', { count: poses.length })}
-        </Text>
-      </Header>
-      <List
-        data={poses}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <PoseRow
-            poseId={item.id}
-            detail={t(`difficulty.${item.difficulty}`)}
-          />
+        {loaded && (
+          <Text variant="small" tone="muted">
+            {t('catalog.count', { count: poses.length })}
+          </Text>
         )}
-        refreshControl={usePullToRefresh()}
-        ListEmptyComponent={
-          <EmptyState
-            icon={STATUS_ICONS[status]}
-            title={t('home.noneWithStatus')}
-            body={t('home.noChanges')}
-          >
-            <Button
-              label={t('home.browse')}
-              onPress={() => router.dismissTo('/catalog')}
+      </Header>
+      <Loaded topics={TOPICS} skeleton="rows">
+        <List
+          data={poses}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <PoseRow
+              poseId={item.id}
+              detail={t(`difficulty.${item.difficulty}`)}
             />
-          </EmptyState>
-        }
-      />
+          )}
+          refreshControl={usePullToRefresh()}
+          ListEmptyComponent={
+            <EmptyState
+              icon={STATUS_ICONS[status]}
+              title={t('home.noneWithStatus')}
+              body={t('home.noChanges')}
+            >
+              <Button
+                label={t('home.browse')}
+                onPress={() => router.dismissTo('/catalog')}
+              />
+            </EmptyState>
+          }
+        />
+      </Loaded>
     </Screen>
   );
 }
