@@ -8,6 +8,15 @@ import { buildSync } from 'esbuild';
 
 type Settings = Record<string, string>;
 
+/** With these, the server takes a free loopback port and logs which. */
+export const LOOPBACK_SETTINGS: Settings = {
+  MAIL_FROM: 'hello@lyrid.test',
+  PUBLIC_URL: 'https://api.lyrid.test',
+  HOST: '127.0.0.1',
+  PORT: '0',
+  LOG_LEVEL: 'info',
+};
+
 interface Command {
   child: ChildProcessWithoutNullStreams;
   ended: Promise<{ exitCode: number | null; errors: string }>;
@@ -50,11 +59,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const { child, ended } = runEntry('main', {
     DATABASE_POOL_SIZE: '5',
-    MAIL_FROM: 'hello@lyrid.test',
-    PUBLIC_URL: 'https://api.lyrid.test',
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'info',
+    ...LOOPBACK_SETTINGS,
     ...settings,
   });
   const url = await new Promise<string>((resolve, reject) => {

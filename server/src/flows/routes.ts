@@ -22,27 +22,21 @@ export async function flowRoutes(
     sendJson(reply, await createFlow(pool, caller, newFlowSchema.parse(body)))
   );
 
-  app.put('/flows/:id', async (request, reply) => {
-    const change = flowChangeSchema.parse(request.body);
-    const flow = await changeFlow(
-      pool,
-      request.caller,
-      pathId(request),
-      change
-    );
-    return sendJson(reply, flow);
-  });
-
-  app.put('/flows/:id/items', async (request, reply) => {
-    const change = flowItemsSchema.parse(request.body);
-    const flow = await changeFlow(
-      pool,
-      request.caller,
-      pathId(request),
-      change
-    );
-    return sendJson(reply, flow);
-  });
+  for (const [path, schema] of [
+    ['/flows/:id', flowChangeSchema],
+    ['/flows/:id/items', flowItemsSchema],
+  ] as const) {
+    app.put(path, async (request, reply) => {
+      const change = schema.parse(request.body);
+      const flow = await changeFlow(
+        pool,
+        request.caller,
+        pathId(request),
+        change
+      );
+      return sendJson(reply, flow);
+    });
+  }
 
   app.delete('/flows/:id', async (request, reply) => {
     await deleteFlow(pool, request.caller.userId, pathId(request));
