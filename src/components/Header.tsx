@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/navigation/routes';
 import { IconButton } from './IconButton';
 import { ChevronLeft, X } from './icons';
 import { Text } from './Text';

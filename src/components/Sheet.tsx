@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '@/hooks/navigation';
+import { goBack } from '@/navigation/routes';
 import { IconButton } from './IconButton';
 import { X } from './icons';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { createRequiredContext } from './required';
-import type { Session } from './session';
+import type { Session } from '@/session/session';
 
 export const [SessionContext, useSession] =
   createRequiredContext<Session>('SessionContext');

@@ -1,4 +1,4 @@
-import { showToast } from '@/context/toast';
+import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
 import type { Drafts } from '@/sync/drafts';
 

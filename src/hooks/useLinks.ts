@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/context/toast';
+import { showToast } from '@/session/toast';
 
 interface LinkActions {
   /** In the app that owns the link, else in the browser. */

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { showToast } from '@/context/toast';
+import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
 
 const subscribe = (onChange: () => void): (() => void) =>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { usePalette } from '@/context/SchemeContext';
-import { showFailure } from '@/context/toast';
+import { showFailure } from '@/session/toast';
 import { whenOnline } from './useOnline';
 
 /** A list's `refreshControl`. It spins for a pull only, never for a background refresh. */

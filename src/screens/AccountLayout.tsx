@@ -5,10 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { AccountContext, useAccount } from '@/context/AccountContext';
 import { useSession } from '@/context/SessionContext';
-import { useIconBadge } from '@/hooks/useIconBadge';
-import { usePicturesAhead } from '@/hooks/usePicturesAhead';
-import { usePushDelivery } from '@/hooks/usePushDelivery';
-import { useRenewalReport } from '@/hooks/useRenewalReport';
+import { useIconBadge } from '@/hooks/sharing/useIconBadge';
+import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
+import { usePushDelivery } from '@/hooks/sharing/usePushDelivery';
+import { useRenewalReport } from '@/hooks/paywall/useRenewalReport';
 
 const MODAL: NativeStackNavigationOptions = { presentation: 'modal' };
 const SHEET: NativeStackNavigationOptions = {

@@ -5,8 +5,8 @@ import { Button } from '@/components/Button';
 import { PoseBrowser } from '@/components/catalog/PoseBrowser';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { afterPickingPoses, goBack } from '@/hooks/navigation';
-import { usePosePicker } from '@/hooks/usePosePicker';
+import { afterPickingPoses, goBack } from '@/navigation/routes';
+import { usePosePicker } from '@/hooks/editor/usePosePicker';
 
 /** The Catalog in multi-select. `room` is how many more poses the flow can take. */
 export default function AddPosesScreen(): ReactElement {

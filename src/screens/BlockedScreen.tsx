@@ -6,7 +6,7 @@ import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
 import { TextButton } from '@/components/TextButton';
-import { useBlocks } from '@/hooks/useBlocks';
+import { useBlocks } from '@/hooks/sharing/useBlocks';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDate } from '@/i18n/format';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PoseBrowser } from '@/components/catalog/PoseBrowser';
 import { TabHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
-import { useOpenPose } from '@/hooks/usePoses';
+import { useOpenPose } from '@/hooks/poses/usePoses';
 
 /** It stays mounted under a pose, which keeps the query and the scroll position. */
 export default function CatalogScreen(): ReactElement {

@@ -18,13 +18,17 @@ import {
 } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
-import { showToast } from '@/context/toast';
-import { goBack } from '@/hooks/navigation';
-import { whenAllowed } from '@/hooks/upgrade';
-import { useFlow, useIsEditable, useWithRoomForFlow } from '@/hooks/useFlows';
+import { showToast } from '@/session/toast';
+import { goBack } from '@/navigation/routes';
+import { whenAllowed } from '@/navigation/paywall';
+import {
+  useFlow,
+  useIsEditable,
+  useWithRoomForFlow,
+} from '@/hooks/flows/useFlows';
 import { whenOnline } from '@/hooks/useOnline';
 import { useTier } from '@/hooks/useShown';
-import { titleOfCopy } from '@/rules/flowEdits';
+import { titleOfCopy } from '@/rules/flows/edits';
 import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
 

@@ -9,8 +9,8 @@ import { Plus } from '@/components/icons';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ReceivedFlows } from '@/components/sharing/ReceivedFlows';
-import { openNewFlow } from '@/hooks/navigation';
-import { useWithRoomForFlow } from '@/hooks/useFlows';
+import { openNewFlow } from '@/navigation/routes';
+import { useWithRoomForFlow } from '@/hooks/flows/useFlows';
 
 export default function FlowsScreen(): ReactElement {
   const { t } = useTranslation();

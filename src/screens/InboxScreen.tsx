@@ -13,7 +13,7 @@ import { InboxRow } from '@/components/sharing/InboxRow';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/context/AccountContext';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/sharing/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useProfile } from '@/hooks/useShown';
 import type { ReceivedShare } from '@/rules/schemas/share';

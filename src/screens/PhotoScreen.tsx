@@ -9,7 +9,7 @@ import { PageDots } from '@/components/poses/PageDots';
 import { PoseGone } from '@/components/poses/PoseGone';
 import { Screen } from '@/components/Screen';
 import { Themed } from '@/components/Themed';
-import { usePose, usePoseName } from '@/hooks/usePoses';
+import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { POSE_ASPECT } from '@/theme';
 
 /** A pose's photos on the whole screen, to pinch and double-tap. */

@@ -16,10 +16,10 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { Themed } from '@/components/Themed';
-import { goBack } from '@/hooks/navigation';
-import { openPaywall } from '@/hooks/upgrade';
+import { goBack } from '@/navigation/routes';
+import { openPaywall } from '@/navigation/paywall';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useIsLocked, usePose } from '@/hooks/usePoses';
+import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
 import { otherNames, poseDescription, poseName } from '@/rules/catalog';
 
 /** A locked pose opens here only so that a lapsed member can read their status and note. */

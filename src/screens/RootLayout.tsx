@@ -8,9 +8,9 @@ import { useStore } from 'zustand';
 import { AppTheme } from '@/components/shell/AppTheme';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { SessionContext, useSession } from '@/context/SessionContext';
-import { useLaunch } from '@/hooks/useLaunch';
-import { usePhoneLanguage } from '@/hooks/usePhoneLanguage';
-import { useUpdate } from '@/hooks/useUpdate';
+import { useLaunch } from '@/hooks/shell/useLaunch';
+import { usePhoneLanguage } from '@/hooks/shell/usePhoneLanguage';
+import { useUpdate } from '@/hooks/shell/useUpdate';
 import { i18n } from '@/i18n';
 import UpdateRequiredScreen from './UpdateRequiredScreen';
 

@@ -27,7 +27,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { useLinks } from '@/hooks/useLinks';
 import { useProfile, useTier } from '@/hooks/useShown';
-import { useWaitingEditCount } from '@/hooks/useWaitingEdits';
+import { useWaitingEditCount } from '@/hooks/shell/useWaitingEdits';
 import { LANGUAGE_NAMES } from '@/rules/languages';
 import { THEMES } from '@/rules/schemas/account';
 

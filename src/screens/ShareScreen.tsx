@@ -7,9 +7,9 @@ import { OwnName } from '@/components/settings/OwnName';
 import { Recipients } from '@/components/sharing/Recipients';
 import { ShareForm } from '@/components/sharing/ShareForm';
 import { Sheet } from '@/components/Sheet';
-import { openPaywall } from '@/hooks/upgrade';
-import { useFlow } from '@/hooks/useFlows';
-import { useSharing } from '@/hooks/useSharing';
+import { openPaywall } from '@/navigation/paywall';
+import { useFlow } from '@/hooks/flows/useFlows';
+import { useSharing } from '@/hooks/sharing/useSharing';
 import { useTier } from '@/hooks/useShown';
 import { canShare } from '@/rules/plans';
 

@@ -14,12 +14,12 @@ import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
-import { showToast } from '@/context/toast';
-import { goBack } from '@/hooks/navigation';
-import { useReportShare } from '@/hooks/useBlocks';
-import { useWithRoomForFlow } from '@/hooks/useFlows';
+import { showToast } from '@/session/toast';
+import { goBack } from '@/navigation/routes';
+import { useReportShare } from '@/hooks/sharing/useBlocks';
+import { useWithRoomForFlow } from '@/hooks/flows/useFlows';
 import { whenOnline } from '@/hooks/useOnline';
-import { useReceivedShare } from '@/hooks/useReceivedShare';
+import { useReceivedShare } from '@/hooks/sharing/useReceivedShare';
 import { formatAgo } from '@/i18n/format';
 import type { ReceivedShare } from '@/rules/schemas/share';
 

@@ -8,7 +8,7 @@ import { KeyRound } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useSession } from '@/context/SessionContext';
-import { useCodeSignIn } from '@/hooks/useSignIn';
+import { useCodeSignIn } from '@/hooks/welcome/useSignIn';
 import { explainFailure } from '@/i18n/explain';
 
 /** Where the mailed link lands. If someone is signed in it asks first: a stranger's link must not switch accounts. */

@@ -11,10 +11,10 @@ import { STATUS_ICONS } from '@/components/poses/statusIcons';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
-import { usePoses } from '@/hooks/usePoses';
+import { usePoses } from '@/hooks/poses/usePoses';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShown } from '@/hooks/useShown';
-import { posesWithStatus } from '@/rules/dashboard';
+import { posesWithStatus } from '@/rules/training/dashboard';
 import { STATUSES } from '@/rules/schemas/progress';
 
 const TOPICS = ['catalog', 'progress'] as const;

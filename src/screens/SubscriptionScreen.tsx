@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Row, Rows } from '@/components/Rows';
 import { Text } from '@/components/Text';
-import { openPaywall } from '@/hooks/upgrade';
+import { openPaywall } from '@/navigation/paywall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { useShown } from '@/hooks/useShown';

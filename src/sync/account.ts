@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
-import type { FlowDraft } from '@/rules/flowEdits';
+import type { FlowDraft } from '@/rules/flows/edits';
 import type { Refusal } from '@/rules/refusals';
 import type { Billing } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';

@@ -1,5 +1,5 @@
-import { changedFlowFields, pickFlowFields } from '@/rules/flowEdits';
-import { parseMusicLink } from '@/rules/musicLink';
+import { changedFlowFields, pickFlowFields } from '@/rules/flows/edits';
+import { parseMusicLink } from '@/rules/music';
 import type { Settings } from '@/rules/schemas/account';
 import type { Flow, FlowContent } from '@/rules/schemas/flow';
 import type { ProgressChange } from '@/rules/schemas/progress';

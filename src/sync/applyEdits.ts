@@ -1,4 +1,4 @@
-import { pickFlowFields } from '@/rules/flowEdits';
+import { pickFlowFields } from '@/rules/flows/edits';
 import type { Progress, ProgressChange } from '@/rules/schemas/progress';
 import { withFlow, without, withSeen, type AccountData } from './accountData';
 import type { Edit } from './edit';

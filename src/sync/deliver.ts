@@ -1,5 +1,5 @@
 import type { Api } from '@/api/client';
-import { pickFlowFields } from '@/rules/flowEdits';
+import { pickFlowFields } from '@/rules/flows/edits';
 import type { Flow } from '@/rules/schemas/flow';
 import type { Billing } from '@/services/types';
 import { withFlow, without, withSeen } from './accountData';

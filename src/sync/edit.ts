@@ -1,4 +1,4 @@
-import type { FlowDraft, FlowField } from '@/rules/flowEdits';
+import type { FlowDraft, FlowField } from '@/rules/flows/edits';
 import type { ProfileChange } from '@/rules/schemas/account';
 import type { Flow } from '@/rules/schemas/flow';
 import type { ProgressChange } from '@/rules/schemas/progress';

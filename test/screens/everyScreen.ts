@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { showToast } from '@/context/toast';
+import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
 import { addFlow, api, poses, receiveShare, setProgress } from './support/data';
 import { layoutFaults } from './support/layoutFaults';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { toastStore } from '@/context/toast';
+import { toastStore } from '@/session/toast';
 import {
   addFlow,
   api,

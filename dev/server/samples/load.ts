@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { ClientBase, Pool } from 'pg';
-import { parseMusicLink } from '@/rules/musicLink';
+import { parseMusicLink } from '@/rules/music';
 import { DIFFICULTIES } from '@/rules/schemas/pose';
 import { STATUSES, type Status } from '@/rules/schemas/progress';
 import {

@@ -1,5 +1,5 @@
 import type { ClientBase, Pool } from 'pg';
-import { parseMusicLink } from '@/rules/musicLink';
+import { parseMusicLink } from '@/rules/music';
 import { Refusal } from '@/rules/refusals';
 import type { FlowChange, FlowItem, NewFlow } from '@/rules/schemas/flow';
 import type { Caller } from '../auth/sessions';

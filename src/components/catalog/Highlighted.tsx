@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as Span } from 'react-native';
-import { highlightMatch } from '@/rules/searchHighlight';
+import { highlightMatch } from '@/rules/search/highlight';
 
 /** A name with the searched letters marked. It goes inside a Text, and takes its font. */
 export function Highlighted({

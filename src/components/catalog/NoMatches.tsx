@@ -4,7 +4,7 @@ import {
   NO_FILTER,
   type PoseFilter,
   type SearchHelp,
-} from '@/hooks/usePoseFilter';
+} from '@/hooks/catalog/usePoseFilter';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchX } from '../icons';

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
-import { usePoseFilter } from '@/hooks/usePoseFilter';
+import { usePoseFilter } from '@/hooks/catalog/usePoseFilter';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTextScale } from '@/hooks/useTextScale';
 import type { Pose } from '@/rules/schemas/pose';

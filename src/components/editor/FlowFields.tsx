@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { FlowForm } from '@/hooks/useFlowForm';
+import type { FlowForm } from '@/hooks/editor/useFlowForm';
 import { LIMITS } from '@/rules/limits';
 import { FLOW_TYPES } from '@/rules/schemas/flow';
 import { Choices } from '../Choices';

@@ -13,9 +13,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import ReorderableList, {
   type ReorderableListRenderItem,
 } from 'react-native-reorderable-list';
-import type { FlowForm } from '@/hooks/useFlowForm';
-import type { ItemActions } from '@/hooks/useFlowItems';
-import { usePose, usePoseName } from '@/hooks/usePoses';
+import type { FlowForm } from '@/hooks/editor/useFlowForm';
+import type { ItemActions } from '@/hooks/editor/useFlowItems';
+import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { vibrateFor } from '@/motion/haptics';
 import { LIMITS } from '@/rules/limits';
 import { cueSchema, type FlowItem } from '@/rules/schemas/flow';

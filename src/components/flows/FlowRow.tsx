@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePose } from '@/hooks/usePoses';
+import { usePose } from '@/hooks/poses/usePoses';
 import type { FlowContent } from '@/rules/schemas/flow';
 import { Card } from '../Card';
 import { ListOrdered } from '../icons';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLinks } from '@/hooks/useLinks';
-import { parseMusicLink } from '@/rules/musicLink';
+import { parseMusicLink } from '@/rules/music';
 import { Card } from '../Card';
 import { Emblem } from '../Emblem';
 import { Icon } from '../Icon';

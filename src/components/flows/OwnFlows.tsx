@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsEditable } from '@/hooks/useFlows';
+import { useIsEditable } from '@/hooks/flows/useFlows';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShown } from '@/hooks/useShown';
 import type { Flow } from '@/rules/schemas/flow';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatStartTime, type MusicLink } from '@/rules/musicLink';
+import { formatStartTime, type MusicLink } from '@/rules/music';
 
 export const MUSIC_SERVICES = { spotify: 'Spotify', youtube: 'YouTube' };
 

@@ -4,10 +4,14 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
-import { useOpenPose, usePoseName, usePoses } from '@/hooks/usePoses';
+import { useOpenPose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
-import { practiceNext, startHere, type Suggestion } from '@/rules/practiceNext';
+import {
+  practiceNext,
+  startHere,
+  type Suggestion,
+} from '@/rules/training/practiceNext';
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDismissal } from '@/hooks/useDismissal';
 import { useLinks } from '@/hooks/useLinks';
-import { useUpdate } from '@/hooks/useUpdate';
+import { useUpdate } from '@/hooks/shell/useUpdate';
 import { Button } from '../Button';
 import { CircleArrowUp } from '../icons';
 import { Notice } from '../Notice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPaywall } from '@/hooks/upgrade';
+import { openPaywall } from '@/navigation/paywall';
 import { Button } from '../Button';
 import { Crown } from '../icons';
 import { Notice } from '../Notice';

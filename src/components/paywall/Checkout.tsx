@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePurchase } from '@/hooks/usePurchase';
+import { usePurchase } from '@/hooks/paywall/usePurchase';
 import type { Plan } from '@/rules/schemas/account';
 import { Button } from '../Button';
 import { CloudUpload, Crown } from '../icons';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LOCKS, type Locked } from '@/hooks/upgrade';
-import { usePose, usePoseName, usePoses } from '@/hooks/usePoses';
+import { LOCKS, type Locked } from '@/navigation/paywall';
+import { usePose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
 import { canUsePose } from '@/rules/plans';
 import { Icon } from '../Icon';
 import { LayoutGrid, ListOrdered, Send, Star } from '../icons';

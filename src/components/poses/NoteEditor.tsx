@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPaywall, whenAllowed } from '@/hooks/upgrade';
-import { useNote } from '@/hooks/useNote';
+import { openPaywall, whenAllowed } from '@/navigation/paywall';
+import { useNote } from '@/hooks/poses/useNote';
 import { useTier } from '@/hooks/useShown';
 import { LIMITS } from '@/rules/limits';
 import { canTrackProgress } from '@/rules/plans';

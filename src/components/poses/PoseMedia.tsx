@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsLocked, usePoseName } from '@/hooks/usePoses';
+import { useIsLocked, usePoseName } from '@/hooks/poses/usePoses';
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Button } from '../Button';

@@ -7,7 +7,7 @@ import {
   usePose,
   usePoseName,
   useStatus,
-} from '@/hooks/usePoses';
+} from '@/hooks/poses/usePoses';
 import { Card } from '../Card';
 import { Lock } from '../icons';
 import { Tag } from '../Tag';

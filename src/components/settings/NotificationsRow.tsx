@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
 import { usePalette } from '@/context/SchemeContext';
 import { useLinks } from '@/hooks/useLinks';
-import { usePushSetting } from '@/hooks/usePushSetting';
+import { usePushSetting } from '@/hooks/sharing/usePushSetting';
 import { Icon } from '../Icon';
 import { Bell } from '../icons';
 import { Text } from '../Text';

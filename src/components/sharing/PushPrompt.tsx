@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDismissal } from '@/hooks/useDismissal';
-import { usePushSetting } from '@/hooks/usePushSetting';
+import { usePushSetting } from '@/hooks/sharing/usePushSetting';
 import { Button } from '../Button';
 import { BellRing } from '../icons';
 import { Notice } from '../Notice';

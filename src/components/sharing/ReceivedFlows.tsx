@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/sharing/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { EmptyState } from '../EmptyState';
 import { FlowCard } from '../flows/FlowCard';

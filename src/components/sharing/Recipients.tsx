@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountContext';
-import type { Sharing } from '@/hooks/useSharing';
+import type { Sharing } from '@/hooks/sharing/useSharing';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
 import type { SentShare } from '@/rules/schemas/share';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useKeptText } from '@/hooks/useKeptText';
-import type { ShareResult, Sharing } from '@/hooks/useSharing';
-import { readAddresses } from '@/rules/addresses';
+import { useKeptText } from '@/hooks/sharing/useKeptText';
+import type { ShareResult, Sharing } from '@/hooks/sharing/useSharing';
+import { readAddresses } from '@/rules/sharing/addresses';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { Send } from '../icons';

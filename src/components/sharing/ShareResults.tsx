@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { ShareResult } from '@/hooks/useSharing';
+import type { ShareResult } from '@/hooks/sharing/useSharing';
 import { explainFailure } from '@/i18n/explain';
 import { Icon } from '../Icon';
 import { Check, CircleAlert } from '../icons';

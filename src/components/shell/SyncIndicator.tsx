@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
-import { useStalledEditCount } from '@/hooks/useWaitingEdits';
+import { useStalledEditCount } from '@/hooks/shell/useWaitingEdits';
 import { Announcement } from '../Announcement';
 import { Icon } from '../Icon';
 import { CloudUpload, WifiOff } from '../icons';

@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, Text as NativeText, View } from 'react-native';
-import { useUnreadCount } from '@/hooks/useInbox';
+import { useUnreadCount } from '@/hooks/sharing/useInbox';
 import { useIsCramped } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Bell, House, LayoutGrid, ListOrdered, Settings } from '../icons';

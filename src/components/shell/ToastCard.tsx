@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { hideToast, toastStore } from '@/context/toast';
+import { hideToast, toastStore } from '@/session/toast';
 import { useOneTap } from '@/hooks/useOneTap';
 import { MOTION_MS } from '@/motion/durations';
 import { Icon } from '../Icon';

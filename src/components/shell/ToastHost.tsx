@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
-import { hideToast, toastStore } from '@/context/toast';
+import { hideToast, toastStore } from '@/session/toast';
 import { ToastCard } from './ToastCard';
 
 const GLANCE_MS = 3000;

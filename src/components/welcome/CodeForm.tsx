@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { showFailure, showToast } from '@/context/toast';
+import { showFailure, showToast } from '@/session/toast';
 import { whenOnline } from '@/hooks/useOnline';
-import { useCodeSignIn, useMagicLink } from '@/hooks/useSignIn';
+import { useCodeSignIn, useMagicLink } from '@/hooks/welcome/useSignIn';
 import { explainFailure } from '@/i18n/explain';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';

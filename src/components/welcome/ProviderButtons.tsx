@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { whenOnline } from '@/hooks/useOnline';
-import { useProviderSignIn } from '@/hooks/useSignIn';
+import { useProviderSignIn } from '@/hooks/welcome/useSignIn';
 import { Text } from '../Text';
 import { ProviderLogo } from './ProviderLogo';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { parseMusicLink, type MusicKind } from '../musicLink';
+import { parseMusicLink, type MusicKind } from '../music';
 import { id, line, paragraphs, refuse, stamp, storableText } from './fields';
 
 export const FLOW_TYPES = ['training', 'warmup', 'routine'] as const;

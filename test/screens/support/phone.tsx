@@ -11,7 +11,7 @@ import axios from 'axios';
 import { format } from 'node:util';
 import { AppState, Dimensions } from 'react-native';
 import { App } from '@/App';
-import { toastStore } from '@/context/toast';
+import { toastStore } from '@/session/toast';
 import { speak } from '@/i18n';
 import { secrets } from '@/services/secrets';
 import type { Services } from '@/services/types';

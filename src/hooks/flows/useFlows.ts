@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { useAccount } from '@/context/AccountContext';
+import { canAddFlow, canEditFlow } from '@/rules/plans';
+import type { Flow, FlowItem } from '@/rules/schemas/flow';
+import { whenAllowed } from '@/navigation/paywall';
+import { useShown } from '../useShown';
+
+export function useFlow(id: string): Flow | undefined {
+  return useShown(({ flows }) => flows.find((flow) => flow.id === id));
+}
+
+export function useIsEditable(flowId: string): boolean {
+  return useShown(({ me, flows }) =>
+    canEditFlow(me.entitlement.tier, flowId, flows)
+  );
+}
+
+/** Runs an action that adds a flow, by way of the Paywall when the plan has no room for it. */
+export function useWithRoomForFlow(): (action: () => void) => void {
+  const { shown } = useAccount();
+  return (action) => {
+    const { me, flows } = shown.getState();
+    whenAllowed(
+      canAddFlow(me.entitlement.tier, flows.length),
+      { lock: 'flows' },
+      action
+    );
+  };
+}
+
+export function newFlowItem(poseId: string): FlowItem {
+  return { id: randomUUID(), pose_id: poseId, cue: null };
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useAccount } from '@/context/AccountContext';
+import { inCatalogOrder, poseName } from '@/rules/catalog';
+import { canUsePose } from '@/rules/plans';
+import type { Pose } from '@/rules/schemas/pose';
+import type { Status } from '@/rules/schemas/progress';
+import { whenAllowed } from '@/navigation/paywall';
+import { useLanguage } from '../useLanguage';
+import { useShown } from '../useShown';
+
+/** The published poses, in catalog order. */
+export function usePoses(): Pose[] {
+  const poses = useShown(({ catalog }) => catalog.poses);
+  return useMemo(() => inCatalogOrder(Object.values(poses)), [poses]);
+}
+
+/** Undefined for a pose that is unknown or no longer published. */
+export function usePose(id: string | undefined): Pose | undefined {
+  const pose = useShown(({ catalog }) => catalog.poses[id ?? '']);
+  return pose?.published ? pose : undefined;
+}
+
+/** The name in the user's language, or the placeholder for a withdrawn pose. */
+export function usePoseName(pose: Pose | undefined): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return pose ? poseName(pose, language) : t('pose.unavailable');
+}
+
+export function useStatus(poseId: string): Status | null {
+  return useShown(({ progress }) => progress[poseId]?.status ?? null);
+}
+
+export function useIsLocked(pose: Pose | undefined): boolean {
+  return useShown(
+    ({ me }) =>
+      pose !== undefined && !canUsePose(me.entitlement.tier, pose.difficulty)
+  );
+}
+
+/** A locked pose opens the Paywall, unless a lapsed member has a status or note on it to read. */
+export function useOpenPose(): (pose: Pose) => void {
+  const { shown, noteDrafts } = useAccount();
+  return useCallback(
+    ({ id, difficulty }) => {
+      const { me, progress } = shown.getState();
+      const hasOwnData = Boolean(
+        progress[id]?.status ||
+        progress[id]?.note ||
+        noteDrafts.state.getState()[id]
+      );
+      const opens = hasOwnData || canUsePose(me.entitlement.tier, difficulty);
+      Keyboard.dismiss();
+      whenAllowed(opens, { pose: id }, () => router.navigate(`/pose/${id}`));
+    },
+    [shown, noteDrafts]
+  );
+}

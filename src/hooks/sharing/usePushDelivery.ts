@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { showToast } from '@/session/toast';
+import { i18n } from '@/i18n';
+import { usePushSetting } from './usePushSetting';
+
+function openShare(shareId: string): void {
+  router.navigate(`/shared/${shareId}`);
+}
+
+/** While signed in: registers this phone, shows a banner for each push, and follows taps. */
+export function usePushDelivery(): void {
+  const { push } = useServices();
+  const { api, cache } = useAccount();
+  const { on } = usePushSetting();
+
+  const { data: registered } = useQuery({
+    queryKey: ['push-registration'],
+    enabled: on,
+    retry: true,
+    async queryFn() {
+      const device = await push.register();
+      if (device) await api.registerDevice(device);
+      return device !== null;
+    },
+  });
+
+  useEffect(() => {
+    if (!on || !registered) return undefined;
+    return push.onReceive(({ share_id, sender_name, flow_title }) => {
+      cache.refetch('inbox');
+      showToast({
+        kind: 'share',
+        message: i18n.t('push.title', { name: sender_name }),
+        detail: flow_title,
+        action: {
+          label: i18n.t('common.open'),
+          run: () => openShare(share_id),
+        },
+      });
+    });
+  }, [push, cache, on, registered]);
+
+  // A tap made while signed out is heard here too, once the user has signed in.
+  useEffect(() => push.onOpen(openShare), [push]);
+}
