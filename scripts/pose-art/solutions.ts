@@ -27,7 +27,7 @@ const hashOf = (value: unknown) =>
 
 /** Leaves out the fields that do not move the body. */
 export const shapeHashOf = (shape: Shape): string =>
-  hashOf({ ...shape, camera: undefined, tilt: undefined });
+  hashOf({ ...shape, camera: undefined, tilt: undefined, heldBy: undefined });
 
 const mediaStampOf = ({ shape }: Pose, values: number[]) =>
   hashOf([shapeHashOf(shape), shape.camera, values]);

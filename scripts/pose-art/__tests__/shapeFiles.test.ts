@@ -4,7 +4,11 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { selectPoses } from '../shapeFiles';
 
-const SIT = { torso: { points: 'up', faces: 'near' }, contacts: ['seat on 6'] };
+const SIT = {
+  torso: { points: 'up', faces: 'near' },
+  contacts: ['seat on 6'],
+  heldBy: ['seat'],
+};
 const SITS = JSON.stringify({ sit: SIT, perch: SIT });
 const HALF_WRITTEN = '{ "hang": {';
 

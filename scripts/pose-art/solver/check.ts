@@ -2,12 +2,13 @@
 import type { Vector3 } from 'three';
 import { HOUR, hoursBetween, nearestHour } from '../figure/hoop';
 import { axisOf, DEG, JOINTS } from '../figure/skeleton';
-import { clearanceNear, overlaps } from './collide';
-import { isOnApparatus, type Contact } from './contacts';
+import { barClearance, overlaps, skinAround } from './collide';
+import type { Contact } from './contacts';
 import type { Goals } from './format';
 import { LIMITS, type Measure } from './limits';
 import { aims, contactGap, imbalance, rangeExcesses } from './measure';
 import type { Rig } from './rig';
+import { freeFallAt } from './support';
 
 type Reading = [culprit: string, value: number];
 
@@ -19,28 +20,14 @@ export interface Fault {
 }
 
 const MM_PER_METRE = 1000;
-const TEST_FALL = 0.03;
-
-/** A closed hand or a wrapped strap holds whichever way it is pulled. */
-const isFastened = (contact: Contact) =>
-  (isOnApparatus(contact) && contact.hand !== undefined) ||
-  (contact.kind === 'strap' && contact.wrapped);
-
-/** How much of a short fall nothing stops. */
-function freeFall({ contacts }: Goals, rig: Rig): number {
-  if (contacts.some(isFastened)) return 0;
-  const position = rig.hoop.position.clone();
-  position.y += TEST_FALL;
-  const caught = overlaps({ ...rig, hoop: { ...rig.hoop, position } });
-  return TEST_FALL - Math.max(0, ...caught.map(({ depth }) => depth));
-}
 
 /** A grip must be exact; other parts may meet a little off the named site. */
 function airGap(contact: Contact, rig: Rig): number {
   if (contact.kind === 'touch') return 0;
   const miss = contactGap(contact, rig).length();
   if (contact.hand || contact.kind !== 'bar') return miss;
-  return Math.min(miss, clearanceNear(contact.site.locate(rig.body), rig));
+  const skin = skinAround(contact.site.locate(rig.body), rig);
+  return Math.min(miss, barClearance(skin, rig));
 }
 
 const onClock = (hour: number) => (((hour + 11) % 12) + 1).toFixed(1);
@@ -94,6 +81,9 @@ export function check(goals: Goals, rig: Rig): Fault[] {
   const misses = contacts.map((each) =>
     inMm(each.line, contactGap(each, rig).length())
   );
+  const falls = goals.heldBy.map((each) =>
+    inMm(each.line, freeFallAt(each, rig)(rig))
+  );
   const depths = overlaps(rig).map(({ name, depth }) => inMm(name, depth));
   const excesses = rangeExcesses(rig.values).map((excess, i): Reading => [
     JOINTS[i].name,
@@ -105,8 +95,8 @@ export function check(goals: Goals, rig: Rig): Fault[] {
     judge('miss', misses),
     judge('overlap', depths),
     judge('range', excesses),
-    judge('balance', [inMm('centre of mass', imbalance(rig).length())]),
-    judge('drop', [inMm('nothing holds the body up', freeFall(goals, rig))]),
+    judge('balance', [inMm('centre of mass', imbalance(goals, rig).length())]),
+    judge('drop', falls),
     judge('tilt', [['hoop', tilt]], goals.allowedTiltDegrees),
     judge('slide', slides(goals, rig)),
     judge('drift', drifts(goals, rig)),

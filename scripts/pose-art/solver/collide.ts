@@ -1,4 +1,4 @@
-/** Overlap of the body with the bar, the straps and itself. */
+/** Overlap of the body with the bar, the straps, the floor and itself. */
 import type { Vector3 } from 'three';
 import { BAR_RADIUS, STRAP_RADIUS } from '../figure/hoop';
 import { length3 } from '../figure/shapes';
@@ -21,7 +21,7 @@ interface PlacedPart extends Part {
   extent: number;
 }
 
-/** The distance from a point to the surface of the bar or the straps. */
+/** The distance from a point to the surface of something solid. */
 type Obstacle = (point: Vector3, rig: Rig) => number;
 
 /** How far from a named site the skin still counts as that site. */
@@ -56,6 +56,8 @@ const toStraps: Obstacle = ({ x, y, z }, { straps }) => {
   }
   return least - STRAP_RADIUS;
 };
+
+const toFloor: Obstacle = ({ y }, { floor = -Infinity }) => y - floor;
 
 function obstacleOverlap(
   name: string,
@@ -108,16 +110,19 @@ export function overlaps(rig: Rig): Overlap[] {
   return [
     ...parts.map((part) => obstacleOverlap('bar', toBar, part, rig)),
     ...parts.map((part) => obstacleOverlap('strap', toStraps, part, rig)),
+    ...parts.map((part) => obstacleOverlap('floor', toFloor, part, rig)),
     ...PAIRS.map(({ name, a, b }) => partOverlap(name, parts[a], parts[b])),
   ].filter((overlap) => overlap !== undefined);
 }
 
-/** The least air between the bar and the skin around a point. */
-export function clearanceNear(point: Vector3, rig: Rig): number {
-  const clearances = PARTS.flatMap(({ balls }) => balls).map((ball) => {
-    const centre = centreOf(ball, rig);
-    const isNear = centre.distanceTo(point) <= ball.radius + SITE_SPREAD;
-    return isNear ? toBar(centre, rig) - ball.radius : Infinity;
-  });
-  return Math.max(0, Math.min(...clearances));
-}
+/** The spheres that make the skin around a point. */
+export const skinAround = (point: Vector3, rig: Rig): Ball[] =>
+  PARTS.flatMap(({ balls }) => balls).filter(
+    (ball) => centreOf(ball, rig).distanceTo(point) <= ball.radius + SITE_SPREAD
+  );
+
+/** The least air between the bar and some skin; negative when it presses in. */
+export const barClearance = (skin: Ball[], rig: Rig): number =>
+  Math.min(
+    ...skin.map((ball) => toBar(centreOf(ball, rig), rig) - ball.radius)
+  );

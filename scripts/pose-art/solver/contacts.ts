@@ -17,6 +17,7 @@ interface StrapTarget {
 type Target =
   | { kind: 'bar'; hour: number }
   | StrapTarget
+  | { kind: 'floor' }
   | { kind: 'hold' | 'touch'; other: Site }
   /** `sign` is 1 for the audience's side of the hoop. */
   | { kind: 'side'; sign: number }
@@ -42,6 +43,10 @@ const HIGHEST_STRAP_HOLD = 2.2;
 
 export const isOnApparatus = ({ kind }: Target): boolean =>
   kind === 'bar' || kind === 'strap';
+
+/** Whether a contact is with something that could take weight. */
+export const isOnSomething = (target: Target): boolean =>
+  isOnApparatus(target) || target.kind === 'floor';
 
 function parseSite(name: string): Site {
   const site = SITES.get(name);
@@ -80,6 +85,7 @@ function parseTarget(
     if (region) return region;
     throw new Error(`"${object}" is not near, far, inside or outside`);
   }
+  if (verb === 'on' && object === 'floor') return { kind: 'floor' };
   if (verb === 'wraps' || object.startsWith('strap')) {
     return parseStrap(object, apparatus, verb === 'wraps');
   }
@@ -102,6 +108,12 @@ function parseContact(line: string, apparatus: Apparatus): Contact {
   return { ...target, line, siteName, site, hand: closes ? hand : undefined };
 }
 
+/** Reads `each hand` as `left hand` and `right hand`. */
+export const bothSidesOf = (text: string): string[] =>
+  text.startsWith('each ')
+    ? SIDES.map((side) => text.replace('each', side))
+    : [text];
+
 /**
  * Gives each side the hour or strap nearer to it, so that authors need not
  * work out left and right upside down.
@@ -121,7 +133,7 @@ function expandEach(line: string, torsoLeft: Vector3): string[] {
       torsoLeft.x > 0 ? STRAP_NAMES[2].toReversed() : STRAP_NAMES[2];
     return SIDES.map((side, i) => `${side} ${action} ${names[i]}${height}`);
   }
-  return [line];
+  return line.endsWith(' on floor') ? bothSidesOf(line) : [line];
 }
 
 export function parseContacts(
@@ -132,8 +144,8 @@ export function parseContacts(
   const contacts = lines
     .flatMap((line) => expandEach(line, torsoLeft))
     .map((line) => parseContact(line, apparatus));
-  if (!contacts.some(isOnApparatus)) {
-    throw new Error('nothing is on the hoop or a strap');
+  if (!contacts.some(isOnSomething)) {
+    throw new Error('nothing is on the hoop, a strap or the floor');
   }
   return contacts;
 }

@@ -1,9 +1,15 @@
 /** The authoring format, which ../README.md explains, and its parser. */
 import type { Vector3 } from 'three';
 import { z } from 'zod';
-import { HOOP_RADIUS, type Apparatus } from '../figure/hoop';
+import { barAt, hangHoop, HOOP_RADIUS, type Apparatus } from '../figure/hoop';
 import { DEG, type Side } from '../figure/skeleton';
-import { isOnApparatus, parseContacts, type Contact } from './contacts';
+import {
+  bothSidesOf,
+  isOnApparatus,
+  isOnSomething,
+  parseContacts,
+  type Contact,
+} from './contacts';
 import { parseDirection, parseLimb, type LimbGoal } from './directions';
 
 const words = z.string().trim().min(1);
@@ -33,6 +39,8 @@ const shapeSchema = z.strictObject({
   leftFoot: foot.optional(),
   rightFoot: foot.optional(),
   contacts: z.array(words),
+  heldBy: z.array(words).min(1),
+  floor: z.number().min(0.3).max(2.5).optional(),
   tilt: z
     .strictObject({ upTo: z.number().positive().max(90), because: words })
     .optional(),
@@ -56,6 +64,10 @@ export interface Goals extends Record<Side, SideGoals> {
   spine: { arch: number; lean: number; twist: number };
   gaze?: Vector3;
   contacts: Contact[];
+  /** Those of the contacts that bear weight. */
+  heldBy: Contact[];
+  /** The floor's height in the world, when it is within reach. */
+  floor?: number;
   allowedTiltDegrees?: number;
 }
 
@@ -85,6 +97,28 @@ function ankleGoal(
   return found && found[1] * DEG;
 }
 
+function bearersOf({ heldBy }: Shape, contacts: Contact[]): Contact[] {
+  return [...new Set(heldBy.flatMap(bothSidesOf))].map((name) => {
+    const bearer = contacts
+      .filter(isOnSomething)
+      .find(({ siteName }) => siteName === name);
+    if (!bearer) throw new Error(`"${name}" is in heldBy, but is on nothing`);
+    return bearer;
+  });
+}
+
+function floorOf(
+  { floor }: Shape,
+  contacts: Contact[],
+  apparatus: Apparatus
+): number | undefined {
+  if (floor) return barAt(hangHoop(apparatus, 0, 0), 6).y - floor;
+  if (contacts.some(({ kind }) => kind === 'floor')) {
+    throw new Error('a contact on the floor needs the "floor" field');
+  }
+  return undefined;
+}
+
 function goalsOf(shape: Shape): Goals {
   const torsoUp = parseDirection(shape.torso.points);
   const torsoLeft = torsoUp.clone().cross(parseDirection(shape.torso.faces));
@@ -110,6 +144,8 @@ function goalsOf(shape: Shape): Goals {
     left: sideGoals('left', torsoLeft),
     right: sideGoals('right', torsoLeft.clone().negate()),
     contacts,
+    heldBy: bearersOf(shape, contacts),
+    floor: floorOf(shape, contacts, apparatus),
     allowedTiltDegrees: shape.tilt?.upTo,
   };
 }

@@ -24,7 +24,7 @@ export const LIMITS = {
   drop: {
     most: 22,
     unit: 'mm',
-    reason: 'with no grip or wrap, the bar must stop part of a 30 mm fall',
+    reason: 'what bears weight must grip, wrap or stop part of a 30 mm fall',
   },
   tilt: {
     most: 35,

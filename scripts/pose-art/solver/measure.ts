@@ -57,8 +57,12 @@ function centreOfMass({ body, hoop }: Rig): Vector3 {
   return moment.divideScalar(masses.reduce((sum, { mass }) => sum + mass, 0));
 }
 
-/** The level offset of the centre of mass from under the strap or straps. */
-export function imbalance(rig: Rig): Vector3 {
+export const isGrounded = ({ heldBy }: Goals): boolean =>
+  heldBy.some(({ kind }) => kind === 'floor');
+
+/** The level offset of a hanging centre of mass from under the rigging. */
+export function imbalance(goals: Goals, rig: Rig): Vector3 {
+  if (isGrounded(goals)) return new Vector3();
   const { x, z } = centreOfMass(rig);
   const halfSpan = Math.abs(rig.straps[0].from.x);
   return new Vector3(x - MathUtils.clamp(x, -halfSpan, halfSpan), 0, z);
@@ -73,7 +77,7 @@ const beyond = (vector: Vector3, slack: number) =>
 /** The vector by which a contact misses; zero when it holds. */
 export function contactGap(
   contact: Contact,
-  { body, hoop, straps }: Rig
+  { body, hoop, straps, floor = -Infinity }: Rig
 ): Vector3 {
   const point = contact.site.locate(body);
   const { reach } = contact.site;
@@ -88,6 +92,9 @@ export function contactGap(
         ? beyond(point, reach + WRAP_BEND)
         : shorten(point, reach);
     }
+    case 'floor':
+      // A site leaves room for a bar, which is not under it.
+      return new Vector3(0, point.y - reach + STANDOFF - floor, 0);
     case 'hold': {
       const apart = Math.max(0, contact.other.reach - CLASP_DEPTH);
       return shorten(point.sub(contact.other.locate(body)), apart);
@@ -127,6 +134,10 @@ interface Aim {
 /** Legs aimed the same way meet at the ankles instead of running parallel. */
 const LEG_CONVERGENCE = 0.06;
 
+/** Straight down from a foot that stands flat, in the foot's own frame. */
+const UNDER_FOOT = [0, -0.22, -0.975] as const;
+const DOWN = new Vector3(0, -1, 0);
+
 const along = (bone: Frame) => axisOf(bone, 0, -1, 0);
 const aim = (
   name: string,
@@ -147,7 +158,15 @@ export function aims(goals: Goals, { body }: Rig): Aim[] {
   ];
   for (const side of SIDES) {
     const { arm, leg } = goals[side];
-    const { upperArm, forearm, thigh, shin } = body[side];
+    const { upperArm, forearm, thigh, shin, foot } = body[side];
+    const standsFlat = goals.contacts.some(
+      ({ kind, siteName }) => kind === 'floor' && siteName === `${side} sole`
+    );
+    if (standsFlat) {
+      all.push(
+        aim(`${side} sole`, axisOf(foot, ...UNDER_FOOT), DOWN, AIM.flatFoot)
+      );
+    }
     const splay = axisOf(pelvis, LEG_CONVERGENCE * mirrorOf(side), 0, 0);
     all.push(
       aim(`${side} upper arm`, along(upperArm), arm.upper, AIM.arm),

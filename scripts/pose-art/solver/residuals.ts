@@ -6,12 +6,21 @@ import { overlaps } from './collide';
 import type { Contact } from './contacts';
 import type { Goals } from './format';
 import type { Problem } from './leastSquares';
-import { aims, contactGap, imbalance, rangeExcesses } from './measure';
+import {
+  aims,
+  contactGap,
+  imbalance,
+  isGrounded,
+  rangeExcesses,
+} from './measure';
 import { buildRig, HOOP_PITCH, HOOP_ROLL, type Rig } from './rig';
+import { freeFallAt } from './support';
 import { RANGE, SLIDE, WISH, type Firmness } from './weights';
 
 /** A fully locked elbow looks broken. */
 const STRAIGHT_ELBOW = 7 * DEG;
+/** The free fall to aim under, in metres: well inside the check's limit. */
+const SECURE_FALL = 0.015;
 
 const SPINE_BENDS = [
   {
@@ -33,6 +42,12 @@ const SPINE_BENDS = [
     neck: TRUNK.neckTwist,
   },
 ] as const;
+
+function plumbWish(goals: Goals): number {
+  const isTouched = goals.contacts.some(({ kind }) => kind === 'bar');
+  if (!isTouched) return WISH.untouchedHoop;
+  return isGrounded(goals) ? WISH.unloadedHoop : WISH.uprightHoop;
+}
 
 function addWishes(out: number[], goals: Goals, rig: Rig): void {
   const { values } = rig;
@@ -60,8 +75,7 @@ function addWishes(out: number[], goals: Goals, rig: Rig): void {
     if (leg.straight) out.push(WISH.straightKnee * values[at.knee]);
     if (ankle !== undefined) out.push(WISH.ankle * (values[at.ankle] - ankle));
   }
-  const isTouched = goals.contacts.some(({ kind }) => kind === 'bar');
-  const plumb = isTouched ? WISH.uprightHoop : WISH.untouchedHoop;
+  const plumb = plumbWish(goals);
   out.push(plumb * values[HOOP_PITCH], plumb * values[HOOP_ROLL]);
 }
 
@@ -92,8 +106,9 @@ function addContact(
 
 export function problemOf(goals: Goals, firmness: Firmness): Problem {
   return (around) => {
-    const collisions =
-      firmness.overlap > 0 ? overlaps(buildRig(goals, around)) : [];
+    const start = buildRig(goals, around);
+    const collisions = firmness.overlap > 0 ? overlaps(start) : [];
+    const falls = goals.heldBy.map((contact) => freeFallAt(contact, start));
     return (values) => {
       const rig = buildRig(goals, values);
       const out = rangeExcesses(values).map((excess) => RANGE * excess);
@@ -101,9 +116,12 @@ export function problemOf(goals: Goals, firmness: Firmness): Problem {
       for (const contact of goals.contacts) {
         addContact(out, contact, rig, firmness);
       }
-      addVector(out, imbalance(rig), firmness.balance);
+      addVector(out, imbalance(goals, rig), firmness.balance);
       for (const { depthIn } of collisions) {
         out.push(firmness.overlap * depthIn(rig));
+      }
+      for (const fallIn of falls) {
+        out.push(firmness.contact * Math.max(0, fallIn(rig) - SECURE_FALL));
       }
       return out;
     };

@@ -16,6 +16,7 @@ export interface Rig {
   body: Skeleton;
   hoop: Hoop;
   straps: Strap[];
+  floor?: number;
 }
 
 /** The pelvis turns from the authored torso, so its unknowns stay small. */
@@ -37,5 +38,6 @@ export function buildRig(goals: Goals, values: number[]): Rig {
     body: poseSkeleton(pelvis, values),
     hoop: hangHoop(goals.apparatus, values[HOOP_PITCH], values[HOOP_ROLL]),
     straps: strapsOf(goals.apparatus),
+    floor: goals.floor,
   };
 }

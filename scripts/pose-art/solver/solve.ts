@@ -91,7 +91,7 @@ function runRound(goals: Goals, start: number[], round: number): Fit[] {
 /** The best fit that passes the checks, or else the best that fails them. */
 export function solve(goals: Goals): number[] {
   const start = settle(
-    { ...goals, contacts: [] },
+    { ...goals, contacts: [], heldBy: [] },
     'free',
     firstGuess(goals)
   ).values;

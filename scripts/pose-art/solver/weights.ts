@@ -7,6 +7,7 @@ export const AIM = {
   leg: 2,
   arm: 1.2,
   gaze: 0.9,
+  flatFoot: 8,
 };
 
 /** Per radian off a wished angle. */
@@ -22,6 +23,8 @@ export const WISH = {
   uprightHoop: 1.5,
   /** An untouched hoop hangs plumb instead of being her counterweight. */
   untouchedHoop: 30,
+  /** With her weight on the floor, only a push of the hands tilts the hoop. */
+  unloadedHoop: 6,
   gripAlongBar: 1.5,
 };
 

@@ -14,6 +14,7 @@ import {
 const HANG = {
   torso: { points: 'up', faces: 'near' },
   contacts: ['each hand on 5 and 7'],
+  heldBy: ['each hand'],
 };
 const TWO_STRAPS = { hoop: { straps: 2 } };
 /** A relaxed body well below the hoop, touching nothing. */
@@ -47,7 +48,14 @@ test('a bar through the body fails', () => {
 });
 
 test('a body with no grip and no bar beneath it fails', () => {
-  expect(culprits('drop', ADRIFT, { contacts: ['seat on 6'] })).toHaveLength(1);
+  const sit = { contacts: ['seat on 6'], heldBy: ['seat'] };
+  expect(culprits('drop', ADRIFT, sit)).toEqual(['seat on 6']);
+});
+
+test('a body sunk into the floor fails', () => {
+  expect(culprits('overlap', ADRIFT, { floor: 2.5 })).toContain(
+    'floor/left foot'
+  );
 });
 
 test('a steep hoop passes only when the pose declares its tilt', () => {

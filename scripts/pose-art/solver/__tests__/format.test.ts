@@ -4,6 +4,7 @@ import { parsePose } from '../format';
 const HANG = {
   torso: { points: 'up', faces: 'near' },
   contacts: ['each hand on 5 and 7'],
+  heldBy: ['each hand'],
 };
 
 const linesOf = (changes: object) =>
@@ -37,6 +38,13 @@ test.each([
     'a strap that the hoop lacks',
     { contacts: ['left hand on strap11'] },
     'strap11',
+  ],
+  ['a body that nothing holds', { heldBy: [] }, 'heldBy'],
+  ['a weight on no contact', { heldBy: ['seat'] }, 'is on nothing'],
+  [
+    'a floor of unknown height',
+    { contacts: ['seat on floor'], heldBy: ['seat'] },
+    '"floor" field',
   ],
   ['a body in mid-air', { contacts: ['head stays near'] }, 'nothing is on'],
 ])('%s is refused with an error that names the pose', (_, changes, clue) => {
