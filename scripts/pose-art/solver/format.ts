@@ -32,6 +32,7 @@ const shapeSchema = z.strictObject({
   arms: words.optional(),
   leftArm: words.optional(),
   rightArm: words.optional(),
+  thumbs: words.optional(),
   legs: words.optional(),
   leftLeg: words.optional(),
   rightLeg: words.optional(),
@@ -52,6 +53,7 @@ export type Shape = z.infer<typeof shapeSchema>;
 
 interface SideGoals {
   arm: LimbGoal;
+  thumb?: Vector3;
   leg: LimbGoal;
   ankle?: number;
 }
@@ -131,6 +133,7 @@ function goalsOf(shape: Shape): Goals {
   const contacts = parseContacts(shape.contacts, torsoLeft, apparatus);
   const sideGoals = (side: Side, out: Vector3): SideGoals => ({
     arm: parseLimb(shape[`${side}Arm`] ?? shape.arms, out),
+    thumb: parseLimb(shape.thumbs, out).upper,
     leg: parseLimb(shape[`${side}Leg`] ?? shape.legs, out),
     ankle: ankleGoal(shape, side, contacts),
   });

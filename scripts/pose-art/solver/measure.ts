@@ -157,8 +157,8 @@ export function aims(goals: Goals, { body }: Rig): Aim[] {
     aim('gaze', axisOf(body.head, 0, 0, 1), goals.gaze, AIM.gaze),
   ];
   for (const side of SIDES) {
-    const { arm, leg } = goals[side];
-    const { upperArm, forearm, thigh, shin, foot } = body[side];
+    const { arm, thumb, leg } = goals[side];
+    const { upperArm, forearm, hand, thigh, shin, foot } = body[side];
     const standsFlat = goals.contacts.some(
       ({ kind, siteName }) => kind === 'floor' && siteName === `${side} sole`
     );
@@ -171,6 +171,7 @@ export function aims(goals: Goals, { body }: Rig): Aim[] {
     all.push(
       aim(`${side} upper arm`, along(upperArm), arm.upper, AIM.arm),
       aim(`${side} forearm`, along(forearm), arm.lower, AIM.arm),
+      aim(`${side} thumb`, axisOf(hand, 0, 0, 1), thumb, AIM.thumb),
       aim(`${side} thigh`, along(thigh).add(splay), leg.upper, AIM.leg),
       aim(`${side} shin`, along(shin).add(splay), leg.lower, AIM.leg)
     );

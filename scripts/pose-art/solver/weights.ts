@@ -6,6 +6,7 @@ export const AIM = {
   torsoFaces: 3,
   leg: 2,
   arm: 1.2,
+  thumb: 1.2,
   gaze: 0.9,
   flatFoot: 8,
 };
