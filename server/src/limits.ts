@@ -6,7 +6,12 @@ export const SERVER_LIMITS = {
   coverPixels: 50_000_000,
   unusedCovers: 200,
   unusedCoverDays: 30,
+  flowsPerAccount: 2000,
+  itemsPerAccount: 20_000,
   sharesPerDay: 1000,
+  sharesToOneAddressPerDay: 30,
+  inboxItemsPerSender: 5000,
+  inboxItems: 20_000,
   recentRecipients: 20,
   sessionDays: 180,
   pushHoldSeconds: 25,
@@ -21,4 +26,5 @@ export const RATES = {
   /** Longer than any identity token lives, so none can be replayed. */
   signInsPerNonce: { times: 1, minutes: 48 * 60 },
   uploadsPerUser: { times: 60, minutes: 15 },
+  newFlowsPerUser: { times: 600, minutes: 15 },
 } as const;
