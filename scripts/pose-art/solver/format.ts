@@ -29,6 +29,7 @@ const shapeSchema = z.strictObject({
     .partial()
     .optional(),
   gaze: words.optional(),
+  shrug: degrees.optional(),
   arms: words.optional(),
   leftArm: words.optional(),
   rightArm: words.optional(),
@@ -65,6 +66,7 @@ export interface Goals extends Record<Side, SideGoals> {
   torsoLeft: Vector3;
   spine: { arch: number; lean: number; twist: number };
   gaze?: Vector3;
+  shrug?: number;
   contacts: Contact[];
   /** Those of the contacts that bear weight. */
   heldBy: Contact[];
@@ -144,6 +146,7 @@ function goalsOf(shape: Shape): Goals {
     torsoLeft,
     spine: { arch: arch * DEG, lean: lean * DEG, twist: twist * DEG },
     gaze: shape.gaze ? parseDirection(shape.gaze) : undefined,
+    shrug: shape.shrug && shape.shrug * DEG,
     left: sideGoals('left', torsoLeft),
     right: sideGoals('right', torsoLeft.clone().negate()),
     contacts,

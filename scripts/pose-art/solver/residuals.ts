@@ -72,6 +72,9 @@ function addWishes(out: number[], goals: Goals, rig: Rig): void {
     if (arm.straight) {
       out.push(WISH.straightElbow * (values[at.elbow] - STRAIGHT_ELBOW));
     }
+    if (goals.shrug !== undefined) {
+      out.push(WISH.shrug * (values[at.shrug] - goals.shrug));
+    }
     if (leg.straight) out.push(WISH.straightKnee * values[at.knee]);
     if (ankle !== undefined) out.push(WISH.ankle * (values[at.ankle] - ankle));
   }

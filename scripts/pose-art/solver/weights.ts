@@ -17,6 +17,7 @@ export const WISH = {
   /** The neck continues the spine's curve, unless a gaze is given. */
   neck: 1,
   neckWithGaze: 0.3,
+  shrug: 12,
   straightElbow: 3,
   /** A soft knee spoils a line more than a soft elbow does. */
   straightKnee: 10,
