@@ -19,7 +19,7 @@ export interface Config {
   appLink: string;
   host: string;
   port: number;
-  trustedProxies: string[] | undefined;
+  trustedProxies: string[];
   logLevel: string;
   apple: AppleSettings | undefined;
   googleClientIds: string[] | undefined;
@@ -82,11 +82,12 @@ const settingsSchema = z.object({
     .max(65_535)
     .default(3000),
   TRUST_PROXY: commaList
+    .transform((list) => list.filter((name) => name !== 'none'))
     .refine(
       (list) => z.array(proxy).safeParse(list).success,
-      'must list the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8'
+      'must list the addresses of your proxies, such as 127.0.0.1,10.0.0.0/8, or be none'
     )
-    .optional(),
+    .default(['loopback']),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

@@ -14,7 +14,7 @@ it('needs four settings', () => {
     contactEmail: 'hello@example.test',
     appLink: 'lyrid://',
     port: 3000,
-    trustedProxies: undefined,
+    trustedProxies: ['loopback'],
     apple: undefined,
     googleClientIds: undefined,
   });

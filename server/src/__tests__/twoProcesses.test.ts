@@ -19,7 +19,6 @@ beforeAll(async () => {
     startServerProcess({
       DATABASE_URL: database.url,
       SMTP_URL: mailbox.url,
-      TRUST_PROXY: '127.0.0.1',
     })
   );
   return async () => {

@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, expect, it } from 'vitest';
+import { beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { startTestApi, type TestApi } from '../../../test/api';
 import { refusal } from '../../../test/http';
 import { atOnce, countStatuses } from '../../../test/races';
@@ -6,17 +6,9 @@ import { newAddress } from '../../../test/users';
 import { RATES } from '../../limits';
 
 let api: TestApi;
-let proxied: TestApi;
 beforeAll(async () => {
   api = await startTestApi();
-  proxied = await startTestApi({
-    database: api.database,
-    env: { TRUST_PROXY: '127.0.0.1' },
-  });
-  return async () => {
-    await proxied.close();
-    await api.close();
-  };
+  return api.close;
 });
 beforeEach(async () => {
   await api.pool.query('TRUNCATE rate_limits');
@@ -44,13 +36,21 @@ it('lets a class of 40 sign in from one network', async () => {
   expect(countStatuses(answers)).toEqual({ 200: 40 });
 });
 
-it('ignores X-Forwarded-For unless a proxy is configured', async () => {
-  await askForLink(api);
-  await useUp('linksPerClient');
-  expect(await askForLink(api, newAddress(), '192.0.2.2')).toMatchObject(
-    refusal('too_many_requests')
-  );
-});
+it.each(['none', '10.0.0.0/8'])(
+  'ignores X-Forwarded-For from loopback when TRUST_PROXY is %s',
+  async (TRUST_PROXY) => {
+    const wary = await startTestApi({
+      database: api.database,
+      env: { TRUST_PROXY },
+    });
+    onTestFinished(wary.close);
+    await askForLink(wary);
+    await useUp('linksPerClient');
+    expect(await askForLink(wary, newAddress(), '192.0.2.2')).toMatchObject(
+      refusal('too_many_requests')
+    );
+  }
+);
 
 it.each([
   ['192.0.2.1', '192.0.2.2', 204],
@@ -62,13 +62,11 @@ it.each([
   ['2001:db8::1', '2001:db8::2', 429],
   ['2001:db8::1', '2001:db8:0:1::1', 204],
 ])(
-  'behind a proxy, when %s has used its share, %s gets %i',
+  'behind a proxy on this machine, when %s has used its share, %s gets %i',
   async (first, second, status) => {
-    await askForLink(proxied, newAddress(), first);
+    await askForLink(api, newAddress(), first);
     await useUp('linksPerClient');
-    expect((await askForLink(proxied, newAddress(), second)).status).toBe(
-      status
-    );
+    expect((await askForLink(api, newAddress(), second)).status).toBe(status);
   }
 );
 
