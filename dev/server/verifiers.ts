@@ -22,14 +22,15 @@ export const fakeReceiptVerifier: ReceiptVerifier = {
   },
 };
 
+/** A token followed by a space and an address is someone whom the provider does not vouch for. */
 export function fakeIdentityVerifier(provider: ProviderName): IdentityVerifier {
-  const identity = {
-    subject: provider,
-    email: `${provider}@lyrid.test`,
-    vouched: true,
-  };
   return {
-    verify: async ({ identity_token }) =>
-      identity_token === fakeIdentityToken(provider) ? identity : null,
+    async verify({ identity_token }) {
+      const [token, email] = identity_token.split(' ');
+      if (token !== fakeIdentityToken(provider)) return null;
+      return email
+        ? { subject: email, email, vouched: false }
+        : { subject: provider, email: `${provider}@lyrid.test`, vouched: true };
+    },
   };
 }

@@ -14,6 +14,7 @@ export const SERVER_LIMITS = {
   inboxItems: 20_000,
   recentRecipients: 20,
   sessionDays: 180,
+  sessionsPerAccount: 50,
   pushHoldSeconds: 25,
   pushDays: 30,
 } as const;

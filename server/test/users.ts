@@ -24,11 +24,11 @@ export async function signInDirectly(
   { email = newAddress(), name }: Person = {}
 ): Promise<SignedIn> {
   const userId = await transaction(pool, (db) =>
-    accountForAddress(db, { email, name, vouched: true, language: 'en' })
+    accountForAddress(db, { email, name, language: 'en' })
   );
   await setTier(pool, userId, tier);
   return {
-    token: await startSession(pool, userId),
+    token: await transaction(pool, (db) => startSession(db, userId)),
     ...(await readMe(pool, userId)),
   };
 }

@@ -5,13 +5,12 @@ import { Refusal } from '@/rules/refusals';
 import type { ProviderName } from '@/rules/schemas/signIn';
 import { firstCharacters, toSingleLine } from '@/rules/text';
 import { lockAddress } from '../database/locks';
-import { query, queryOne } from '../database/query';
+import { query, queryOne, type Database } from '../database/query';
 import type { Identity } from './identityToken';
 
 interface Arrival {
+  /** A mailed code or a provider has shown that it is theirs. */
   email: string;
-  /** Whether a mailed code or the provider shows that the address is theirs. */
-  vouched: boolean;
   language: Language;
   name?: string;
 }
@@ -33,12 +32,11 @@ export async function accountForAddress(
     'SELECT id, email_confirmed FROM profiles WHERE email = $1',
     [arrival.email]
   );
-  if (existing && !arrival.vouched) throw new Refusal('email_unconfirmed');
   if (existing?.email_confirmed) return existing.id;
 
   if (existing) await confirmAddress(db, existing.id);
   const userId = existing?.id ?? (await createProfile(db, arrival));
-  if (arrival.vouched) await attachHeldShares(db, userId, arrival.email);
+  await attachHeldShares(db, userId, arrival.email);
   return userId;
 }
 
@@ -47,7 +45,7 @@ export async function accountForIdentity(
   db: ClientBase,
   arrival: ProviderArrival
 ): Promise<string> {
-  const { provider, subject, email, refreshToken } = arrival;
+  const { provider, subject, email, vouched, refreshToken } = arrival;
   if (email) await lockAddress(db, email);
   const [known] = await query<{ user_id: string }>(
     db,
@@ -56,7 +54,7 @@ export async function accountForIdentity(
     [provider, subject, refreshToken]
   );
   if (known) return known.user_id;
-  if (!email) throw new Refusal('email_unconfirmed');
+  if (!email || !vouched) throw new Refusal('email_unconfirmed');
 
   const userId = await accountForAddress(db, { ...arrival, email });
   await query(
@@ -68,26 +66,37 @@ export async function accountForIdentity(
   return userId;
 }
 
+export async function hasAccount(
+  db: Database,
+  provider: ProviderName,
+  subject: string
+): Promise<boolean> {
+  const known = await query(
+    db,
+    'SELECT FROM identities WHERE provider = $1 AND subject = $2',
+    [provider, subject]
+  );
+  return known.length > 0;
+}
+
 async function createProfile(
   db: ClientBase,
-  { email, vouched, language, name = '' }: Arrival
+  { email, language, name = '' }: Arrival
 ): Promise<string> {
   const fullName = toSingleLine(name).normalize() || email.replace(/@.*/, '');
   const { id } = await queryOne<{ id: string }>(
     db,
-    `INSERT INTO profiles (email, email_confirmed, display_name, language)
-     VALUES ($1, $2, $3, $4) RETURNING id`,
-    [
-      email,
-      vouched,
-      firstCharacters(fullName, LIMITS.displayName).trim(),
-      language,
-    ]
+    `INSERT INTO profiles (email, display_name, language)
+     VALUES ($1, $2, $3) RETURNING id`,
+    [email, firstCharacters(fullName, LIMITS.displayName).trim(), language]
   );
   return id;
 }
 
-/** Whoever claimed the address without proof may be someone else, so their ways in end. */
+/**
+ * Only accounts from 1.0.0 are unconfirmed. Whoever claimed the address may be
+ * someone else, so their ways in end until they too bring a mailed code.
+ */
 async function confirmAddress(db: ClientBase, userId: string): Promise<void> {
   await query(db, 'DELETE FROM identities WHERE user_id = $1', [userId]);
   await query(db, 'UPDATE profiles SET email_confirmed = true WHERE id = $1', [

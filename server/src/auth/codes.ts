@@ -20,22 +20,31 @@ export async function issueCode(db: Database, email: string): Promise<string> {
   return code;
 }
 
-/** Uses the code up, and gives the address that it was mailed to. */
-export async function spendCode(db: ClientBase, code: string): Promise<string> {
-  const codeHash = hashSecret(code);
+/** Refuses a code that is unknown, spent or expired. */
+export async function addressOfCode(
+  db: Database,
+  code: string
+): Promise<string> {
   const [issued] = await query<{ email: string }>(
     db,
     'SELECT email FROM sign_in_codes WHERE code_hash = $1 AND expires_at > now()',
-    [codeHash]
+    [hashSecret(code)]
   );
   if (!issued) throw new Refusal('invalid_code');
+  return issued.email;
+}
 
-  await lockAddress(db, issued.email);
+/** Uses up the code and all earlier ones for its address, and gives that address. */
+export async function spendCode(db: ClientBase, code: string): Promise<string> {
+  const email = await addressOfCode(db, code);
+  await lockAddress(db, email);
   const [spent] = await query(
     db,
-    'DELETE FROM sign_in_codes WHERE code_hash = $1 RETURNING email',
-    [codeHash]
+    `DELETE FROM sign_in_codes WHERE email = $1
+       AND expires_at <= (SELECT expires_at FROM sign_in_codes WHERE code_hash = $2)
+     RETURNING email`,
+    [email, hashSecret(code)]
   );
   if (!spent) throw new Refusal('invalid_code');
-  return issued.email;
+  return email;
 }

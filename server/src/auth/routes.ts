@@ -12,9 +12,10 @@ import type { Context } from '../context';
 import { transaction } from '../database/query';
 import { sendNothing } from '../http/answers';
 import { clientOf, createRateLimit } from '../http/rateLimit';
-import { accountForAddress, accountForIdentity } from './accounts';
+import { refuse } from '../http/refusals';
+import { accountForAddress, accountForIdentity, hasAccount } from './accounts';
 import { mailboxAddress } from './address';
-import { issueCode, spendCode } from './codes';
+import { addressOfCode, issueCode, spendCode } from './codes';
 import type { IdentityVerifier } from './identityToken';
 import { createMailer, isUnknownMailbox } from './mailer';
 import { startSession } from './sessions';
@@ -59,32 +60,40 @@ export async function signInRoutes(
 
     return transaction(pool, async (db) => {
       const email = await spendCode(db, code);
-      const arrival = { email, vouched: true, language };
-      return signIn(db, await accountForAddress(db, arrival));
+      return signIn(db, await accountForAddress(db, { email, language }));
     });
   });
 
   for (const provider of ['apple', 'google'] as const) {
-    app.post(`/auth/${provider}`, async (request) => {
+    app.post(`/auth/${provider}`, async (request, reply) => {
       const proof = providerSignInSchema.parse(request.body);
       await signInsPerClient.spend(clientOf(request));
 
       const verifier = services.identities[provider];
       const identity = await verifier?.verify(proof);
       if (!verifier || !identity) throw new Refusal('invalid_identity');
-      if (proof.nonce)
-        await signInsPerNonce.spend(`${identity.subject} ${proof.nonce}`);
 
+      // These refusals spend nothing, so the same token can come back with a code.
+      const { subject, email } = identity;
+      if (proof.code && (await addressOfCode(pool, proof.code)) !== email)
+        throw new Refusal('invalid_code');
+      const vouched = identity.vouched || Boolean(proof.code);
+      if (!vouched && !(await hasAccount(pool, provider, subject)))
+        return refuse(reply, 'email_unconfirmed', { email });
+
+      if (proof.nonce) await signInsPerNonce.spend(`${subject} ${proof.nonce}`);
       const arrival = {
         ...identity,
         provider,
+        vouched,
         name: identity.name ?? proof.name,
         language: proof.language,
         refreshToken: await refreshTokenFor(verifier, proof.authorization_code),
       };
-      return transaction(pool, async (db) =>
-        signIn(db, await accountForIdentity(db, arrival))
-      );
+      return transaction(pool, async (db) => {
+        if (proof.code) await spendCode(db, proof.code);
+        return signIn(db, await accountForIdentity(db, arrival));
+      });
     });
   }
 

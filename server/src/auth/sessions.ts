@@ -1,6 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
+import type { ClientBase } from 'pg';
 import { tierAt } from '@/rules/plans';
 import type { Tier } from '@/rules/schemas/account';
+import { lockUser } from '../database/locks';
 import { query, type Database } from '../database/query';
 import { SERVER_LIMITS } from '../limits';
 
@@ -23,9 +25,14 @@ const LIFETIME = `interval '${SERVER_LIMITS.sessionDays} days'`;
 
 export const FIND_SESSION = `
   SELECT s.id, s.user_id, e.premium, e.expires_at,
-    s.expires_at < now() + ${LIFETIME} - interval '1 day' AS renewal_due
+    s.renewal_due OR s.expires_at < now() + ${LIFETIME} - interval '1 day' AS renewal_due
   FROM sessions s LEFT JOIN entitlements e USING (user_id)
   WHERE s.token_hash = $1 AND s.expires_at > now()`;
+
+const KEEP_MOST_RECENTLY_USED = `
+  DELETE FROM sessions WHERE id IN (
+    SELECT id FROM sessions WHERE user_id = $1 ORDER BY expires_at DESC OFFSET $2
+  )`;
 
 /** Tokens and codes are random enough to need no salt. */
 export function hashSecret(secret: string): Buffer {
@@ -34,9 +41,10 @@ export function hashSecret(secret: string): Buffer {
 
 /** Gives the new session's token, which is stored only as a hash. */
 export async function startSession(
-  db: Database,
+  db: ClientBase,
   userId: string
 ): Promise<string> {
+  await makeRoomForSession(db, userId);
   const token = randomBytes(32).toString('base64url');
   await query(
     db,
@@ -47,7 +55,7 @@ export async function startSession(
   return token;
 }
 
-/** Using a session extends it, with at most one write a day. */
+/** Using a session extends it. To spare writes, that happens once a day, and after another sign-in. */
 export async function resumeSession(
   db: Database,
   token: string
@@ -61,7 +69,7 @@ export async function resumeSession(
   if (renewal_due)
     await query(
       db,
-      `UPDATE sessions SET expires_at = now() + ${LIFETIME} WHERE id = $1`,
+      `UPDATE sessions SET expires_at = now() + ${LIFETIME}, renewal_due = false WHERE id = $1`,
       [id]
     );
 
@@ -79,4 +87,32 @@ export async function endSession(
   sessionId: string
 ): Promise<void> {
   await query(db, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function isTokenOfDeletedAccount(
+  db: Database,
+  token: string
+): Promise<boolean> {
+  const found = await query(
+    db,
+    'SELECT FROM deleted_sessions WHERE token_hash = $1 AND expires_at > now()',
+    [hashSecret(token)]
+  );
+  return found.length > 0;
+}
+
+async function makeRoomForSession(
+  db: ClientBase,
+  userId: string
+): Promise<void> {
+  await lockUser(db, userId);
+  await query(db, KEEP_MOST_RECENTLY_USED, [
+    userId,
+    SERVER_LIMITS.sessionsPerAccount - 1,
+  ]);
+  await query(
+    db,
+    'UPDATE sessions SET renewal_due = true WHERE user_id = $1 AND NOT renewal_due',
+    [userId]
+  );
 }

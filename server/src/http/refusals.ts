@@ -41,11 +41,15 @@ export function answerUnroutable(
   refuse(reply, 'invalid_request');
 }
 
-function refuse(reply: FastifyReply, code: RefusalCode): void {
-  reply
+export function refuse(
+  reply: FastifyReply,
+  code: RefusalCode,
+  details?: object
+): FastifyReply {
+  return reply
     .code(REFUSAL_STATUS[code])
     .type('application/json')
-    .send({ code, message: english.refusals[code] });
+    .send({ code, message: english.refusals[code], ...details });
 }
 
 function refusalFor(error: FastifyError): RefusalCode {

@@ -10,15 +10,14 @@ const language = z
   .optional()
   .transform((tag) => firstSupportedLanguage([tag ?? '']));
 
+const code = z
+  .string()
+  .transform(readSignInCode)
+  .pipe(z.string(refuse('invalid_code')));
+
 export const magicLinkSchema = z.object({ email, language });
 
-export const codeSignInSchema = z.object({
-  code: z
-    .string()
-    .transform(readSignInCode)
-    .pipe(z.string(refuse('invalid_code'))),
-  language,
-});
+export const codeSignInSchema = z.object({ code, language });
 
 export const providerSignInSchema = z.object({
   identity_token: storableText.min(1).max(10_000),
@@ -28,6 +27,8 @@ export const providerSignInSchema = z.object({
   name: storableText.max(500).optional(),
   /** Apple's, exchanged for the token that account deletion revokes. */
   authorization_code: storableText.max(2000).optional(),
+  /** Mailed to an address that the provider does not vouch for. It is needed once. */
+  code: code.optional(),
   language,
 });
 

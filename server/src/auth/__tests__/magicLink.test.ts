@@ -5,7 +5,7 @@ import { startTestApi, type TestApi } from '../../../test/api';
 import { createHttpClient, refusal } from '../../../test/http';
 import { atOnce, countStatuses } from '../../../test/races';
 import { newAddress } from '../../../test/users';
-import { SERVER_LIMITS } from '../../limits';
+import { mailedCode } from './mailedCode';
 
 let api: TestApi;
 beforeAll(async () => {
@@ -13,17 +13,13 @@ beforeAll(async () => {
   return api.close;
 });
 
-async function mailedCode(email = newAddress()) {
-  await api.guest.post('/auth/magic-link', { email });
-  return api.mailbox.codeFor(email);
-}
 const verify = (code, language?) =>
   api.guest.post('/auth/verify', { code, language });
 
 describe('a mailed code', () => {
   it('makes a profile at the first sign-in', async () => {
     const { body } = await verify(
-      await mailedCode('first.timer@example.com'),
+      await mailedCode(api, 'first.timer@example.com'),
       'pt-BR'
     );
     expect(body.profile).toMatchObject({
@@ -45,14 +41,14 @@ describe('a mailed code', () => {
   it.each(['xx', '\0', '\ud83d'])(
     'starts in English for the language %j',
     async (language) => {
-      const { body } = await verify(await mailedCode(), language);
+      const { body } = await verify(await mailedCode(api), language);
       expect(body.profile.language).toBe('en');
     }
   );
 
   it('cuts a long address down to a display name', async () => {
     const { body } = await verify(
-      await mailedCode(`${'a'.repeat(60)}@example.com`)
+      await mailedCode(api, `${'a'.repeat(60)}@example.com`)
     );
     expect(body.profile.display_name).toHaveLength(LIMITS.displayName);
   });
@@ -70,30 +66,44 @@ describe('a mailed code', () => {
   });
 
   it('can be typed in lower case with its dashes', async () => {
-    const typed = formatSignInCode(await mailedCode()).toLowerCase();
+    const typed = formatSignInCode(await mailedCode(api)).toLowerCase();
     expect((await verify(typed)).status).toBe(200);
   });
 
   it('works once, also when requests race', async () => {
-    const code = await mailedCode();
+    const code = await mailedCode(api);
     expect(countStatuses(await atOnce(6, () => verify(code)))).toEqual({
       200: 1,
       400: 5,
     });
   });
 
-  it('makes one account when two codes for a new address race', async () => {
+  it('stops working once a newer one was used', async () => {
     const email = newAddress();
-    const codes = [await mailedCode(email), await mailedCode(email)];
-    const [first, second] = await atOnce(2, (index) => verify(codes[index]));
-    expect(first.body.profile.id).toBe(second.body.profile.id);
+    const [earlier, newer] = [
+      await mailedCode(api, email),
+      await mailedCode(api, email),
+    ];
+    await verify(newer);
+    expect(await verify(earlier)).toMatchObject(refusal('invalid_code'));
+  });
+
+  it('outlives the use of an earlier one, and of another address’s', async () => {
+    const email = newAddress();
+    const [earlier, newer] = [
+      await mailedCode(api, email),
+      await mailedCode(api, email),
+    ];
+    const first = await verify(earlier);
+    await verify(await mailedCode(api));
+    expect((await verify(newer)).body.profile.id).toBe(first.body.profile.id);
   });
 
   it.each([
     [14, 200],
     [15, 400],
   ])('after %i minutes is answered with %i', async (minutes, status) => {
-    const code = await mailedCode();
+    const code = await mailedCode(api);
     await api.pool.query(
       'UPDATE sign_in_codes SET expires_at = expires_at - make_interval(mins => $1)',
       [minutes]
@@ -107,7 +117,7 @@ describe('a mailed code', () => {
 
   it('survives a mail scanner opening its link', async () => {
     const email = newAddress();
-    const code = await mailedCode(email);
+    const code = await mailedCode(api, email);
     const [, path] = /https:\/\/api\.lyrid\.test(\S+)/.exec(
       api.mailbox.mailsTo(email)[0].text
     );
@@ -119,14 +129,14 @@ describe('a mailed code', () => {
 
   it('is shown for typing in both parts of the mail', async () => {
     const email = newAddress();
-    const typed = formatSignInCode(await mailedCode(email));
+    const typed = formatSignInCode(await mailedCode(api, email));
     const [{ text, html }] = api.mailbox.mailsTo(email);
     expect(text).toContain(typed);
     expect(html).toContain(typed);
   });
 
   it('is stored only as a hash, as session tokens are', async () => {
-    const [code, { token }] = [await mailedCode(), await api.signIn('free')];
+    const [code, { token }] = [await mailedCode(api), await api.signIn('free')];
     const { rows } = await api.pool.query(
       'SELECT c::text FROM sign_in_codes c UNION SELECT s::text FROM sessions s'
     );
@@ -145,7 +155,7 @@ describe('an address', () => {
   it.each(['a@müller.test', 'a@straße.test', 'a@пример.испытание'])(
     'at an international domain gets its mail and signs in: %s',
     async (email) => {
-      const { body } = await verify(await mailedCode(email));
+      const { body } = await verify(await mailedCode(api, email));
       expect(body.profile.email).toBe(email);
     }
   );
@@ -174,50 +184,5 @@ describe('an address', () => {
     const email = newAddress();
     api.mailbox.refuse(email, reason);
     expect(await askForLink(email)).toMatchObject(refusal(code));
-  });
-});
-
-describe('a session', () => {
-  const age = (user, interval) =>
-    api.pool.query(
-      'UPDATE sessions SET expires_at = expires_at - $2::interval WHERE user_id = $1',
-      [user.id, interval]
-    );
-  const expiryOf = async (user) =>
-    (
-      await api.pool.query(
-        'SELECT expires_at FROM sessions WHERE user_id = $1',
-        [user.id]
-      )
-    ).rows[0].expires_at.getTime();
-
-  it('is renewed by use after a month away', async () => {
-    const user = await api.signIn('free');
-    const fresh = await expiryOf(user);
-    await age(user, '31 days');
-    expect((await user.get('/me')).status).toBe(200);
-    expect(await expiryOf(user)).toBeGreaterThanOrEqual(fresh);
-  });
-
-  it('is not written to twice in a day', async () => {
-    const user = await api.signIn('free');
-    await age(user, '12 hours');
-    const before = await expiryOf(user);
-    await user.get('/me');
-    expect(await expiryOf(user)).toBe(before);
-  });
-
-  it('ends when it has long gone unused', async () => {
-    const user = await api.signIn('free');
-    await age(user, `${SERVER_LIMITS.sessionDays + 1} days`);
-    expect(await user.get('/me')).toMatchObject(refusal('signed_out'));
-  });
-
-  it('ends at sign-out, on that phone only', async () => {
-    const phone = await api.signIn('free');
-    const tablet = await api.signIn('free', { email: phone.email });
-    expect((await phone.post('/auth/sign-out')).status).toBe(204);
-    expect(await phone.get('/me')).toMatchObject(refusal('signed_out'));
-    expect((await tablet.get('/me')).status).toBe(200);
   });
 });

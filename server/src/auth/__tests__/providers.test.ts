@@ -8,11 +8,16 @@ import { atOnce } from '../../../test/races';
 import { newAddress } from '../../../test/users';
 import { createAppleVerifier } from '../apple';
 import { createGoogleVerifier } from '../google';
+import { mailedCode } from './mailedCode';
 import { startProviderServer } from './providerServer';
 
 const ISSUED = {
   apple: { iss: 'https://appleid.apple.com', aud: 'app.lyrid' },
-  google: { iss: 'accounts.google.com', aud: 'android-client' },
+  google: {
+    iss: 'accounts.google.com',
+    aud: 'android-client',
+    hd: 'example.com',
+  },
 };
 const teamKey = await generateKeyPair('ES256', { extractable: true });
 
@@ -127,7 +132,7 @@ it('does not blame the token when the key server is down', async () => {
 describe('an address', () => {
   it.each([
     ['apple', { email: newAddress(), email_verified: 'true' }],
-    ['google', { email: 'Lyrid.Test.Trainee@Gmail.com' }],
+    ['google', { email: 'Lyrid.Test.Trainee@Gmail.com', hd: undefined }],
     ['google', { email: newAddress(), hd: 'example.com' }],
   ])('that %s vouches for joins its account', async (name, claims) => {
     const user = await api.signIn('free', {
@@ -138,13 +143,14 @@ describe('an address', () => {
 
   it.each([
     ['apple', { email_verified: 'false' }],
-    ['google', {}],
+    ['google', { hd: undefined }],
     ['google', { email_verified: false, hd: 'example.com' }],
-  ])('that %s does not vouch for joins no account', async (name, claims) => {
-    const { email } = await api.signIn('free');
-    expect(await signIn(name, { email, ...claims })).toMatchObject(
-      refusal('email_unconfirmed')
-    );
+  ])('that %s does not vouch for needs a mailed code', async (name, claims) => {
+    const email = newAddress();
+    expect(await signIn(name, { email, ...claims })).toMatchObject({
+      status: 400,
+      body: { code: 'email_unconfirmed', email },
+    });
   });
 
   it('that a provider spells in ASCII joins the account at that international domain', async () => {
@@ -154,26 +160,99 @@ describe('an address', () => {
     });
     expect(body.profile.id).toBe(user.id);
   });
+});
 
-  it('receives shares only once it is confirmed', async () => {
-    const [coach, email] = [await api.signIn('premium'), newAddress()];
-    await shareFlow(coach, (await createFlow(coach)).id, email);
-    const unproven = phoneOf(await signIn('google', { email }));
-    await shareFlow(coach, (await createFlow(coach)).id, email);
-
-    expect(await inboxOf(unproven)).toEqual([]);
-    expect(await inboxOf(await api.signIn('free', { email }))).toHaveLength(2);
+describe('an address that Google does not vouch for', () => {
+  let email, sub;
+  beforeEach(() => {
+    [email, sub] = [newAddress(), randomUUID()];
   });
 
-  it('shuts out an unproven claimant when its owner signs in', async () => {
-    const claims = { sub: randomUUID(), email: newAddress() };
-    const claimant = phoneOf(await signIn('google', claims));
-    await api.signIn('free', { email: claims.email });
+  const withGoogle = ({ nonce = randomUUID(), code } = {}) =>
+    signIn('google', { sub, email, nonce, hd: undefined }, { nonce, code });
+  const byMail = async () =>
+    api.guest.post('/auth/verify', { code: await mailedCode(api, email) });
 
-    expect(await claimant.get('/me')).toMatchObject(refusal('signed_out'));
-    expect(await signIn('google', claims)).toMatchObject(
-      refusal('email_unconfirmed')
+  it('starts an account with a code, and then both ways in work', async () => {
+    const first = await withGoogle({ code: await mailedCode(api, email) });
+
+    expect((await byMail()).body.profile).toEqual(first.body.profile);
+    expect((await withGoogle()).body.profile).toEqual(first.body.profile);
+    expect((await phoneOf(first).get('/me')).status).toBe(200);
+  });
+
+  it('joins its account with a code', async () => {
+    const user = await api.signIn('free', { email });
+    const { body } = await withGoogle({ code: await mailedCode(api, email) });
+    expect(body.profile.id).toBe(user.id);
+  });
+
+  it('receives the shares that waited for it', async () => {
+    const coach = await api.signIn('premium');
+    await shareFlow(coach, (await createFlow(coach)).id, email);
+    const answer = await withGoogle({ code: await mailedCode(api, email) });
+    expect(await inboxOf(phoneOf(answer))).toHaveLength(1);
+  });
+
+  it('keeps its token good until the right code comes', async () => {
+    const nonce = randomUUID();
+    await withGoogle({ nonce });
+    const code = await mailedCode(api, email);
+
+    expect(await withGoogle({ nonce, code: '0000-0000-0000' })).toMatchObject(
+      refusal('invalid_code')
     );
+    expect((await withGoogle({ nonce, code })).status).toBe(200);
+  });
+
+  it('uses the code up', async () => {
+    const code = await mailedCode(api, email);
+    await withGoogle({ code });
+    expect(await api.guest.post('/auth/verify', { code })).toMatchObject(
+      refusal('invalid_code')
+    );
+  });
+
+  it('is not proved by another address’s code', async () => {
+    expect(await withGoogle({ code: await mailedCode(api) })).toMatchObject(
+      refusal('invalid_code')
+    );
+  });
+
+  it('is not proved by the mailbox’s owner opening the link', async () => {
+    await withGoogle();
+    await byMail();
+    expect(await withGoogle()).toMatchObject(refusal('email_unconfirmed'));
+  });
+
+  describe('with an account that 1.0.0 started without a code', () => {
+    beforeEach(async () => {
+      await withGoogle({ code: await mailedCode(api, email) });
+      await api.pool.query(
+        'UPDATE profiles SET email_confirmed = false WHERE email = $1',
+        [email]
+      );
+    });
+
+    it('signs in, and receives shares only once it is confirmed', async () => {
+      const coach = await api.signIn('premium');
+      await shareFlow(coach, (await createFlow(coach)).id, email);
+
+      expect(await inboxOf(phoneOf(await withGoogle()))).toEqual([]);
+      expect(await inboxOf(phoneOf(await byMail()))).toHaveLength(1);
+    });
+
+    it('is shut out by a sign-in by mail, until it brings a code', async () => {
+      const claimant = await withGoogle();
+      await byMail();
+      expect(await phoneOf(claimant).get('/me')).toMatchObject(
+        refusal('signed_out')
+      );
+      expect(await withGoogle()).toMatchObject(refusal('email_unconfirmed'));
+
+      const back = await withGoogle({ code: await mailedCode(api, email) });
+      expect(back.body.profile.id).toBe(claimant.body.profile.id);
+    });
   });
 });
 
