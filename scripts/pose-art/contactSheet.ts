@@ -8,14 +8,15 @@ export interface PoseViews {
 
 export const POSES_PER_SHEET = 6;
 const POSES_ACROSS = 2;
+const VIEWS_ACROSS = 3;
 const STRIP_WIDTH = 960;
 const LABEL_HEIGHT = 30;
 const GUTTER = 12;
 const BACKGROUND = '#000000';
 
-/** A pose's views side by side, as a PNG. */
+/** Views side by side, three to a row, as a PNG. */
 export const stripOf = (views: Buffer[]): Promise<Buffer> =>
-  sharp(views, { join: { across: views.length } })
+  sharp(views, { join: { across: VIEWS_ACROSS } })
     .png({ compressionLevel: 1 })
     .toBuffer();
 

@@ -1,21 +1,19 @@
-/** Bakes the media of every pose that changed, on all cores. */
+/** Bakes the media of every pose and move that changed, on all cores. */
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import which from 'which';
+import { artworkOf, selectPosesAndMoves } from './artwork';
 import { fail } from './command';
-import { selectPoses } from './shapeFiles';
-import { isBaked, placePose } from './solutions';
-import { report } from './solver/check';
 
 const WORKER = path.join(__dirname, 'bakeWorker.ts');
 
 async function bakeInWorker(slugs: string[]): Promise<void> {
   const [exitCode, signal] = await once(fork(WORKER, slugs), 'exit');
   if (exitCode === 0) return;
-  fail(`A worker ended with ${signal ?? exitCode}: some poses were not baked`);
+  fail(`A worker ended with ${signal ?? exitCode}: some media was not baked`);
 }
 
 /** Deals the poses out to one worker a core, since a worker is slow to start. */
@@ -35,15 +33,15 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: { force: { type: 'boolean' } },
   });
-  const { poses, problems } = selectPoses(positionals);
+  const { selected, problems } = selectPosesAndMoves(positionals);
   problems.forEach(fail);
   const changed: string[] = [];
-  for (const pose of poses) {
-    const { rig, faults } = placePose(pose);
-    if (faults.length > 0) fail(`Refused ${report(pose.slug, faults)}`);
-    else if (flags.force || !isBaked(pose, rig)) changed.push(pose.slug);
+  for (const subject of selected) {
+    const { slug, failures, isBaked } = artworkOf(subject);
+    if (failures.length > 0) fail(`Refused ${failures.join('\n')}`);
+    else if (flags.force || !isBaked()) changed.push(slug);
   }
-  console.log(`${changed.length} of ${poses.length} poses to bake`);
+  console.log(`${changed.length} of ${selected.length} to bake`);
   if (changed.length > 0) await bakeAll(changed);
 }
 

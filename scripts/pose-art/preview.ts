@@ -1,7 +1,8 @@
-/** The author's loop: solves and checks poses, and draws them under out/. */
+/** The author's loop: solves and checks shapes, and draws them under out/. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { artworkOf, selectPosesAndMoves, type Artwork } from './artwork';
 import { fail } from './command';
 import {
   POSES_PER_SHEET,
@@ -10,11 +11,6 @@ import {
   type PoseViews,
 } from './contactSheet';
 import { PREVIEW_FOLDER } from './paths';
-import { renderPoseViews } from './renderer/media';
-import { selectPoses } from './shapeFiles';
-import { placePose } from './solutions';
-import { report } from './solver/check';
-import type { Pose } from './solver/format';
 
 function save(folder: string, name: string, picture: Buffer): string {
   const file = path.join(PREVIEW_FOLDER, folder, `${name}.png`);
@@ -23,23 +19,18 @@ function save(folder: string, name: string, picture: Buffer): string {
   return file;
 }
 
-function placeAndReport(pose: Pose) {
-  const { rig, faults } = placePose(pose);
-  const passes = faults.length === 0;
-  if (passes) console.log(report(pose.slug, faults));
-  else fail(report(pose.slug, faults));
-  return { rig, passes };
+function printChecks({ slug, failures }: Artwork): void {
+  if (failures.length === 0) console.log(`${slug}: ok`);
+  failures.forEach(fail);
 }
 
-async function draw(pose: Pose): Promise<PoseViews> {
-  const { slug, shape, goals } = pose;
-  const { rig, passes } = placeAndReport(pose);
-  const views = await renderPoseViews(
-    { ...rig, contacts: goals.contacts },
-    { slug, camera: shape.camera }
-  );
-  save('poses', slug, await stripOf(views));
-  return { label: passes ? slug : `${slug} (FAIL)`, views };
+async function draw(artwork: Artwork): Promise<PoseViews[]> {
+  const { slug, failures, draft } = artwork;
+  printChecks(artwork);
+  const rows = await draft();
+  save('poses', slug, await stripOf(rows.flat()));
+  const label = failures.length === 0 ? slug : `${slug} (FAIL)`;
+  return rows.map((views) => ({ label, views }));
 }
 
 async function main(): Promise<void> {
@@ -47,19 +38,19 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: { 'checks-only': { type: 'boolean' } },
   });
-  const { poses, problems } = selectPoses(positionals);
+  const { selected, problems } = selectPosesAndMoves(positionals);
   problems.forEach(fail);
   if (flags['checks-only']) {
-    poses.forEach(placeAndReport);
+    for (const subject of selected) printChecks(artworkOf(subject));
     return;
   }
-  for (let first = 0; first < poses.length; first += POSES_PER_SHEET) {
+  for (let first = 0; first < selected.length; first += POSES_PER_SHEET) {
     const drawn: PoseViews[] = [];
-    for (const pose of poses.slice(first, first + POSES_PER_SHEET)) {
-      drawn.push(await draw(pose));
+    for (const subject of selected.slice(first, first + POSES_PER_SHEET)) {
+      drawn.push(...(await draw(artworkOf(subject))));
     }
-    // Named after its first pose, so runs on other poses never overwrite it.
-    const file = save('sheets', poses[first].slug, await sheetOf(drawn));
+    // Named after its first slug, so runs on other slugs never overwrite it.
+    const file = save('sheets', selected[first].slug, await sheetOf(drawn));
     console.log(`Sheet: ${file}`);
   }
 }

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import type { Move } from './moveFiles';
 import { MEDIA_FILES, MEDIA_FOLDER, SOLVED_FOLDER } from './paths';
 import { check, type Fault } from './solver/check';
 import type { Pose, Shape } from './solver/format';
@@ -64,15 +65,39 @@ export function placePose(pose: Pose): { rig: Rig; faults: Fault[] } {
   return { rig, faults };
 }
 
+const hasMedia = (slug: string) =>
+  MEDIA_FILES.every((file) => existsSync(path.join(MEDIA_FOLDER, slug, file)));
+
 export function isBaked(pose: Pose, { values }: Rig): boolean {
   return (
     readSolution(pose.slug)?.mediaStamp === mediaStampOf(pose, values) &&
-    MEDIA_FILES.every((file) =>
-      existsSync(path.join(MEDIA_FOLDER, pose.slug, file))
-    )
+    hasMedia(pose.slug)
   );
 }
 
 export function markBaked(pose: Pose, { values }: Rig): void {
   store(pose, values, mediaStampOf(pose, values));
+}
+
+/** A move's own file holds only this; each frame has its own solution. */
+function moveStampOf({ kind, frames, camera, thumbnail }: Move): string {
+  const solved = frames.map(({ slug, shape }) => [
+    shapeHashOf(shape),
+    readSolution(slug)?.values,
+  ]);
+  const mediaStamp = hashOf([kind, solved, camera, thumbnail]);
+  return `${JSON.stringify({ mediaStamp })}\n`;
+}
+
+export function isMoveBaked(move: Move): boolean {
+  const file = fileOf(move.slug);
+  return (
+    existsSync(file) &&
+    readFileSync(file, 'utf8') === moveStampOf(move) &&
+    hasMedia(move.slug)
+  );
+}
+
+export function markMoveBaked(move: Move): void {
+  writeFileSync(fileOf(move.slug), moveStampOf(move));
 }

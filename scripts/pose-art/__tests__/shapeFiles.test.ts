@@ -47,6 +47,6 @@ test('a slug in two files is an error', () => {
 
 test('an unknown name is an error', () => {
   expect(select(['sat'], { sits: SITS }).problems).toEqual([
-    'sat: no such pose or group',
+    'sat: no such slug or group',
   ]);
 });

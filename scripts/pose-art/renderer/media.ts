@@ -31,7 +31,7 @@ interface Shot {
 
 const SPIN_SECONDS = 4;
 
-function stagePose(pose: ScenePose, slug: string, cell: number): Staged {
+export function stagePose(pose: ScenePose, slug: string, cell: number): Staged {
   return stage(buildScene(pose, performerFor(slug), cell));
 }
 

@@ -1,8 +1,10 @@
-/** Assembles the figure, the hoop and its straps for one solved pose. */
+/** Assembles the figure, the hoop, its straps and any mat for one solved pose. */
 import {
   CylinderGeometry,
   Quaternion,
+  RingGeometry,
   TorusGeometry,
+  Vector3,
   type BufferGeometry,
 } from 'three';
 import { bodyModels } from '../figure/bodyModel';
@@ -43,6 +45,8 @@ export interface ScenePose {
   hoop: Hoop;
   straps: Strap[];
   contacts: Contact[];
+  /** Its height in the world; a mat is drawn there. */
+  floor?: number;
 }
 
 /** The camera frames the `subject`; the `rigging` runs out of the picture. */
@@ -56,7 +60,8 @@ const WRAP = { radius: 0.02, length: 0.044 };
 const GATHER = { radius: 0.019, length: 0.06 };
 const COLLAR = { radius: 0.015, length: 0.022 };
 /** Light is worked out at vertices, so even a straight strap needs many. */
-const SEGMENTS = { around: 16, alongHoop: 160, alongStrap: 60 };
+const SEGMENTS = { around: 16, alongHoop: 160, alongStrap: 60, acrossMat: 40 };
+const MAT = { radius: 0.7, paint: material('#2C2A52', 'matte') };
 
 function solid(geometry: BufferGeometry, frame: Frame, paint: Material): Model {
   const surface = {
@@ -118,6 +123,15 @@ function strapModels(strap: Strap, hoop: Hoop): Model[] {
   ];
 }
 
+export function matModels(floor: number | undefined): Model[] {
+  if (floor === undefined) return [];
+  const { alongHoop, acrossMat } = SEGMENTS;
+  const disc = new RingGeometry(0, MAT.radius, alongHoop, acrossMat);
+  const position = new Vector3(0, floor, 0);
+  const level = { position, rotation: new Quaternion() };
+  return [solid(disc.rotateX(-Math.PI / 2), level, MAT.paint)];
+}
+
 function handShape(contacts: Contact[], side: Side): HandShapeName {
   const contact = contacts.find(({ hand }) => hand === side);
   if (!contact) return 'free';
@@ -130,7 +144,7 @@ export function buildScene(
   performer: Performer,
   cell: number
 ): Scene {
-  const { body, hoop, straps, contacts } = pose;
+  const { body, hoop, straps, contacts, floor } = pose;
   const skin = material(performer.skin, 'skin');
   const hands = SIDES.map((side) => {
     const surface = handSurface(side, handShape(contacts, side), cell / 2);
@@ -142,6 +156,7 @@ export function buildScene(
       headModel(body.head, performer, cell / 2),
       ...hands,
       ...hoopModels(pose),
+      ...matModels(floor),
     ],
     rigging: straps.flatMap((strap) => strapModels(strap, hoop)),
   };
