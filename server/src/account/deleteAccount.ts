@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { ProviderName } from '@/rules/schemas/signIn';
-import { lockAddress, lockUser } from '../database/locks';
+import { lockAddress, lockDeletions, lockUser } from '../database/locks';
 import { query, queryOne, transaction } from '../database/query';
 import { readMe } from './profile';
 
@@ -16,6 +16,7 @@ export function deleteAccount(
 ): Promise<ProviderToken[]> {
   return transaction(pool, async (db) => {
     const { email } = (await readMe(db, userId)).profile;
+    await lockDeletions(db);
     await lockAddress(db, email);
     await lockUser(db, userId);
 

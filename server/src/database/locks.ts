@@ -2,8 +2,13 @@ import type { ClientBase } from 'pg';
 import { Refusal } from '@/rules/refusals';
 import { query } from './query';
 
-// Each lock lasts until its transaction ends. Take the user's lock last, so
-// that no two transactions wait for each other.
+// Each lock lasts until its transaction ends. Take them in this file's order,
+// so that no two transactions wait for each other.
+
+/** Makes account deletions take turns. Two would reach the rows that they share in opposite orders. */
+export function lockDeletions(db: ClientBase): Promise<void> {
+  return lockName(db, 'deletions');
+}
 
 /** Makes sign-ups, deletions and shares that concern one address take turns. */
 export function lockAddress(db: ClientBase, email: string): Promise<void> {

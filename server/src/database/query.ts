@@ -1,7 +1,15 @@
-import type { ClientBase, Pool, QueryResultRow } from 'pg';
+import {
+  DatabaseError,
+  type ClientBase,
+  type Pool,
+  type QueryResultRow,
+} from 'pg';
+import { Refusal } from '@/rules/refusals';
 
 /** The pool, or the connection of a transaction. */
 export type Database = Pool | ClientBase;
+
+const DEADLOCK = '40P01';
 
 const statementNames = new Map<string, string>();
 
@@ -30,21 +38,37 @@ export async function queryOne<Row extends QueryResultRow>(
   return row;
 }
 
+/** PostgreSQL ends a deadlock by undoing one side, whose `work` then runs once more. */
 export async function transaction<Result>(
   pool: Pool,
   work: (db: ClientBase) => Promise<Result>
 ): Promise<Result> {
+  try {
+    return await attemptTransaction(pool, work);
+  } catch (error) {
+    if (error instanceof DatabaseError && error.code === DEADLOCK)
+      return attemptTransaction(pool, work);
+    throw error;
+  }
+}
+
+async function attemptTransaction<Result>(
+  pool: Pool,
+  work: (db: ClientBase) => Promise<Result>
+): Promise<Result> {
   const client = await pool.connect();
-  let broken = false;
+  let discard = false;
   try {
     await client.query('BEGIN');
     const result = await work(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => (broken = true));
+    // After a fault the connection may be silent or read-only. Closing it rolls back too.
+    discard = !(error instanceof Refusal);
+    if (!discard) await client.query('ROLLBACK').catch(() => (discard = true));
     throw error;
   } finally {
-    client.release(broken);
+    client.release(discard);
   }
 }

@@ -13,7 +13,8 @@ export async function statusRoutes(
   { pool }: Context
 ): Promise<void> {
   app.get('/health', async (_request, reply) => {
-    await query(pool, 'SELECT');
+    // A write that changes nothing, which a read-only database still refuses.
+    await query(pool, 'DELETE FROM rate_limits WHERE false');
     return sendNothing(reply);
   });
 

@@ -13,7 +13,7 @@ import {
   uploadCover,
 } from '../../../test/flows';
 import { refusal } from '../../../test/http';
-import { atOnce } from '../../../test/races';
+import { atOnce, countStatuses } from '../../../test/races';
 import { newAddress } from '../../../test/users';
 
 let api: TestApi;
@@ -141,6 +141,21 @@ describe('deleting an account', () => {
     expect(await flowsOf(student)).toEqual([copy]);
     expect((await student.get(`/media/${copy.cover_key}`)).status).toBe(200);
   });
+
+  it(
+    'works for two who shared with each other and delete at once',
+    { repeats: 15 },
+    async () => {
+      const pair = await atOnce(2, () => api.signIn('premium'));
+      for (const [sender, recipient] of [pair, pair.toReversed()])
+        await shareFlow(sender, (await createFlow(sender)).id, recipient.email);
+
+      const answers = await atOnce(2, (index) =>
+        pair[index].delete('/account')
+      );
+      expect(countStatuses(answers)).toEqual({ 204: 2 });
+    }
+  );
 
   it('leaves nothing of writes that race with it', async () => {
     const user = await api.signIn('premium');
