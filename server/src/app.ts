@@ -11,10 +11,11 @@ import { sweepHourly } from './database/sweep';
 import { flowRoutes } from './flows/routes';
 import { addCommonHeaders } from './http/answers';
 import { acceptJsonBodies } from './http/bodies';
+import { answerInTime } from './http/deadline';
 import { loggingOptions, type LogStream } from './http/logging';
 import { answerError, answerNotFound, answerUnroutable } from './http/refusals';
 import { drainOnClose } from './http/shutdown';
-import { SERVER_LIMITS } from './limits';
+import { SERVER_LIMITS, TIME_LIMITS, type TimeLimits } from './limits';
 import { mediaRoutes } from './media/routes';
 import { pageRoutes } from './pages/routes';
 import { progressRoutes } from './progress/routes';
@@ -30,6 +31,7 @@ interface AppOptions {
   services: Services;
   /** Standard output by default. */
   logStream?: LogStream;
+  timeLimits?: TimeLimits;
 }
 
 /** The API, ready to listen. Closing it releases everything that it opened. */
@@ -37,25 +39,28 @@ export async function buildApp({
   config,
   services,
   logStream,
+  timeLimits = TIME_LIMITS,
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     ...loggingOptions(config.logLevel, logStream),
     trustProxy: config.trustedProxies,
     bodyLimit: SERVER_LIMITS.bodyBytes,
     requestTimeout: SERVER_LIMITS.requestSeconds * 1000,
+    connectionTimeout: timeLimits.stalledPhoneMs,
     routerOptions: { maxParamLength: LONGEST_MEDIA_KEY },
     frameworkErrors: answerUnroutable,
     return503OnClosing: false,
   });
-  const pool = openPool(config.databaseUrl, config.poolSize);
-  const context: Context = { config, services, pool };
+  const pool = openPool(config.databaseUrl, config.poolSize, timeLimits);
+  const context: Context = { config, services, pool, timeLimits };
 
   app.addHook('onClose', () => pool.end());
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);
   acceptJsonBodies(app);
   addCommonHeaders(app);
-  drainOnClose(app);
+  answerInTime(app, timeLimits.answerMs);
+  drainOnClose(app, timeLimits.answerMs);
   sweepHourly(app, pool);
 
   await app.register(statusRoutes, context);

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Config } from './config';
+import type { TimeLimits } from './limits';
 import type { Services } from './services';
 
 /** What every group of routes is given. */
@@ -7,4 +8,5 @@ export interface Context {
   config: Config;
   services: Services;
   pool: Pool;
+  timeLimits: TimeLimits;
 }

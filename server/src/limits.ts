@@ -29,3 +29,21 @@ export const RATES = {
   uploadsPerUser: { times: 60, minutes: 15 },
   newFlowsPerUser: { times: 600, minutes: 15 },
 } as const;
+
+/** How long the server waits for others. */
+export const TIME_LIMITS = {
+  /** To get a database connection. */
+  connectionMs: 5000,
+  /** PostgreSQL ends a statement that runs, or waits for a lock, this long. */
+  statementMs: 8000,
+  /** Either end drops a database connection on which the other has gone silent. */
+  silenceMs: 9000,
+  /** To hand a mail over, its turn in the pool included. */
+  mailMs: 12_000,
+  /** All of a request's waits together. The app itself waits 20 seconds. */
+  answerMs: 14_000,
+  /** A phone that neither sends nor reads is cut off. It outlasts a wait for pushes. */
+  stalledPhoneMs: 45_000,
+};
+
+export type TimeLimits = typeof TIME_LIMITS;

@@ -4,14 +4,16 @@ import { pipeline } from 'node:stream';
 
 const POSTGRES_PORT = 5432;
 
-interface Proxy {
+export interface Proxy {
   /** The target's URL, by way of the proxy. */
   url: string;
   /** Drops every connection, and each new one until `mend`. */
   cut: () => void;
-  /** Accepts new connections and says nothing on them until `mend`. */
+  /** Goes silent on every connection, and on each new one until `mend`. */
   stall: () => void;
   mend: () => void;
+  /** How many connections have been opened so far. */
+  opened: () => number;
   close: () => Promise<void>;
 }
 
@@ -21,6 +23,11 @@ export async function startProxy(targetUrl: string): Promise<Proxy> {
   const clients = new Set<Socket>();
 
   const drop = (client: Socket): void => void client.destroy();
+  const ignore = (client: Socket): void =>
+    void client
+      .unpipe()
+      .resume()
+      .once('end', () => drop(client));
   const forward = (client: Socket): void => {
     const target = connect({
       host: hostname,
@@ -31,7 +38,9 @@ export async function startProxy(targetUrl: string): Promise<Proxy> {
   };
 
   let accept = forward;
+  let opened = 0;
   const server = createServer({ noDelay: true }, (client) => {
+    opened++;
     clients.add(client);
     client.on('error', () => drop(client));
     client.on('close', () => clients.delete(client));
@@ -48,8 +57,12 @@ export async function startProxy(targetUrl: string): Promise<Proxy> {
   return {
     url: url.href,
     cut,
-    stall: () => (accept = () => {}),
+    stall: () => {
+      accept = ignore;
+      clients.forEach(ignore);
+    },
     mend: () => (accept = forward),
+    opened: () => opened,
     close: async () => {
       cut();
       await once(server.close(), 'close');

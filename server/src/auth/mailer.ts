@@ -3,34 +3,39 @@ import type { Language } from '@/rules/languages';
 import type { Config } from '../config';
 import { signInMail } from '../pages/signIn';
 
-// Well inside the app's own wait, so that it hears why no mail is coming.
-const SMTP_TIMEOUT_MS = 8000;
+const CONNECTIONS = 5;
+
+// Soon enough that no firewall has silently dropped the connection.
+const CLOSE_IDLE_MS = 10_000;
 
 // RFC 3463's bad mailbox, domain and syntax. Other refusals, such as a denied
 // relay, are our fault and not the address's.
 const UNKNOWN_MAILBOX = /\b5\d\d[ -]5\.1\.[123]\b/;
 
-type SendCode = (
-  email: string,
-  code: string,
-  language: Language
-) => Promise<void>;
+interface Mailer {
+  sendCode: (email: string, code: string, language: Language) => Promise<void>;
+  close: () => void;
+}
 
-export function createMailer(config: Config): SendCode {
+/** A mail that is not handed over within `mailMs` fails, and is not sent later. */
+export function createMailer(config: Config, mailMs: number): Mailer {
   const smtp = createTransport({
     url: config.smtpUrl,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    pool: true,
+    maxConnections: CONNECTIONS,
+    idleTimeout: CLOSE_IDLE_MS,
   });
 
-  return async (email, code, language) => {
-    await smtp.sendMail({
-      from: config.mailFrom,
-      to: { name: '', address: email },
-      ...signInMail(config.publicUrl, code, language),
-    });
+  return {
+    async sendCode(email, code, language) {
+      await smtp.sendMail({
+        from: config.mailFrom,
+        to: { name: '', address: email },
+        ...signInMail(config.publicUrl, code, language),
+        signal: AbortSignal.timeout(mailMs),
+      });
+    },
+    close: () => smtp.close(),
   };
 }
 

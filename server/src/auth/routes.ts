@@ -24,9 +24,11 @@ const linkRequestSchema = magicLinkSchema.extend({ email: mailboxAddress });
 
 export async function signInRoutes(
   app: FastifyInstance,
-  { config, services, pool }: Context
+  { config, services, pool, timeLimits }: Context
 ): Promise<void> {
-  const sendCode = createMailer(config);
+  const mailer = createMailer(config, timeLimits.mailMs);
+  app.addHook('onClose', async () => mailer.close());
+
   const linksPerClient = createRateLimit(pool, 'linksPerClient');
   const linksPerAddress = createRateLimit(pool, 'linksPerAddress');
   const signInsPerClient = createRateLimit(pool, 'signInsPerClient');
@@ -38,16 +40,18 @@ export async function signInRoutes(
 
   app.post('/auth/magic-link', async (request, reply) => {
     const { email, language } = linkRequestSchema.parse(request.body);
-    await linksPerClient.spend(clientOf(request));
+    const client = clientOf(request);
+    await linksPerClient.spend(client);
     await linksPerAddress.spend(email);
 
     const code = await issueCode(pool, email);
     try {
-      await sendCode(email, code, language);
+      await mailer.sendCode(email, code, language);
     } catch (err) {
       if (isUnknownMailbox(err)) throw new Refusal('invalid_email');
       request.log.error({ err }, 'Sign-in mail failed');
-      // Trying again during our outage must not lock the address out.
+      // Trying again during our outage must lock nobody out.
+      await linksPerClient.refund(client);
       await linksPerAddress.refund(email);
       throw new Refusal('mail_unavailable');
     }

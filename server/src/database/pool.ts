@@ -1,8 +1,8 @@
 import { userInfo } from 'node:os';
 import { Client, Pool, type ClientConfig } from 'pg';
+import { TIME_LIMITS, type TimeLimits } from '../limits';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const QUERY_TIMEOUT_MS = 15_000;
 
 /** Like psql, falls back on the system's user. pg reads only $USER, which may be unset. */
 export function withDefaultUser(databaseUrl: string): string {
@@ -13,13 +13,21 @@ export function withDefaultUser(databaseUrl: string): string {
 }
 
 /** Replaces lost connections by itself. */
-export function openPool(databaseUrl: string, size?: number): Pool {
+export function openPool(
+  databaseUrl: string,
+  size?: number,
+  { connectionMs, statementMs, silenceMs }: TimeLimits = TIME_LIMITS
+): Pool {
   return new Pool({
     ...connectionOptions(databaseUrl),
     max: size,
-    // Either end gives up on a connection that has silently died.
-    query_timeout: QUERY_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    connectionTimeoutMillis: connectionMs,
+    query_timeout: silenceMs,
+    // pg's options of these names are startup parameters, which PgBouncer refuses.
+    onConnect: (client) =>
+      client.query(`
+        SET statement_timeout = ${statementMs};
+        SET idle_in_transaction_session_timeout = ${silenceMs}`),
   })
     .on('error', surviveLostConnection)
     .on('connect', (client) => client.on('error', surviveLostConnection));

@@ -4,6 +4,16 @@ import { SERVER_LIMITS } from '../limits';
 import { query } from './query';
 
 const HOUR_MS = 3_600_000;
+const PICTURES_AT_ONCE = 200;
+
+// The lock passes over a picture that is just being put to use.
+const SWEEP_PICTURES = `
+  DELETE FROM media WHERE key IN (
+    SELECT key FROM media
+    WHERE owner_id IS NOT NULL AND used_at < now() - make_interval(days => $1)
+      AND NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key)
+    LIMIT $2 FOR UPDATE SKIP LOCKED
+  ) RETURNING key`;
 
 /** Sweeps at start-up and every hour. Several processes may do so at once. */
 export function sweepHourly(app: FastifyInstance, pool: Pool): void {
@@ -26,17 +36,21 @@ export function sweepHourly(app: FastifyInstance, pool: Pool): void {
 export async function sweep(pool: Pool): Promise<void> {
   await query(pool, 'DELETE FROM sign_in_codes WHERE expires_at < now()');
   await query(pool, 'DELETE FROM sessions WHERE expires_at < now()');
+  await query(pool, 'DELETE FROM deleted_sessions WHERE expires_at < now()');
   await query(pool, 'DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
   await query(
     pool,
     'DELETE FROM pushes WHERE created_at < now() - make_interval(days => $1)',
     [SERVER_LIMITS.pushDays]
   );
-  await query(
-    pool,
-    `DELETE FROM media
-     WHERE owner_id IS NOT NULL AND used_at < now() - make_interval(days => $1)
-       AND NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key)`,
-    [SERVER_LIMITS.unusedCoverDays]
-  );
+  await sweepUnusedPictures(pool);
+}
+
+/** In batches, since one statement for thousands would pass its time limit. */
+async function sweepUnusedPictures(pool: Pool): Promise<void> {
+  const swept = await query(pool, SWEEP_PICTURES, [
+    SERVER_LIMITS.unusedCoverDays,
+    PICTURES_AT_ONCE,
+  ]);
+  if (swept.length === PICTURES_AT_ONCE) await sweepUnusedPictures(pool);
 }

@@ -1,7 +1,18 @@
-import { LogController, type FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export interface LogStream {
   write: (line: string) => void;
+}
+
+/** Fastify's own warning quotes the path, which may hold a token. */
+class PathlessLogController extends LogController {
+  override replyAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'Request was already answered');
+  }
 }
 
 /**
@@ -13,7 +24,7 @@ export function loggingOptions(
   stream: LogStream | undefined
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    logController: new LogController({
+    logController: new PathlessLogController({
       disableRequestLogging: level !== 'debug',
     }),
     logger: {

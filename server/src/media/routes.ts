@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { storableText } from '@/rules/schemas/fields';
 import type { Context } from '../context';
+import { inTime } from '../http/deadline';
 import { createRateLimit } from '../http/rateLimit';
 import { findVisibleMedia } from './access';
 import { storeCover } from './covers';
@@ -18,11 +19,11 @@ export async function mediaRoutes(
   const uploadsPerUser = createRateLimit(pool, 'uploadsPerUser');
   await app.register(multipart);
 
-  app.post('/media', async (request) => {
+  app.post('/media', async (request, reply) => {
     const { userId } = request.caller;
-    await uploadsPerUser.spend(userId);
+    await inTime(reply, uploadsPerUser.spend(userId));
     const jpeg = await cleanPhoto(await readUpload(request));
-    return { key: await storeCover(pool, userId, jpeg) };
+    return { key: await inTime(reply, storeCover(pool, userId, jpeg)) };
   });
 
   app.get('/media/:key', async ({ caller, params }, reply) => {
