@@ -9,7 +9,7 @@ import { openPool } from '../../server/src/database/pool';
 import { storedPushSender } from '../../server/src/push/sender';
 import { startMailbox, type Mailbox } from '../../server/test/mailbox';
 import type { TestLogin } from '../testLogins';
-import { ensureDatabase } from './database';
+import { claimDatabase } from './database';
 import { addLoginRoutes } from './loginRoutes';
 import { addMailRoutes } from './mailRoutes';
 import { freePort, LOOPBACK } from './ports';
@@ -49,7 +49,7 @@ export async function startDevBackend({
   preview,
   databaseUrl,
 }: DevBackendOptions): Promise<DevBackend> {
-  await ensureDatabase(databaseUrl);
+  await claimDatabase(databaseUrl);
   await migrate(databaseUrl);
   const pool = openPool(databaseUrl, 2);
   await loadCatalog(pool, 'catalog');
