@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import english from '../src/i18n/locales/en.json';
-import { SCENES } from './support/scenes';
+import { SCENES } from './scenes';
 import { stageScene } from './support/stageScene';
 import { expect, test } from './support/test';
 

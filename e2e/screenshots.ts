@@ -1,4 +1,4 @@
-import { SCENES } from './support/scenes';
+import { SCENES } from './scenes';
 import { stageScene } from './support/stageScene';
 import { expect, test } from './support/test';
 

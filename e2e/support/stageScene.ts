@@ -1,7 +1,7 @@
 import type { DevBackend } from '../../dev/server/backend';
 import { testEmail } from '../../dev/testLogins';
 import type english from '../../src/i18n/locales/en.json';
-import type { Scene } from './scenes';
+import type { Scene } from '../scenes/scene';
 import type { Fixtures } from './test';
 
 const LONG_TITLE =
