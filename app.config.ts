@@ -85,6 +85,7 @@ const app: ExpoConfig = {
   icon: './assets/icon.png',
   locales: permissionPrompts(),
   plugins,
+  experiments: { typedRoutes: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
