@@ -8,7 +8,8 @@ import { billingWithoutStore } from '@/services/billing';
 import { configuredProviders } from '@/services/identity/providers';
 import { appVersion, platform } from '@/services/install';
 import { links } from '@/services/links';
-import { createPhotos, describeJpeg } from '@/services/photos/photos';
+import { photoFolderOf } from '@/services/photos/photoFolder';
+import { photos } from '@/services/photos/photos';
 import { pictures } from '@/services/pictures';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
@@ -31,7 +32,8 @@ const services: Services = {
   pictures,
   videoSource,
   billing: billingWithoutStore,
-  photos: createPhotos(describeJpeg),
+  photos,
+  photoFolderOf,
   push: createPush({
     platform,
     shelf: phoneShelf(AsyncStorage),

@@ -1,6 +1,7 @@
 import './browser.css';
-import { createPhotos } from '@/services/photos/photos';
+import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
+import { browserPhotoFolder } from './browserPhotoFolder';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
 import { overlayState } from './overlay/state';
@@ -55,7 +56,8 @@ export const device: Device = {
   videoSource: async (url, headers) => ({
     uri: URL.createObjectURL(await download(url, headers)),
   }),
-  photos: createPhotos(download),
+  photos,
+  photoFolderOf: browserPhotoFolder,
   createPush: (shelf, connect) =>
     createFakePush(switches, createReceiver(shelf, connect)),
 };

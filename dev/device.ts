@@ -7,7 +7,7 @@ import type { Switches } from './switches';
 /** The services that differ between a phone and the browser preview. */
 export interface Device extends Pick<
   Services,
-  'secrets' | 'photos' | 'links' | 'pictures' | 'videoSource'
+  'secrets' | 'photos' | 'photoFolderOf' | 'links' | 'pictures' | 'videoSource'
 > {
   switches: Switches;
   createPush: (

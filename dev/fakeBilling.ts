@@ -1,15 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
 import dayjs from 'dayjs';
+import * as z from 'zod';
 import { getLocales } from 'expo-localization';
 import type { Plan } from '@/rules/schemas/account';
 import type { Billing, Offer, StoreReceipt } from '@/services/types';
 import type { SessionStore } from '@/storage/sessionStore';
+import { format } from '@/storage/format';
 import { userShelf } from '@/storage/shelf';
 import type { Disk } from '@/storage/types';
 import type { FakeSubscription } from './fakeProofs';
 import type { Switches } from './switches';
 
 const HELD = 'fake-subscription';
+const FORMAT = format(z.custom<FakeSubscription>());
 
 const IN_EUROS = { currency: 'EUR', monthly: 4.99, yearly: 39.99 };
 
@@ -39,7 +42,9 @@ export function createFakeBilling({
 }: FakeBillingOptions): Billing {
   async function held(): Promise<FakeSubscription | undefined> {
     const session = await sessions.read();
-    return session ? userShelf(disk, session.userId).read(HELD) : undefined;
+    return session
+      ? userShelf(disk, session.userId).read(HELD, FORMAT)
+      : undefined;
   }
 
   async function subscribe(plan: Plan): Promise<StoreReceipt> {
@@ -50,7 +55,7 @@ export function createFakeBilling({
       plan,
       expiresAt: dayjs().add(1, PERIOD[plan]).toISOString(),
     };
-    await userShelf(disk, session.userId).write(HELD, subscription);
+    await userShelf(disk, session.userId).write(HELD, subscription, FORMAT);
     return receiptFor(subscription);
   }
 

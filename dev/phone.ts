@@ -1,6 +1,7 @@
 import { platform } from '@/services/install';
 import { links } from '@/services/links';
-import { createPhotos, describeJpeg } from '@/services/photos/photos';
+import { photoFolderOf } from '@/services/photos/photoFolder';
+import { photos } from '@/services/photos/photos';
 import { pictures } from '@/services/pictures';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
@@ -15,6 +16,7 @@ export const device: Device = {
   links,
   pictures,
   videoSource,
-  photos: createPhotos(describeJpeg),
+  photos,
+  photoFolderOf,
   createPush: (shelf, connect) => createPush({ platform, shelf, connect }),
 };

@@ -11,21 +11,18 @@ import { withFakeAccess } from './fakePhotoAccess';
 
 /** The device's own services, completed with stand-ins for the store, Apple and Google. */
 export function createDevServices(apiUrl: string, device: Device): Services {
-  const { secrets, links, pictures, videoSource, switches } = device;
-  const sessions = createSessionStore(secrets, AsyncStorage);
+  const { switches, createPush, ...own } = device;
+  const sessions = createSessionStore(own.secrets, AsyncStorage);
 
   return {
+    ...own,
     apiUrl,
     platform,
     appVersion,
-    secrets,
-    links,
-    pictures,
-    videoSource,
-    photos: withFakeAccess(device.photos, switches),
+    photos: withFakeAccess(own.photos, switches),
     billing: createFakeBilling({ switches, sessions, disk: AsyncStorage }),
     identityProviders: createFakeProviders(switches),
-    push: device.createPush(phoneShelf(AsyncStorage), () =>
+    push: createPush(phoneShelf(AsyncStorage), () =>
       apiOfStoredSession(apiUrl, sessions)
     ),
   };

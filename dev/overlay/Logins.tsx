@@ -11,7 +11,7 @@ export function Logins({ apiUrl }: { apiUrl: string }): ReactElement {
 
   async function signIn(login: TestLogin): Promise<void> {
     setFailed(false);
-    const { code } = await createTransport({ apiUrl })<{ code: string }>({
+    const { code } = await createTransport({ apiUrl }).send<{ code: string }>({
       method: 'POST',
       url: `/dev/login/${login}`,
       data: {},

@@ -47,12 +47,21 @@ export class Phone {
     return this.find('heading', 'Lyrid Premium');
   }
 
-  tap(name: Name) {
-    return this.button(name).click();
+  /** The app takes no second tap for a moment. Playwright would wait that out too, but for longer. */
+  private pauseAfterTap() {
+    return this.page.waitForFunction(
+      () => !document.querySelector('[data-testid="tap-shield"]')
+    );
   }
 
-  confirm(name: Name) {
-    return this.page
+  async tap(name: Name) {
+    await this.pauseAfterTap();
+    await this.button(name).click();
+  }
+
+  async confirm(name: Name) {
+    await this.pauseAfterTap();
+    await this.page
       .getByRole('dialog')
       .getByRole('button', { name, exact: true })
       .click();

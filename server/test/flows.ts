@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import type { Flow, FlowItem, NewFlow } from '@/rules/schemas/flow';
+import type { Flow, NewFlow } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { ReceivedShare, SentShare } from '@/rules/schemas/share';
 import type { HttpClient } from './http';
 

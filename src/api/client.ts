@@ -1,23 +1,16 @@
 import type { Language } from '@/rules/languages';
-import type { Entitlement, Me, ProfileChange } from '@/rules/schemas/account';
+import type { Entitlement } from '@/rules/schemas/account';
 import type {
   AppVersion,
   DeviceToken,
   PhonePlatform,
   SharePush,
 } from '@/rules/schemas/device';
-import type {
-  Flow,
-  FlowChange,
-  FlowItemsChange,
-  NewFlow,
-} from '@/rules/schemas/flow';
 import type { CatalogChanges } from '@/rules/schemas/pose';
-import type { Progress, ProgressChange } from '@/rules/schemas/progress';
 import type {
   Block,
   FlowShares,
-  ReceivedShare,
+  Inbox,
   SentShare,
 } from '@/rules/schemas/share';
 import type {
@@ -27,7 +20,7 @@ import type {
 } from '@/rules/schemas/signIn';
 import { authorization, createTransport, type Connection } from './transport';
 
-/** For the whole catalog or a cover on a weak signal, and for held-open requests. */
+/** For the whole catalog or a photo on a weak signal, and for held-open requests. */
 const SLOW_TIMEOUT_MS = 90_000;
 
 interface MediaSource {
@@ -36,6 +29,12 @@ interface MediaSource {
 }
 
 export interface Api {
+  /** These four are for `sync/topics/`, where each topic names its own routes. */
+  getList: <Answer>(url: string) => Promise<Answer>;
+  post: <Answer = void>(url: string, data?: object) => Promise<Answer>;
+  put: <Answer>(url: string, data: object) => Promise<Answer>;
+  remove: (url: string) => Promise<void>;
+
   requestMagicLink: (email: string, language: Language) => Promise<void>;
   signInWithCode: (code: string, language: Language) => Promise<SignedIn>;
   signInWithProvider: (
@@ -45,29 +44,17 @@ export interface Api {
   signOut: () => Promise<void>;
   version: (platform: PhonePlatform) => Promise<AppVersion>;
 
-  me: () => Promise<Me>;
-  changeProfile: (change: ProfileChange) => Promise<Me>;
   reportReceipt: (receipt: string) => Promise<Entitlement>;
   deleteAccount: () => Promise<void>;
 
   poses: (since: string | undefined) => Promise<CatalogChanges>;
-  progress: () => Promise<{ progress: Progress[] }>;
-  changeProgress: (change: ProgressChange) => Promise<Progress>;
-
-  flows: () => Promise<{ flows: Flow[] }>;
-  createFlow: (flow: NewFlow) => Promise<Flow>;
-  changeFlow: (id: string, change: FlowChange) => Promise<Flow>;
-  replaceFlowItems: (id: string, change: FlowItemsChange) => Promise<Flow>;
-  deleteFlow: (id: string) => Promise<void>;
-  uploadCover: (form: FormData) => Promise<{ key: string }>;
+  uploadPhoto: (form: FormData) => Promise<{ key: string }>;
   media: (key: string) => MediaSource;
 
   flowShares: (flowId: string) => Promise<FlowShares>;
   shareFlow: (flowId: string, email: string) => Promise<SentShare>;
   endShare: (id: string) => Promise<void>;
-  inbox: () => Promise<{ shares: ReceivedShare[] }>;
-  markSeen: (ids: string[]) => Promise<void>;
-  copyShare: (shareId: string, flowId: string) => Promise<Flow>;
+  inbox: () => Promise<Inbox>;
   reportShare: (id: string) => Promise<void>;
   blocks: () => Promise<{ blocks: Block[] }>;
   unblock: (id: string) => Promise<void>;
@@ -82,18 +69,21 @@ export interface Api {
 }
 
 export function createApi(connection: Connection): Api {
-  const send = createTransport(connection);
+  const { send, getList } = createTransport(connection);
   const get = <T>(url: string): Promise<T> => send<T>({ url });
   const post = <T>(url: string, data?: object): Promise<T> =>
     send<T>({ method: 'POST', url, data: data ?? {} });
-  const put = <T>(url: string, data: object): Promise<T> =>
-    send<T>({ method: 'PUT', url, data });
   const remove = (url: string): Promise<void> =>
     send({ method: 'DELETE', url });
   const timeout = SLOW_TIMEOUT_MS;
   const headers = authorization(connection.token);
 
   return {
+    getList,
+    post,
+    put: (url, data) => send({ method: 'PUT', url, data }),
+    remove,
+
     requestMagicLink: (email, language) =>
       post('/auth/magic-link', { email, language }),
     signInWithCode: (code, language) =>
@@ -102,21 +92,11 @@ export function createApi(connection: Connection): Api {
     signOut: () => post('/auth/sign-out'),
     version: (platform) => get(`/version?platform=${platform}`),
 
-    me: () => get('/me'),
-    changeProfile: (change) => put('/me', change),
     reportReceipt: (receipt) => post('/entitlement', { receipt }),
     deleteAccount: () => remove('/account'),
 
     poses: (since) => send({ url: '/poses', params: { since }, timeout }),
-    progress: () => get('/progress'),
-    changeProgress: (change) => put('/progress', change),
-
-    flows: () => get('/flows'),
-    createFlow: (flow) => post('/flows', flow),
-    changeFlow: (id, change) => put(`/flows/${id}`, change),
-    replaceFlowItems: (id, change) => put(`/flows/${id}/items`, change),
-    deleteFlow: (id) => remove(`/flows/${id}`),
-    uploadCover: (data) =>
+    uploadPhoto: (data) =>
       send({ method: 'POST', url: '/media', data, timeout }),
     media: (key) => ({
       uri: `${connection.apiUrl}/media/${encodeURIComponent(key)}`,
@@ -127,10 +107,7 @@ export function createApi(connection: Connection): Api {
     shareFlow: (flowId, email) =>
       post(`/flows/${flowId}/shares`, { recipient_email: email }),
     endShare: (id) => remove(`/shares/${id}`),
-    inbox: () => get('/inbox'),
-    markSeen: (ids) => post('/inbox/seen', { ids }),
-    copyShare: (shareId, flowId) =>
-      post(`/shares/${shareId}/copy`, { id: flowId }),
+    inbox: () => getList('/inbox'),
     reportShare: (id) => post(`/shares/${id}/report`),
     blocks: () => get('/blocks'),
     unblock: (id) => remove(`/blocks/${id}`),

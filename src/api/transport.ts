@@ -1,8 +1,9 @@
-import axios, { type AxiosRequestConfig } from 'axios';
-import { isRefusalCode, Refusal } from '@/rules/refusals';
-import { SERVER_TIME_HEADER } from '@/rules/schemas/fields';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
+import { ACCOUNT_HEADER, SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+const NOT_MODIFIED = 304;
 
 export interface Connection {
   apiUrl: string;
@@ -11,13 +12,15 @@ export interface Connection {
   /** Hears the server's clock, in milliseconds, from each answer. */
   onServerTime?: (serverTime: number, roundTripMs: number) => void;
   /** Hears that the token is no longer accepted. */
-  onSignedOut?: () => void;
+  onSignedOut?: (why: 'expired' | 'deleted') => void;
 }
 
-/** Rejects with a Refusal when our API said no, and another error when it said nothing. */
-export type Send = <Answer = void>(
-  request: AxiosRequestConfig
-) => Promise<Answer>;
+/** Each rejects with a Refusal when our API said no, and with NoAnswer when it said nothing. */
+interface Transport {
+  send: <Answer = void>(request: AxiosRequestConfig) => Promise<Answer>;
+  /** For a list that is fetched again and again: an unchanged one is not sent twice. */
+  getList: <Answer>(url: string) => Promise<Answer>;
+}
 
 export function authorization(
   token: string | undefined
@@ -25,7 +28,7 @@ export function authorization(
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-export function createTransport(connection: Connection): Send {
+export function createTransport(connection: Connection): Transport {
   const http = axios.create({
     baseURL: connection.apiUrl,
     headers: authorization(connection.token),
@@ -35,19 +38,41 @@ export function createTransport(connection: Connection): Send {
     responseType: 'json',
     transitional: { silentJSONParsing: false },
   });
+  const lists = new Map<string, { etag?: string; data: unknown }>();
 
-  return async <Answer>(request: AxiosRequestConfig): Promise<Answer> => {
+  async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
     const sentAt = Date.now();
-    const { status, headers, data } = await http.request(request);
+    const answer = await http.request(request).catch((error: unknown) => {
+      // Axios's own error holds the token and the request's body.
+      throw axios.isAxiosError(error) ? new NoAnswer(error.code) : error;
+    });
+    const { status, headers, data } = answer;
 
     const serverTime = Date.parse(String(headers[SERVER_TIME_HEADER]));
     if (Number.isNaN(serverTime))
-      throw new Error('Something other than the API answered');
+      throw new NoAnswer('Something other than the API answered');
     connection.onServerTime?.(serverTime, Date.now() - sentAt);
 
-    if (status < 300) return data as Answer;
-    if (status === 401) connection.onSignedOut?.();
+    if (status < 300 || status === NOT_MODIFIED) return answer;
+    if (status === 401)
+      connection.onSignedOut?.(
+        headers[ACCOUNT_HEADER] === 'deleted' ? 'deleted' : 'expired'
+      );
     throw refusalOf(status, data?.code);
+  }
+
+  return {
+    send: async (request) => (await exchange(request)).data,
+    async getList(url) {
+      const known = lists.get(url);
+      const { status, headers, data } = await exchange({
+        url,
+        headers: { 'If-None-Match': known?.etag },
+      });
+      if (known && status === NOT_MODIFIED) return known.data;
+      lists.set(url, { etag: headers.etag, data });
+      return data;
+    },
   };
 }
 

@@ -16,6 +16,8 @@ const VARIANTS = {
 interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** It is tapped several times in a row, so each tap of a double tap counts. */
+  repeats?: boolean;
   variant?: keyof typeof VARIANTS;
   icon?: Glyph;
   /** Draws the icon alone. Screen readers still hear the label. */
@@ -32,6 +34,7 @@ interface ButtonProps {
 export function Button({
   label,
   onPress,
+  repeats,
   variant = 'primary',
   icon,
   iconOnly,
@@ -42,7 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { face, tone } = VARIANTS[variant];
   const palette = usePalette();
-  const press = useOneTap(onPress);
+  const press = useOneTap(onPress, repeats);
 
   return (
     <Pressable

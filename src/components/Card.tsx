@@ -6,6 +6,8 @@ import { useOneTap } from '@/hooks/useOneTap';
 interface CardProps {
   /** Makes the whole card a button. */
   onPress?: () => void;
+  /** It is tapped several times in a row, so each tap of a double tap counts. */
+  repeats?: boolean;
   /** What screen readers say for that button, in place of its text. */
   label?: string;
   highlighted?: boolean;
@@ -15,12 +17,13 @@ interface CardProps {
 
 export function Card({
   onPress,
+  repeats,
   label,
   highlighted,
   className,
   children,
 }: CardProps): ReactElement {
-  const press = useOneTap(onPress);
+  const press = useOneTap(onPress, repeats);
   const frame = clsx(
     'overflow-hidden rounded border bg-panel',
     highlighted ? 'border-accent' : 'border-line',

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useScheme } from '@/context/SchemeContext';
 import type { Tone } from '@/theme';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
@@ -28,7 +29,12 @@ export function Chip({
   icon,
   stacked,
 }: ChipProps): ReactElement {
-  const ink = checked ? tone : 'muted';
+  // In the light theme, gold text on a tint turns muddy.
+  const filled = useScheme() === 'light' && tone === 'accent';
+  const chosen = filled
+    ? ({ frame: 'border-edge bg-fill', ink: 'night' } as const)
+    : { frame: `border-${tone} bg-${tone}/10`, ink: tone };
+  const ink = checked ? chosen.ink : 'muted';
   return (
     <Pressable
       role={role}
@@ -37,7 +43,7 @@ export function Chip({
       className={clsx(
         'min-h-11 max-w-full grow items-center justify-center gap-1 rounded border-2 px-1.5 active:opacity-60',
         stacked ? 'py-2' : 'flex-row py-1',
-        checked ? `border-${tone} bg-${tone}/10` : 'border-line'
+        checked ? chosen.frame : 'border-line'
       )}
     >
       {icon && <Icon of={icon} tone={ink} size={stacked ? 20 : 16} />}

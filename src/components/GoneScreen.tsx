@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import type { Topic } from '@/sync/accountData';
+import type { TopicName } from '@/sync/topics';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
 import { Loaded } from './Loaded';
@@ -8,7 +8,7 @@ import { ScrollBody } from './ScrollBody';
 
 interface GoneScreenProps extends ComponentProps<typeof EmptyState> {
   /** Where the thing would be. It is not called gone until these have loaded. */
-  topics: readonly Topic[];
+  topics: readonly TopicName[];
 }
 
 /** A calm page for something that is no longer there. */

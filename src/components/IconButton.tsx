@@ -10,6 +10,8 @@ interface IconButtonProps {
   icon: Glyph;
   label: string;
   onPress: () => void;
+  /** It is tapped several times in a row, so each tap of a double tap counts. */
+  repeats?: boolean;
   tone?: Tone;
   /** Without its frame, for use inside a field or a card. */
   bare?: boolean;
@@ -19,10 +21,11 @@ export function IconButton({
   icon,
   label,
   onPress,
+  repeats,
   tone,
   bare,
 }: IconButtonProps): ReactElement {
-  const press = useOneTap(onPress);
+  const press = useOneTap(onPress, repeats);
   return (
     <Pressable
       role="button"

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
-import type { Topic } from '@/sync/accountData';
+import type { TopicName } from '@/sync/topics';
 import { NotLoaded } from './NotLoaded';
 import { ScrollBody } from './ScrollBody';
 import type { SkeletonShape } from './Skeleton';
 
 interface LoadedProps {
-  topics: readonly Topic[];
+  topics: readonly TopicName[];
   skeleton: SkeletonShape;
   children: ReactNode;
 }

@@ -1,6 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Missing } from '@/hooks/useMissingTopic';
 import { useOnline } from '@/hooks/useOnline';
 import { explainFailure } from '@/i18n/explain';
 import { Button } from './Button';
@@ -9,7 +9,7 @@ import { CloudOff, WifiOff } from './icons';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface NotLoadedProps {
-  query: UseQueryResult;
+  query: Missing;
   skeleton: SkeletonShape;
 }
 
@@ -26,7 +26,7 @@ export function NotLoaded({ query, skeleton }: NotLoadedProps): ReactElement {
         body={t('problems.offlineBody')}
       />
     );
-  if (!query.isError) return <Skeleton shape={skeleton} />;
+  if (!query.error) return <Skeleton shape={skeleton} />;
   return (
     <EmptyState
       icon={CloudOff}

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useAccount } from '@/context/AccountContext';
+import { isUnsentPhoto } from '@/rules/unsentPhotos';
 
 const FILL: ImageStyle = { width: '100%', height: '100%' };
 
@@ -22,7 +23,7 @@ export const Picture = memo(function Picture({
   description,
   fit = 'contain',
 }: PictureProps): ReactElement {
-  const { api } = useAccount();
+  const { api, photos } = useAccount();
   const [failedKey, setFailedKey] = useState<string>();
   const [attempt, setAttempt] = useState(0);
   const hasFailed = failedKey === mediaKey;
@@ -41,7 +42,9 @@ export const Picture = memo(function Picture({
     <Image
       // A new view asks again. The same one would keep its failure.
       key={attempt}
-      source={api.media(shownKey)}
+      source={
+        isUnsentPhoto(shownKey) ? photos.uriOf(shownKey) : api.media(shownKey)
+      }
       recyclingKey={shownKey}
       cachePolicy="memory-disk"
       contentFit={fit}

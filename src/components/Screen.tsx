@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Footer } from './Footer';
+import { TapShield } from './TapShield';
 
 interface ScreenProps {
   /**
@@ -43,11 +45,8 @@ export function Screen({
       />
       {onStage && <LightStatusBar />}
       {children}
-      {footer ? (
-        <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
-          {footer}
-        </View>
-      ) : null}
+      <Footer>{footer}</Footer>
+      <TapShield />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
+import { reportError } from '@/services/reportError';
 import { showToast } from '@/session/toast';
 
 interface LinkActions {
@@ -19,8 +20,11 @@ const SUBSCRIPTION_PAGES = {
 export function useLinks(): LinkActions {
   const { t, i18n } = useTranslation();
   const { links, apiUrl, platform } = useServices();
-  const report = (): void =>
+
+  function report(error: unknown): void {
+    reportError(error, 'opening a link');
     showToast({ kind: 'problem', message: t('problems.link') });
+  }
 
   function openLink(url: string): void {
     links

@@ -1,21 +1,22 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
-import type { Topic } from '@/sync/accountData';
+import type { TopicName } from '@/sync/topics';
 
-const isLoaded = (): boolean => true;
+/** Data that a screen is waiting for. A query's result is one too. */
+export interface Missing {
+  /** Why the last try failed, or null while one is under way. */
+  error: unknown;
+  refetch: () => unknown;
+}
 
-/** The query of the first topic that the phone does not have yet, if any. */
+/** The first of the topics that the phone does not have yet, if any. */
 export function useMissingTopic(
-  topics: readonly Topic[]
-): UseQueryResult | undefined {
-  const { cache } = useAccount();
-  return useQueries({
-    // The cache does the fetching. These only watch it.
-    queries: topics.map((topic) => ({
-      ...cache.queryOf(topic),
-      enabled: false,
-      select: isLoaded,
-    })),
-    combine: (results) => results.find(({ data }) => !data),
-  });
+  topics: readonly TopicName[]
+): Missing | undefined {
+  const { loads, refetch } = useAccount();
+  const topic = useStore(loads, (all) =>
+    topics.find((name) => !all[name].isKnown)
+  );
+  const error = useStore(loads, (all) => topic && all[topic].error);
+  return topic && { error, refetch: () => topics.forEach(refetch) };
 }

@@ -1,18 +1,29 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useRef } from 'react';
+import { raiseTapShield } from '@/navigation/tapShield';
+import { hideToastOfKind } from '@/session/toast';
 
 /**
- * Keeps a double tap from doing a thing twice. While JavaScript is busy, the
- * second tap arrives along with the first, or after the first has left the screen.
+ * Makes a double tap act once, and not on whatever appears next. Every button of
+ * the kit uses it. `repeats` is for one that is tapped several times in a row.
  */
-export function useOneTap(action: (() => void) | undefined): () => void {
+export function useOneTap(
+  action: (() => void) | undefined,
+  repeats = false
+): () => void {
   const screen = use(NavigationContext);
   const answering = useRef(false);
 
   return () => {
+    // While JavaScript is busy, the second tap gets in before the shield is drawn.
     if (answering.current || screen?.isFocused() === false) return;
-    answering.current = true;
-    setTimeout(() => (answering.current = false));
+    if (!repeats) {
+      answering.current = true;
+      setTimeout(() => (answering.current = false));
+      raiseTapShield();
+    }
+    // The user has moved on, or is trying again.
+    hideToastOfKind('problem');
     action?.();
   };
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 import type { Profile, Tier } from '@/rules/schemas/account';
-import type { AccountData } from '@/sync/accountData';
+import type { AccountData } from '@/sync/topics';
 
 /** One part of the account's data, unsent edits included. It re-renders only when that part changes. */
 export function useShown<Part>(select: (data: AccountData) => Part): Part {

@@ -1,11 +1,12 @@
-import { isRefusalCode, Refusal } from '@/rules/refusals';
+import { isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
 import { i18n } from './index';
 
 /** Why a request failed, in the user's language. */
 export function explainFailure(error: unknown): string {
-  return error instanceof Refusal
-    ? i18n.t(`refusals.${error.code}`)
-    : i18n.t('problems.unreachable');
+  if (error instanceof Refusal) return i18n.t(`refusals.${error.code}`);
+  return i18n.t(
+    error instanceof NoAnswer ? 'problems.unreachable' : 'problems.crashTitle'
+  );
 }
 
 /** A form field's error in the user's language. Schemas report refusal codes. */

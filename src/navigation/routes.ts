@@ -36,8 +36,5 @@ function createHandoff<Result = void>(): Handoff<Result> {
   };
 }
 
-/** What the user was doing when the Paywall opened. */
-export const afterUpgrade = createHandoff();
-
 /** The pose ids chosen in "Add poses", in the order tapped. */
 export const afterPickingPoses = createHandoff<string[]>();

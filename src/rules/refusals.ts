@@ -19,6 +19,12 @@ export const REFUSAL_STATUS = {
   title_too_long: 400,
   description_too_long: 400,
   cue_too_long: 400,
+  label_required: 400,
+  label_too_long: 400,
+  invalid_hold: 400,
+  music_title_too_long: 400,
+  invalid_music_length: 400,
+  own_name_too_long: 400,
   note_too_long: 400,
   too_many_items: 400,
   unknown_pose: 400,
@@ -33,10 +39,14 @@ export const REFUSAL_STATUS = {
   share_gone: 404,
   too_many_recipients: 409,
   too_many_covers: 409,
+  too_many_pictures: 409,
+  too_many_flows: 409,
+  too_many_steps: 409,
   too_large: 413,
   image_too_large: 413,
   too_many_requests: 429,
   too_many_shares: 429,
+  too_many_shares_to_address: 429,
   server_error: 500,
   mail_unavailable: 503,
 } as const;
@@ -56,3 +66,6 @@ export class Refusal extends Error {
     this.code = code;
   }
 }
+
+/** Thrown by the app's API client when the API gave no verdict at all, as with no signal. */
+export class NoAnswer extends Error {}

@@ -1,9 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { AccountContext, useAccount } from '@/context/AccountContext';
+import {
+  PaywallReturnContext,
+  type PaywallReturn,
+} from '@/context/PaywallReturnContext';
 import { useSession } from '@/context/SessionContext';
 import { useIconBadge } from '@/hooks/sharing/useIconBadge';
 import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
@@ -21,26 +25,38 @@ const SHEET: NativeStackNavigationOptions = {
 /** Every screen behind sign-in. A new user gets a new tree, so nothing of the last one shows. */
 export default function AccountLayout(): ReactNode {
   const { user } = useStore(useSession().state);
-  const animation = useReducedMotion() ? 'fade' : 'default';
   if (!user) return null;
 
   return (
     <AccountContext key={user.userId} value={user.account}>
-      <QueryClientProvider client={user.account.cache.client}>
-        <Stack screenOptions={{ headerShown: false, animation }}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="paywall" options={MODAL} />
-          <Stack.Screen name="add-poses" options={MODAL} />
-          <Stack.Screen
-            name="pose/[id]/photos"
-            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
-          />
-          <Stack.Screen name="pose/[id]/add" options={SHEET} />
-          <Stack.Screen name="flow/[id]/share" options={SHEET} />
-        </Stack>
+      <QueryClientProvider client={user.account.queries}>
+        <AccountStack />
         <BackgroundWork />
       </QueryClientProvider>
     </AccountContext>
+  );
+}
+
+function AccountStack(): ReactNode {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  const [paywallReturn] = useState((): PaywallReturn =>
+    createStore(() => ({}))
+  );
+
+  return (
+    <PaywallReturnContext value={paywallReturn}>
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" options={MODAL} />
+        <Stack.Screen name="add-poses" options={MODAL} />
+        <Stack.Screen
+          name="pose/[id]/photos"
+          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        />
+        <Stack.Screen name="pose/[id]/add" options={SHEET} />
+        <Stack.Screen name="flow/[id]/share" options={SHEET} />
+      </Stack>
+    </PaywallReturnContext>
   );
 }
 

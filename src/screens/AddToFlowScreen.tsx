@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { useAccount } from '@/context/AccountContext';
 import { showFailure, showToast } from '@/session/toast';
 import { goBack, openNewFlow } from '@/navigation/routes';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { newFlowItem, useWithRoomForFlow } from '@/hooks/flows/useFlows';
 import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
@@ -22,6 +22,7 @@ import type { Flow } from '@/rules/schemas/flow';
 /** The sheet closes before anything else opens: iOS would present that inside it. */
 export default function AddToFlowScreen(): ReactElement {
   const { t } = useTranslation();
+  const { whenAllowed } = usePaywall();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { actions } = useAccount();
   const name = usePoseName(usePose(id));
@@ -34,7 +35,7 @@ export default function AddToFlowScreen(): ReactElement {
       return showFailure(new Refusal('too_many_items'));
     goBack();
     whenAllowed(editable, { lock: 'editing' }, () => {
-      actions.changeFlow(flow, {
+      actions.flows.change(flow, {
         ...flow,
         items: [...flow.items, newFlowItem(id)],
       });

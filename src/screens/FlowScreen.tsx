@@ -20,7 +20,7 @@ import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import {
   useFlow,
   useIsEditable,
@@ -49,6 +49,7 @@ export default function FlowScreen(): ReactElement {
 
 function OwnFlow({ flow }: { flow: Flow }): ReactElement {
   const { t } = useTranslation();
+  const { whenAllowed } = usePaywall();
   const { actions } = useAccount();
   const editable = useIsEditable(flow.id);
   const withRoomForFlow = useWithRoomForFlow();
@@ -71,7 +72,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
 
   function duplicate(): void {
     const id = randomUUID();
-    actions.createFlow(id, {
+    actions.flows.create(id, {
       ...flow,
       title: titleOfCopy(flow.title, (title) =>
         t('flows.copyTitle', { title })
@@ -83,7 +84,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
 
   function remove(): void {
     goBack();
-    actions.deleteFlow(flow.id);
+    actions.flows.remove(flow.id);
   }
 
   return (

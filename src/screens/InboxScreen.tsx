@@ -10,9 +10,11 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { InboxRow } from '@/components/sharing/InboxRow';
+import { LeftOutShares } from '@/components/sharing/LeftOutShares';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/context/AccountContext';
+import { useNow } from '@/hooks/useNow';
 import { useInbox } from '@/hooks/sharing/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useProfile } from '@/hooks/useShown';
@@ -20,7 +22,8 @@ import type { ReceivedShare } from '@/rules/schemas/share';
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const { actions, clock } = useAccount();
+  const { actions } = useAccount();
+  const now = useNow();
   const address = useProfile().email;
   const shares = useInbox();
   const refreshControl = usePullToRefresh();
@@ -29,9 +32,7 @@ export default function InboxScreen(): ReactElement {
     .map(({ id }) => id);
 
   function groupOf(share: ReceivedShare): 'today' | 'earlier' {
-    return dayjs(share.created_at).isBefore(clock.now(), 'day')
-      ? 'earlier'
-      : 'today';
+    return dayjs(share.created_at).isBefore(now, 'day') ? 'earlier' : 'today';
   }
 
   function renderShare(
@@ -57,7 +58,7 @@ export default function InboxScreen(): ReactElement {
         {unreadIds.length > 0 && (
           <TextButton
             label={t('inbox.markAllRead')}
-            onPress={() => actions.seeShares(unreadIds)}
+            onPress={() => actions.inbox.see(unreadIds)}
           />
         )}
       </TabHeader>
@@ -74,7 +75,12 @@ export default function InboxScreen(): ReactElement {
               body={t('inbox.emptyBody', { address })}
             />
           }
-          ListFooterComponent={PushPrompt}
+          ListFooterComponent={
+            <>
+              <LeftOutShares />
+              <PushPrompt />
+            </>
+          }
           ListFooterComponentStyle={{ paddingTop: 8 }}
         />
       </Loaded>

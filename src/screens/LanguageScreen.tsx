@@ -27,7 +27,7 @@ export default function LanguageScreen(): ReactElement {
             role="radio"
             aria-checked={language === current}
             accessibilityLanguage={language === 'system' ? undefined : language}
-            onPress={() => actions.changeSettings({ language })}
+            onPress={() => actions.me.changeSettings({ language })}
             className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
           >
             <Text

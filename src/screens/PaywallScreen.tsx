@@ -11,7 +11,8 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Themed } from '@/components/Themed';
 import { showToast } from '@/session/toast';
-import { afterUpgrade, goBack } from '@/navigation/routes';
+import { usePaywallReturn } from '@/context/PaywallReturnContext';
+import { goBack } from '@/navigation/routes';
 import type { Locked } from '@/navigation/paywall';
 import { useTier } from '@/hooks/useShown';
 import { i18n } from '@/i18n';
@@ -27,6 +28,7 @@ const ART: number[] = [
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const locked = useLocalSearchParams<Locked>();
+  const paywallReturn = usePaywallReturn();
   const premium = useTier() === 'premium';
   // A notification may have opened a screen on top, and that is not ours to close.
   const onTop = useIsFocused();
@@ -34,12 +36,17 @@ export default function PaywallScreen(): ReactElement {
   useEffect(() => {
     if (!premium || !onTop) return;
     showToast({ kind: 'done', message: i18n.t('paywall.welcome') });
+    const { action } = paywallReturn.getState();
+    paywallReturn.setState({ action: undefined });
     goBack();
-    afterUpgrade.deliver();
-  }, [premium, onTop]);
+    action?.();
+  }, [premium, onTop, paywallReturn]);
 
   // Closing it gives up on that. A link may open the next Paywall, even for another user.
-  useEffect(() => () => afterUpgrade.expect(undefined), []);
+  useEffect(
+    () => () => paywallReturn.setState({ action: undefined }),
+    [paywallReturn]
+  );
 
   return (
     <Screen onStage placement="modal">

@@ -17,7 +17,7 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
 import { Themed } from '@/components/Themed';
 import { goBack } from '@/navigation/routes';
-import { openPaywall } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
 import { otherNames, poseDescription, poseName } from '@/rules/catalog';
@@ -25,6 +25,7 @@ import { otherNames, poseDescription, poseName } from '@/rules/catalog';
 /** A locked pose opens here only so that a lapsed member can read their status and note. */
 export default function PoseScreen(): ReactElement {
   const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
   const { id } = useLocalSearchParams<{ id: string }>();
   const language = useLanguage();
   const pose = usePose(id);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Choices } from '@/components/Choices';
 import { TabHeader } from '@/components/Header';
 import {
+  CircleAlert,
   Crown,
   ExternalLink,
   FileText,
@@ -19,15 +20,15 @@ import { Row, Rows } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Section } from '@/components/Section';
+import { DiagnosticsRow } from '@/components/settings/DiagnosticsRow';
 import { LeaveRows } from '@/components/settings/LeaveRows';
 import { NotificationsRow } from '@/components/settings/NotificationsRow';
 import { OwnName } from '@/components/settings/OwnName';
-import { Text } from '@/components/Text';
+import { SyncStatus } from '@/components/settings/SyncStatus';
 import { useAccount } from '@/context/AccountContext';
-import { useServices } from '@/context/ServicesContext';
 import { useLinks } from '@/hooks/useLinks';
 import { useProfile, useTier } from '@/hooks/useShown';
-import { useWaitingEditCount } from '@/hooks/shell/useWaitingEdits';
+import { useNotSavedCount } from '@/hooks/shell/useOutbox';
 import { LANGUAGE_NAMES } from '@/rules/languages';
 import { THEMES } from '@/rules/schemas/account';
 
@@ -37,17 +38,27 @@ const THEME_ICONS = { light: Sun, dark: Moon, system: Smartphone };
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { actions } = useAccount();
-  const { appVersion } = useServices();
   const { openPage } = useLinks();
   const { email, language, theme } = useProfile();
   const tier = useTier();
-  const count = useWaitingEditCount();
+  const notSaved = useNotSavedCount();
 
   return (
     <Screen placement="tab">
       <TabHeader title={t('settings.title')} />
       <ScrollBody>
         <OwnName detail={email} />
+        {notSaved > 0 && (
+          <Rows>
+            <Row
+              icon={CircleAlert}
+              tone="danger"
+              label={t('notSaved.title')}
+              value={String(notSaved)}
+              onPress={() => router.navigate('/not-saved')}
+            />
+          </Rows>
+        )}
         <Section title={t('settings.appearance')}>
           <Choices
             label={t('settings.appearance')}
@@ -57,7 +68,7 @@ export default function SettingsScreen(): ReactElement {
               icon: THEME_ICONS[value],
             }))}
             value={theme}
-            onChange={(chosen) => actions.changeSettings({ theme: chosen })}
+            onChange={(chosen) => actions.me.changeSettings({ theme: chosen })}
           />
         </Section>
         <Rows>
@@ -102,12 +113,10 @@ export default function SettingsScreen(): ReactElement {
             label={t('legal.privacy')}
             onPress={() => openPage('privacy')}
           />
+          <DiagnosticsRow />
         </Rows>
         <LeaveRows />
-        <Text variant="small" tone="muted" className="text-center">
-          Lyrid {appVersion} ·{' '}
-          {count > 0 ? t('sync.waiting', { count }) : t('sync.synced')}
-        </Text>
+        <SyncStatus />
       </ScrollBody>
     </Screen>
   );

@@ -14,6 +14,7 @@ import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
+import { useNow } from '@/hooks/useNow';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
 import { useReportShare } from '@/hooks/sharing/useBlocks';
@@ -47,7 +48,8 @@ export default function SharedFlowScreen(): ReactElement {
 
 function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
   const { t } = useTranslation();
-  const { actions, clock } = useAccount();
+  const { actions } = useAccount();
+  const now = useNow();
   const withRoomForFlow = useWithRoomForFlow();
   const report = useReportShare();
   const [asking, setAsking] = useState<'remove' | 'report'>();
@@ -55,7 +57,7 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
 
   function saveCopy(): void {
     const id = randomUUID();
-    actions.copyShare(share, id);
+    actions.flows.copyShare(share, id);
     showToast({ kind: 'done', message: t('shared.copied') });
     router.replace(`/flow/${id}`);
   }
@@ -63,7 +65,7 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
   function confirm(): void {
     goBack();
     if (asking === 'report') report(share.id);
-    else actions.leaveShare(share.id);
+    else actions.inbox.leave(share.id);
   }
 
   return (
@@ -94,7 +96,7 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
         <PersonRow
           name={name}
           detail={t('share.when', {
-            ago: formatAgo(share.created_at, clock.now()),
+            ago: formatAgo(share.created_at, now),
           })}
         />
       </FlowView>

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Row, Rows } from '@/components/Rows';
 import { Text } from '@/components/Text';
-import { openPaywall } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { useShown } from '@/hooks/useShown';
@@ -15,6 +15,7 @@ import { formatDate } from '@/i18n/format';
 /** Only the store can change or cancel a subscription, so this shows it and leads there. */
 export default function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
   const language = useLanguage();
   const { openSubscriptions } = useLinks();
   const { tier, plan, expires_at } = useShown(({ me }) => me.entitlement);

@@ -19,6 +19,7 @@ export interface Services {
   billing: Billing;
   push: Push;
   photos: Photos;
+  photoFolderOf: (userId: string) => PhotoFolder;
   links: Links;
   pictures: Pictures;
   /** A provider that is not configured is absent, and shows no button. */
@@ -77,8 +78,8 @@ export interface Push {
 export type PhotoSource = 'library' | 'camera';
 
 export type CoverPick =
-  /** `form` holds the photo as `file`: an upright 16:9 JPEG within the size limit. */
-  | { outcome: 'picked'; form: FormData }
+  /** An upright 16:9 JPEG within the size limit, in a place that the system may empty. */
+  | { outcome: 'picked'; uri: string }
   | { outcome: 'cancelled' }
   | { outcome: 'denied' };
 
@@ -86,6 +87,16 @@ export interface Photos {
   pickCover: (source: PhotoSource) => Promise<CoverPick>;
   /** The photo that was being taken when the system killed the app, if any. */
   recoverCover: () => Promise<CoverPick>;
+}
+
+/** One user's picked photos, until the server has them. */
+export interface PhotoFolder {
+  /** Takes the file in, and gives the key that it goes by on this phone. */
+  add: (jpegUri: string) => Promise<string>;
+  uriOf: (key: string) => string;
+  /** The body for `POST /media`. */
+  formOf: (key: string) => Promise<FormData>;
+  keepOnly: (keys: string[]) => Promise<void>;
 }
 
 /** Each rejects when the phone cannot open it. */

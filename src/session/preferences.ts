@@ -10,7 +10,7 @@ import {
 import { readDismissed, writeDismissed } from '@/storage/dismissed';
 import type { Shelf } from '@/storage/shelf';
 import type { Account } from '@/sync/account';
-import { NO_DATA, type AccountData } from '@/sync/accountData';
+import type { AccountData } from '@/sync/topics';
 import { showStorageFault } from './toast';
 
 interface PreferencesState extends Appearance {
@@ -24,6 +24,8 @@ export interface Preferences {
   /** Takes the language and theme from this account alone, now and as they change. */
   follow: (account: Account) => void;
   dismiss: (name: string) => void;
+  /** Leaves nothing of the last user's for the next. */
+  reset: () => void;
 }
 
 export async function openPreferences(shelf: Shelf): Promise<Preferences> {
@@ -36,10 +38,8 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
   }));
   speak(languageFor(appearance.language));
 
-  function adopt({ me }: AccountData): void {
-    const { language, theme } = me.profile;
+  function show({ language, theme }: Appearance): void {
     const before = state.getState();
-    if (me.profile.id === NO_DATA.me.profile.id) return;
     if (language === before.language && theme === before.theme) return;
 
     speak(languageFor(language));
@@ -47,19 +47,29 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
     writeAppearance(shelf, { language, theme }).catch(showStorageFault);
   }
 
+  function adopt({ me }: AccountData): void {
+    // Until it has loaded, the profile is a stand-in with no id.
+    if (me.profile.id) show(me.profile);
+  }
+
+  function setDismissed(names: string[]): void {
+    state.setState({ dismissed: names });
+    writeDismissed(shelf, names).catch(showStorageFault);
+  }
+
   let unfollow: (() => void) | undefined;
 
   return {
     state,
     follow(account) {
-      unfollow?.();
       adopt(account.shown.getState());
       unfollow = account.shown.subscribe(adopt);
     },
-    dismiss(name) {
-      const names = [...state.getState().dismissed, name];
-      state.setState({ dismissed: names });
-      writeDismissed(shelf, names).catch(showStorageFault);
+    dismiss: (name) => setDismissed([...state.getState().dismissed, name]),
+    reset() {
+      unfollow?.();
+      show(SYSTEM_APPEARANCE);
+      if (state.getState().dismissed.length > 0) setDismissed([]);
     },
   };
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '@/api/client';
 import { i18n } from '@/i18n';
 import { explainFailure } from '@/i18n/explain';
-import { Refusal } from '@/rules/refusals';
+import { NoAnswer, Refusal } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import type { SignedIn } from '@/rules/schemas/signIn';
 import type { Services } from '@/services/types';
@@ -13,12 +13,13 @@ import { takeTurns } from '@/storage/turns';
 import type { Disk } from '@/storage/types';
 import { openAccount, type Account } from '@/sync/account';
 import { openClock } from '@/sync/clock';
-import { createQueryClient } from '@/sync/queryClient';
+import { createQueryClient, onResume } from '@/sync/queryClient';
+import { storeErrorLog } from './diagnostics';
+import { createEndedSessions } from './endedSessions';
 import { openPreferences, type Preferences } from './preferences';
 import { clearToast, showFailure, showStorageFault, showToast } from './toast';
 
-interface SignedInUser {
-  userId: string;
+interface SignedInUser extends StoredSession {
   account: Account;
 }
 
@@ -32,37 +33,43 @@ export interface Session {
   publicQueries: QueryClient;
   signIn: (signedIn: SignedIn) => Promise<void>;
   signOut: () => Promise<void>;
+  /** If it rejects with NoAnswer, the account may be gone. The next answer from the server tells. */
   deleteAccount: () => Promise<void>;
+  close: () => void;
 }
 
-/** Reads only the disk, so the first screen never waits on the network. */
+/** Waits only for the disk, so the first screen never waits on the network. */
 export async function openSession(
   services: Services,
   disk: Disk
 ): Promise<Session> {
   const sessions = createSessionStore(services.secrets, disk);
   const phone = phoneShelf(disk);
+  const stopStoringErrors = await storeErrorLog(phone);
   const preferences = await openPreferences(phone);
   const clock = await openClock(phone, showStorageFault);
   const connection = { apiUrl: services.apiUrl, onServerTime: clock.hear };
+  const ended = createEndedSessions(services.secrets, (token) =>
+    createApi({ ...connection, token })
+  );
   const state = createStore<{ user: SignedInUser | null }>(() => ({
     user: null,
   }));
   // Two changes of user at once could pair one user's edits with the other's token.
   const inTurn = takeTurns();
 
-  async function enter(
-    { userId, token }: StoredSession,
-    me?: Me
-  ): Promise<void> {
+  async function enter(stored: StoredSession, me?: Me): Promise<void> {
+    const { userId, token } = stored;
     const account: Account = await openAccount({
       api: createApi({
         ...connection,
         token,
-        onSignedOut: () => void inTurn(() => expire(account)),
+        onSignedOut: (why) => void inTurn(() => hearOfEnd(account, why)),
       }),
       clock,
+      me,
       shelf: userShelf(disk, userId),
+      photos: services.photoFolderOf(userId),
       storeReceipt: () => services.billing.getEntitlement(),
       onRefusal: (refusal) =>
         showToast({
@@ -72,9 +79,8 @@ export async function openSession(
         }),
       onStorageFault: showStorageFault,
     });
-    if (me) await account.cache.put('me', me);
     preferences.follow(account);
-    state.setState({ user: { userId, account } });
+    state.setState({ user: { ...stored, account } });
   }
 
   /** With `forgetCache`, edits and drafts wait for the same user to sign in here again. */
@@ -85,6 +91,7 @@ export async function openSession(
     account.close();
     // It may name this user's flows, or act on them.
     clearToast();
+    preferences.reset();
     state.setState({ user: null });
     const steps = [
       sessions.clear(),
@@ -95,19 +102,29 @@ export async function openSession(
     await Promise.all(steps.map((step) => step.catch(showStorageFault)));
   }
 
-  async function expire(account: Account): Promise<void> {
+  async function hearOfEnd(
+    account: Account,
+    why: 'expired' | 'deleted'
+  ): Promise<void> {
     // A late 401 for an earlier session must not end this one.
     if (state.getState().user?.account !== account) return;
-    await leave(account, account.forgetCache);
-    showFailure(new Refusal('signed_out'));
+    if (why === 'deleted') {
+      await leave(account, account.forgetAll);
+      showToast({ kind: 'done', message: i18n.t('settings.deleted') });
+    } else {
+      await leave(account, account.forgetCache);
+      showFailure(new Refusal('signed_out'));
+    }
   }
 
   async function signOut(): Promise<void> {
-    const account = state.getState().user?.account;
-    if (!account) return;
-    // Offline the server is not told. Its session then expires, with the token erased.
-    account.api.signOut().catch(() => {});
-    await leave(account, account.forgetCache);
+    const { user } = state.getState();
+    if (!user) return;
+    await Promise.all([
+      ended.add(user.token),
+      leave(user.account, user.account.forgetCache),
+    ]);
+    void ended.tellServer();
   }
 
   async function signIn({ token, ...me }: SignedIn): Promise<void> {
@@ -123,13 +140,20 @@ export async function openSession(
     await inTurn(async () => {
       if (!account || state.getState().user?.account !== account)
         throw new Refusal('signed_out');
-      await account.api.deleteAccount();
-      await leave(account, account.forgetAll);
+      await account.api.deleteAccount().catch((error: unknown) => {
+        // If only the reply was lost, asking again brings the news.
+        if (error instanceof NoAnswer) account.refetch('me');
+        throw error;
+      });
+      await hearOfEnd(account, 'deleted');
     });
   }
 
   const stored = await sessions.read().catch(showStorageFault);
   if (stored) await enter(stored);
+  else preferences.reset();
+  const stopTelling = onResume(() => void ended.tellServer());
+  void ended.tellServer();
 
   return {
     state,
@@ -139,5 +163,10 @@ export async function openSession(
     signIn: (signedIn) => inTurn(() => signIn(signedIn)),
     signOut: () => inTurn(signOut),
     deleteAccount,
+    close() {
+      stopStoringErrors();
+      stopTelling();
+      state.getState().user?.account.close();
+    },
   };
 }

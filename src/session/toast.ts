@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
 import { explainFailure } from '@/i18n/explain';
+import { reportError } from '@/services/reportError';
 
 export interface Toast {
   kind: 'done' | 'problem' | 'offline' | 'share';
@@ -28,10 +29,16 @@ export function hideToast(toast: Toast): void {
   if (toastStore.getState().toast === toast) clearToast();
 }
 
+export function hideToastOfKind(kind: Toast['kind']): void {
+  if (toastStore.getState().toast?.kind === kind) clearToast();
+}
+
 export function showFailure(error: unknown): void {
+  reportError(error, 'an action');
   showToast({ kind: 'problem', message: explainFailure(error) });
 }
 
-export function showStorageFault(): void {
+export function showStorageFault(error: unknown): void {
+  reportError(error, 'using the disk');
   showToast({ kind: 'problem', message: i18n.t('problems.storage') });
 }

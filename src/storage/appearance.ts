@@ -1,7 +1,12 @@
-import type { Settings } from '@/rules/schemas/account';
+import type * as z from 'zod';
+import { settingsSchema } from '@/rules/schemas/account';
+import { format } from './format';
 import type { Shelf } from './shelf';
 
-export type Appearance = Pick<Settings, 'language' | 'theme'>;
+const appearanceSchema = settingsSchema.pick({ language: true, theme: true });
+const FORMAT = format(appearanceSchema);
+
+export type Appearance = z.output<typeof appearanceSchema>;
 
 export const SYSTEM_APPEARANCE: Appearance = {
   language: 'system',
@@ -13,12 +18,12 @@ export const SYSTEM_APPEARANCE: Appearance = {
  * for pushes words its notifications by it without opening the account.
  */
 export async function readAppearance(shelf: Shelf): Promise<Appearance> {
-  return (await shelf.read<Appearance>('appearance')) ?? SYSTEM_APPEARANCE;
+  return (await shelf.read('appearance', FORMAT)) ?? SYSTEM_APPEARANCE;
 }
 
 export function writeAppearance(
   shelf: Shelf,
   appearance: Appearance
 ): Promise<void> {
-  return shelf.write('appearance', appearance);
+  return shelf.write('appearance', appearance, FORMAT);
 }

@@ -1,49 +1,71 @@
-import {
-  focusManager,
-  onlineManager,
-  replaceEqualDeep,
-} from '@tanstack/react-query';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
-import type { FlowDraft } from '@/rules/flows/edits';
 import type { Refusal } from '@/rules/refusals';
-import type { Billing } from '@/services/types';
+import type { Me } from '@/rules/schemas/account';
+import { unsentPhotosIn } from '@/rules/unsentPhotos';
+import type { Billing, PhotoFolder } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';
-import { TOPICS, type AccountData, type Topic } from './accountData';
-import { createActions, type Actions } from './actions';
-import { applyEdits } from './applyEdits';
-import { openCache, type Cache } from './cache';
+import { reportError } from '@/services/reportError';
+import { openCache, type Load } from './cache';
 import type { Clock } from './clock';
 import { deliver } from './deliver';
-import { openDrafts, type Drafts } from './drafts';
-import { draftOf, type Edit } from './edit';
-import { openQueue, type Queue } from './queue';
+import { openAllDrafts, type AllDrafts } from './drafts';
+import { openEditList, type StorageOptions } from './editList';
+import { subjectOf } from './edits';
+import { createOutbox, type Outbox } from './outbox';
+import { createQueryClient, onResume } from './queryClient';
+import { createQueue } from './queue';
+import { createShown } from './shown';
+import type { Edit, LaneName } from './topic';
+import {
+  byTopic,
+  TOPIC_NAMES,
+  topicNamed,
+  type AccountData,
+  type Actions,
+  type TopicName,
+} from './topics';
+import { needsPremium } from './verdicts';
 
 interface AccountOptions {
   api: Api;
   clock: Clock;
   /** The user's own. Another user of this phone sees and sends nothing on it. */
   shelf: Shelf;
+  photos: PhotoFolder;
+  /** As a sign-in has just given it. */
+  me?: Me;
   storeReceipt: Billing['getEntitlement'];
   onRefusal: (refusal: Refusal) => void;
   onStorageFault: (error: unknown) => void;
+  /** How often a fetch that got no answer is tried again at once. */
+  retries?: number;
 }
 
 /** One signed-in user's data on this phone. It knows nothing of React. */
 export interface Account {
   api: Api;
   clock: Clock;
-  cache: Cache;
-  queue: Queue;
-  /** What screens show: the cache, with the waiting edits applied on top. */
+  /** What screens show: the server's data, with the waiting edits applied on top. */
   shown: StoreApi<AccountData>;
+  /** Until a topic is known, `shown` holds only a stand-in for it. */
+  loads: StoreApi<Record<TopicName, Load>>;
   actions: Actions;
-  noteDrafts: Drafts<string>;
-  flowDrafts: Drafts<FlowDraft>;
+  outbox: Outbox;
+  drafts: AllDrafts;
+  /** Picked photos, until they are uploaded. */
+  photos: PhotoFolder;
+  /** For what screens ask only online, such as a flow's recipients. */
+  queries: QueryClient;
   /** Starts talking to the server. Opening reads only the disk. */
   connect: () => void;
+  /** Sends what waits. Resolves when the lane is empty or has to wait. */
+  send: (lane?: LaneName) => Promise<void>;
   /** Sends what waits and fetches the topics anew. Rejects if a fetch fails. */
-  refresh: (topics?: readonly Topic[]) => Promise<void>;
+  refresh: (topics?: readonly TopicName[]) => Promise<void>;
+  /** Fetches one topic anew, in the background. */
+  refetch: (topic: TopicName) => void;
   close: () => void;
   /** Takes the user's cached data off the disk. Edits and drafts stay. */
   forgetCache: () => Promise<void>;
@@ -52,90 +74,109 @@ export interface Account {
 }
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
-  const { api, clock, shelf, onRefusal, onStorageFault } = options;
-
-  const cache = await openCache({ api, shelf, onStorageFault });
-  const noteDrafts = await openDrafts<string>(
+  const { api, clock, shelf, photos, storeReceipt, onStorageFault } = options;
+  const unreadable = new Set<string>();
+  const storage: StorageOptions = {
     shelf,
-    'note-drafts/',
-    onStorageFault
-  );
-  const flowDrafts = await openDrafts<FlowDraft>(
-    shelf,
-    'flow-drafts/',
-    onStorageFault
-  );
-
-  async function onRefused(edit: Edit, refusal: Refusal): Promise<void> {
-    if (edit.kind === 'progress' && edit.change.note) {
-      await noteDrafts.rescue(edit.change.pose_id, edit.change.note);
-    }
-    if (edit.kind === 'createFlow' || edit.kind === 'changeFlow') {
-      const draft = draftOf(waitingEdits(), edit.flow.id);
-      if (draft) await flowDrafts.rescue(edit.flow.id, draft);
-    }
-    onRefusal(refusal);
-    // The phone allowed it, so what it knows of the plan or the flow is out of date.
-    TOPICS.forEach(cache.refetch);
-  }
-
-  const queue = await openQueue({
-    shelf,
-    deliver: (edit) => deliver(edit, api, cache, options.storeReceipt),
-    onRefused,
     onStorageFault,
+    onUnreadable(name, error) {
+      unreadable.add(name);
+      reportError(error, 'reading an edit or a draft');
+    },
+  };
+
+  const cache = await openCache(options);
+  if (options.me) await cache.put('me', options.me);
+  const drafts = await openAllDrafts(storage);
+  const list = await openEditList(storage);
+  const shown = createShown(cache, list);
+  const queue = createQueue({
+    list,
+    deliver: (edit) =>
+      deliver(edit, {
+        api,
+        cache,
+        storeReceipt,
+        forgetRefused,
+        tier: shown.getState().me.entitlement.tier,
+        upload: async (key) =>
+          (await api.uploadPhoto(await photos.formOf(key))).key,
+      }),
+    onRefused(refusal) {
+      options.onRefusal(refusal);
+      // The phone allowed it, so what it knows of the plan or the flow is out of date.
+      TOPIC_NAMES.forEach(cache.refetch);
+    },
   });
+  const outbox = createOutbox({ ...storage, list, queue, unreadable });
 
-  function waitingEdits(): Edit[] {
-    return queue.state.getState().waiting.map(({ edit }) => edit);
+  function forgetRefused(id: string): void {
+    for (const { name, edit, refusal } of list.entries.getState())
+      if (refusal && subjectOf(edit) === id) void list.remove(name);
   }
 
-  function current(): AccountData {
-    return applyEdits(cache.data(), waitingEdits());
+  async function send(lane?: LaneName): Promise<void> {
+    await Promise.all([queue.flush(lane), shelf.retryWrites()]);
   }
 
-  const shown = createStore(current);
-  // Unchanged rows keep their identity, so a tap re-renders only what it changed.
-  const show = (): void =>
-    shown.setState(replaceEqualDeep(shown.getState(), current()), true);
-  cache.onChange(show);
-  queue.state.subscribe(show);
-
-  // Being back online or in front cuts short a wait of up to a minute.
-  function resume(isBack: boolean): void {
-    if (isBack) void queue.flush();
+  function add(edit: Edit): void {
+    list.add(edit);
+    void send();
   }
+
+  function retryWhatNeededPremium(): void {
+    if (!shown.getState().me.entitlement.premium) return;
+    for (const row of outbox.state.getState().notSaved)
+      if (row.reason !== 'unreadable' && needsPremium(row.reason))
+        outbox.retry(row);
+  }
+
+  // Only at launch, when no Undo can bring a photo's draft back.
+  if (unreadable.size === 0) {
+    const kept = Object.values(drafts).map(({ state }) => state.getState());
+    const inUse = unsentPhotosIn([list.entries.getState(), kept]);
+    await photos.keepOnly(inUse).catch(onStorageFault);
+  }
+
   const stops: (() => void)[] = [];
   let closed = false;
 
   return {
     api,
     clock,
-    cache,
-    queue,
     shown,
-    noteDrafts,
-    flowDrafts,
-    actions: createActions(queue.add, shown.getState, clock),
+    loads: cache.loads,
+    outbox,
+    drafts,
+    photos,
+    queries: createQueryClient(),
+    actions: byTopic((name) =>
+      topicNamed(name).actions({
+        add,
+        clock,
+        drafts,
+        shown: () => shown.getState()[name],
+      })
+    ) as Actions,
+    send,
+    refetch: cache.refetch,
     connect() {
       if (closed) return;
       stops.push(
-        onlineManager.subscribe(resume),
-        focusManager.subscribe(resume)
+        // It cuts short a wait of up to a minute.
+        onResume(() => void send()),
+        shown.subscribe(({ me }, before) => {
+          if (me.entitlement !== before.me.entitlement)
+            retryWhatNeededPremium();
+        })
       );
       cache.keepFresh();
-      void queue.flush();
+      retryWhatNeededPremium();
+      void send();
     },
-    async refresh(topics = TOPICS) {
-      await queue.flush();
-      await Promise.all(
-        topics.map((topic) =>
-          cache.client.refetchQueries(
-            { queryKey: [topic], type: 'active' },
-            { throwOnError: true }
-          )
-        )
-      );
+    async refresh(topics = TOPIC_NAMES) {
+      await send();
+      await Promise.all(topics.map(cache.fetch));
     },
     close() {
       closed = true;
@@ -144,6 +185,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       cache.close();
     },
     forgetCache: cache.forget,
-    forgetAll: shelf.destroy,
+    async forgetAll() {
+      await Promise.all([shelf.destroy(), photos.keepOnly([])]);
+    },
   };
 }

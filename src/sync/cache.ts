@@ -1,10 +1,13 @@
-import { QueryObserver, type QueryClient } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { reportError } from '@/services/reportError';
 import type { Api } from '@/api/client';
 import type { Shelf } from '@/storage/shelf';
-import { NO_DATA, TOPICS, type AccountData, type Topic } from './accountData';
+import { keepIdentity } from './identity';
 import { createQueryClient } from './queryClient';
+import { byTopic, TOPIC_NAMES, topicNamed, type TopicName } from './topics';
 
-const CACHE_FOLDER = 'cache/';
+const FOLDER = 'cache/';
 
 const REFRESH_MS = 5 * 60_000;
 const REFRESH_AFTER_FAILURE_MS = 20_000;
@@ -13,28 +16,37 @@ interface CacheOptions {
   api: Api;
   shelf: Shelf;
   onStorageFault: (error: unknown) => void;
+  /** How often a fetch that got no answer is tried again at once. */
+  retries?: number;
 }
 
-interface TopicQuery {
-  queryKey: [Topic];
-  queryFn: () => Promise<unknown>;
+/** How far the phone is with one topic. */
+export interface Load {
+  /** The phone has the topic, however old. */
+  isKnown: boolean;
+  /** It has come from the server since the app was opened. */
+  isFresh: boolean;
+  isFetching: boolean;
+  /** Why the last fetch failed, or null. */
+  error: unknown;
 }
 
 /** The server's state as last heard, kept on disk with no expiry. */
 export interface Cache {
-  client: QueryClient;
-  queryOf: (topic: Topic) => TopicQuery;
-  data: () => AccountData;
+  get: (topic: TopicName) => unknown;
+  loads: StoreApi<Record<TopicName, Load>>;
   /** Puts in a whole topic. Resolves once it is on disk. */
-  put: <T extends Topic>(topic: T, data: AccountData[T]) => Promise<void>;
+  put: (topic: TopicName, data: unknown) => Promise<void>;
   /** Merges in the answer to a request just sent. Resolves once that is on disk. */
-  update: <T extends Topic, Answer>(
-    topic: T,
+  update: <Answer>(
+    topic: TopicName,
     request: Promise<Answer>,
-    merge: (data: AccountData[T], answer: Answer) => AccountData[T]
+    merge: (data: unknown, answer: Answer) => unknown
   ) => Promise<void>;
-  /** Fetches the topic anew, in the background. */
-  refetch: (topic: Topic) => void;
+  /** Fetches the topic anew. Rejects if that fails. */
+  fetch: (topic: TopicName) => Promise<void>;
+  /** The same in the background, where a failure shows only in `loads`. */
+  refetch: (topic: TopicName) => void;
   onChange: (listener: () => void) => void;
   /** Fetches each topic now, and again on reconnecting or returning to the app. */
   keepFresh: () => void;
@@ -47,88 +59,79 @@ export async function openCache({
   api,
   shelf,
   onStorageFault,
+  retries,
 }: CacheOptions): Promise<Cache> {
-  const client = createQueryClient();
-  const stops: (() => void)[] = [];
+  const client = createQueryClient(retries);
+  client.setQueryDefaults([], { structuralSharing: keepIdentity });
+  const onDisk = new Map<
+    TopicName,
+    { data: unknown; written?: Promise<void> }
+  >();
+  const listeners = [(): void => TOPIC_NAMES.forEach(persist)];
 
-  function get<T extends Topic>(topic: T): AccountData[T] {
-    return client.getQueryData<AccountData[T]>([topic]) ?? NO_DATA[topic];
+  function get(topic: TopicName): unknown {
+    return client.getQueryData([topic]) ?? topicNamed(topic).empty;
   }
 
-  const fetchers: { [T in Topic]: () => Promise<AccountData[T]> } = {
-    me: () => api.me(),
-    flows: async () => (await api.flows()).flows,
-    inbox: async () => (await api.inbox()).shares,
-    async progress() {
-      const { progress } = await api.progress();
-      return Object.fromEntries(progress.map((row) => [row.pose_id, row]));
-    },
-    async catalog() {
-      const known = get('catalog');
-      const { poses, cursor } = await api.poses(known.cursor);
-      const changed = Object.fromEntries(poses.map((pose) => [pose.id, pose]));
-      return { poses: { ...known.poses, ...changed }, cursor };
-    },
-  };
-
-  function queryOf(topic: Topic): TopicQuery {
-    return { queryKey: [topic], queryFn: fetchers[topic] };
+  function loadOf(topic: TopicName): Load {
+    const state = client.getQueryState([topic]);
+    return {
+      isKnown: state?.data !== undefined,
+      isFresh: Boolean(state?.dataUpdatedAt),
+      isFetching: state?.fetchStatus === 'fetching',
+      error: state?.error ?? null,
+    };
   }
 
-  const onDisk = new Map<Topic, { data: unknown; written?: Promise<void> }>();
-
-  async function restore(topic: Topic): Promise<void> {
-    const data = await shelf.read(CACHE_FOLDER + topic).catch(onStorageFault);
-    client.setQueryData([topic], data);
+  /** An unreadable topic counts as not loaded, and so is fetched whole. */
+  async function restore(topic: TopicName): Promise<void> {
+    const data = await shelf
+      .read(FOLDER + topic, topicNamed(topic).format)
+      .catch((error: unknown) => reportError(error, 'reading the cache'));
+    client.setQueryData([topic], data, { updatedAt: 0 });
     onDisk.set(topic, { data });
   }
 
   // A refetch that changes nothing keeps the same object, and so writes nothing.
-  function persist(topic: Topic): void {
+  function persist(topic: TopicName): void {
     const data = client.getQueryData([topic]);
     if (data === onDisk.get(topic)?.data) return;
     const written = shelf
-      .write(CACHE_FOLDER + topic, data)
+      .write(FOLDER + topic, data, topicNamed(topic).format)
       .catch(onStorageFault);
     onDisk.set(topic, { data, written });
   }
 
-  function onChange(listener: () => void): void {
-    const stop = client.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success')
-        listener();
-    });
-    stops.push(stop);
+  function fetch(topic: TopicName, throwOnError: boolean): Promise<void> {
+    const filter = { queryKey: [topic], type: 'active' } as const;
+    return client.refetchQueries(filter, { throwOnError });
   }
 
-  function refetch(topic: Topic): void {
-    void client.refetchQueries({ queryKey: [topic], type: 'active' });
-  }
-
-  async function put<T extends Topic>(
-    topic: T,
-    data: AccountData[T]
-  ): Promise<void> {
+  async function put(topic: TopicName, data: unknown): Promise<void> {
     client.setQueryData([topic], data);
     await onDisk.get(topic)?.written;
   }
 
-  await Promise.all(TOPICS.map(restore));
-  onChange(() => TOPICS.forEach(persist));
+  await Promise.all(TOPIC_NAMES.map(restore));
+  const loads = createStore(() => byTopic(loadOf));
+  const stops = [
+    client.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated') return;
+      // The data goes first, so that no screen takes a topic's stand-in for loaded.
+      if (event.action.type === 'success')
+        for (const listener of listeners) listener();
+      const topic: TopicName = event.query.queryKey[0];
+      loads.setState({ [topic]: loadOf(topic) });
+    }),
+  ];
 
   return {
-    client,
-    queryOf,
-    refetch,
-    onChange,
+    get,
+    loads,
     put,
-    data: () => ({
-      me: get('me'),
-      catalog: get('catalog'),
-      progress: get('progress'),
-      flows: get('flows'),
-      inbox: get('inbox'),
-    }),
+    fetch: (topic) => fetch(topic, true),
+    refetch: (topic) => void fetch(topic, false),
+    onChange: (listener) => listeners.push(listener),
     async update(topic, request, merge) {
       const queryKey = [topic];
       const before = get(topic);
@@ -145,12 +148,15 @@ export async function openCache({
       // One row must not pass for the whole of a topic that has yet to load.
       if (client.getQueryData(queryKey))
         await put(topic, merge(get(topic), answer));
-      if (overtaken || owesFetch) refetch(topic);
+      if (overtaken || owesFetch) void fetch(topic, false);
     },
     keepFresh() {
-      for (const topic of TOPICS) {
+      client.mount();
+      stops.push(() => client.unmount());
+      for (const topic of TOPIC_NAMES) {
         const observer = new QueryObserver(client, {
-          ...queryOf(topic),
+          queryKey: [topic],
+          queryFn: () => topicNamed(topic).fetch(api, get(topic)),
           refetchInterval: ({ state }) =>
             state.status === 'error' ? REFRESH_AFTER_FAILURE_MS : REFRESH_MS,
         });
@@ -158,11 +164,12 @@ export async function openCache({
       }
     },
     close() {
-      for (const stop of stops) stop();
+      for (const stop of stops.splice(0)) stop();
       void client.cancelQueries();
+      loads.setState(
+        byTopic((topic) => ({ ...loadOf(topic), isFetching: false }))
+      );
     },
-    async forget() {
-      for (const topic of TOPICS) await shelf.remove(CACHE_FOLDER + topic);
-    },
+    forget: () => shelf.removeFolder(FOLDER),
   };
 }

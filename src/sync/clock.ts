@@ -1,4 +1,8 @@
+import * as z from 'zod';
+import { format } from '@/storage/format';
 import type { Shelf } from '@/storage/shelf';
+
+const FORMAT = format(z.number());
 
 /** A slower answer says little about when the server read its clock. */
 const TRUSTED_ROUND_TRIP_MS = 5000;
@@ -17,7 +21,7 @@ export async function openClock(
   onStorageFault: (error: unknown) => void,
   phoneTime: () => number = Date.now
 ): Promise<Clock> {
-  let stored = await shelf.read<number>('clock-offset').catch(onStorageFault);
+  let stored = await shelf.read('clock-offset', FORMAT).catch(onStorageFault);
   let offset = stored ?? 0;
   const now = (): number => phoneTime() + offset;
 
@@ -35,7 +39,7 @@ export async function openClock(
       offset = heard;
       if (Math.abs(offset - (stored ?? 0)) < WORTH_STORING_MS) return;
       stored = offset;
-      shelf.write('clock-offset', offset).catch(onStorageFault);
+      shelf.write('clock-offset', offset, FORMAT).catch(onStorageFault);
     },
   };
 }

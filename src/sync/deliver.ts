@@ -1,94 +1,55 @@
-import type { Api } from '@/api/client';
-import { pickFlowFields } from '@/rules/flows/edits';
-import type { Flow } from '@/rules/schemas/flow';
+import type { Tier } from '@/rules/schemas/account';
+import { reportError } from '@/services/reportError';
 import type { Billing } from '@/services/types';
-import { withFlow, without, withSeen } from './accountData';
 import type { Cache } from './cache';
-import type { Edit } from './edit';
-import { isFinal, isGone, needsPremium } from './verdicts';
+import { kindOf } from './edits';
+import type { Edit, SendTools } from './topic';
+import { isFinal, needsPremium } from './verdicts';
+
+interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
+  cache: Cache;
+  tier: Tier;
+  storeReceipt: Billing['getEntitlement'];
+}
 
 /**
- * Sends one edit and stores the server's answer. Sending it twice is harmless.
+ * Sends one edit and stores the server's answer.
  *
- * Only a phone tells the server of a renewal. So an edit is refused for want of
- * Premium only once the server has seen the store's latest receipt.
+ * The store may have renewed Premium while the phone was offline. So an edit is
+ * refused for want of it only once the server has seen the store's latest receipt.
  */
 export async function deliver(
   edit: Edit,
-  api: Api,
-  cache: Cache,
-  storeReceipt: Billing['getEntitlement']
-): Promise<void> {
+  { cache, tier, storeReceipt, ...tools }: DeliveryOptions
+): Promise<Edit | void> {
+  const { topic, rules } = kindOf(edit);
+  const send = (): Promise<Edit | void> =>
+    rules.send(edit, {
+      ...tools,
+      keep: (request, merge) => cache.update(topic, request, merge),
+    });
+
+  async function wasRenewed(): Promise<boolean> {
+    try {
+      const proof = await storeReceipt();
+      if (!proof) return false;
+      const { premium } = await tools.api.reportReceipt(proof.receipt);
+      cache.refetch('me');
+      return premium;
+    } catch (error) {
+      // The edit is kept, and a store that fails must not hold up those behind it.
+      reportError(error, 'reporting a renewal');
+      return false;
+    }
+  }
+
   try {
-    await send(edit, api, cache);
+    return await send();
   } catch (error) {
     // If this account never subscribed, the phone's receipt is someone else's.
-    const subscribed = cache.data().me.entitlement.tier !== 'free';
-    if (!needsPremium(error) || !subscribed) throw error;
-    // A store that keeps failing must not hold up the edits behind this one.
-    const proof = await storeReceipt().catch(() => null);
-    if (!proof) throw error;
-
-    const renewal: Edit = { kind: 'receipt', receipt: proof.receipt };
-    await send(renewal, api, cache).catch(passOver(isFinal));
-    await send(edit, api, cache);
+    const mayBeRenewed =
+      isFinal(error) && needsPremium(error.code) && tier !== 'free';
+    if (mayBeRenewed && (await wasRenewed())) return send();
+    throw error;
   }
-}
-
-function send(edit: Edit, api: Api, cache: Cache): Promise<void> {
-  const storeFlow = (request: Promise<Flow>): Promise<void> =>
-    cache.update('flows', request, withFlow);
-
-  switch (edit.kind) {
-    case 'progress':
-      return cache.update(
-        'progress',
-        api.changeProgress(edit.change),
-        (rows, row) => ({ ...rows, [row.pose_id]: row })
-      );
-    case 'profile':
-      return cache.update('me', api.changeProfile(edit.change), (_, me) => me);
-    case 'createFlow':
-      return storeFlow(api.createFlow(edit.flow));
-    case 'changeFlow': {
-      const { id, items, updated_at } = edit.flow;
-      const onlyItems = edit.fields.every((field) => field === 'items');
-      if (onlyItems)
-        return storeFlow(api.replaceFlowItems(id, { items, updated_at }));
-      const fields = pickFlowFields(edit.flow, edit.fields);
-      return storeFlow(api.changeFlow(id, { ...fields, updated_at }));
-    }
-    case 'deleteFlow':
-      return cache.update(
-        'flows',
-        api.deleteFlow(edit.flowId).catch(passOver(isGone)),
-        (flows) => without(flows, edit.flowId)
-      );
-    case 'copyShare':
-      return storeFlow(api.copyShare(edit.shareId, edit.flow.id));
-    case 'seeShares':
-      return cache.update('inbox', api.markSeen(edit.shareIds), (inbox) =>
-        withSeen(inbox, edit.shareIds)
-      );
-    case 'leaveShare':
-      return cache.update(
-        'inbox',
-        api.endShare(edit.shareId).catch(passOver(isGone)),
-        (inbox) => without(inbox, edit.shareId)
-      );
-    case 'receipt':
-      return cache.update(
-        'me',
-        api.reportReceipt(edit.receipt),
-        (me, entitlement) => ({ ...me, entitlement })
-      );
-  }
-}
-
-function passOver(
-  isExpected: (error: unknown) => boolean
-): (error: unknown) => void {
-  return (error) => {
-    if (!isExpected(error)) throw error;
-  };
 }

@@ -1,39 +1,57 @@
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { flowDraftSchema, type FlowDraft } from '@/rules/flows/edits';
+import { format, type Format } from '@/storage/format';
 import { readFolder } from '@/storage/readFolder';
-import type { Shelf } from '@/storage/shelf';
+import type { StorageOptions } from './editList';
+import { FLOW_DRAFT_UPGRADES } from './flowUpgrades';
 
-/** Writing that only this phone has: it was refused, or has not been saved yet. */
+/** Half-done work of one kind. Only this phone has it. */
 export interface Drafts<Draft> {
-  /** By the id of the pose or flow. */
+  /** By the id of what each is for. */
   state: StoreApi<Record<string, Draft>>;
+  /** Resolves once it is on disk. */
   keep: (id: string, draft: Draft) => Promise<void>;
-  /** Keeps refused writing, unless there is a draft: that was written since. */
-  rescue: (id: string, draft: Draft) => Promise<void>;
   discard: (id: string) => void;
 }
 
-export async function openDrafts<Draft>(
-  shelf: Shelf,
+export interface AllDrafts {
+  flows: Drafts<FlowDraft>;
+  /** Notes that cannot be saved as they are, by pose. */
+  notes: Drafts<string>;
+  /** What was typed in a sheet, which a stray swipe closes. */
+  fields: Drafts<string>;
+}
+
+export async function openAllDrafts(
+  storage: StorageOptions
+): Promise<AllDrafts> {
+  const text = format(z.string());
+  const flow = format(flowDraftSchema, FLOW_DRAFT_UPGRADES);
+  return {
+    flows: await openDrafts('flow-drafts/', flow, storage),
+    notes: await openDrafts('note-drafts/', text, storage),
+    fields: await openDrafts('field-drafts/', text, storage),
+  };
+}
+
+async function openDrafts<Draft>(
   folder: string,
-  onStorageFault: (error: unknown) => void
+  draftFormat: Format<Draft>,
+  { shelf, onStorageFault, onUnreadable }: StorageOptions
 ): Promise<Drafts<Draft>> {
-  const stored = await readFolder<Draft>(shelf, folder, onStorageFault);
+  const stored = await readFolder(shelf, folder, draftFormat, onUnreadable);
   const state = createStore<Record<string, Draft>>(() =>
     Object.fromEntries(
       [...stored].map(([name, draft]) => [name.slice(folder.length), draft])
     )
   );
 
-  async function keep(id: string, draft: Draft): Promise<void> {
-    state.setState({ [id]: draft });
-    await shelf.write(folder + id, draft).catch(onStorageFault);
-  }
-
   return {
     state,
-    keep,
-    async rescue(id, draft) {
-      if (state.getState()[id] === undefined) await keep(id, draft);
+    async keep(id, draft) {
+      state.setState({ [id]: draft });
+      await shelf.write(folder + id, draft, draftFormat).catch(onStorageFault);
     },
     discard(id) {
       const { [id]: discarded, ...others } = state.getState();

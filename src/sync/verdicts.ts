@@ -1,4 +1,4 @@
-import { Refusal, REFUSAL_STATUS } from '@/rules/refusals';
+import { Refusal, REFUSAL_STATUS, type RefusalCode } from '@/rules/refusals';
 
 /** Being signed out or too fast passes, as do the server's own faults. */
 export function isFinal(error: unknown): error is Refusal {
@@ -7,13 +7,14 @@ export function isFinal(error: unknown): error is Refusal {
   return status < 500 && status !== 401 && status !== 429;
 }
 
-export function needsPremium(error: unknown): boolean {
-  return error instanceof Refusal && REFUSAL_STATUS[error.code] === 403;
+export function needsPremium(code: RefusalCode): boolean {
+  return REFUSAL_STATUS[code] === 403;
 }
 
-export function isGone(error: unknown): boolean {
-  return (
+/** For a request's `catch`, where it is no failure that the flow or share is gone. */
+export function passOverGone(error: unknown): void {
+  const isGone =
     error instanceof Refusal &&
-    (error.code === 'flow_gone' || error.code === 'share_gone')
-  );
+    (error.code === 'flow_gone' || error.code === 'share_gone');
+  if (!isGone) throw error;
 }

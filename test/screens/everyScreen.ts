@@ -33,6 +33,7 @@ const SCREENS = {
   '/subscription': () => t('subscription.manageHint'),
   '/language': () => 'Polski',
   '/blocked': () => t('blocked.empty'),
+  '/not-saved': () => t('notSaved.title'),
   '/safety': () => t('safety.intro'),
 };
 

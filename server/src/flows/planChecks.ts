@@ -6,7 +6,7 @@ import {
 } from '@/rules/plans';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
-import type { FlowItem } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { Difficulty } from '@/rules/schemas/pose';
 import type { Caller } from '../auth/sessions';
 import { query, type Database } from '../database/query';

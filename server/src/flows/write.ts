@@ -1,7 +1,8 @@
 import type { ClientBase, Pool } from 'pg';
 import { parseMusicLink } from '@/rules/music';
 import { Refusal } from '@/rules/refusals';
-import type { FlowChange, FlowItem, NewFlow } from '@/rules/schemas/flow';
+import type { FlowChange, NewFlow } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { Caller } from '../auth/sessions';
 import type { JsonRow } from '../database/json';
 import { editStamp, setIfNewer, stamped } from '../database/lastWriteWins';

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import type { PoseFilter } from '@/hooks/catalog/usePoseFilter';
 import { useTier } from '@/hooks/useShown';
 import { canSeeProgress } from '@/rules/plans';
@@ -23,6 +23,7 @@ export function PoseFilters({
   onChange,
 }: PoseFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const { whenAllowed } = usePaywall();
   const hasFavorites = canSeeProgress(useTier());
 
   return (

@@ -18,7 +18,7 @@ import type { ItemActions } from '@/hooks/editor/useFlowItems';
 import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { vibrateFor } from '@/motion/haptics';
 import { LIMITS } from '@/rules/limits';
-import { cueSchema, type FlowItem } from '@/rules/schemas/flow';
+import { cueSchema, type FlowItem } from '@/rules/schemas/flowItem';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { TextDialog } from '../TextDialog';

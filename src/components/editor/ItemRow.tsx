@@ -6,7 +6,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import type { ItemActions } from '@/hooks/editor/useFlowItems';
 import { useIsLocked, usePose, usePoseName } from '@/hooks/poses/usePoses';
-import type { FlowItem } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import { Icon } from '../Icon';
 import { GripVertical, Lock, Trash } from '../icons';
 import { PoseThumb } from '../poses/PoseThumb';

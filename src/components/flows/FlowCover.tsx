@@ -16,7 +16,7 @@ export function FlowCover({ flow }: { flow: FlowContent }): ReactElement {
   const thumbKeys = useShown(
     useShallow(({ catalog }) =>
       flow.items
-        .map((item) => catalog.poses[item.pose_id])
+        .map((item) => catalog.poses[item.pose_id ?? ''])
         .flatMap((pose) => (pose?.published ? pose.thumb_key : []))
         .slice(0, POSES_SHOWN)
     )

@@ -9,10 +9,10 @@ import { Button } from '../Button';
 import { FilePenLine } from '../icons';
 import { Notice } from '../Notice';
 
-/** Flows that only this phone holds: the server refused them, or the app was killed mid-edit. */
+/** Flows that only this phone holds: their editor was left without saving. */
 export function FlowDrafts(): ReactNode {
   const { t } = useTranslation();
-  const { flowDrafts } = useAccount();
+  const flowDrafts = useAccount().drafts.flows;
   const drafts = useStore(flowDrafts.state);
 
   return Object.entries(drafts).map(([id, draft]) => (

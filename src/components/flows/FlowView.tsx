@@ -38,7 +38,11 @@ export function FlowView({
         data={flow.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <PoseRow poseId={item.pose_id} number={index + 1} detail={item.cue} />
+          <PoseRow
+            poseId={item.pose_id ?? ''}
+            number={index + 1}
+            detail={item.cue}
+          />
         )}
         refreshControl={refreshControl}
         ListHeaderComponent={

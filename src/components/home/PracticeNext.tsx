@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useAccount } from '@/context/AccountContext';
+import { useNow } from '@/hooks/useNow';
 import { useOpenPose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -24,7 +24,7 @@ const CARD_WIDTH = 160;
 /** The rule gives newcomers nothing, so they get the first poses of the catalog instead. */
 export function PracticeNext(): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useAccount();
+  const now = useNow();
   const poses = usePoses();
   const tier = useTier();
   const progress = useShown((data) => data.progress);
@@ -49,7 +49,7 @@ export function PracticeNext(): ReactNode {
           <SuggestionCard
             key={suggestion.pose.id}
             pose={suggestion.pose}
-            reason={reasonFor(suggestion, clock.now(), t)}
+            reason={reasonFor(suggestion, now, t)}
           />
         ))}
       </ScrollView>

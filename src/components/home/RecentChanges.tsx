@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccount } from '@/context/AccountContext';
+import { useNow } from '@/hooks/useNow';
 import { usePoses } from '@/hooks/poses/usePoses';
 import { useShown } from '@/hooks/useShown';
 import { formatAgo } from '@/i18n/format';
@@ -13,7 +13,7 @@ import { Text } from '../Text';
 
 export function RecentChanges(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAccount();
+  const now = useNow();
   const changes = recentChanges(
     usePoses(),
     useShown((data) => data.progress)
@@ -23,7 +23,7 @@ export function RecentChanges(): ReactElement {
     <Section title={t('home.recent')}>
       <View>
         {changes.map(({ pose, status, changedAt }) => {
-          const ago = formatAgo(changedAt, clock.now());
+          const ago = formatAgo(changedAt, now);
           return (
             <PoseRow
               key={pose.id}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPaywall } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { Button } from '../Button';
 import { Crown } from '../icons';
 import { Notice } from '../Notice';
@@ -11,6 +11,7 @@ export function UpgradeCard({
   tier: 'free' | 'lapsed';
 }): ReactElement {
   const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
   return (
     <Notice
       icon={Crown}

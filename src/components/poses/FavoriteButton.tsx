@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { usePoseName } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { canTrackProgress } from '@/rules/plans';
@@ -20,6 +20,7 @@ export function FavoriteButton({
   framed?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { whenAllowed } = usePaywall();
   const { actions } = useAccount();
   const name = usePoseName(pose);
   const favorite = useShown(
@@ -27,7 +28,7 @@ export function FavoriteButton({
   );
   const allowed = canTrackProgress(useTier());
   const toggle = (): void =>
-    actions.changeProgress(pose.id, { is_favorite: !favorite });
+    actions.progress.change(pose.id, { is_favorite: !favorite });
 
   return (
     <Pressable

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPaywall, whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useNote } from '@/hooks/poses/useNote';
 import { useTier } from '@/hooks/useShown';
 import { LIMITS } from '@/rules/limits';
@@ -14,6 +14,7 @@ import { TextButton } from '../TextButton';
 
 export function NoteEditor({ poseId }: { poseId: string }): ReactElement {
   const { t } = useTranslation();
+  const { openPaywall, whenAllowed } = usePaywall();
   const note = useNote(poseId);
   const allowed = canTrackProgress(useTier());
 
@@ -34,9 +35,8 @@ export function NoteEditor({ poseId }: { poseId: string }): ReactElement {
           value={note.text}
           limit={LIMITS.note}
           error={note.error}
-          onFocus={note.focus}
           onChangeText={note.type}
-          onBlur={note.blur}
+          onBlur={note.state === 'typing' ? note.save : undefined}
         />
       ) : (
         <Section title={t('pose.note')} locked>
@@ -59,7 +59,7 @@ export function NoteEditor({ poseId }: { poseId: string }): ReactElement {
             <TextButton
               label={t('drafts.saveAgain')}
               onPress={() =>
-                whenAllowed(allowed, { lock: 'progress' }, note.saveDraft)
+                whenAllowed(allowed, { lock: 'progress' }, note.save)
               }
             />
           )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useStatus } from '@/hooks/poses/usePoses';
 import { useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -22,6 +22,7 @@ const AROUND_WORDS = 124;
 
 export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
   const { t } = useTranslation();
+  const { whenAllowed } = usePaywall();
   const { actions } = useAccount();
   const current = useStatus(poseId);
   const allowed = canTrackProgress(useTier());
@@ -35,7 +36,7 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
 
   function choose(status: Status | null): void {
     if (status === current) return;
-    actions.changeProgress(poseId, { status });
+    actions.progress.change(poseId, { status });
     setJustMastered(status === 'mastered');
     if (status === 'mastered') vibrateFor.poseMastered();
     else vibrateFor.statusChanged();

@@ -2,11 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/SessionContext';
-import { showToast } from '@/session/toast';
 import { useLinks } from '@/hooks/useLinks';
 import { whenOnline } from '@/hooks/useOnline';
-import { useWaitingEditCount } from '@/hooks/shell/useWaitingEdits';
+import { useOutbox } from '@/hooks/shell/useOutbox';
 import { explainFailure } from '@/i18n/explain';
+import { NoAnswer } from '@/rules/refusals';
+import { unsyncedCount } from '@/sync/outbox';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { DangerDialog } from '../DangerDialog';
@@ -20,7 +21,7 @@ import { TextButton } from '../TextButton';
 export function LeaveRows(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const count = useWaitingEditCount();
+  const count = useOutbox(unsyncedCount);
   const [asking, setAsking] = useState<'signOut' | 'delete'>();
   const signOut = (): void => void session.signOut();
   const close = (): void => setAsking(undefined);
@@ -65,14 +66,13 @@ function DeleteAccountDialog({
   const { openSubscriptions } = useLinks();
   const deletion = useMutation({
     mutationFn: useSession().deleteAccount,
-    onSuccess: () =>
-      showToast({ kind: 'done', message: t('settings.deleted') }),
   });
 
   return (
     <Dialog
       title={t('settings.deleteTitle')}
       body={t('settings.deleteBody')}
+      busy={deletion.isPending}
       onClose={onClose}
     >
       <Text variant="strong">{t('settings.deleteBilling')}</Text>
@@ -82,7 +82,9 @@ function DeleteAccountDialog({
       />
       {deletion.error && (
         <Announcement role="alert" variant="small" tone="danger">
-          {explainFailure(deletion.error)}
+          {deletion.error instanceof NoAnswer
+            ? t('settings.deleteUnknown')
+            : explainFailure(deletion.error)}
         </Announcement>
       )}
       <Button

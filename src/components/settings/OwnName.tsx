@@ -32,7 +32,7 @@ export function OwnName({ detail }: { detail: string }): ReactElement {
           initialText={name}
           schema={displayNameSchema}
           limit={LIMITS.displayName}
-          onSave={(display_name) => actions.changeSettings({ display_name })}
+          onSave={(display_name) => actions.me.changeSettings({ display_name })}
           onClose={() => setEditing(false)}
         />
       )}

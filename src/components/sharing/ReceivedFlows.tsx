@@ -7,6 +7,7 @@ import { EmptyState } from '../EmptyState';
 import { FlowCard } from '../flows/FlowCard';
 import { Users } from '../icons';
 import { List } from '../List';
+import { LeftOutShares } from './LeftOutShares';
 
 export function ReceivedFlows(): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function ReceivedFlows(): ReactElement {
         />
       )}
       refreshControl={usePullToRefresh()}
+      ListFooterComponent={LeftOutShares}
       ListEmptyComponent={
         <EmptyState
           icon={Users}

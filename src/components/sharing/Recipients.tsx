@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '@/context/AccountContext';
+import { useNow } from '@/hooks/useNow';
 import type { Sharing } from '@/hooks/sharing/useSharing';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
@@ -18,7 +18,7 @@ export function Recipients({
   sharing: Sharing;
 }): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAccount();
+  const now = useNow();
   const [revoking, setRevoking] = useState<SentShare>();
   if (!current.data) return <NotLoaded query={current} skeleton="rows" />;
   const { shares } = current.data;
@@ -38,7 +38,7 @@ export function Recipients({
           key={share.id}
           name={share.recipient_email}
           detail={t('share.when', {
-            ago: formatAgo(share.created_at, clock.now()),
+            ago: formatAgo(share.created_at, now),
           })}
         >
           <TextButton

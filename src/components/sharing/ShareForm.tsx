@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { useKeptText } from '@/hooks/sharing/useKeptText';
+import { useFieldDraft } from '@/hooks/useFieldDraft';
 import type { ShareResult, Sharing } from '@/hooks/sharing/useSharing';
 import { readAddresses } from '@/rules/sharing/addresses';
 import { Button } from '../Button';
@@ -18,7 +18,7 @@ export function ShareForm({
   sharing: Sharing;
 }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useKeptText(`addresses-${flowId}`);
+  const [text, setText] = useFieldDraft(`addresses-${flowId}`);
   const [results, setResults] = useState<ShareResult[]>();
 
   const taken = [
@@ -39,7 +39,7 @@ export function ShareForm({
       const failed = outcome
         .filter(({ failure }) => failure)
         .map(({ address }) => address);
-      setText((typed) => (typed === text ? failed.join(', ') : typed));
+      setText(failed.join(', '));
     });
   }
 
@@ -51,7 +51,11 @@ export function ShareForm({
         label={t('share.addresses')}
         placeholder={t('share.addresses')}
         value={text}
-        onChangeText={setText}
+        readOnly={busy}
+        onChangeText={(typed) => {
+          setText(typed);
+          setResults(undefined);
+        }}
         error={
           results?.length === 0 && text === ''
             ? t('refusals.invalid_email')

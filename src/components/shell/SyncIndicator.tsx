@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
-import { useStalledEditCount } from '@/hooks/shell/useWaitingEdits';
+import { useOutbox } from '@/hooks/shell/useOutbox';
 import { Announcement } from '../Announcement';
 import { Icon } from '../Icon';
 import { CloudUpload, WifiOff } from '../icons';
@@ -11,7 +11,7 @@ import { CloudUpload, WifiOff } from '../icons';
 export function SyncIndicator(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const count = useStalledEditCount();
+  const count = useOutbox(({ stalled }) => stalled.length);
   if (online && count === 0) return null;
 
   const offlineText =

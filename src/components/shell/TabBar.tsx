@@ -7,7 +7,9 @@ import { useUnreadCount } from '@/hooks/sharing/useInbox';
 import { useIsCramped } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Bell, House, LayoutGrid, ListOrdered, Settings } from '../icons';
+import { TapShield } from '../TapShield';
 import { Text } from '../Text';
+import { NotSavedBanner } from './NotSavedBanner';
 import { SyncIndicator } from './SyncIndicator';
 
 export const TABS = [
@@ -33,6 +35,7 @@ export function TabBar({
 
   return (
     <View>
+      <NotSavedBanner />
       <SyncIndicator />
       <View
         role="tablist"
@@ -82,6 +85,7 @@ export function TabBar({
           );
         })}
       </View>
+      <TapShield />
     </View>
   );
 }

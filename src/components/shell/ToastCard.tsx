@@ -10,6 +10,7 @@ import { MOTION_MS } from '@/motion/durations';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { BellRing, CircleAlert, CircleCheck, WifiOff, X } from '../icons';
+import { TapShield } from '../TapShield';
 import { Text } from '../Text';
 import { TextColumn } from '../TextColumn';
 
@@ -76,6 +77,7 @@ export function ToastCard(): ReactNode {
           onPress={() => hideToast(toast)}
         />
       </View>
+      <TapShield />
     </Animated.View>
   );
 }

@@ -2,7 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
-import { hideToast, toastStore } from '@/session/toast';
+import { useOnline } from '@/hooks/useOnline';
+import { hideToast, hideToastOfKind, toastStore } from '@/session/toast';
 import { ToastCard } from './ToastCard';
 
 const GLANCE_MS = 3000;
@@ -11,6 +12,11 @@ const READ_MS = 7000;
 /** Shows each toast above the screens, reads it out, and takes it away. */
 export function ToastHost(): ReactNode {
   const { toast, serial } = useStore(toastStore);
+  const online = useOnline();
+
+  useEffect(() => {
+    if (online) hideToastOfKind('offline');
+  }, [online]);
 
   useEffect(() => {
     if (!toast) return undefined;

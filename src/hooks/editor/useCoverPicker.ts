@@ -7,7 +7,6 @@ import { i18n } from '@/i18n';
 import { explainFailure } from '@/i18n/explain';
 import { Refusal } from '@/rules/refusals';
 import type { CoverPick, PhotoSource } from '@/services/types';
-import { whenOnline } from '../useOnline';
 
 export interface CoverPicker {
   pick: (source: PhotoSource) => void;
@@ -33,7 +32,7 @@ export function useCoverPicker({
   onUploaded,
 }: CoverPickerOptions): CoverPicker {
   const { photos } = useServices();
-  const { api } = useAccount();
+  const folder = useAccount().photos;
   const [denied, setDenied] = useState<PhotoSource>();
 
   const { mutate: upload, isPending } = useMutation({
@@ -41,9 +40,7 @@ export function useCoverPicker({
       const pick = await picking.catch(() =>
         Promise.reject(new Refusal('invalid_image'))
       );
-      return pick.outcome === 'picked'
-        ? (await api.uploadCover(pick.form)).key
-        : null;
+      return pick.outcome === 'picked' ? folder.add(pick.uri) : null;
     },
     onSuccess: (key) => key !== null && onUploaded(key),
     onError: (error) =>
@@ -67,7 +64,7 @@ export function useCoverPicker({
 
   return {
     pick(source) {
-      if (!isPending) whenOnline(() => upload(open(source)));
+      if (!isPending) upload(open(source));
     },
     busy: isPending,
     denied,

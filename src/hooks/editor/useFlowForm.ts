@@ -5,10 +5,15 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useAccount } from '@/context/AccountContext';
-import { applyDraft, changedFlowFields } from '@/rules/flows/edits';
-import { flowContentSchema, type FlowContent } from '@/rules/schemas/flow';
+import {
+  applyDraft,
+  BLANK_FLOW,
+  changedFlowFields,
+  draftOf,
+} from '@/rules/flows/edits';
+import { checkedContentSchema, type FlowContent } from '@/rules/schemas/flow';
 import { goBack } from '@/navigation/routes';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import {
   newFlowItem,
   useFlow,
@@ -16,20 +21,11 @@ import {
   useWithRoomForFlow,
 } from '../flows/useFlows';
 
-const BLANK: FlowContent = {
-  title: '',
-  type: 'training',
-  description: '',
-  cover_key: null,
-  music_url: null,
-  items: [],
-};
-
 export type FlowForm = UseFormReturn<FlowContent>;
 
 // The schema also takes items with no cue at all, which the form never holds.
 const resolver = zodResolver(
-  flowContentSchema as z.ZodType<FlowContent, FlowContent>
+  checkedContentSchema as z.ZodType<FlowContent, FlowContent>
 );
 
 interface FlowEditing {
@@ -48,7 +44,9 @@ export function useFlowForm(
   id: string,
   firstPoseId: string | undefined
 ): FlowEditing {
-  const { actions, flowDrafts } = useAccount();
+  const { whenAllowed } = usePaywall();
+  const { actions, drafts } = useAccount();
+  const flowDrafts = drafts.flows;
   const flow = useFlow(id);
   const editable = useIsEditable(id);
   const withRoomForFlow = useWithRoomForFlow();
@@ -56,12 +54,12 @@ export function useFlowForm(
   // Fixed at opening, so that a sync never changes the form.
   const [opened] = useState(flow);
   const [draft] = useState(() => flowDrafts.state.getState()[id]);
-  const saved = opened ?? BLANK;
+  const saved = opened ?? BLANK_FLOW;
   const [start] = useState(() => {
-    if (draft) return applyDraft(opened, draft);
+    if (draft) return opened ? applyDraft(opened, draft) : draft;
     return (
       opened ?? {
-        ...BLANK,
+        ...BLANK_FLOW,
         items: firstPoseId ? [newFlowItem(firstPoseId)] : [],
       }
     );
@@ -86,7 +84,7 @@ export function useFlowForm(
         const changed = changedFlowFields(saved, values);
         setDiffers(changed.length > 0);
         if (changed.length > 0)
-          void flowDrafts.keep(id, { ...values, changed });
+          void flowDrafts.keep(id, draftOf(saved, values));
         else flowDrafts.discard(id);
       },
     });
@@ -114,7 +112,7 @@ export function useFlowForm(
     if (finished.current) return;
     if (flow) {
       whenAllowed(editable, { lock: 'editing' }, () => {
-        actions.changeFlow(opened ?? flow, content);
+        actions.flows.change(opened ?? flow, content);
         finish(() => router.dismissTo(`/flow/${id}`));
       });
       return;
@@ -122,7 +120,7 @@ export function useFlowForm(
     withRoomForFlow(() => {
       // Never `id` itself: it may be a deleted flow's, and that stays deleted.
       const newId = randomUUID();
-      actions.createFlow(newId, content);
+      actions.flows.create(newId, content);
       finish(() => router.replace(`/flow/${newId}`));
     });
   }
@@ -134,10 +132,7 @@ export function useFlowForm(
     hasUnsavedChanges: differs && !exit,
     keepDraft() {
       const values = form.getValues();
-      return flowDrafts.keep(id, {
-        ...values,
-        changed: changedFlowFields(saved, values),
-      });
+      return flowDrafts.keep(id, draftOf(saved, values));
     },
     save,
     discard: () => finish(goBack),

@@ -5,7 +5,7 @@ import { hideToast, showFailure, showToast, type Toast } from '@/session/toast';
 import { i18n } from '@/i18n';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
-import type { FlowItem } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { FlowForm } from './useFlowForm';
 import { newFlowItem } from '../flows/useFlows';
 

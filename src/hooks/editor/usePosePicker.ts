@@ -5,7 +5,7 @@ import { showFailure } from '@/session/toast';
 import { canUsePose } from '@/rules/plans';
 import { Refusal } from '@/rules/refusals';
 import type { Pose } from '@/rules/schemas/pose';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useTier } from '../useShown';
 
 interface PosePicker {
@@ -15,6 +15,7 @@ interface PosePicker {
 }
 
 export function usePosePicker(room: number): PosePicker {
+  const { whenAllowed } = usePaywall();
   const tier = useTier();
   // A store, so that `toggle` keeps its identity and untouched cards do not re-render.
   const [store] = useState(() =>
@@ -34,7 +35,7 @@ export function usePosePicker(room: number): PosePicker {
         else showFailure(new Refusal('too_many_items'));
       });
     },
-    [store, tier, room]
+    [store, tier, room, whenAllowed]
   );
 
   return { picked: useStore(store).picked, toggle };

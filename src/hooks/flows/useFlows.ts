@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useAccount } from '@/context/AccountContext';
 import { canAddFlow, canEditFlow } from '@/rules/plans';
-import type { Flow, FlowItem } from '@/rules/schemas/flow';
-import { whenAllowed } from '@/navigation/paywall';
+import type { Flow } from '@/rules/schemas/flow';
+import { BLANK_ITEM, type FlowItem } from '@/rules/schemas/flowItem';
+import { usePaywall } from '@/navigation/paywall';
 import { useShown } from '../useShown';
 
 export function useFlow(id: string): Flow | undefined {
@@ -17,6 +18,7 @@ export function useIsEditable(flowId: string): boolean {
 
 /** Runs an action that adds a flow, by way of the Paywall when the plan has no room for it. */
 export function useWithRoomForFlow(): (action: () => void) => void {
+  const { whenAllowed } = usePaywall();
   const { shown } = useAccount();
   return (action) => {
     const { me, flows } = shown.getState();
@@ -29,5 +31,5 @@ export function useWithRoomForFlow(): (action: () => void) => void {
 }
 
 export function newFlowItem(poseId: string): FlowItem {
-  return { id: randomUUID(), pose_id: poseId, cue: null };
+  return { ...BLANK_ITEM, id: randomUUID(), pose_id: poseId };
 }

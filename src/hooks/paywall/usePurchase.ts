@@ -3,13 +3,14 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
 import type { Plan } from '@/rules/schemas/account';
 import type { Offer, StoreReceipt } from '@/services/types';
+import type { Edit } from '@/sync/topic';
+import { useOutbox } from '../shell/useOutbox';
 import { whenOnline } from '../useOnline';
 
 interface Purchase {
@@ -22,19 +23,17 @@ interface Purchase {
   unconfirmed: boolean;
 }
 
+const isPurchase = ({ kind }: Edit): boolean => kind === 'receipt';
+
 export function usePurchase(): Purchase {
   const { billing } = useServices();
-  const { actions, queue, shown } = useAccount();
+  const { actions, outbox, send, shown } = useAccount();
   const offers = useQuery({
     queryKey: ['offers'],
     queryFn: () => billing.getOffers(),
     networkMode: 'offlineFirst',
   });
-  const unconfirmed = useStore(
-    queue.state,
-    ({ waiting, failures }) =>
-      failures > 0 && waiting.some(({ edit }) => edit.kind === 'receipt')
-  );
+  const unconfirmed = useOutbox(({ stalled }) => stalled.some(isPurchase));
 
   function say(problem: 'failed' | 'restoreFailed' | 'nothingToRestore'): void {
     showToast({ kind: 'problem', message: i18n.t(`paywall.${problem}`) });
@@ -42,8 +41,8 @@ export function usePurchase(): Purchase {
 
   async function report(proof: StoreReceipt | null): Promise<void> {
     if (!proof) return;
-    actions.reportReceipt(proof.receipt);
-    await queue.flush();
+    actions.me.reportPurchase(proof.receipt);
+    await send('receipts');
   }
 
   const buying = useMutation({
@@ -56,7 +55,7 @@ export function usePurchase(): Purchase {
       const proof = await billing.restore();
       await report(proof);
       const hasExpired =
-        queue.state.getState().waiting.length === 0 &&
+        !outbox.state.getState().waiting.some(isPurchase) &&
         !shown.getState().me.entitlement.premium;
       if (!proof || hasExpired) say('nothingToRestore');
     },

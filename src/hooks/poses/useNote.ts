@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
@@ -11,78 +11,65 @@ const AUTOSAVE_MS = 1000;
 
 interface Note {
   text: string;
-  /** `draft` is text that only this phone holds: it was refused, or is too long. */
+  /** `draft` is text that only this phone holds: it is too long, or the app was killed mid-word. */
   state: 'untouched' | 'typing' | 'saved' | 'draft';
   error: string | undefined;
-  focus: () => void;
   type: (text: string) => void;
-  blur: () => void;
-  saveDraft: () => void;
+  save: () => void;
   discardDraft: () => void;
 }
 
-/** A pose's note. It saves a second after the last key, and on leaving or backgrounding. */
+/**
+ * A pose's note. Each key goes into a draft, which no sync changes. The draft is
+ * saved a second after the last key, and on leaving or backgrounding.
+ */
 export function useNote(poseId: string): Note {
-  const { actions, noteDrafts } = useAccount();
+  const { actions, drafts } = useAccount();
   const stored = useShown(({ progress }) => progress[poseId]?.note ?? '');
-  const draft = useStore(noteDrafts.state, (drafts) => drafts[poseId]);
-  // Held while the field has focus, so that a sync never changes text under the fingers.
-  const [held, setHeld] = useState<string>();
-  const [state, setState] = useState<Note['state']>('untouched');
-  const unsaved = useRef<string>(undefined);
-  const text = held ?? draft ?? stored;
+  const draft = useStore(drafts.notes.state, (notes) => notes[poseId]);
+  const [isTyping, setTyping] = useState(false);
+  const [lastSaved, setLastSaved] = useState<string>();
+  const text = draft ?? stored;
 
   const save = useCallback(() => {
-    const typed = unsaved.current;
-    if (typed === undefined) return;
-    unsaved.current = undefined;
-
-    const note = noteSchema.safeParse(typed);
-    if (note.success) {
-      actions.changeProgress(poseId, { note: note.data });
-      noteDrafts.discard(poseId);
-      setState('saved');
-    } else {
-      void noteDrafts.keep(poseId, typed);
-    }
-  }, [actions, noteDrafts, poseId]);
+    setTyping(false);
+    const note = noteSchema.safeParse(drafts.notes.state.getState()[poseId]);
+    if (!note.success) return;
+    actions.progress.change(poseId, { note: note.data });
+    drafts.notes.discard(poseId);
+    setLastSaved(note.data);
+  }, [actions, drafts, poseId]);
 
   useEffect(() => {
+    if (!isTyping) return undefined;
     const timer = setTimeout(save, AUTOSAVE_MS);
     return () => clearTimeout(timer);
-  }, [held, save]);
+  }, [isTyping, draft, save]);
 
   useEffect(() => {
+    if (!isTyping) return undefined;
     const listener = AppState.addEventListener('change', save);
     return () => {
       listener.remove();
       save();
     };
-  }, [save]);
+  }, [isTyping, save]);
+
+  function stateOf(): Note['state'] {
+    if (isTyping) return 'typing';
+    if (draft !== undefined) return 'draft';
+    return lastSaved === stored ? 'saved' : 'untouched';
+  }
 
   return {
     text,
-    state: draft === undefined ? state : 'draft',
+    state: stateOf(),
     error: explainField(noteSchema.safeParse(text).error?.issues[0]),
-    focus: () => setHeld(text),
     type(typed) {
-      unsaved.current = typed;
-      setHeld(typed);
-      setState('typing');
+      void drafts.notes.keep(poseId, typed);
+      setTyping(true);
     },
-    blur() {
-      save();
-      setHeld(undefined);
-    },
-    saveDraft() {
-      unsaved.current = text;
-      save();
-    },
-    discardDraft() {
-      unsaved.current = undefined;
-      setHeld(undefined);
-      setState('untouched');
-      discardWithUndo(noteDrafts, poseId, text);
-    },
+    save,
+    discardDraft: () => discardWithUndo(drafts.notes, poseId, text),
   };
 }

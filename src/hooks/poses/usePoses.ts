@@ -7,7 +7,7 @@ import { inCatalogOrder, poseName } from '@/rules/catalog';
 import { canUsePose } from '@/rules/plans';
 import type { Pose } from '@/rules/schemas/pose';
 import type { Status } from '@/rules/schemas/progress';
-import { whenAllowed } from '@/navigation/paywall';
+import { usePaywall } from '@/navigation/paywall';
 import { useLanguage } from '../useLanguage';
 import { useShown } from '../useShown';
 
@@ -18,7 +18,7 @@ export function usePoses(): Pose[] {
 }
 
 /** Undefined for a pose that is unknown or no longer published. */
-export function usePose(id: string | undefined): Pose | undefined {
+export function usePose(id: string | null | undefined): Pose | undefined {
   const pose = useShown(({ catalog }) => catalog.poses[id ?? '']);
   return pose?.published ? pose : undefined;
 }
@@ -43,19 +43,20 @@ export function useIsLocked(pose: Pose | undefined): boolean {
 
 /** A locked pose opens the Paywall, unless a lapsed member has a status or note on it to read. */
 export function useOpenPose(): (pose: Pose) => void {
-  const { shown, noteDrafts } = useAccount();
+  const { whenAllowed } = usePaywall();
+  const { shown, drafts } = useAccount();
   return useCallback(
     ({ id, difficulty }) => {
       const { me, progress } = shown.getState();
       const hasOwnData = Boolean(
         progress[id]?.status ||
         progress[id]?.note ||
-        noteDrafts.state.getState()[id]
+        drafts.notes.state.getState()[id]
       );
       const opens = hasOwnData || canUsePose(me.entitlement.tier, difficulty);
       Keyboard.dismiss();
       whenAllowed(opens, { pose: id }, () => router.navigate(`/pose/${id}`));
     },
-    [shown, noteDrafts]
+    [shown, drafts, whenAllowed]
   );
 }

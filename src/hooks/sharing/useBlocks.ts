@@ -8,7 +8,7 @@ import { useAccount } from '@/context/AccountContext';
 import { showFailure, showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
 import type { Block } from '@/rules/schemas/share';
-import { without } from '@/sync/accountData';
+import { without } from '@/sync/rows';
 import { whenOnline } from '../useOnline';
 
 const queryKey = ['blocks'];
@@ -41,12 +41,12 @@ export function useBlocks(): {
 
 /** Reports a share to staff and blocks its sender. */
 export function useReportShare(): (shareId: string) => void {
-  const { api, cache } = useAccount();
+  const { api, refetch } = useAccount();
   return useMutation({
     mutationFn: api.reportShare,
     onSuccess() {
       showToast({ kind: 'done', message: i18n.t('shared.reported') });
-      cache.refetch('inbox');
+      refetch('inbox');
     },
     onError: showFailure,
   }).mutate;

@@ -14,7 +14,7 @@ function openShare(shareId: string): void {
 /** While signed in: registers this phone, shows a banner for each push, and follows taps. */
 export function usePushDelivery(): void {
   const { push } = useServices();
-  const { api, cache } = useAccount();
+  const { api, refetch } = useAccount();
   const { on } = usePushSetting();
 
   const { data: registered } = useQuery({
@@ -31,7 +31,7 @@ export function usePushDelivery(): void {
   useEffect(() => {
     if (!on || !registered) return undefined;
     return push.onReceive(({ share_id, sender_name, flow_title }) => {
-      cache.refetch('inbox');
+      refetch('inbox');
       showToast({
         kind: 'share',
         message: i18n.t('push.title', { name: sender_name }),
@@ -42,7 +42,7 @@ export function usePushDelivery(): void {
         },
       });
     });
-  }, [push, cache, on, registered]);
+  }, [push, refetch, on, registered]);
 
   // A tap made while signed out is heard here too, once the user has signed in.
   useEffect(() => push.onOpen(openShare), [push]);

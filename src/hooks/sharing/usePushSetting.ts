@@ -40,7 +40,7 @@ export function usePushSetting(): PushSetting {
     permission,
     on: wanted && permission === 'granted',
     turn(on) {
-      if (on !== wanted) actions.changeSettings({ push_enabled: on });
+      if (on !== wanted) actions.me.changeSettings({ push_enabled: on });
       if (on) ask();
     },
   };

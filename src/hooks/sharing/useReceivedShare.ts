@@ -14,7 +14,7 @@ interface OpenedShare {
 export function useReceivedShare(id: string): OpenedShare {
   const { actions, refresh } = useAccount();
   const share = useShown(({ inbox }) =>
-    inbox.find((received) => received.id === id)
+    inbox.shares.find((received) => received.id === id)
   );
   const check = useQuery({
     queryKey: ['share-check', id],
@@ -25,7 +25,7 @@ export function useReceivedShare(id: string): OpenedShare {
 
   const unread = share?.seen_at === null;
   useEffect(() => {
-    if (unread) actions.seeShares([id]);
+    if (unread) actions.inbox.see([id]);
   }, [actions, id, unread]);
 
   return { share, check };

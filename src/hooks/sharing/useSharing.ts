@@ -5,10 +5,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
-import { showFailure } from '@/session/toast';
+import { showFailure, showToast } from '@/session/toast';
 import { readAddresses } from '@/rules/sharing/addresses';
-import { Refusal } from '@/rules/refusals';
+import { NoAnswer, Refusal } from '@/rules/refusals';
 import type { FlowShares } from '@/rules/schemas/share';
+import { i18n } from '@/i18n';
+import { isSent } from '@/sync/outbox';
+import { useOutbox } from '../shell/useOutbox';
 import { whenOnline } from '../useOnline';
 
 /** What became of one address of a pasted list. */
@@ -22,28 +25,36 @@ export interface Sharing {
   current: UseQueryResult<FlowShares>;
   share: (text: string, onDone: (results: ShareResult[]) => void) => void;
   busy: boolean;
+  /** The flow has edits that cannot reach the server, so recipients would get an old version. */
+  isBehind: boolean;
   revoke: (shareId: string) => void;
 }
 
 export function useSharing(flowId: string): Sharing {
-  const { api, cache, queue } = useAccount();
+  const account = useAccount();
+  const { api } = account;
   const queries = useQueryClient();
   const queryKey = ['shares', flowId];
+  const isSynced = useOutbox((outbox) => isSent(outbox, flowId));
+  const isStalled = useOutbox(({ stalled }) => stalled.length > 0);
   const current = useQuery({
     queryKey,
-    // The flow itself may still be in the queue.
-    queryFn: () => queue.flush().then(() => api.flowShares(flowId)),
+    queryFn: () => api.flowShares(flowId),
+    // Until then the server may not know the flow, and would call it deleted.
+    enabled: isSynced,
   });
 
   function refetch(): void {
     void queries.refetchQueries({ queryKey });
-    cache.refetch('flows');
+    account.refetch('flows');
   }
 
   const sharing = useMutation({
     async mutationFn(text: string) {
       // Recipients must get the flow and the sender's name as they are now.
-      await queue.flush();
+      await account.send();
+      if (!isSent(account.outbox.state.getState(), flowId))
+        throw new NoAnswer('The flow has unsent edits');
       const results: ShareResult[] = [];
       for (const { text: typed, email } of readAddresses(text)) {
         // Once the connection has failed, the rest would each wait for a timeout.
@@ -60,6 +71,8 @@ export function useSharing(flowId: string): Sharing {
       }
       return results;
     },
+    onError: () =>
+      showToast({ kind: 'problem', message: i18n.t('share.notSynced') }),
     onSettled: refetch,
   });
 
@@ -95,6 +108,7 @@ export function useSharing(flowId: string): Sharing {
     share: (text, onSuccess) =>
       whenOnline(() => sharing.mutate(text, { onSuccess })),
     busy: sharing.isPending,
+    isBehind: !isSynced && isStalled,
     revoke: (shareId) => whenOnline(() => revoking.mutate(shareId)),
   };
 }

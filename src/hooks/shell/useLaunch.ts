@@ -25,10 +25,9 @@ export function useLaunch(): Session | undefined {
 
   useEffect(() => {
     if (!launch?.session) return undefined;
-    const { state } = launch.session;
     hide();
     // Android can unmount the app and keep its JavaScript running.
-    return () => state.getState().user?.account.close();
+    return launch.session.close;
   }, [launch]);
 
   if (launch?.fault) throw launch.fault;

@@ -16,7 +16,7 @@ export function usePicturesAhead(): void {
   const poses = usePoses();
   const tier = useTier();
   const flows = useShown((data) => data.flows);
-  const inbox = useShown((data) => data.inbox);
+  const inbox = useShown((data) => data.inbox.shares);
   const fetched = useRef(new Set<string>());
 
   useEffect(() => {

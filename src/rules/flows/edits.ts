@@ -1,22 +1,42 @@
+import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { flowContentSchema, type FlowContent } from '../schemas/flow';
+import { flowItemSchema } from '../schemas/flowItem';
 import { countCharacters, firstCharacters } from '../text';
+import { changesBetween, mergeItems } from './merge';
+
+export const flowFieldSchema = flowContentSchema.keyof();
 
 export type FlowField = keyof FlowContent;
 
-/** The whole flow, in case it is gone by the time the draft is opened. */
-export interface FlowDraft extends FlowContent {
-  changed: FlowField[];
-}
+/** It holds the whole flow, in case that is gone by the time the draft is opened. */
+export const flowDraftSchema = flowContentSchema.extend({
+  changed: z.array(flowFieldSchema),
+  /** The list that the draft's items started from. Without it, they replace the flow's. */
+  base_items: z.array(flowItemSchema).optional(),
+});
 
-const FLOW_FIELDS = flowContentSchema.keyof().options;
+export type FlowDraft = z.output<typeof flowDraftSchema>;
+
+export const BLANK_FLOW: FlowContent = {
+  title: '',
+  type: 'training',
+  description: '',
+  cover_key: null,
+  music_url: null,
+  music_title: null,
+  music_seconds: null,
+  items: [],
+};
 
 export function changedFlowFields(
   before: FlowContent,
   after: FlowContent
 ): FlowField[] {
-  return FLOW_FIELDS.filter(
-    (field) => comparable(before[field]) !== comparable(after[field])
+  return flowFieldSchema.options.filter((field) =>
+    field === 'items'
+      ? changesBetween(before.items, after.items).length > 0
+      : before[field] !== after[field]
   );
 }
 
@@ -27,12 +47,21 @@ export function pickFlowFields(
   return Object.fromEntries(fields.map((field) => [field, content[field]]));
 }
 
+/** What `content` changes in the flow, as a draft. */
+export function draftOf(flow: FlowContent, content: FlowContent): FlowDraft {
+  const changed = changedFlowFields(flow, content);
+  return { ...content, changed, base_items: flow.items };
+}
+
 /** The draft's changes on the flow as it is now, so that other changes made since stay. */
-export function applyDraft(
-  flow: FlowContent | undefined,
+export function applyDraft<Content extends FlowContent>(
+  flow: Content,
   draft: FlowDraft
-): FlowContent {
-  return flow ? { ...flow, ...pickFlowFields(draft, draft.changed) } : draft;
+): Content {
+  const changes = pickFlowFields(draft, draft.changed);
+  if (changes.items && draft.base_items)
+    changes.items = mergeItems(draft.base_items, draft.items, flow.items);
+  return { ...flow, ...changes };
 }
 
 /** Marks a title as a copy's. A long one is shortened, so that the mark fits the limit. */
@@ -42,9 +71,4 @@ export function titleOfCopy(
 ): string {
   const room = LIMITS.flowTitle - countCharacters(mark(''));
   return mark(firstCharacters(title, room).trimEnd());
-}
-
-/** The listed keys make items compare alike, whatever else the server adds to them. */
-function comparable(value: FlowContent[FlowField]): string {
-  return JSON.stringify(value, ['id', 'pose_id', 'cue']);
 }

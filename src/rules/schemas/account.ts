@@ -10,14 +10,14 @@ export const displayNameSchema = line(
   'name_too_long'
 ).refine((name) => name !== '', refuse('name_required'));
 
-const settings = z.object({
+export const settingsSchema = z.object({
   display_name: displayNameSchema,
   language: z.enum(['system', ...LANGUAGES]),
   theme: z.enum(THEMES),
   push_enabled: z.boolean(),
 });
 
-export const profileChangeSchema = settings
+export const profileChangeSchema = settingsSchema
   .partial()
   .extend({ updated_at: stamp.optional() });
 
@@ -25,7 +25,7 @@ export const receiptSchema = z.object({
   receipt: storableText.min(1).max(100_000),
 });
 
-export type Settings = z.output<typeof settings>;
+export type Settings = z.output<typeof settingsSchema>;
 export type ProfileChange = z.output<typeof profileChangeSchema>;
 
 export interface Profile extends Settings {

@@ -9,6 +9,9 @@ import { countCharacters, toSingleLine, withoutInvisibles } from '../text';
  */
 export const SERVER_TIME_HEADER = 'lyrid-time';
 
+/** Says "deleted" on the 401 for a token whose account is gone. */
+export const ACCOUNT_HEADER = 'lyrid-account';
+
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 function isStorable(text: string): boolean {
   return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
@@ -45,7 +48,21 @@ export function line(
   return z.string().overwrite(toSingleLine).pipe(paragraphs(limit, tooLong));
 }
 
+/** For text that can be taken away: an empty one is stored as null. */
+export function textOrNull(
+  text: z.ZodType<string, string>
+): z.ZodType<string | null, string | null> {
+  return text.nullable().transform((value) => value || null);
+}
+
+export function secondsUpTo(limit: number, outside: RefusalCode): z.ZodInt {
+  return z.int(refuse(outside)).min(1).max(limit);
+}
+
 export const id = z.guid().toLowerCase();
+
+/** A time as the API writes it. */
+export const time = z.iso.datetime({ precision: 3 });
 
 /** When an edit was made, as UTC with milliseconds. */
 export const stamp = z.iso

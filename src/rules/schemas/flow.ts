@@ -1,22 +1,50 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { parseMusicLink, type MusicKind } from '../music';
-import { id, line, paragraphs, refuse, stamp, storableText } from './fields';
+import { parseMusicLink } from '../music';
+import {
+  id,
+  line,
+  paragraphs,
+  refuse,
+  secondsUpTo,
+  stamp,
+  storableText,
+  textOrNull,
+  time,
+} from './fields';
+import {
+  checkedItemSchema,
+  flowItemSchema,
+  itemList,
+  sentItemSchema,
+} from './flowItem';
 
 export const FLOW_TYPES = ['training', 'warmup', 'routine'] as const;
 
-export const cueSchema = line(LIMITS.cue, 'cue_too_long');
-
-const item = z.object({
-  id,
-  pose_id: id,
-  cue: cueSchema.nullish().transform((cue) => cue || null),
+/** What a person writes in the Flow Editor. */
+export const flowContentSchema = z.object({
+  title: z.string(),
+  type: z.enum(FLOW_TYPES),
+  description: z.string(),
+  cover_key: z.string().nullable(),
+  music_url: z.string().nullable(),
+  music_title: z.string().nullable(),
+  music_seconds: z.number().nullable(),
+  /** In order. */
+  items: z.array(flowItemSchema),
 });
 
-const items = z
-  .array(item)
-  .max(LIMITS.flowItems, refuse('too_many_items'))
-  .refine((list) => new Set(list.map(({ id }) => id)).size === list.length);
+/** A flow as its recipients see it. */
+export const sharedFlowSchema = flowContentSchema.extend({
+  id,
+  music_kind: z.enum(['spotify', 'youtube']).nullable(),
+  created_at: time,
+  /** The newest of the flow's field stamps. */
+  updated_at: time,
+});
+
+/** A flow as its owner sees it. */
+export const flowSchema = sharedFlowSchema.extend({ share_count: z.int() });
 
 /** Whatever was pasted becomes a clean link. Nothing at all removes the link. */
 const musicUrl = z
@@ -26,45 +54,42 @@ const musicUrl = z
   .refine((text) => !text || parseMusicLink(text), refuse('invalid_music_link'))
   .transform((text) => parseMusicLink(text ?? '')?.url ?? null);
 
-/** What a person writes in the Flow Editor. */
-export const flowContentSchema = z.object({
+/** Content that can be saved. A draft's may be half written. */
+export const checkedContentSchema = flowContentSchema.extend({
   title: line(LIMITS.flowTitle, 'title_too_long').refine(
     (title) => title !== '',
     refuse('title_required')
   ),
-  type: z.enum(FLOW_TYPES),
   description: paragraphs(LIMITS.flowDescription, 'description_too_long'),
   cover_key: storableText.max(200).nullable(),
   music_url: musicUrl,
-  items,
+  music_title: textOrNull(line(LIMITS.musicTitle, 'music_title_too_long')),
+  music_seconds: secondsUpTo(
+    LIMITS.musicSeconds,
+    'invalid_music_length'
+  ).nullable(),
+  items: itemList(checkedItemSchema),
 });
 
-export const flowChangeSchema = flowContentSchema
+export const flowItemsSchema = z.object({
+  items: itemList(sentItemSchema),
+  /** The list that the edit started from. With it, the lists are merged. */
+  base_items: itemList(sentItemSchema).optional(),
+  updated_at: stamp,
+});
+
+export const flowChangeSchema = checkedContentSchema
+  .extend(flowItemsSchema.shape)
   .partial()
-  .extend({ updated_at: stamp });
+  .required({ updated_at: true });
 
 export const newFlowSchema = flowChangeSchema
+  .omit({ base_items: true })
   .required({ title: true, type: true })
   .extend({ id });
 
-export const flowItemsSchema = z.object({ items, updated_at: stamp });
-
-export type FlowItem = z.output<typeof item>;
 export type FlowContent = z.output<typeof flowContentSchema>;
+export type SharedFlow = z.output<typeof sharedFlowSchema>;
+export type Flow = z.output<typeof flowSchema>;
 export type FlowChange = z.output<typeof flowChangeSchema>;
 export type NewFlow = z.output<typeof newFlowSchema>;
-export type FlowItemsChange = z.output<typeof flowItemsSchema>;
-
-/** A flow as its recipients see it. Its items come in order. */
-export interface SharedFlow extends FlowContent {
-  id: string;
-  music_kind: MusicKind | null;
-  created_at: string;
-  /** The newest of the flow's field stamps. */
-  updated_at: string;
-}
-
-/** A flow as its owner sees it. */
-export interface Flow extends SharedFlow {
-  share_count: number;
-}

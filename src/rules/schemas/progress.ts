@@ -1,31 +1,32 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { id, paragraphs, stamp } from './fields';
+import { id, line, paragraphs, stamp, textOrNull, time } from './fields';
 
 export const STATUSES = ['learning', 'competent', 'mastered'] as const;
 
-export type Status = (typeof STATUSES)[number];
-
-export interface Progress {
-  pose_id: string;
-  status: Status | null;
-  is_favorite: boolean;
-  note: string;
-  status_changed_at: string | null;
+export const progressSchema = z.object({
+  pose_id: id,
+  status: z.enum(STATUSES).nullable(),
+  is_favorite: z.boolean(),
+  note: z.string(),
+  /** What the user calls the pose. */
+  own_name: z.string().nullable(),
+  status_changed_at: time.nullable(),
   /** The newest of the row's field stamps. */
-  updated_at: string;
-}
-
-export type ProgressByPose = Record<string, Progress>;
+  updated_at: time,
+});
 
 export const noteSchema = paragraphs(LIMITS.note, 'note_too_long');
 
-export const progressChangeSchema = z.object({
-  pose_id: id,
-  updated_at: stamp,
-  status: z.enum(STATUSES).nullable().optional(),
-  is_favorite: z.boolean().optional(),
-  note: noteSchema.optional(),
-});
+export const ownNameSchema = line(LIMITS.ownName, 'own_name_too_long');
 
+export const progressChangeSchema = progressSchema
+  .pick({ status: true, is_favorite: true })
+  .extend({ note: noteSchema, own_name: textOrNull(ownNameSchema) })
+  .partial()
+  .extend({ pose_id: id, updated_at: stamp });
+
+export type Status = (typeof STATUSES)[number];
+export type Progress = z.output<typeof progressSchema>;
+export type ProgressByPose = Record<string, Progress>;
 export type ProgressChange = z.output<typeof progressChangeSchema>;

@@ -33,6 +33,13 @@ export interface ReceivedShare {
   flow: SharedFlow;
 }
 
+export interface Inbox {
+  /** Newest first. */
+  shares: ReceivedShare[];
+  /** How many older shares did not fit. Absent when all did. */
+  left_out?: number;
+}
+
 export interface Block {
   id: string;
   sender_name: string;

@@ -25,35 +25,24 @@ const SOURCES = {
   },
 };
 
-/** React Native uploads a file from its description, where a browser takes a Blob. */
-export async function describeJpeg(uri: string): Promise<Blob> {
-  return { uri, name: 'cover.jpg', type: 'image/jpeg' } as unknown as Blob;
+async function toCover(photoUri: string | undefined): Promise<CoverPick> {
+  if (!photoUri) return { outcome: 'cancelled' };
+  return { outcome: 'picked', uri: await saveCover(photoUri) };
 }
 
-export function createPhotos(
-  toFormPart: (jpegUri: string) => Promise<Blob>
-): Photos {
-  async function toCover(photoUri: string | undefined): Promise<CoverPick> {
-    if (!photoUri) return { outcome: 'cancelled' };
-    const form = new FormData();
-    form.append('file', await toFormPart(await saveCover(photoUri)));
-    return { outcome: 'picked', form };
-  }
-
-  return {
-    async pickCover(source) {
-      const { ask, open } = SOURCES[source];
-      if (!(await ask()).granted) return { outcome: 'denied' };
-      const { assets } = await open(PICKER_OPTIONS);
-      return toCover(assets?.[0]?.uri);
-    },
-    async recoverCover() {
-      const pending = await Picker.getPendingResultAsync();
-      if (pending && 'code' in pending) throw new Error(pending.message);
-      return toCover(pending?.assets?.[0]?.uri);
-    },
-  };
-}
+export const photos: Photos = {
+  async pickCover(source) {
+    const { ask, open } = SOURCES[source];
+    if (!(await ask()).granted) return { outcome: 'denied' };
+    const { assets } = await open(PICKER_OPTIONS);
+    return toCover(assets?.[0]?.uri);
+  },
+  async recoverCover() {
+    const pending = await Picker.getPendingResultAsync();
+    if (pending && 'code' in pending) throw new Error(pending.message);
+    return toCover(pending?.assets?.[0]?.uri);
+  },
+};
 
 async function saveCover(photoUri: string): Promise<string> {
   const editor = ImageManipulator.manipulate(photoUri);

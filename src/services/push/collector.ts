@@ -1,8 +1,11 @@
+import * as z from 'zod';
 import type { SharePush } from '@/rules/schemas/device';
+import { format } from '@/storage/format';
 import type { Shelf } from '@/storage/shelf';
 import { takeTurns } from '@/storage/turns';
 
 const SHOWN = 'shown-pushes';
+const FORMAT = format(z.array(z.string()));
 const REMEMBERED_PUSHES = 500;
 
 export interface PushApi {
@@ -47,11 +50,15 @@ export function createCollector(
     push: SharePush,
     { show, signal }: Collection
   ): Promise<boolean> {
-    const earlier = (await shelf.read<string[]>(SHOWN)) ?? [];
+    const earlier = (await shelf.read(SHOWN, FORMAT)) ?? [];
     if (earlier.includes(push.id)) return true;
 
     // Noted first, so that being killed just after showing cannot repeat it.
-    await shelf.write(SHOWN, [...earlier, push.id].slice(-REMEMBERED_PUSHES));
+    await shelf.write(
+      SHOWN,
+      [...earlier, push.id].slice(-REMEMBERED_PUSHES),
+      FORMAT
+    );
     let shown = false;
     try {
       if (signal.aborted) return false;
@@ -59,7 +66,7 @@ export function createCollector(
       shown = true;
       return true;
     } finally {
-      if (!shown) await shelf.write(SHOWN, earlier);
+      if (!shown) await shelf.write(SHOWN, earlier, FORMAT);
     }
   }
 

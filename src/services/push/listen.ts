@@ -1,4 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import { reportError } from '../reportError';
 import type { Collector, ShowPush } from './collector';
 
 const FIRST_PAUSE_MS = 1000;
@@ -41,11 +42,11 @@ async function keepCollecting(
     // Being offline is ordinary here: the push waits on the server for the next try.
     const count = await collector
       .collect({ wait: true, show, signal })
-      .catch(() => null);
+      .catch((error: unknown) => reportError(error, 'collecting pushes'));
     const wasHeld = Date.now() - askedAt >= FIRST_PAUSE_MS;
 
     // A server that is stopping answers at once, with nothing.
-    if (count === null || (count === 0 && !wasHeld)) {
+    if (count === undefined || (count === 0 && !wasHeld)) {
       await pause(pauseMs, signal);
       pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
     } else {

@@ -1,11 +1,14 @@
 import { randomUUID } from 'expo-crypto';
+import * as z from 'zod';
 import type { SharePush } from '@/rules/schemas/device';
+import { format } from '@/storage/format';
 import type { Shelf } from '@/storage/shelf';
 import type { Push } from '../types';
 import { createCollector, type PushApi, type ShowPush } from './collector';
 import { listenInFront } from './listen';
 
 const TOKEN = 'push-token';
+const FORMAT = format(z.string());
 
 /** This install's end of the line to our server. It knows nothing of system notifications. */
 export interface Receiver {
@@ -34,11 +37,11 @@ export function createReceiver(
 
   return {
     async token() {
-      const stored = await shelf.read<string>(TOKEN);
+      const stored = await shelf.read(TOKEN, FORMAT);
       if (stored) return stored;
       // Two first calls at once must agree on it.
       const token = (newToken ??= randomUUID());
-      await shelf.write(TOKEN, token);
+      await shelf.write(TOKEN, token, FORMAT);
       return token;
     },
     onReceive(subscriber) {
@@ -54,7 +57,7 @@ export function createReceiver(
     },
     async check(show) {
       const { signal } = checking;
-      if (!(await shelf.read(TOKEN))) return 0;
+      if (!(await shelf.read(TOKEN, FORMAT))) return 0;
       return collector.collect({ wait: false, show, signal });
     },
     async forget() {

@@ -4,6 +4,7 @@ import {
   createMemoryDisk,
   createMemoryKeychain,
 } from '@/storage/__tests__/memoryDisk';
+import { createMemoryPhotos } from '@/sync/__tests__/memoryPhotos';
 import { loseRequest, pass, startNetwork } from '@/sync/__tests__/network';
 import { settled } from '@/sync/__tests__/phone';
 import { openSession } from '../session';
@@ -23,9 +24,11 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
   const network = await startNetwork(apiUrl);
   const disk = createMemoryDisk(stored.disk);
   const keychain = createMemoryKeychain(stored.keychain);
+  const photos = createMemoryPhotos();
   const services = {
     apiUrl: network.url,
     secrets: keychain,
+    photoFolderOf: () => photos,
     billing: { getEntitlement: async () => null },
     push: { unregister: async () => {} },
     pictures: { forgetAll: async () => {} },
@@ -39,7 +42,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
   const user = () => session.state.getState().user;
   onTestFinished(() => {
     stopListening();
-    user()?.account.close();
+    session.close();
     network.close();
   });
 
@@ -47,6 +50,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
     network,
     disk,
     keychain,
+    photos,
     toasts,
     get session() {
       return session;
@@ -71,7 +75,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
       await disk.idle();
     },
     async restart() {
-      user()?.account.close();
+      session.close();
       await disk.idle();
       session = await openSession(services, disk);
     },

@@ -45,7 +45,7 @@ test('a cold start offline after a month is signed in and premium, with all its 
 
 test('opening makes no request, even with an edit waiting', async () => {
   const { app } = await appInUse();
-  app.account.actions.changeProgress(pose, { is_favorite: true });
+  app.account.actions.progress.change(pose, { is_favorite: true });
   app.network.requests.length = 0;
   await app.restart();
 
@@ -57,7 +57,7 @@ test('opening makes no request, even with an edit waiting', async () => {
 
 test('the theme and closed cards are remembered, even when signed out', async () => {
   const { app } = await appInUse();
-  app.account.actions.changeSettings({ theme: 'dark' });
+  app.account.actions.me.changeSettings({ theme: 'dark' });
   app.session.preferences.dismiss('upgrade');
   await app.session.signOut();
   await app.restart();
@@ -70,7 +70,7 @@ test('the theme and closed cards are remembered, even when signed out', async ()
 test('a refused edit shows its message', async () => {
   const { user, app } = await appInUse();
   await api.setTier(user.id, 'lapsed');
-  app.account.actions.changeProgress(pose, { note: 'Hips up' });
+  app.account.actions.progress.change(pose, { note: 'Hips up' });
   await app.connect();
   expect(app.toasts).toMatchObject([
     {
@@ -83,7 +83,7 @@ test('a refused edit shows its message', async () => {
 test('a full disk shows its message', async () => {
   const { app } = await appInUse();
   app.disk.fill();
-  app.account.actions.changeProgress(pose, { note: 'Hips up' });
+  app.account.actions.progress.change(pose, { note: 'Hips up' });
   await app.connect();
   expect(app.toasts).toContainEqual(STORAGE_TOAST);
 });

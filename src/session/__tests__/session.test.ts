@@ -21,12 +21,12 @@ async function signedIn() {
 
 async function expiredWithNote() {
   const { user, app, signInAgain } = await signedIn();
-  await app.account.flowDrafts.keep('new', flowContent());
+  await app.account.drafts.flows.keep('new', flowContent());
   await api.pool.query(
     'UPDATE sessions SET expires_at = $2 WHERE user_id = $1',
     [user.id, new Date(0)]
   );
-  app.account.actions.changeProgress(pose, { note: 'Hips up' });
+  app.account.actions.progress.change(pose, { note: 'Hips up' });
   await app.connect();
   return { app, signInAgain };
 }
@@ -52,7 +52,7 @@ test('another user who signs in sees and sends none of them', async () => {
   const other = await api.signIn('premium');
   await app.session.signIn(other);
   const { progress, flows } = app.shown;
-  expect([progress, flows, app.account.flowDrafts.state.getState()]).toEqual([
+  expect([progress, flows, app.account.drafts.flows.state.getState()]).toEqual([
     {},
     [],
     {},
@@ -74,7 +74,7 @@ test('signing out mid-request keeps the edit, and its reply puts nothing on the 
   const { user, app } = await signedIn();
   const { actions, queue } = app.account;
   const held = app.network.holdReply('PUT /progress');
-  actions.changeProgress(pose, { note: 'Hips up' });
+  actions.progress.change(pose, { note: 'Hips up' });
   const release = await held;
 
   await app.session.signOut();
@@ -87,7 +87,7 @@ test('a note that its screen saves on closing outlasts a new sign-in', async () 
   const { app, signInAgain } = await signedIn();
   const { actions } = app.account;
   app.session.state.subscribe(({ user }) => {
-    if (!user) actions.changeProgress(pose, { note: 'Last words' });
+    if (!user) actions.progress.change(pose, { note: 'Last words' });
   });
   await signInAgain();
   expect(waitingEdits(app.account)).toMatchObject([
@@ -124,7 +124,7 @@ test("an earlier user's settings no longer change the phone's look", async () =>
   const { app } = await signedIn();
   const { actions } = app.account;
   await app.session.signIn(await api.signIn('free'));
-  actions.changeSettings({ theme: 'dark' });
+  actions.me.changeSettings({ theme: 'dark' });
   expect(app.session.preferences.state.getState().theme).toBe('system');
 });
 
@@ -143,12 +143,12 @@ test('after account deletion nothing of the user stays on the phone', async () =
   const { user, app } = await signedIn();
   const { actions, noteDrafts } = app.account;
   const inFlight = app.network.swallow('PUT /progress');
-  actions.changeProgress(pose, { is_favorite: true });
+  actions.progress.change(pose, { is_favorite: true });
   await inFlight;
   await noteDrafts.keep(pose, 'Draft');
 
   await app.session.deleteAccount();
-  actions.changeProgress(pose, { note: 'Saved as the screen closes' });
+  actions.progress.change(pose, { note: 'Saved as the screen closes' });
   await app.disk.idle();
   expect(app.disk.keysWith('')).toEqual(app.disk.keysWith('lyrid/phone/'));
   expect([...app.disk.entries].join()).not.toContain(user.id);

@@ -7,7 +7,7 @@ const { api, pose, member } = await openStudio();
 async function offlineWithNote(note: string) {
   const { user, phone } = await member();
   phone.goOffline();
-  phone.actions.changeProgress(pose, { note });
+  phone.actions.progress.change(pose, { note });
   await phone.settled();
   return { user, phone };
 }
@@ -15,7 +15,7 @@ async function offlineWithNote(note: string) {
 test('a full disk is reported, and the edit still reaches the server', async () => {
   const { user, phone } = await member();
   phone.disk.fill();
-  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  phone.actions.progress.change(pose, { note: 'Hips up' });
   await phone.settled();
   expect(phone.storageFaults).not.toEqual([]);
   expect((await progressOf(user))[pose].note).toBe('Hips up');
@@ -27,7 +27,7 @@ test.each(['waiting', 'sent'])(
     const { phone } = await member();
     if (state === 'waiting') phone.goOffline();
     phone.disk.fill();
-    phone.actions.changeProgress(pose, { note: 'Hips up' });
+    phone.actions.progress.change(pose, { note: 'Hips up' });
     await phone.settled();
 
     phone.goOffline();
@@ -41,7 +41,7 @@ test.each(['waiting', 'sent'])(
 test('on a full disk, the last autosave that fitted outlasts a restart', async () => {
   const { phone } = await offlineWithNote('Hips');
   phone.disk.fill();
-  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  phone.actions.progress.change(pose, { note: 'Hips up' });
   await phone.restart();
   expect(phone.shown.progress[pose].note).toBe('Hips');
 });
@@ -49,7 +49,7 @@ test('on a full disk, the last autosave that fitted outlasts a restart', async (
 test('on a full disk, an old autosave does not come back once a newer one is sent', async () => {
   const { phone } = await offlineWithNote('Hips');
   phone.disk.fill();
-  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  phone.actions.progress.change(pose, { note: 'Hips up' });
   await phone.sync();
   await phone.restart();
   expect(phone.waiting).toEqual([]);

@@ -17,7 +17,7 @@ afterEach(() => void vi.useRealTimers());
 test('an edit in flight at a force-quit is sent at the next launch', async () => {
   const { user, phone } = await member();
   const inFlight = phone.network.swallow('PUT /progress');
-  phone.actions.changeProgress(pose, { note: 'Point the toes' });
+  phone.actions.progress.change(pose, { note: 'Point the toes' });
   await inFlight;
 
   await phone.restart();
@@ -49,7 +49,7 @@ describe.each([
   test('an edit waits, and arrives later', async () => {
     const { user, phone } = await member();
     phone.network.always(fate);
-    phone.actions.changeProgress(pose, { status: 'learning' });
+    phone.actions.progress.change(pose, { status: 'learning' });
     await phone.settled();
     expect(phone.waiting).toHaveLength(1);
 
@@ -70,7 +70,7 @@ describe.each([
 test('when the server hangs, the edit is given up and sent again unasked', async () => {
   const { user, phone } = await member('premium', { timeoutMs: 1000 });
   phone.network.next('PUT /progress', hang);
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   await phone.allSent();
   expect((await progressOf(user))[pose].is_favorite).toBe(true);
 });
@@ -84,7 +84,7 @@ test.each([
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   phone.goOffline();
   setBack(false);
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   await phone.settled();
   vi.useRealTimers();
 
@@ -98,7 +98,7 @@ test('the autosaves of one note wait as one edit', async () => {
   const { phone } = await member();
   phone.goOffline();
   for (const note of ['Po', 'Point', 'Point the toes'])
-    phone.actions.changeProgress(pose, { note });
+    phone.actions.progress.change(pose, { note });
   await phone.restart();
   expect(phone.waiting).toMatchObject([{ change: { note: 'Point the toes' } }]);
 });
@@ -115,11 +115,11 @@ test('more than nine edits keep their order over a restart', async () => {
 test('a refetch that lands while edits wait hides none of them', async () => {
   const { user, phone } = await member();
   const other = await phoneOf(user);
-  other.actions.changeProgress(pose, { is_favorite: true });
+  other.actions.progress.change(pose, { is_favorite: true });
   await other.settled();
 
   phone.network.next('PUT /progress', hang);
-  phone.actions.changeProgress(pose, { note: 'Unsent' });
+  phone.actions.progress.change(pose, { note: 'Unsent' });
   await phone.refetch('progress');
   expect(phone.shown.progress[pose]).toMatchObject({
     is_favorite: true,
@@ -130,14 +130,14 @@ test('a refetch that lands while edits wait hides none of them', async () => {
 test('a stale refetch that lands just after an edit succeeded does not undo it', async () => {
   const { phone } = await member();
   const held = phone.network.holdReply('GET /progress');
-  phone.account.cache.refetch('progress');
+  phone.account.refetch('progress');
   const release = await held;
 
   const notes = new Set();
   phone.account.shown.subscribe(({ progress }) =>
     notes.add(progress[pose]?.note)
   );
-  phone.actions.changeProgress(pose, { note: 'Sent' });
+  phone.actions.progress.change(pose, { note: 'Sent' });
   await phone.allSent();
   release();
   await phone.settled();
@@ -147,10 +147,10 @@ test('a stale refetch that lands just after an edit succeeded does not undo it',
 test('a slow reply does not leave its row in place of a newer one', async () => {
   const { user, phone } = await member();
   const held = phone.network.holdReply('PUT /progress');
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   const release = await held;
   const other = await phoneOf(user);
-  other.actions.changeProgress(pose, { note: 'Newer' });
+  other.actions.progress.change(pose, { note: 'Newer' });
   await other.settled();
 
   await phone.refetch('progress');

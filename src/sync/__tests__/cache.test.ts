@@ -9,7 +9,7 @@ async function phoneInUse() {
   await shareWith(user);
   phone.createFlow();
   for (const id of [pose, otherPose])
-    phone.actions.changeProgress(id, { status: 'learning' });
+    phone.actions.progress.change(id, { status: 'learning' });
   await phone.sync();
   return phone;
 }
@@ -54,7 +54,7 @@ test('a heart keeps the identity of every other row, from tap to refresh', async
   const seen = [];
   phone.account.shown.subscribe((shown) => seen.push(...rowsOf(shown)));
 
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   expect(phone.shown.progress[pose].is_favorite).toBe(true);
   await phone.sync();
   expect(seen.filter((row) => !before.includes(row))).toEqual([]);
@@ -64,7 +64,7 @@ test('a waiting note or heart does not move the time of the last status change',
   const phone = await phoneInUse();
   const { status_changed_at } = phone.shown.progress[pose];
   phone.goOffline();
-  phone.actions.changeProgress(pose, { note: 'Hips up', is_favorite: true });
+  phone.actions.progress.change(pose, { note: 'Hips up', is_favorite: true });
   expect(phone.shown.progress[pose].status_changed_at).toBe(status_changed_at);
 });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@/api/client';
+import { BLANK_FLOW } from '@/rules/flows/edits';
 import type { RefusalCode } from '@/rules/refusals';
 import type { FlowContent } from '@/rules/schemas/flow';
 import type { SignedIn } from '@/rules/schemas/signIn';
@@ -7,8 +8,9 @@ import type { Billing } from '@/services/types';
 import { createMemoryDisk } from '@/storage/__tests__/memoryDisk';
 import { phoneShelf, userShelf } from '@/storage/shelf';
 import { openAccount, type Account } from '../account';
-import type { Topic } from '../accountData';
 import { openClock } from '../clock';
+import type { TopicName } from '../topics';
+import { createMemoryPhotos } from './memoryPhotos';
 import { loseRequest, pass, startNetwork } from './network';
 
 export interface PhoneOptions {
@@ -27,6 +29,7 @@ export async function startPhone(
 ) {
   const network = await startNetwork(apiUrl);
   const disk = createMemoryDisk();
+  const photos = createMemoryPhotos();
   const store: Pick<Billing, 'getEntitlement'> = {
     getEntitlement: async () => null,
   };
@@ -41,7 +44,7 @@ export async function startPhone(
       onStorageFault,
       () => Date.now() + skewMs
     );
-    const opened = await openAccount({
+    return openAccount({
       api: createApi({
         apiUrl: network.url,
         token,
@@ -53,10 +56,10 @@ export async function startPhone(
       storeReceipt: () => store.getEntitlement(),
       onRefusal: ({ code }) => refusals.push(code),
       onStorageFault,
+      photos,
+      // Tests say when to fetch again.
+      retries: 0,
     });
-    // Tests say when to fetch again.
-    opened.cache.client.setQueryDefaults([], { retry: false });
-    return opened;
   }
 
   let account = await launch();
@@ -67,6 +70,7 @@ export async function startPhone(
   return {
     network,
     disk,
+    photos,
     store,
     refusals,
     storageFaults,
@@ -82,11 +86,11 @@ export async function startPhone(
     get waiting() {
       return waitingEdits(account);
     },
-    get noteDrafts() {
-      return account.noteDrafts.state.getState();
+    get notSaved() {
+      return account.outbox.state.getState().notSaved;
     },
     get flowDrafts() {
-      return account.flowDrafts.state.getState();
+      return account.drafts.flows.state.getState();
     },
     setSkew(ms: number) {
       skewMs = ms;
@@ -94,26 +98,28 @@ export async function startPhone(
     /** Gives the new flow's id. */
     createFlow(fields?: Partial<FlowContent>) {
       const id = randomUUID();
-      account.actions.createFlow(id, flowContent(fields));
+      account.actions.flows.create(id, flowContent(fields));
       return id;
     },
     changeFlow(id: string, fields: Partial<FlowContent>) {
       const opened = account.shown
         .getState()
         .flows.find((flow) => flow.id === id)!;
-      account.actions.changeFlow(opened, { ...opened, ...fields });
+      account.actions.flows.change(opened, { ...opened, ...fields });
     },
     settled: () => settled(account),
     /** Waits for the queue to empty by itself. */
     allSent: () =>
       new Promise<void>((sent) => {
-        account.queue.state.subscribe(
+        account.outbox.state.subscribe(
           ({ waiting }) => waiting.length === 0 && sent()
         );
       }),
     /** Fetches without sending first. */
-    refetch: (topic: Topic) =>
-      account.cache.client.refetchQueries({ queryKey: [topic] }),
+    async refetch(topic: TopicName) {
+      account.refetch(topic);
+      await fetched(account);
+    },
     goOffline: () => network.always(loseRequest),
     /** Mends the network, sends all that waits and fetches everything. */
     async sync() {
@@ -137,11 +143,23 @@ export async function startPhone(
 }
 
 /** Resolves once the account has nothing in flight. */
-export async function settled({ queue, cache: { client } }: Account) {
-  await queue.flush();
-  while (client.isFetching() > 0) {
+export async function settled(account: Account) {
+  const lanes = ['photos', 'receipts', 'edits'] as const;
+  do {
+    await Promise.all(lanes.map(account.send));
+    await fetched(account);
+  } while (isSending(account));
+}
+
+function isSending({ outbox }: Account) {
+  const { waiting, stalled } = outbox.state.getState();
+  return waiting.length > stalled.length;
+}
+
+async function fetched({ loads }: Account) {
+  while (Object.values(loads.getState()).some((load) => load.isFetching)) {
     await new Promise<void>((changed) => {
-      const stop = client.getQueryCache().subscribe(() => {
+      const stop = loads.subscribe(() => {
         stop();
         changed();
       });
@@ -149,18 +167,10 @@ export async function settled({ queue, cache: { client } }: Account) {
   }
 }
 
-export function waitingEdits({ queue }: Account) {
-  return queue.state.getState().waiting.map(({ edit }) => edit);
+export function waitingEdits({ outbox }: Account) {
+  return outbox.state.getState().waiting;
 }
 
 export function flowContent(fields?: Partial<FlowContent>): FlowContent {
-  return {
-    title: 'Warm-up',
-    type: 'warmup',
-    description: '',
-    cover_key: null,
-    music_url: null,
-    items: [],
-    ...fields,
-  };
+  return { ...BLANK_FLOW, title: 'Warm-up', type: 'warmup', ...fields };
 }

@@ -19,7 +19,7 @@ async function lapsedOffline() {
 
 test('a refused edit is reported and undone', async () => {
   const { phone } = await lapsedOffline();
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   await phone.sync();
   expect(phone.refusals).toEqual(['premium_required']);
   expect(phone.shown.progress).toEqual({});
@@ -27,7 +27,7 @@ test('a refused edit is reported and undone', async () => {
 
 test('the edits behind a refused one still go', async () => {
   const { user, phone, flowId } = await lapsedOffline();
-  phone.actions.changeProgress(pose, { is_favorite: true });
+  phone.actions.progress.change(pose, { is_favorite: true });
   phone.changeFlow(flowId, { title: 'Showcase' });
   await phone.sync();
   expect(await flowsOf(user)).toMatchObject([{ title: 'Showcase' }]);
@@ -35,7 +35,7 @@ test('the edits behind a refused one still go', async () => {
 
 test('a refused note is still there as a draft after a restart', async () => {
   const { phone } = await lapsedOffline();
-  phone.actions.changeProgress(pose, { note: 'Hips up' });
+  phone.actions.progress.change(pose, { note: 'Hips up' });
   await phone.sync();
   await phone.restart();
   expect(phone.noteDrafts).toEqual({ [pose]: 'Hips up' });
@@ -54,7 +54,7 @@ test('a refused flow is still there as a draft, as it was last saved', async () 
 test('a refusal does not write over a draft that was typed since', async () => {
   const { phone } = await lapsedOffline();
   const id = phone.createFlow({ title: 'Saved' });
-  await phone.account.flowDrafts.keep(
+  await phone.account.drafts.flows.keep(
     id,
     flowContent({ title: 'Typed since' })
   );
@@ -64,7 +64,7 @@ test('a refusal does not write over a draft that was typed since', async () => {
 
 test('a refused flow that was already deleted leaves no draft', async () => {
   const { phone } = await lapsedOffline();
-  phone.actions.deleteFlow(phone.createFlow());
+  phone.actions.flows.remove(phone.createFlow());
   await phone.sync();
   expect(phone.flowDrafts).toEqual({});
   expect(phone.refusals).toEqual(['flow_limit']);
@@ -72,8 +72,8 @@ test('a refused flow that was already deleted leaves no draft', async () => {
 
 test('a receipt goes ahead of the edits that need it', async () => {
   const { user, phone } = await lapsedOffline();
-  phone.actions.changeProgress(pose, { status: 'mastered' });
-  phone.actions.reportReceipt(paidReceipt());
+  phone.actions.progress.change(pose, { status: 'mastered' });
+  phone.actions.me.reportPurchase(paidReceipt());
   await phone.sync();
   expect((await progressOf(user))[pose].status).toBe('mastered');
 });
@@ -81,7 +81,7 @@ test('a receipt goes ahead of the edits that need it', async () => {
 test('a receipt is reported again after a failure and a restart', async () => {
   const { phone } = await member('free');
   phone.network.always(refuseWith('server_error'));
-  phone.actions.reportReceipt(paidReceipt());
+  phone.actions.me.reportPurchase(paidReceipt());
   await phone.settled();
   expect(phone.shown.me.entitlement.tier).toBe('free');
 
@@ -93,7 +93,7 @@ test('a receipt is reported again after a failure and a restart', async () => {
 test('no edit is refused when the store renewed Premium while the phone was offline', async () => {
   const { user, phone } = await lapsedOffline();
   phone.store.getEntitlement = async () => ({ receipt: paidReceipt() });
-  phone.actions.changeProgress(pose, { status: 'mastered' });
+  phone.actions.progress.change(pose, { status: 'mastered' });
   await phone.sync();
   expect((await progressOf(user))[pose].status).toBe('mastered');
   expect(phone.refusals).toEqual([]);
@@ -105,7 +105,7 @@ test.each([
 ])('a refusal keeps its reason when the store %s', async (_, answer) => {
   const { phone } = await lapsedOffline();
   phone.store.getEntitlement = answer;
-  phone.actions.changeProgress(pose, { status: 'mastered' });
+  phone.actions.progress.change(pose, { status: 'mastered' });
   await phone.sync();
   expect(phone.refusals).toEqual(['premium_required']);
 });

@@ -56,11 +56,11 @@ function edit(phone: Phone, step: Step, text: string, newest: Newest) {
   const items = itemsOf(...poses.slice(choice % 2));
 
   function changeProgress(fields: object) {
-    phone.actions.changeProgress(poseId, fields);
+    phone.actions.progress.change(poseId, fields);
     newest.progress[poseId] = { ...newest.progress[poseId], ...fields };
   }
   function changeSettings(fields: object) {
-    phone.actions.changeSettings(fields);
+    phone.actions.me.changeSettings(fields);
     Object.assign(newest.profile, fields);
   }
   function changeFlow(fields: object) {
@@ -85,7 +85,7 @@ function edit(phone: Phone, step: Step, text: string, newest: Newest) {
   if (action === 'wholeFlow')
     changeFlow({ title: text, description: text, items });
   if (action === 'deleteFlow') {
-    phone.actions.deleteFlow(flowId);
+    phone.actions.flows.remove(flowId);
     delete newest.flows[flowId];
   }
 }

@@ -23,8 +23,8 @@ test.each(['note', 'heart'])(
   'a note on one phone and a heart on another both stay when the %s syncs first',
   async (early) => {
     const { first, second } = await twoPhones();
-    first.actions.changeProgress(pose, { note: 'Hips up' });
-    second.actions.changeProgress(pose, { is_favorite: true });
+    first.actions.progress.change(pose, { note: 'Hips up' });
+    second.actions.progress.change(pose, { is_favorite: true });
 
     const order = early === 'note' ? [first, second] : [second, first];
     for (const phone of [...order, order[0]]) await phone.sync();
@@ -44,9 +44,9 @@ describe.each([
   test('the older of two edits loses, though it arrives last', async () => {
     const { first, second } = await twoPhones({ skewMs });
     await first.restart();
-    first.actions.changeProgress(pose, { note: 'Older' });
+    first.actions.progress.change(pose, { note: 'Older' });
     aMinutePasses();
-    second.actions.changeProgress(pose, { note: 'Newer' });
+    second.actions.progress.change(pose, { note: 'Newer' });
     aMinutePasses();
 
     await second.sync();
@@ -57,9 +57,9 @@ describe.each([
   test('the newer of two edits wins, though it arrives first', async () => {
     const { first, second } = await twoPhones({ skewMs });
     await first.restart();
-    second.actions.changeProgress(pose, { note: 'Older' });
+    second.actions.progress.change(pose, { note: 'Older' });
     aMinutePasses();
-    first.actions.changeProgress(pose, { note: 'Newer' });
+    first.actions.progress.change(pose, { note: 'Newer' });
 
     await first.sync();
     await second.sync();
@@ -69,11 +69,11 @@ describe.each([
 
 test('an edit replaces what it edited, though the clock was set back a day offline', async () => {
   const { user, phone } = await member();
-  phone.actions.changeProgress(pose, { note: 'Before' });
+  phone.actions.progress.change(pose, { note: 'Before' });
   await phone.settled();
 
   phone.setSkew(-DAY_MS);
-  phone.actions.changeProgress(pose, { note: 'After' });
+  phone.actions.progress.change(pose, { note: 'After' });
   await phone.settled();
   expect((await progressOf(user))[pose].note).toBe('After');
 });
@@ -81,11 +81,11 @@ test('an edit replaces what it edited, though the clock was set back a day offli
 test('a clock set ahead a day offline does not shut out later edits', async () => {
   const { first, second } = await twoPhones();
   first.setSkew(DAY_MS);
-  first.actions.changeProgress(pose, { note: 'From tomorrow' });
+  first.actions.progress.change(pose, { note: 'From tomorrow' });
   await first.sync();
 
   aMinutePasses();
-  second.actions.changeProgress(pose, { note: 'Later today' });
+  second.actions.progress.change(pose, { note: 'Later today' });
   await second.sync();
   expect(second.shown.progress[pose].note).toBe('Later today');
 });
@@ -102,7 +102,7 @@ test('a flow renamed on one phone and filled on another keeps both', async () =>
 
 test('a flow deleted on one phone stays deleted, and its edit on another becomes a draft', async () => {
   const { user, first, second, flowId } = await twoPhones();
-  first.actions.deleteFlow(flowId);
+  first.actions.flows.remove(flowId);
   aMinutePasses();
   second.changeFlow(flowId, { title: 'Showcase' });
   await first.sync();
@@ -118,7 +118,7 @@ test('a flow deleted on one phone stays deleted, and its edit on another becomes
 
 test('a deletion that arrives after an edit still deletes the flow', async () => {
   const { first, second, flowId } = await twoPhones();
-  first.actions.deleteFlow(flowId);
+  first.actions.flows.remove(flowId);
   second.changeFlow(flowId, { title: 'Showcase' });
   for (const phone of [second, first, second]) await phone.sync();
   expect([first.shown.flows, second.shown.flows]).toEqual([[], []]);
@@ -130,7 +130,7 @@ test('a shared flow that is copied and renamed offline keeps its new name', asyn
   await phone.sync();
   phone.goOffline();
   const id = crypto.randomUUID();
-  phone.actions.copyShare(phone.shown.inbox[0], id);
+  phone.actions.flows.copyShare(phone.shown.inbox.shares[0], id);
   phone.changeFlow(id, { title: 'My version' });
 
   aMinutePasses();

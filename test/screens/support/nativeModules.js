@@ -17,7 +17,10 @@ jest.mock('@react-native-community/netinfo', () => require('./system').netInfo);
 jest.mock('expo-localization', () => require('./system').localization);
 jest.mock('expo-secure-store', () => require('./system').secureStore);
 jest.mock('expo-video', () => require('./system').video);
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: jest.fn(),
+  setStringAsync: jest.fn(async () => true),
+}));
 jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));

@@ -7,7 +7,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { format } from 'node:util';
 import { AppState, Dimensions } from 'react-native';
 import { App } from '@/App';
@@ -16,7 +16,7 @@ import { speak } from '@/i18n';
 import { secrets } from '@/services/secrets';
 import type { Services } from '@/services/types';
 import { createSessionStore } from '@/storage/sessionStore';
-import { TOPICS } from '@/sync/accountData';
+import { TOPIC_NAMES } from '@/sync/topics';
 import { device } from '../../../dev/phone';
 import { createDevServices } from '../../../dev/services';
 import type { TestUser } from '../../../server/test/api';
@@ -52,7 +52,7 @@ beforeEach(async () => {
   switches.setState(switches.getInitialState());
   setDisplay({ width: 390, height: 844, fontScale: 1 });
   network.mockImplementation(async (request) => {
-    if (!system.getState().online) throw new Error('The phone is offline');
+    if (!system.getState().online) throw new AxiosError('The phone is offline');
     return sendOverHttp(request);
   });
   await AsyncStorage.clear();
@@ -117,7 +117,7 @@ export async function openAs(
   await until(async () => {
     const keys = await AsyncStorage.getAllKeys();
     expect(keys.filter((key) => key.includes('/cache/'))).toHaveLength(
-      TOPICS.length
+      TOPIC_NAMES.length
     );
   });
   if (route) await visit(route);

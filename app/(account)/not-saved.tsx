@@ -1,0 +1,3 @@
+import NotSavedScreen from '@/screens/NotSavedScreen';
+
+export default NotSavedScreen;

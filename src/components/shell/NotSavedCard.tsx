@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePose, usePoseName } from '@/hooks/poses/usePoses';
+import { useNotSaved } from '@/hooks/shell/useNotSaved';
+import { describeEdit } from '@/sync/edits';
+import type { NotSaved } from '@/sync/outbox';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { DangerDialog } from '../DangerDialog';
+import { FilePenLine } from '../icons';
+import { PoseThumb } from '../poses/PoseThumb';
+import { Text } from '../Text';
+
+/** What was not saved and why. Its words can be selected, so that they can be copied elsewhere. */
+export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
+  const { t } = useTranslation();
+  const { makesNewFlow, retry, discard } = useNotSaved(row);
+  const [discarding, setDiscarding] = useState(false);
+  const descriptions = row.edits.map(describeEdit);
+  const lines = new Set(descriptions.flatMap((edit) => edit.lines));
+  const subject = descriptions.at(-1);
+  const pose = usePose(subject?.poseId);
+  const poseName = usePoseName(pose);
+  const title = subject
+    ? (subject.title ?? poseName)
+    : t('notSaved.unreadable');
+
+  return (
+    <Card className="mb-2 gap-3 p-3">
+      <View className="flex-row items-center gap-3">
+        <PoseThumb pose={pose} fallback={FilePenLine} />
+        <View className="flex-1">
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" tone="danger">
+            {row.reason === 'unreadable'
+              ? t('notSaved.unreadableBody')
+              : t(`refusals.${row.reason}`)}
+          </Text>
+        </View>
+      </View>
+      {lines.size > 0 && (
+        <Text selectable tone="muted">
+          {[...lines].join('\n')}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          variant="secondary"
+          label={t('common.discard')}
+          onPress={() => setDiscarding(true)}
+          className="grow"
+        />
+        {subject && (
+          <Button
+            compact
+            label={t(makesNewFlow ? 'notSaved.saveAsNew' : 'common.retry')}
+            onPress={retry}
+            className="grow"
+          />
+        )}
+      </View>
+      {discarding && (
+        <DangerDialog
+          title={t('common.unsavedTitle')}
+          body={title}
+          confirmLabel={t('common.discard')}
+          onConfirm={discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </Card>
+  );
+}

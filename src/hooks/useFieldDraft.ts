@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import { useAccount } from '@/context/AccountContext';
+
+/** A field's text, kept on the phone until it is emptied. */
+export function useFieldDraft(name: string): [string, (text: string) => void] {
+  const { fields } = useAccount().drafts;
+  const text = useStore(fields.state, (drafts) => drafts[name] ?? '');
+  return [
+    text,
+    (next) => (next ? void fields.keep(name, next) : fields.discard(name)),
+  ];
+}

@@ -1,0 +1,115 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { RefusalCode } from '@/rules/refusals';
+import { readFolder, type OnUnreadable } from '@/storage/readFolder';
+import type { Shelf } from '@/storage/shelf';
+import { EDIT_FORMAT, supersede } from './edits';
+import type { Edit } from './topic';
+
+/** One value an edit, numbered in order, so that damage to one spares the rest. */
+const FOLDER = 'edits/';
+
+export interface Entry {
+  name: string;
+  edit: Edit;
+  /** Why the server said no. A refused edit is kept, but neither shown nor sent. */
+  refusal?: RefusalCode;
+}
+
+type StoredEdit = Edit & Pick<Entry, 'refusal'>;
+
+export interface StorageOptions {
+  shelf: Shelf;
+  onStorageFault: (error: unknown) => void;
+  onUnreadable: OnUnreadable;
+}
+
+/** The edits that the server has not accepted, oldest first, in memory and on disk. */
+export interface EditList {
+  entries: StoreApi<Entry[]>;
+  add: (edit: Edit) => void;
+  /** Does nothing once the entry has left the list. */
+  change: (name: string, change: Partial<Entry>) => void;
+  remove: (name: string) => Promise<void>;
+  /** Resolves once all changes so far are on disk, or the disk has failed. */
+  stored: () => Promise<void>;
+}
+
+export async function openEditList({
+  shelf,
+  onStorageFault,
+  onUnreadable,
+}: StorageOptions): Promise<EditList> {
+  const numberOf = (name: string): number => Number(name.slice(FOLDER.length));
+  const onDisk = await readFolder<StoredEdit>(
+    shelf,
+    FOLDER,
+    EDIT_FORMAT,
+    onUnreadable
+  );
+  const entries = createStore(() =>
+    [...onDisk]
+      .map(([name, { refusal, ...edit }]): Entry => ({ name, edit, refusal }))
+      .sort((a, b) => numberOf(a.name) - numberOf(b.name))
+  );
+  // Counts unreadable edits too, so that none is written over.
+  let lastNumber = Math.max(0, ...(await shelf.list(FOLDER)).map(numberOf));
+  /** By entry, the names of those it supersedes. They stay on disk until it is safe. */
+  const superseded = new Map<string, string[]>();
+  let lastWrite = Promise.resolve();
+
+  function store({ name, edit, refusal }: Entry): void {
+    // On a full disk the edit still goes out: the server is then its only safe place.
+    lastWrite = shelf
+      .write<StoredEdit>(name, { ...edit, refusal }, EDIT_FORMAT)
+      .then(() => removeSuperseded(name))
+      .catch(onStorageFault);
+  }
+
+  async function removeSuperseded(name: string): Promise<void> {
+    for (const older of superseded.get(name) ?? []) await shelf.remove(older);
+    superseded.delete(name);
+  }
+
+  return {
+    entries,
+    stored: () => lastWrite,
+    add(edit) {
+      const entry: Entry = { name: FOLDER + ++lastNumber, edit };
+      const outdated: string[] = [];
+      for (const older of entries.getState().toReversed()) {
+        const both = !older.refusal && supersede(entry.edit, older.edit);
+        if (!both) continue;
+        entry.edit = both;
+        outdated.push(older.name, ...(superseded.get(older.name) ?? []));
+      }
+      superseded.set(entry.name, outdated);
+      store(entry);
+      const kept = entries
+        .getState()
+        .filter(({ name }) => !outdated.includes(name));
+      entries.setState([...kept, entry], true);
+    },
+    change(name, change) {
+      const list = entries.getState();
+      const before = list.find((entry) => entry.name === name);
+      if (!before) return;
+      const after = { ...before, ...change };
+      store(after);
+      entries.setState(
+        list.map((entry) => (entry === before ? after : entry)),
+        true
+      );
+    },
+    async remove(name) {
+      entries.setState(
+        (list) => list.filter((entry) => entry.name !== name),
+        true
+      );
+      await removeSuperseded(name)
+        .then(() => shelf.remove(name))
+        .catch(onStorageFault);
+      // On a full disk, that may have made room.
+      await shelf.retryWrites();
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Cache } from './cache';
+import type { EditList } from './editList';
+import { kindOf } from './edits';
+import { isSameList, keepIdentity } from './identity';
+import type { Edit } from './topic';
+import {
+  byTopic,
+  TOPIC_NAMES,
+  topicNamed,
+  type AccountData,
+  type TopicName,
+} from './topics';
+
+/** What screens show: the cache, with the waiting edits applied on top. */
+export function createShown(
+  cache: Cache,
+  list: EditList
+): StoreApi<AccountData> {
+  const shown = createStore(() => byTopic(cache.get) as AccountData);
+  /** What each topic was last made from. A heart must not cost a pass over the flows. */
+  const madeFrom = byTopic((): unknown[] => []);
+
+  function update(): void {
+    const waiting = byTopic((): Edit[] => []);
+    for (const { edit, refusal } of list.entries.getState())
+      if (!refusal) waiting[kindOf(edit).topic].push(edit);
+
+    const before = shown.getState();
+    const after = byTopic((topic) =>
+      dataOf(topic, waiting[topic], before[topic])
+    );
+    if (TOPIC_NAMES.some((topic) => after[topic] !== before[topic]))
+      shown.setState(after as AccountData);
+  }
+
+  function dataOf(topic: TopicName, edits: Edit[], before: unknown): unknown {
+    const cached = cache.get(topic);
+    const sources = [cached, ...edits];
+    if (isSameList(madeFrom[topic], sources)) return before;
+    madeFrom[topic] = sources;
+    const edited = topicNamed(topic).edits?.show(cached, edits) ?? cached;
+    return keepIdentity(before, edited);
+  }
+
+  update();
+  cache.onChange(update);
+  list.entries.subscribe(update);
+  return shown;
+}

@@ -1,0 +1,72 @@
+import type { Api } from '@/api/client';
+import type { Format } from '@/storage/format';
+import type { Clock } from './clock';
+import type { AllDrafts } from './drafts';
+
+/** One thing the user did that the server has yet to accept. Kinds are unique across topics. */
+export interface Edit {
+  kind: string;
+}
+
+/** Each lane sends its edits in order, and none waits for another. */
+export const LANES = ['edits', 'photos', 'receipts'] as const;
+
+export type LaneName = (typeof LANES)[number];
+
+/** An edit in the user's words, for the Not saved list. */
+export interface Description {
+  poseId?: string;
+  /** Left out where the pose's name will do. */
+  title?: string;
+  /** What it changed, a line each. */
+  lines: string[];
+}
+
+export interface SendTools<Data> {
+  api: Api;
+  /** Waits for the request, and merges its answer into the topic's cache. */
+  keep: <Answer>(
+    request: Promise<Answer>,
+    merge: (data: Data, answer: Answer) => Data
+  ) => Promise<void>;
+  /** Uploads a photo that only this phone has, and gives the server's key for it. */
+  upload: (unsentKey: string) => Promise<string>;
+  /** Drops the refused edits of something that no longer exists. */
+  forgetRefused: (id: string) => void;
+}
+
+export interface ActionTools<Data, Own extends Edit> {
+  /** Shows the edit at once, and sends it when it can. */
+  add: (edit: Own) => void;
+  shown: () => Data;
+  clock: Clock;
+  drafts: AllDrafts;
+}
+
+/** One kind of data that the phone keeps in step with the server. */
+export interface Topic<Data, Own extends Edit = Edit, Actions = object> {
+  /** Stands in until the data has loaded. */
+  empty: Data;
+  format: Format<Data>;
+  fetch(api: Api, known: Data): Promise<Data>;
+  /** Absent where the app only reads. */
+  edits?: EditRules<Data, Own>;
+  /** What a user can do with no connection. */
+  actions(tools: ActionTools<Data, Own>): Actions;
+}
+
+export interface EditRules<Data, Own extends Edit> {
+  formats: Record<Own['kind'], Format<Own>>;
+  /** What the user sees while the edits wait. The data may hold some of them already. */
+  show(data: Data, edits: Own[]): Data;
+  /** Sending an edit twice must be harmless. It may resolve to an edit that takes its place. */
+  send(edit: Own, tools: SendTools<Data>): Promise<Own | void>;
+  /** The id of the pose, flow or other thing that the edit is about. */
+  subjectOf(edit: Own): string;
+  describe(edit: Own): Description;
+  /** The one edit that stands for both, if `newer` rewrites all that `older` does. */
+  supersede?(newer: Own, older: Own): Own | undefined;
+  /** Whether `later` is pointless without `earlier`, and so is refused along with it. */
+  buildsOn?(later: Own, earlier: Own): boolean;
+  laneOf?(edit: Own): LaneName;
+}
