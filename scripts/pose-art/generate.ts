@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import which from 'which';
 import { artworkOf, selectPosesAndMoves } from './artwork';
 import { fail } from './command';
+import { writeFacts } from './facts/facts';
 
 const WORKER = path.join(__dirname, 'bakeWorker.ts');
 
@@ -43,6 +44,7 @@ async function main(): Promise<void> {
   }
   console.log(`${changed.length} of ${selected.length} to bake`);
   if (changed.length > 0) await bakeAll(changed);
+  await writeFacts();
 }
 
 main().catch(fail);
