@@ -1,5 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
-const { getBaseConfig } = require('./metro.base');
 
 if (!/^https?:\/\/\S+$/i.test(process.env.EXPO_PUBLIC_API_URL?.trim() ?? '')) {
   console.error(
@@ -8,7 +8,7 @@ if (!/^https?:\/\/\S+$/i.test(process.env.EXPO_PUBLIC_API_URL?.trim() ?? '')) {
   process.exit(1);
 }
 
-const config = getBaseConfig(__dirname);
+const config = getDefaultConfig(__dirname);
 
 // These are compiled into the bundle, and Metro would reuse the last build's.
 config.cacheVersion = JSON.stringify(

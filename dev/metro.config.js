@@ -1,9 +1,9 @@
 const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
-const { getBaseConfig } = require('../metro.base');
 
 const root = path.dirname(__dirname);
-const config = getBaseConfig(__dirname);
+const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];
 
 module.exports = withNativeWind(config, {
