@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   NO_FILTER,
@@ -13,6 +13,7 @@ interface NoMatchesProps {
   filter: PoseFilter;
   help: SearchHelp | undefined;
   onChange: (change: Partial<PoseFilter>) => void;
+  children?: ReactNode;
 }
 
 /** Results never hold near misses, so this is where a near miss gets help. */
@@ -20,6 +21,7 @@ export function NoMatches({
   filter,
   help,
   onChange,
+  children,
 }: NoMatchesProps): ReactElement {
   const { t } = useTranslation();
   const hasNoFavorites = filter.favoritesOnly && filter.query === '';
@@ -48,6 +50,7 @@ export function NoMatches({
           onPress={() => onChange({ ...NO_FILTER, query: filter.query })}
         />
       )}
+      {children}
       <Button
         variant="secondary"
         label={t('catalog.clearFilters')}

@@ -25,8 +25,8 @@ interface PoseCardProps {
   /** The name that the query found it by. */
   matchedName: string;
   onPress: (pose: Pose) => void;
-  /** While picking poses: its place among the picked, from 1, or 0 if it is not one. */
-  pickedAs?: number;
+  /** While picking poses: its places among the picked, such as "1, 4", or empty. */
+  pickedAs?: string;
 }
 
 export const PoseCard = memo(function PoseCard({
@@ -60,6 +60,7 @@ export const PoseCard = memo(function PoseCard({
       <Card
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onPress(pose)}
+        repeats={pickedAs !== undefined && !locked}
         highlighted={Boolean(pickedAs)}
         className="grow"
       >
@@ -80,7 +81,7 @@ export const PoseCard = memo(function PoseCard({
           <View className="absolute right-0 h-11 min-w-11 items-center justify-center">
             {locked && <Icon of={Lock} />}
             {!locked && pickedAs !== undefined && (
-              <PickMark number={pickedAs} />
+              <PickMark places={pickedAs} />
             )}
           </View>
         </Themed>
@@ -111,17 +112,17 @@ export const PoseCard = memo(function PoseCard({
   );
 });
 
-function PickMark({ number }: { number: number }): ReactElement {
+function PickMark({ places }: { places: string }): ReactElement {
   return (
     <View
       className={clsx(
         'min-h-6 min-w-6 items-center justify-center rounded-sm border-2 px-0.5',
-        number ? 'border-fill bg-fill' : 'border-muted'
+        places ? 'border-fill bg-fill' : 'border-muted'
       )}
     >
-      {number > 0 && (
+      {places !== '' && (
         <Text variant="label" tone="night">
-          {number}
+          {places}
         </Text>
       )}
     </View>

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type TextInput } from 'react-native';
 import { usePaywall } from '@/navigation/paywall';
 import type { PoseFilter } from '@/hooks/catalog/usePoseFilter';
 import { useTier } from '@/hooks/useShown';
@@ -16,11 +16,16 @@ import { Check, Heart, Search, X } from '../icons';
 interface PoseFiltersProps {
   filter: PoseFilter;
   onChange: (change: Partial<PoseFilter>) => void;
+  fieldRef: Ref<TextInput>;
+  /** With it, the keyboard's Enter keeps the keyboard up. */
+  onEnter?: () => void;
 }
 
 export function PoseFilters({
   filter: { query, levels, favoritesOnly },
   onChange,
+  fieldRef,
+  onEnter,
 }: PoseFiltersProps): ReactElement {
   const { t } = useTranslation();
   const { whenAllowed } = usePaywall();
@@ -42,6 +47,9 @@ export function PoseFilters({
           autoCapitalize="none"
           autoComplete="off"
           enterKeyHint="search"
+          ref={fieldRef}
+          onSubmitEditing={onEnter}
+          submitBehavior={onEnter ? 'submit' : 'blurAndSubmit'}
           trailing={
             query !== '' && (
               <IconButton
