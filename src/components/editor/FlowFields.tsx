@@ -43,7 +43,11 @@ export function FlowFields({ form }: { form: FlowForm }): ReactElement {
         placeholder={t('editor.descriptionPlaceholder')}
         limit={LIMITS.flowDescription}
       />
-      <MusicField form={form} />
+      <MusicField
+        music={form.watch()}
+        onChange={(change) => form.setValues(change)}
+        triedToSave={form.formState.submitCount}
+      />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { showToast } from '@/session/toast';
-import type { FlowForm } from '@/hooks/editor/useFlowForm';
 import { parseMusicLink } from '@/rules/music';
+import type { FlowContent } from '@/rules/schemas/flow';
 import { insertedLength } from '@/rules/text';
 import { Announcement } from '../Announcement';
 import { Field } from '../Field';
@@ -14,24 +13,33 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Check, ClipboardPaste, X } from '../icons';
 
+type Music = Pick<FlowContent, 'music_url' | 'music_title' | 'music_seconds'>;
+
+interface MusicFieldProps {
+  music: Music;
+  onChange: (change: Partial<Music>) => void;
+  /** How often Save has been tapped. */
+  triedToSave: number;
+}
+
 /** Says what it recognised at once, but finds fault only after a paste, on leaving, or on Save. */
-export function MusicField({ form }: { form: FlowForm }): ReactElement {
+export function MusicField({
+  music,
+  onChange,
+  triedToSave,
+}: MusicFieldProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    formState: { submitCount },
-  } = useController({ control: form.control, name: 'music_url' });
   // Which try at saving the typing came after. The next try ends the typing too.
   const [typedAfterSubmit, setTypedAfterSubmit] = useState<number>();
-  const text = value ?? '';
+  const text = music.music_url ?? '';
   const link = parseMusicLink(text);
   const isRefused =
-    !link && text.trim() !== '' && typedAfterSubmit !== submitCount;
+    !link && text.trim() !== '' && typedAfterSubmit !== triedToSave;
 
   function change(next: string): void {
     const isPaste = insertedLength(text, next) > 'https://'.length;
-    setTypedAfterSubmit(isPaste ? undefined : submitCount);
-    onChange(next || null);
+    setTypedAfterSubmit(isPaste ? undefined : triedToSave);
+    onChange({ music_url: next || null });
     // The verdict shows under the field, where the keyboard would hide it.
     if (isPaste && Keyboard.isVisible()) Keyboard.dismiss();
   }
@@ -39,7 +47,7 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
   /** Shows the link as it will be stored. */
   function settle(next: string): void {
     setTypedAfterSubmit(undefined);
-    onChange(parseMusicLink(next)?.url ?? (next.trim() || null));
+    onChange({ music_url: parseMusicLink(next)?.url ?? (next.trim() || null) });
   }
 
   async function paste(): Promise<void> {
@@ -52,12 +60,11 @@ export function MusicField({ form }: { form: FlowForm }): ReactElement {
   return (
     <View className="gap-2">
       <Field
-        ref={ref}
         label={t('music.label')}
         placeholder={t('music.placeholder')}
         value={text}
         onChangeText={change}
-        onBlur={() => settle(form.getValues('music_url') ?? '')}
+        onBlur={() => settle(text)}
         error={isRefused ? t('refusals.invalid_music_link') : undefined}
         inputMode="url"
         autoCapitalize="none"
