@@ -7,6 +7,7 @@ import { App } from '@/App';
 import { billingWithoutStore } from '@/services/billing';
 import { configuredProviders } from '@/services/identity/providers';
 import { appVersion, platform } from '@/services/install';
+import { keepAwake } from '@/services/keepAwake';
 import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
@@ -15,6 +16,7 @@ import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
 import type { Services } from '@/services/types';
 import { videoSource } from '@/services/videoSource';
+import { voice } from '@/services/voice';
 import { createSessionStore } from '@/storage/sessionStore';
 import { phoneShelf } from '@/storage/shelf';
 
@@ -31,6 +33,8 @@ const services: Services = {
   links,
   pictures,
   videoSource,
+  voice,
+  keepAwake,
   billing: billingWithoutStore,
   photos,
   photoFolderOf,

@@ -2,6 +2,7 @@ import './browser.css';
 import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import { browserPhotoFolder } from './browserPhotoFolder';
+import { browserVoice } from './browserVoice';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
 import { overlayState } from './overlay/state';
@@ -52,10 +53,12 @@ export const device: Device = {
       ),
     forgetAll: async () => {},
   },
-  // A <video> element cannot send the Authorization header.
-  videoSource: async (url, headers) => ({
-    uri: URL.createObjectURL(await download(url, headers)),
+  // A <video> element sends no headers, so the dev server takes them from the query.
+  videoSource: (url, headers) => ({
+    uri: `${url.replace('/media/', '/dev/media/')}?${new URLSearchParams(headers)}`,
   }),
+  voice: browserVoice,
+  keepAwake: () => () => {},
   photos,
   photoFolderOf: browserPhotoFolder,
   createPush: (shelf, connect) =>

@@ -7,7 +7,14 @@ import type { Switches } from './switches';
 /** The services that differ between a phone and the browser preview. */
 export interface Device extends Pick<
   Services,
-  'secrets' | 'photos' | 'photoFolderOf' | 'links' | 'pictures' | 'videoSource'
+  | 'secrets'
+  | 'photos'
+  | 'photoFolderOf'
+  | 'links'
+  | 'pictures'
+  | 'videoSource'
+  | 'voice'
+  | 'keepAwake'
 > {
   switches: Switches;
   createPush: (

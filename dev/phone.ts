@@ -1,4 +1,5 @@
 import { platform } from '@/services/install';
+import { keepAwake } from '@/services/keepAwake';
 import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
@@ -6,6 +7,7 @@ import { pictures } from '@/services/pictures';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
 import { videoSource } from '@/services/videoSource';
+import { voice } from '@/services/voice';
 import type { Device } from './device';
 import { createSwitches } from './switches';
 
@@ -16,6 +18,8 @@ export const device: Device = {
   links,
   pictures,
   videoSource,
+  voice,
+  keepAwake,
   photos,
   photoFolderOf,
   createPush: (shelf, connect) => createPush({ platform, shelf, connect }),

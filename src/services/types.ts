@@ -1,4 +1,5 @@
 import type { VideoSource } from 'expo-video';
+import type { Language } from '@/rules/languages';
 import type { Plan } from '@/rules/schemas/account';
 import type {
   DeviceToken,
@@ -25,10 +26,10 @@ export interface Services {
   /** A provider that is not configured is absent, and shows no button. */
   identityProviders: Partial<Record<ProviderName, IdentityProvider>>;
   /** What the player needs in order to play a video that wants these headers. */
-  videoSource: (
-    url: string,
-    headers: Record<string, string>
-  ) => Promise<VideoSource>;
+  videoSource: (url: string, headers: Record<string, string>) => VideoSource;
+  voice: Voice;
+  /** Keeps the screen on while the app is in front, until its result is called. */
+  keepAwake: () => () => void;
 }
 
 export interface Offer {
@@ -120,4 +121,13 @@ export interface Pictures {
     headers: Record<string, string>
   ) => Promise<boolean>;
   forgetAll: () => Promise<void>;
+}
+
+/** The phone's own speech. It never stops the user's music, and never rejects. */
+export interface Voice {
+  speaks: (language: Language) => Promise<boolean>;
+  /** Follows what is still being said. It is quiet in a language that the phone lacks. */
+  say: (text: string, language: Language) => void;
+  /** Cuts off what is being said, and drops what waits. */
+  stop: () => void;
 }

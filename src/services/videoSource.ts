@@ -1,9 +1,9 @@
 import type { VideoSource } from 'expo-video';
 
 /** The phone's player sends the headers itself, and a media key's bytes never change. */
-export async function videoSource(
+export function videoSource(
   uri: string,
   headers: Record<string, string>
-): Promise<VideoSource> {
+): VideoSource {
   return { uri, headers, useCaching: true };
 }

@@ -17,6 +17,8 @@ jest.mock('@react-native-community/netinfo', () => require('./system').netInfo);
 jest.mock('expo-localization', () => require('./system').localization);
 jest.mock('expo-secure-store', () => require('./system').secureStore);
 jest.mock('expo-video', () => require('./system').video);
+jest.mock('expo-speech', () => require('./system').speech);
+jest.mock('expo-keep-awake', () => require('./system').keepAwake);
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(),
   setStringAsync: jest.fn(async () => true),

@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { useState } from 'react';
 import type { AppStateStatus } from 'react-native';
 import { createStore, useStore } from 'zustand';
@@ -8,6 +9,11 @@ export const system = createStore(() => ({
   appState: 'active' as AppStateStatus,
   locales: [{ languageTag: 'en-US', currencyCode: 'USD' }],
   keychain: {} as Record<string, string | undefined>,
+  voices: ['en-US', 'de-DE'],
+  /** What the phone has said aloud, oldest first. */
+  said: [] as { text: string; language: string }[],
+  /** The screen stays on while there is any. */
+  wakeLocks: [] as string[],
 }));
 
 type System = ReturnType<typeof system.getState>;
@@ -65,5 +71,27 @@ export const video = {
       return created;
     });
     return player;
+  },
+};
+
+export const speech = {
+  getAvailableVoicesAsync: async () =>
+    system.getState().voices.map((language) => ({ language })),
+  speak(text: string, { language }: { language: string }) {
+    system.setState(({ said }) => ({ said: [...said, { text, language }] }));
+  },
+  stop: jest.fn(async () => {}),
+};
+
+export const keepAwake = {
+  // Expo's development tools call this.
+  useKeepAwake() {},
+  async activateKeepAwakeAsync(tag: string) {
+    system.setState(({ wakeLocks }) => ({ wakeLocks: [...wakeLocks, tag] }));
+  },
+  async deactivateKeepAwake(tag: string) {
+    system.setState(({ wakeLocks }) => ({
+      wakeLocks: wakeLocks.filter((held) => held !== tag),
+    }));
   },
 };
