@@ -2,7 +2,12 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Pool } from 'pg';
-import type { Difficulty, Pose } from '@/rules/schemas/pose';
+import {
+  catalogChangesSchema,
+  type Difficulty,
+  type Pose,
+} from '@/rules/schemas/pose';
+import { readChanges } from '../src/catalog/changes';
 import { loadCatalog } from '../src/catalog/loadCatalog';
 
 interface FixturePose {
@@ -60,15 +65,12 @@ export async function loadFixtureCatalog(
   }
 }
 
-/** The stored poses by slug. */
+/** The poses by slug, as a Premium user gets them. */
 export async function readFixturePoses(pool: Pool): Promise<FixturePoses> {
-  const { rows } = await pool.query<Pose>(
-    `SELECT id, slug, names, alt_names, difficulty, description, photo_keys,
-       video_key, thumb_key, sort_order, iso(added_at) AS added_at, published
-     FROM poses`
-  );
+  const { json } = await readChanges(pool, 0, 'premium');
+  const { poses } = catalogChangesSchema.parse(JSON.parse(json));
   return Object.fromEntries(
-    rows.map((pose) => [pose.slug, pose])
+    poses.map((pose) => [pose.slug, pose])
   ) as FixturePoses;
 }
 

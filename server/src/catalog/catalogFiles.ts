@@ -14,6 +14,7 @@ const listSchema = z.array(
     slug: z.string().regex(/^[a-z\d][a-z\d-]*$/),
     difficulty: z.enum(DIFFICULTIES),
     alt_names: z.array(z.string()),
+    published: z.boolean().default(true),
   })
 );
 
@@ -43,12 +44,14 @@ interface PoseMedia {
 /** The poses of poses.json, with their text in every language that has a file. */
 export async function readPoseList(directory: string): Promise<ListedPose[]> {
   const list = await readJson(path.join(directory, 'poses.json'), listSchema);
-  const poses = list.map((pose, index): ListedPose => ({
-    ...pose,
-    sort_order: (index + 1) * SORT_STEP,
-    names: {},
-    description: {},
-  }));
+  const poses = list
+    .map((pose, index): ListedPose => ({
+      ...pose,
+      sort_order: (index + 1) * SORT_STEP,
+      names: {},
+      description: {},
+    }))
+    .filter(({ published }) => published);
 
   for (const language of LANGUAGES) {
     const file = path.join(directory, 'text', `${language}.json`);

@@ -13,18 +13,19 @@ export interface MediaFile {
 interface MediaRow extends MediaFile {
   /** A thumbnail, or a cover that the caller owns or has been sent. */
   on_any_plan: boolean;
-  /** Of the easiest pose that has it as a photo or video. */
+  /** Of the easiest published pose that has it as a photo or video. */
   difficulty: Difficulty | null;
 }
 
 const FIND_MEDIA = `
   SELECT key, content_type, octet_length(data) AS size,
-    CASE WHEN m.owner_id IS NULL THEN EXISTS (SELECT FROM poses WHERE thumb_key = $1)
+    CASE WHEN m.owner_id IS NULL THEN EXISTS (SELECT FROM poses WHERE published AND thumb_key = $1)
     ELSE m.owner_id = $2 OR EXISTS (
       SELECT FROM flows f JOIN received_shares s ON s.flow_id = f.id
       WHERE f.cover_key = $1 AND s.recipient_id = $2
     ) END AS on_any_plan,
-    (SELECT min(difficulty) FROM poses WHERE photo_keys @> ARRAY[$1] OR video_key = $1) AS difficulty
+    (SELECT min(difficulty) FROM poses
+      WHERE published AND (photo_keys @> ARRAY[$1] OR video_key = $1)) AS difficulty
   FROM media m WHERE key = $1`;
 
 /** Refuses unless the file exists and the caller may see it. */

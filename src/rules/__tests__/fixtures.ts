@@ -21,10 +21,16 @@ export function pose(name, { names = {}, ...rest } = {}) {
     names: { en: name, ...names },
     alt_names: [],
     difficulty: 'beginner',
+    kind: 'pose',
+    tags: [],
     description: { en: '' },
+    description_withheld: false,
     photo_keys: [],
     video_key: null,
     thumb_key: '',
+    contacts: [],
+    learn_first: [],
+    leads_to: [],
     sort_order: made++,
     added_at: day(1),
     published: true,
@@ -61,7 +67,7 @@ export function progressOf(rows) {
 
 export const ids = (results) => results.map((result) => result.pose.id);
 
-/** The poses that ship, with their names in each language that has a file. */
+/** The poses that ship, with their tags, links and names in each language that has a file. */
 export function realCatalog() {
   const folder = new URL('../../../catalog/', import.meta.url);
   const read = (path) =>
@@ -74,11 +80,15 @@ export function realCatalog() {
     read(`text/${language}.json`),
   ]);
 
-  const catalog = read('poses.json').map(({ slug, difficulty, alt_names }) => {
+  const facts = read('facts.json');
+  const links = read('links.json');
+
+  const listed = read('poses.json').filter(({ published = true }) => published);
+  const catalog = listed.map(({ slug, ...entry }) => {
     const names = Object.fromEntries(
       texts.map(([language, text]) => [language, text[slug]?.name])
     );
-    return pose(slug, { names, difficulty, alt_names });
+    return pose(slug, { names, ...entry, ...facts[slug], ...links[slug] });
   });
   return { catalog, languages };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Pose } from '@/rules/schemas/pose';
+import { catalogChangesSchema, type Pose } from '@/rules/schemas/pose';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import type { Topic } from '../topic';
@@ -10,11 +10,29 @@ const catalogSchema = z.object({
   cursor: z.string().optional(),
 });
 
+/** Version 2 has kinds, tags, contacts and links. With no cursor, the next fetch brings them. */
+function addShapesAndLinks(catalog: { poses: Record<string, object> }): object {
+  const defaults = {
+    kind: 'pose',
+    tags: [],
+    contacts: [],
+    learn_first: [],
+    leads_to: [],
+    description_withheld: false,
+  };
+  const upgraded = Object.entries(catalog.poses).map(([id, pose]) => [
+    id,
+    { ...pose, ...defaults },
+  ]);
+  return { poses: Object.fromEntries(upgraded) };
+}
+
 export const poses: Topic<z.output<typeof catalogSchema>> = {
   empty: { poses: {} },
-  format: format(catalogSchema),
+  format: format(catalogSchema, [addShapesAndLinks]),
   async fetch(api, known) {
-    const { poses, cursor } = await api.poses(known.cursor);
+    const answer = await api.poses(known.cursor);
+    const { poses, cursor } = catalogChangesSchema.parse(answer);
     const changed = Object.fromEntries(poses.map((pose) => [pose.id, pose]));
     return { poses: { ...known.poses, ...changed }, cursor };
   },
