@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { Flow, NewFlow } from '@/rules/schemas/flow';
-import type { FlowItem } from '@/rules/schemas/flowItem';
+import { BLANK_ITEM, type FlowItem } from '@/rules/schemas/flowItem';
 import type { ReceivedShare, SentShare } from '@/rules/schemas/share';
 import type { HttpClient } from './http';
 
@@ -11,7 +11,15 @@ export function minutesFromNow(minutes: number): string {
 }
 
 export function itemsOf(...poses: { id: string }[]): FlowItem[] {
-  return poses.map(({ id }) => ({ id: randomUUID(), pose_id: id, cue: null }));
+  return poses.map(({ id }) => ({
+    ...BLANK_ITEM,
+    id: randomUUID(),
+    pose_id: id,
+  }));
+}
+
+export function textStep(label: string): FlowItem {
+  return { ...BLANK_ITEM, id: randomUUID(), label };
 }
 
 /** A body for POST /flows, written an hour ago so that later edits win. */

@@ -7,6 +7,14 @@ export function editStamp(updatedAt?: string): string {
   return updatedAt && updatedAt < now ? updatedAt : now;
 }
 
+/** Those of the fields that an edit does not leave out. */
+export function sentFields<Field extends string>(
+  fields: Field[],
+  edit: Partial<Record<NoInfer<Field>, unknown>>
+): Field[] {
+  return fields.filter((field) => edit[field] !== undefined);
+}
+
 /** The two parameters that carry one field of an edit: its value, then its stamp. */
 export function stamped(
   value: unknown,

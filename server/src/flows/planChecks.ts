@@ -1,9 +1,4 @@
-import {
-  addedPoseIds,
-  canAddFlow,
-  canEditFlow,
-  canUsePose,
-} from '@/rules/plans';
+import { canAddFlow, canEditFlow, canUsePose } from '@/rules/plans';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 import type { FlowItem } from '@/rules/schemas/flowItem';
@@ -11,7 +6,7 @@ import type { Difficulty } from '@/rules/schemas/pose';
 import type { Caller } from '../auth/sessions';
 import { query, type Database } from '../database/query';
 
-export async function requireRoomForFlow(
+export async function requireRoomInPlan(
   db: Database,
   { userId, tier }: Caller
 ): Promise<void> {
@@ -28,27 +23,20 @@ export async function requireEditable(
   if (!canEditFlow(tier, flowId, owned)) throw new Refusal('flow_read_only');
 }
 
+export function poseIdsOf(items: FlowItem[]): string[] {
+  return items.flatMap(({ pose_id }) => pose_id ?? []);
+}
+
 /**
- * Checks the poses that `items` adds to the flow. An unpublished one passes: it
+ * Checks poses that are being added to a flow. An unpublished one passes: it
  * may have been added offline, or come with a duplicate.
  */
 export async function requireUsablePoses(
   db: Database,
   { tier }: Caller,
-  flowId: string,
-  items: FlowItem[]
+  poseIds: string[]
 ): Promise<void> {
-  const stored = await query<{ pose_id: string }>(
-    db,
-    'SELECT pose_id FROM flow_items WHERE flow_id = $1',
-    [flowId]
-  );
-  const added = new Set(
-    addedPoseIds(
-      stored.map(({ pose_id }) => pose_id),
-      items.map(({ pose_id }) => pose_id)
-    )
-  );
+  const added = new Set(poseIds);
   if (added.size === 0) return;
 
   const poses = await query<{ difficulty: Difficulty }>(

@@ -1,14 +1,16 @@
 import { Refusal } from '@/rules/refusals';
 import { asJson, jsonList, type JsonRow } from '../database/json';
 import { query, queryOne, type Database } from '../database/query';
+import { FLOW_COLUMNS, ITEM_COLUMNS } from './columns';
+
+/** The items of the flow called `f`, as JSON. */
+export const FLOW_ITEMS = jsonList(`
+  SELECT ${ITEM_COLUMNS.join()} FROM flow_items WHERE flow_id = f.id ORDER BY position`);
 
 /** The flow called `f`, as its recipients see it. */
 export const SHARED_FLOW_FIELDS = `
-  f.id, f.title, f.type, f.description, f.cover_key, f.music_url, f.music_kind,
-  iso(f.created_at) AS created_at, iso(f.updated_at) AS updated_at,
-  ${jsonList(`
-    SELECT id, pose_id, position, cue FROM flow_items
-    WHERE flow_id = f.id ORDER BY position`)} AS items`;
+  f.id, ${FLOW_COLUMNS.map((column) => `f.${column}`).join()}, f.music_kind,
+  iso(f.created_at) AS created_at, iso(f.updated_at) AS updated_at, ${FLOW_ITEMS} AS items`;
 
 const OWNED_FLOWS = `
   SELECT ${SHARED_FLOW_FIELDS},

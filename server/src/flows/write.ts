@@ -1,42 +1,49 @@
 import type { ClientBase, Pool } from 'pg';
-import { parseMusicLink } from '@/rules/music';
 import { Refusal } from '@/rules/refusals';
 import type { FlowChange, NewFlow } from '@/rules/schemas/flow';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { Caller } from '../auth/sessions';
 import type { JsonRow } from '../database/json';
-import { editStamp, setIfNewer, stamped } from '../database/lastWriteWins';
+import { editStamp } from '../database/lastWriteWins';
 import { lockUser } from '../database/locks';
-import { query, queryOne, transaction } from '../database/query';
-import { claimCover, releaseCover } from '../media/covers';
+import { query, transaction } from '../database/query';
+import { releaseCover } from '../media/covers';
+import { requireRoomForFlow } from './accountLimits';
+import { FLOW_COLUMNS } from './columns';
+import { writeFields } from './fields';
+import { wholeItems } from './itemList';
+import { changeItems, storeList } from './items';
 import {
+  poseIdsOf,
   requireEditable,
-  requireRoomForFlow,
+  requireRoomInPlan,
   requireUsablePoses,
 } from './planChecks';
 import { readFlow, requireOwnFlow } from './read';
 
-// A copy saved offline is made only when the phone reconnects, and must not
-// outrank the edits that are queued behind it.
-const BEFORE_ANY_EDIT = new Date(0).toISOString();
+interface FirstContent {
+  fields: Partial<NewFlow> & Pick<NewFlow, 'title' | 'type'>;
+  items: FlowItem[];
+  /** Edits from before this lose to the content. */
+  stamp: string;
+}
 
-/** A copy has no `updated_at`. */
-type FirstContent = Omit<NewFlow, 'id' | 'updated_at'> & {
-  updated_at?: string;
-};
+const ERASED_COLUMNS = [
+  ...FLOW_COLUMNS,
+  'music_kind',
+  'item_stamps',
+  'removed_item_ids',
+];
 
-const WRITE_FIELDS = `
-  UPDATE flows stored SET
-    ${setIfNewer('title', '$2', '$3')},
-    ${setIfNewer('type', '$4', '$5')},
-    ${setIfNewer('description', '$6', '$7')},
-    ${setIfNewer('cover_key', '$8', '$9')},
-    ${setIfNewer('music_url', '$10', '$11')},
-    music_kind = CASE WHEN $11 >= music_url_stamp THEN $12 ELSE music_kind END,
-    items_stamp = greatest(items_stamp, $13::timestamptz),
-    updated_at = greatest(updated_at, $3, $5, $7, $9, $11, $13)
-  WHERE id = $1
-  RETURNING items_stamp = $13 AS items_win`;
+const ERASE_FLOW = `
+  UPDATE flows SET deleted_at = coalesce(deleted_at, now()),
+    ${ERASED_COLUMNS.map((column) => `${column} = DEFAULT`).join()}
+  WHERE owner_id = $1 AND id = $2 RETURNING id`;
+
+// Only a recipient's late copy has any use for them.
+const FORGET_UNSHARED_POSES = `
+  DELETE FROM flow_pose_history
+  WHERE flow_id = $1 AND NOT EXISTS (SELECT FROM flow_shares WHERE flow_id = $1)`;
 
 export function createFlow(
   pool: Pool,
@@ -44,14 +51,15 @@ export function createFlow(
   flow: NewFlow
 ): Promise<JsonRow> {
   return addFlow(pool, caller, flow.id, async (db) => {
-    await requireUsablePoses(db, caller, flow.id, flow.items ?? []);
-    return flow;
+    const items = wholeItems(flow.items ?? []);
+    await requireUsablePoses(db, caller, poseIdsOf(items));
+    return { fields: flow, items, stamp: editStamp(flow.updated_at) };
   });
 }
 
 /**
- * Adds a flow within the plan's limit. `prepare` gives its content, and does not
- * run when the id is taken: a repeated request changes nothing.
+ * Adds a flow within the limits. `prepare` gives its content, and does not run
+ * when the id is taken: a repeated request changes nothing.
  */
 export function addFlow(
   pool: Pool,
@@ -67,20 +75,23 @@ export function addFlow(
     ]);
     if (taken) return readFlow(db, userId, flowId);
 
-    const flow = await prepare(db);
-    await requireRoomForFlow(db, caller);
+    const { fields, items, stamp } = await prepare(db);
+    await requireRoomInPlan(db, caller);
+    await requireRoomForFlow(db, userId);
     const [added] = await query(
       db,
       `INSERT INTO flows (id, owner_id, title, type, updated_at)
        VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING id`,
-      [flowId, userId, flow.title, flow.type, editStamp(flow.updated_at)]
+      [flowId, userId, fields.title, fields.type, editStamp(fields.updated_at)]
     );
     // Another user has just taken the id.
     if (!added) throw new Refusal('flow_gone');
 
-    const updated_at = flow.updated_at ?? BEFORE_ANY_EDIT;
-    await writeFields(db, userId, flowId, { ...flow, updated_at });
-    if (flow.items) await replaceItems(db, flowId, flow.items);
+    await writeFields(db, userId, flowId, fields, stamp);
+    if (fields.items) {
+      const list = { items, item_stamps: {}, removed_item_ids: [] };
+      await storeList(db, userId, flowId, list, stamp);
+    }
     return readFlow(db, userId, flowId);
   });
 }
@@ -97,16 +108,14 @@ export function changeFlow(
     await requireOwnFlow(db, userId, flowId);
     await requireEditable(db, caller, flowId);
 
-    const { items_win } = await writeFields(db, userId, flowId, change);
-    if (change.items && items_win) {
-      await requireUsablePoses(db, caller, flowId, change.items);
-      await replaceItems(db, flowId, change.items);
-    }
+    const stamp = editStamp(change.updated_at);
+    await writeFields(db, userId, flowId, change, stamp);
+    await changeItems(db, caller, flowId, change, stamp);
     return readFlow(db, userId, flowId);
   });
 }
 
-/** Allowed on every plan. The flow's shares end with it. */
+/** Allowed on every plan. The flow's text and items are erased, and its shares end. */
 export function deleteFlow(
   pool: Pool,
   userId: string,
@@ -115,62 +124,14 @@ export function deleteFlow(
   return transaction(pool, async (db) => {
     await lockUser(db, userId);
     await releaseCover(db, userId, flowId);
-    const [deleted] = await query(
-      db,
-      `UPDATE flows SET deleted_at = coalesce(deleted_at, now()), cover_key = NULL
-       WHERE owner_id = $1 AND id = $2 RETURNING id`,
-      [userId, flowId]
-    );
+    const [deleted] = await query(db, ERASE_FLOW, [userId, flowId]);
     if (!deleted) throw new Refusal('flow_gone');
+    await query(db, 'DELETE FROM flow_items WHERE flow_id = $1', [flowId]);
+    await query(db, FORGET_UNSHARED_POSES, [flowId]);
     await query(
       db,
       'UPDATE flow_shares SET revoked_at = now() WHERE flow_id = $1 AND revoked_at IS NULL',
       [flowId]
     );
   });
-}
-
-/** Writes all but the items, and tells whether the edit's items are the newest. */
-async function writeFields(
-  db: ClientBase,
-  userId: string,
-  flowId: string,
-  change: FlowChange
-): Promise<{ items_win: boolean | null }> {
-  const stamp = editStamp(change.updated_at);
-
-  let coverKey = change.cover_key;
-  // A key that is unknown or someone else's must not cost the rest of the edit.
-  if (typeof coverKey === 'string' && !(await claimCover(db, userId, coverKey)))
-    coverKey = undefined;
-  if (coverKey !== undefined) await releaseCover(db, userId, flowId);
-
-  return queryOne(db, WRITE_FIELDS, [
-    flowId,
-    ...stamped(change.title, stamp),
-    ...stamped(change.type, stamp),
-    ...stamped(change.description, stamp),
-    ...stamped(coverKey, stamp),
-    ...stamped(change.music_url, stamp),
-    parseMusicLink(change.music_url ?? '')?.kind,
-    change.items && stamp,
-  ]);
-}
-
-async function replaceItems(
-  db: ClientBase,
-  flowId: string,
-  items: FlowItem[]
-): Promise<void> {
-  await query(db, 'DELETE FROM flow_items WHERE flow_id = $1', [flowId]);
-  await query(
-    db,
-    `INSERT INTO flow_items (flow_id, id, pose_id, position, cue)
-     SELECT $1, id, pose_id, position, cue
-     FROM json_populate_recordset(NULL::flow_items, $2)`,
-    [
-      flowId,
-      JSON.stringify(items.map((item, position) => ({ ...item, position }))),
-    ]
-  );
 }

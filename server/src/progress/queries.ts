@@ -1,39 +1,55 @@
 import { Refusal } from '@/rules/refusals';
-import type { ProgressChange } from '@/rules/schemas/progress';
+import {
+  progressChangeSchema,
+  type ProgressChange,
+} from '@/rules/schemas/progress';
 import { asJson, jsonList, type JsonRow } from '../database/json';
-import { editStamp, setIfNewer, stamped } from '../database/lastWriteWins';
+import { editStamp, sentFields, setIfNewer } from '../database/lastWriteWins';
 import { query, queryOne, type Database } from '../database/query';
 
+/** The columns that the user writes. Each has a stamp beside it. */
+const PROGRESS_COLUMNS = progressChangeSchema
+  .omit({ pose_id: true, updated_at: true })
+  .keyof().options;
+
 const PROGRESS_FIELDS = `
-  pose_id, status, is_favorite, note,
+  pose_id, ${PROGRESS_COLUMNS.join()},
   iso(status_changed_at) AS status_changed_at, iso(updated_at) AS updated_at`;
 
+// In a fixed order, so that the same rows have the same ETag.
 const LIST_PROGRESS = asJson(`
-  SELECT ${jsonList(`SELECT ${PROGRESS_FIELDS} FROM pose_progress WHERE user_id = $1`)} AS progress`);
+  SELECT ${jsonList(`
+    SELECT ${PROGRESS_FIELDS} FROM pose_progress WHERE user_id = $1 ORDER BY pose_id`)} AS progress`);
 
-export const CHANGE_PROGRESS = `
-  WITH changed AS (
-    INSERT INTO pose_progress AS stored (
-      user_id, pose_id, updated_at, status, status_stamp, status_changed_at,
-      is_favorite, is_favorite_stamp, note, note_stamp
+const DATE_NEW_STATUS = `
+  status_changed_at = CASE
+    WHEN $3 >= stored.status_stamp AND excluded.status IS DISTINCT FROM stored.status THEN $3
+    ELSE stored.status_changed_at END`;
+
+/**
+ * The statement for an edit of these columns. It takes the user, the pose, the
+ * stamp, a new row's `status_changed_at`, and then a value for each column.
+ */
+export function changeStatement(columns: typeof PROGRESS_COLUMNS): string {
+  const names = ['user_id', 'pose_id', 'updated_at', 'status_changed_at'];
+  const values = ['$1', 'id', '$3::timestamptz', '$4'];
+  const assignments = ['updated_at = greatest(stored.updated_at, $3)'];
+  for (const [index, column] of columns.entries()) {
+    names.push(column, `${column}_stamp`);
+    values.push(`$${5 + index}`, '$3');
+    assignments.push(setIfNewer(column, `excluded.${column}`, '$3'));
+  }
+  if (columns.includes('status')) assignments.push(DATE_NEW_STATUS);
+
+  return `
+    WITH changed AS (
+      INSERT INTO pose_progress AS stored (${names.join()})
+      SELECT ${values.join()} FROM poses WHERE id = $2
+      ON CONFLICT (user_id, pose_id) DO UPDATE SET ${assignments.join()}
+      RETURNING *
     )
-    SELECT $1, id, $3,
-      $4::pose_status, coalesce($5::timestamptz, '-infinity'),
-      CASE WHEN $4 IS NOT NULL THEN $5 END,
-      coalesce($6, false), coalesce($7::timestamptz, '-infinity'),
-      coalesce($8, ''), coalesce($9::timestamptz, '-infinity')
-    FROM poses WHERE id = $2
-    ON CONFLICT (user_id, pose_id) DO UPDATE SET
-      ${setIfNewer('status', '$4', '$5')},
-      ${setIfNewer('is_favorite', '$6', '$7')},
-      ${setIfNewer('note', '$8', '$9')},
-      status_changed_at = CASE
-        WHEN $5 >= stored.status_stamp AND $4 IS DISTINCT FROM stored.status THEN $5
-        ELSE stored.status_changed_at END,
-      updated_at = greatest(stored.updated_at, $5, $7, $9)
-    RETURNING *
-  )
-  ${asJson(`SELECT ${PROGRESS_FIELDS} FROM changed`)}`;
+    ${asJson(`SELECT ${PROGRESS_FIELDS} FROM changed`)}`;
+}
 
 export function listProgress(db: Database, userId: string): Promise<JsonRow> {
   return queryOne(db, LIST_PROGRESS, [userId]);
@@ -45,13 +61,13 @@ export async function changeProgress(
   change: ProgressChange
 ): Promise<JsonRow> {
   const stamp = editStamp(change.updated_at);
-  const [progress] = await query<JsonRow>(db, CHANGE_PROGRESS, [
+  const columns = sentFields(PROGRESS_COLUMNS, change);
+  const [progress] = await query<JsonRow>(db, changeStatement(columns), [
     userId,
     change.pose_id,
     stamp,
-    ...stamped(change.status, stamp),
-    ...stamped(change.is_favorite, stamp),
-    ...stamped(change.note, stamp),
+    change.status ? stamp : null,
+    ...columns.map((column) => change[column]),
   ]);
   if (!progress) throw new Refusal('unknown_pose');
   return progress;

@@ -8,6 +8,10 @@ import { SHARED_FLOW_FIELDS } from '../flows/read';
 import { addFlow } from '../flows/write';
 import { copyCover } from '../media/covers';
 
+// A copy saved offline is made only when the phone reconnects, and must not
+// outrank the edits that are queued behind it.
+const BEFORE_ANY_EDIT = new Date(0).toISOString();
+
 const READ_INBOX = asJson(`
   SELECT ${jsonList(`
     SELECT s.id, sender.display_name AS sender_name,
@@ -55,6 +59,7 @@ export function copyShare(
     const cover_key =
       original.cover_key &&
       (await copyCover(db, caller.userId, original.cover_key));
-    return { ...original, cover_key, updated_at: undefined };
+    const fields = { ...original, cover_key, updated_at: undefined };
+    return { fields, items: original.items, stamp: BEFORE_ANY_EDIT };
   });
 }

@@ -42,6 +42,8 @@ export const sentItemSchema = checkedItemSchema
   .partial()
   .required({ id: true, pose_id: true });
 
+export type SentItem = z.output<typeof sentItemSchema>;
+
 export function itemList<Item extends z.ZodType<{ id: string }>>(
   item: Item
 ): z.ZodArray<Item> {

@@ -36,6 +36,7 @@ it('answers with the whole row, which only its owner can list', async () => {
     status: 'learning',
     is_favorite: false,
     note: '',
+    own_name: null,
     status_changed_at: FIRST,
     updated_at: FIRST,
   });
