@@ -23,3 +23,8 @@ textarea {
 #root ::placeholder {
   color: var(--placeholderTextColor);
 }
+
+/* A browser would scroll the page instead of letting a finger drag a step. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}
