@@ -151,3 +151,21 @@ test.each(['apple', 'google'])(
     expect(second.profile).toEqual(first.profile);
   }
 );
+
+test('the preview may send and read the headers that a phone does', async () => {
+  const { headers } = await fetch(`${backend.apiUrl}/flows`, {
+    method: 'OPTIONS',
+    headers: {
+      origin: backend.previewUrl,
+      'access-control-request-method': 'GET',
+      'access-control-request-headers': 'authorization,if-none-match',
+    },
+  });
+
+  expect(headers.get('access-control-allow-headers')).toContain(
+    'if-none-match'
+  );
+  expect(headers.get('access-control-expose-headers')).toBe(
+    'lyrid-time, lyrid-account, etag'
+  );
+});

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import type { Pool } from 'pg';
-import { SERVER_TIME_HEADER } from '@/rules/schemas/fields';
+import { ACCOUNT_HEADER, SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 import { buildApp } from '../../server/src/app';
 import { loadCatalog } from '../../server/src/catalog/loadCatalog';
 import { readConfig } from '../../server/src/config';
@@ -16,6 +16,7 @@ import { freePort, LOOPBACK } from './ports';
 import { servePreview } from './preview';
 import { loadSamples } from './samples/load';
 import { fakeIdentityVerifier, fakeReceiptVerifier } from './verifiers';
+import { addVideoRoute } from './videoRoute';
 
 const THIS_COMPUTER = /^http:\/\/((\w+\.)?localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -83,11 +84,12 @@ export async function startDevBackend({
   await api.register(cors, {
     origin: THIS_COMPUTER,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, ACCOUNT_HEADER, 'etag'],
     // Spares the preview a preflight before every request.
     maxAge: 7200,
   });
   addMailRoutes(api, mailbox);
+  addVideoRoute(api);
   addLoginRoutes(api, pool, {
     previewUrl,
     expoGoUrl: preview ? undefined : expoGoUrl,
