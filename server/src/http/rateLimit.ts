@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
-import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal, type RefusalCode } from '@/rules/refusals';
+import type { Database } from '../database/query';
 import { RATES } from '../limits';
 
 const IPV6_NETWORK_BYTES = 8;
@@ -17,14 +17,17 @@ interface RateLimit {
   refund: (who: string) => Promise<void>;
 }
 
-/** Counts in PostgreSQL, so that all API processes share one allowance. */
+/**
+ * Counts in PostgreSQL, so that all API processes share one allowance. On a
+ * transaction's connection, a use counts only if the transaction commits.
+ */
 export function createRateLimit(
-  pool: Pool,
+  db: Database,
   name: keyof typeof RATES,
   refusal: RefusalCode = 'too_many_requests'
 ): RateLimit {
   const limiter = new RateLimiterPostgres({
-    storeClient: pool,
+    storeClient: db,
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
