@@ -5,6 +5,7 @@ import {
   AndroidConfig,
   withEntitlementsPlist,
   withGradleProperties,
+  withInfoPlist,
 } from 'expo/config-plugins';
 import { version } from './package.json';
 import english from './src/i18n/locales/en.json';
@@ -23,6 +24,7 @@ const buildNumber = version
 
 const { ground, accent } = colors.dark;
 const appleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
+const googleWebClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
 /** The iOS permission prompts of each language, in English where it has none. */
@@ -49,6 +51,8 @@ function escapeQuotes(text: string): string {
 const plugins: NonNullable<ExpoConfig['plugins']> = [
   'expo-router',
   'expo-background-task',
+  // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   'expo-localization',
   ['expo-secure-store', { faceIDPermission: false }],
   [
@@ -132,4 +136,17 @@ function withoutUnusedEntitlements(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withLargerStorage(withoutUnusedEntitlements(app));
+/** App Review refuses Google's button without Apple's (guideline 4.8). As an iOS step, this lets Android build. */
+function withSignInCheck(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plist) => {
+    if (googleWebClientId && googleIosClientId && !appleSignIn)
+      throw new Error(
+        'On iOS, Google sign-in needs Apple sign-in beside it. Set EXPO_PUBLIC_APPLE_SIGN_IN=true, or leave out EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID.'
+      );
+    return plist;
+  });
+}
+
+export default withSignInCheck(
+  withLargerStorage(withoutUnusedEntitlements(app))
+);

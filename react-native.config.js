@@ -1,3 +1,6 @@
+// `pod install` runs this file outside Expo's commands, which would have read .env.
+require('@expo/env').loadProjectEnv(__dirname, { silent: true });
+
 // Google's pods install only with the Podfile lines from its config plugin, and
 // that plugin needs the client id. So an iOS build without one leaves them out.
 module.exports = {
