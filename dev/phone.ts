@@ -1,9 +1,11 @@
+import { isRunningInExpoGo } from 'expo';
 import { platform } from '@/services/install';
 import { keepAwake } from '@/services/keepAwake';
 import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
 import { pictures } from '@/services/pictures';
+import { prompt } from '@/services/push/notifications';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
 import { videoSource } from '@/services/videoSource';
@@ -22,5 +24,9 @@ export const device: Device = {
   keepAwake,
   photos,
   photoFolderOf,
-  createPush: (shelf, connect) => createPush({ platform, shelf, connect }),
+  createPush(shelf, connect) {
+    const push = createPush({ platform, shelf, connect });
+    // In Android's Expo Go, every call about a notification channel throws.
+    return isRunningInExpoGo() ? { ...push, requestPermission: prompt } : push;
+  },
 };

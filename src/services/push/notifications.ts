@@ -12,6 +12,10 @@ export async function permission(): Promise<PushPermission> {
 export async function requestPermission(): Promise<PushPermission> {
   // Android 13 shows no prompt until a channel exists.
   await nameChannel();
+  return prompt();
+}
+
+export async function prompt(): Promise<PushPermission> {
   return toPermission(await Notifications.requestPermissionsAsync());
 }
 

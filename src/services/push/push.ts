@@ -6,6 +6,7 @@ import type { PhonePlatform } from '@/rules/schemas/device';
 import type { ReceivedShare } from '@/rules/schemas/share';
 import { readAppearance } from '@/storage/appearance';
 import type { Shelf } from '@/storage/shelf';
+import { reportError } from '../reportError';
 import type { Push } from '../types';
 import type { PushApi } from './collector';
 import * as notifications from './notifications';
@@ -50,12 +51,15 @@ export function createPush({ platform, shelf, connect }: PushOptions): Push {
   }
 
   notifications.showEvenInFront();
-  defineTask(TASK, () =>
-    checkInBackground().then(
-      () => BackgroundTask.BackgroundTaskResult.Success,
-      () => BackgroundTask.BackgroundTaskResult.Failed
-    )
-  );
+  defineTask(TASK, async () => {
+    try {
+      await checkInBackground();
+      return BackgroundTask.BackgroundTaskResult.Success;
+    } catch (error) {
+      reportError(error, 'the background check');
+      return BackgroundTask.BackgroundTaskResult.Failed;
+    }
+  });
 
   return {
     permission: notifications.permission,
