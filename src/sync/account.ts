@@ -166,6 +166,9 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         // It cuts short a wait of up to a minute.
         onResume(() => void send()),
         shown.subscribe(({ me }, before) => {
+          // What the server sends depends on the plan.
+          if (me.entitlement.tier !== before.me.entitlement.tier)
+            TOPIC_NAMES.forEach(cache.refetch);
           if (me.entitlement !== before.me.entitlement)
             retryWhatNeededPremium();
         })

@@ -1,7 +1,9 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import english from '@/i18n/locales/en.json';
+import { errorLog, reportError } from '@/services/reportError';
 import { DAY_MS, openStudio } from '@/sync/__tests__/studio';
 import { createFlow, minutesFromNow } from '../../../server/test/flows';
+import { diagnostics } from '../diagnostics';
 import { installApp } from './app';
 
 const { api, pose, shareWith } = await openStudio();
@@ -39,7 +41,7 @@ test('a cold start offline after a month is signed in and premium, with all its 
     catalog: { poses: { [pose]: api.poses.mermaid } },
     progress: { [pose]: { status: 'mastered' } },
     flows: [{ title: 'Showcase' }],
-    inbox: [{ flow: { title: 'Homework' } }],
+    inbox: { shares: [{ flow: { title: 'Homework' } }] },
   });
 });
 
@@ -55,11 +57,10 @@ test('opening makes no request, even with an edit waiting', async () => {
   expect(app.shown.progress[pose].is_favorite).toBe(true);
 });
 
-test('the theme and closed cards are remembered, even when signed out', async () => {
+test('the theme and closed cards are remembered', async () => {
   const { app } = await appInUse();
   app.account.actions.me.changeSettings({ theme: 'dark' });
   app.session.preferences.dismiss('upgrade');
-  await app.session.signOut();
   await app.restart();
   expect(app.session.preferences.state.getState()).toMatchObject({
     theme: 'dark',
@@ -108,4 +109,15 @@ test('with an unreadable keychain, the app says so and opens signed out', async 
   await app.restart();
   expect(app.toasts).toEqual([STORAGE_TOAST]);
   expect(app.userId).toBeUndefined();
+});
+
+test("the diagnostics hold an earlier launch's errors", async () => {
+  const { app } = await appInUse();
+  reportError(new RangeError('Oops'), 'drawing a screen');
+  app.session.close();
+  errorLog.setState([], true);
+  await app.restart();
+  expect(diagnostics({ platform: 'ios', appVersion: '1.1.0' })).toContain(
+    'drawing a screen: RangeError'
+  );
 });

@@ -21,7 +21,7 @@ async function signedIn() {
 
 async function expiredWithNote() {
   const { user, app, signInAgain } = await signedIn();
-  await app.account.drafts.flows.keep('new', flowContent());
+  await app.account.drafts.flows.keep('new', { ...flowContent(), changed: [] });
   await api.pool.query(
     'UPDATE sessions SET expires_at = $2 WHERE user_id = $1',
     [user.id, new Date(0)]
@@ -42,7 +42,7 @@ test('edits queued when the session expired go out when the same user signs in',
   const { app, signInAgain } = await expiredWithNote();
   await signInAgain();
   await app.connect();
-  expect(await app.account.api.progress()).toMatchObject({
+  expect(await app.account.api.getList('/progress')).toMatchObject({
     progress: [{ note: 'Hips up' }],
   });
 });
@@ -72,14 +72,14 @@ test('they still wait for their owner after the other user', async () => {
 
 test('signing out mid-request keeps the edit, and its reply puts nothing on the disk', async () => {
   const { user, app } = await signedIn();
-  const { actions, queue } = app.account;
+  const { actions, send } = app.account;
   const held = app.network.holdReply('PUT /progress');
   actions.progress.change(pose, { note: 'Hips up' });
   const release = await held;
 
   await app.session.signOut();
   release();
-  await queue.flush();
+  await send();
   expect(app.disk.keysWith(user.id)).toEqual([`lyrid/user/${user.id}/edits/1`]);
 });
 
@@ -99,7 +99,7 @@ test('a late 401 for an earlier session does not end the next', async () => {
   const { user, app, signInAgain } = await signedIn();
   await user.post('/auth/sign-out');
   const held = app.network.holdReply('GET /me');
-  const request = app.account.api.me();
+  const request = app.account.api.getList('/me');
   const release = await held;
 
   await signInAgain();
@@ -116,7 +116,7 @@ test('of two sign-ins at once the later stands, with its own token', async () =>
   expect(app.userId).toBe(users[1].id);
 
   await app.restart();
-  const { profile } = await app.account.api.me();
+  const { profile } = await app.account.api.getList('/me');
   expect([app.userId, profile.id]).toEqual([users[1].id, users[1].id]);
 });
 
@@ -141,11 +141,11 @@ test("an earlier user's toast is not left for the next", async () => {
 
 test('after account deletion nothing of the user stays on the phone', async () => {
   const { user, app } = await signedIn();
-  const { actions, noteDrafts } = app.account;
+  const { actions, drafts } = app.account;
   const inFlight = app.network.swallow('PUT /progress');
   actions.progress.change(pose, { is_favorite: true });
   await inFlight;
-  await noteDrafts.keep(pose, 'Draft');
+  await drafts.notes.keep(pose, 'Draft');
 
   await app.session.deleteAccount();
   actions.progress.change(pose, { note: 'Saved as the screen closes' });
@@ -160,12 +160,12 @@ test('a 401 that overtakes the answer to a deletion is not shown as a problem', 
   const held = app.network.holdReply('DELETE /account');
   const deleting = app.session.deleteAccount();
   const release = await held;
-  await expect(app.account.api.me()).rejects.toThrow('signed_out');
+  await expect(app.account.api.getList('/me')).rejects.toThrow('signed_out');
 
   release();
   await deleting;
   await app.disk.idle();
-  expect(app.toasts).toEqual([]);
+  expect(app.toasts).toMatchObject([{ message: english.settings.deleted }]);
 });
 
 test('a deletion never falls on a user who signed in meanwhile', async () => {

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { errorLog } from '@/services/reportError';
 import { pass } from './network';
 import { openStudio, progressOf } from './studio';
 
@@ -55,21 +56,29 @@ test('on a full disk, an old autosave does not come back once a newer one is sen
   expect(phone.waiting).toEqual([]);
 });
 
-test('on a full disk, a refused note takes the room that its edit had', async () => {
+test('on a full disk, a refused note is still kept', async () => {
   const { user, phone } = await offlineWithNote('Hips up');
   await api.setTier(user.id, 'lapsed');
   phone.disk.fill();
   await phone.sync();
   await phone.restart();
-  expect(phone.noteDrafts).toEqual({ [pose]: 'Hips up' });
+  await phone.settled();
+  expect(phone.notSaved).toMatchObject([
+    { edits: [{ change: { note: 'Hips up' } }] },
+  ]);
 });
 
-test('a damaged cache is reported, and spares the queue', async () => {
+test('a damaged cache is reported', async () => {
+  const { phone } = await member();
+  phone.disk.garble('/cache/flows');
+  await phone.restart();
+  expect(errorLog.getState()).toMatchObject([{ during: 'reading the cache' }]);
+});
+
+test('a damaged cache spares the queue', async () => {
   const { user, phone } = await offlineWithNote('Hips up');
   phone.disk.garble('/cache/');
   await phone.restart();
-  expect(phone.storageFaults).not.toEqual([]);
-
   await phone.sync();
   expect((await progressOf(user))[pose].note).toBe('Hips up');
 });
@@ -94,23 +103,62 @@ test('the answer to one edit does not pass for a topic that has yet to load', as
   await phone.settled();
 
   expect(phone.waiting).toEqual([]);
-  expect(phone.account.cache.client.getQueryData(['progress'])).toBeUndefined();
+  expect(phone.account.loads.getState().progress.isKnown).toBe(false);
 });
 
-test('a damaged edit is reported, and spares the others', async () => {
-  const { phone } = await offlineWithNote('Hips up');
-  phone.createFlow();
-  phone.disk.garble('/edits/1');
-  await phone.restart();
-  expect(phone.storageFaults).toHaveLength(1);
-  expect(phone.waiting).toMatchObject([{ kind: 'createFlow' }]);
+describe.each([
+  [
+    'an edit that is cut short',
+    'edits/7',
+    '{"version":1,"value":{"kind":"prog',
+  ],
+  [
+    'an edit of the wrong shape',
+    'edits/7',
+    '{"version":1,"value":{"kind":"progress"}}',
+  ],
+  [
+    'an edit of an unknown kind',
+    'edits/7',
+    '{"version":1,"value":{"kind":"juggle"}}',
+  ],
+  ["a later version's draft", 'flow-drafts/new', '{"version":999,"value":{}}'],
+  [
+    'a draft of the wrong shape',
+    'flow-drafts/new',
+    '{"version":1,"value":null}',
+  ],
+])('%s', (_, name, text) => {
+  async function openWithIt() {
+    const { user, phone } = await offlineWithNote('Hips up');
+    const key = `lyrid/user/${user.id}/${name}`;
+    phone.disk.entries.set(key, text);
+    await phone.restart();
+    await phone.sync();
+    return { user, phone, key };
+  }
+
+  test('spares the other edits', async () => {
+    const { user } = await openWithIt();
+    expect((await progressOf(user))[pose].note).toBe('Hips up');
+  });
+
+  test('is listed as not saved, and kept until it is discarded', async () => {
+    const { phone, key } = await openWithIt();
+    expect(phone.notSaved).toMatchObject([{ reason: 'unreadable' }]);
+    expect(phone.disk.entries.get(key)).toBe(text);
+
+    phone.account.outbox.discard(phone.notSaved[0]);
+    await phone.restart();
+    expect(phone.notSaved).toEqual([]);
+  });
 });
 
-test('an unreadable edit is reported, and is there once the disk reads it again', async () => {
+test('an unreadable edit is there once the disk reads it again', async () => {
   const { phone } = await offlineWithNote('Hips up');
   phone.disk.unreadable.add(phone.disk.keysWith('/edits/')[0]);
   await phone.restart();
-  expect(phone.storageFaults).toHaveLength(1);
+  expect(phone.waiting).toEqual([]);
 
   phone.createFlow();
   phone.disk.unreadable.clear();

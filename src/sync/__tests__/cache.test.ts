@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { flowContent } from './phone';
 import { openStudio } from './studio';
 
 const { api, pose, member, shareWith } = await openStudio();
@@ -72,5 +73,31 @@ test('a closed account cannot be connected again', async () => {
   const { phone } = await member();
   phone.account.close();
   phone.account.connect();
-  expect(phone.account.cache.client.isFetching()).toBe(0);
+  expect(phone.account.loads.getState().me.isFetching).toBe(false);
+});
+
+test('an unchanged list is not sent a second time', async () => {
+  const phone = await phoneInUse();
+  const { flows } = phone.shown;
+  let status;
+  phone.network.next('GET /flows', async (forward) => {
+    const reply = await forward();
+    status = reply.status;
+    return reply;
+  });
+  await phone.account.refresh(['flows']);
+  expect(status).toBe(304);
+  expect(phone.shown.flows).toBe(flows);
+});
+
+test('deleting a flow discards its draft', async () => {
+  const phone = await phoneInUse();
+  const [{ id }] = phone.shown.flows;
+  await phone.account.drafts.flows.keep(id, {
+    ...flowContent(),
+    changed: ['title'],
+  });
+  phone.actions.flows.remove(id);
+  await phone.restart();
+  expect(phone.flowDrafts).toEqual({});
 });

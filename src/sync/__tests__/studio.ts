@@ -1,6 +1,7 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, onTestFinished, vi } from 'vitest';
 import type { Tier } from '@/rules/schemas/account';
 import type { Progress } from '@/rules/schemas/progress';
+import { errorLog } from '@/services/reportError';
 import { startTestApi, type TestUser } from '../../../server/test/api';
 import { createFlow, itemsOf, shareFlow } from '../../../server/test/flows';
 import { startPhone, type PhoneOptions } from './phone';
@@ -13,6 +14,9 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export async function openStudio() {
   const api = await startTestApi({ services: { receipts } });
   afterAll(() => api.close());
+  // Tests read the log itself.
+  vi.spyOn(console, 'error').mockImplementation(() => {});
+  beforeEach(() => errorLog.setState([], true));
 
   async function phoneOf(user: TestUser, options?: PhoneOptions) {
     const phone = await startPhone(api.url, user, options);
@@ -32,7 +36,18 @@ export async function openStudio() {
     return { coach, share: await shareFlow(coach, flow.id, email) };
   }
 
-  return { api, pose: api.poses.mermaid.id, phoneOf, member, shareWith };
+  /** The account has one flow, and the phone has yet to hear that Premium ran out. */
+  async function lapsedOffline() {
+    const { user, phone } = await member();
+    const flowId = phone.createFlow();
+    await phone.settled();
+    phone.goOffline();
+    await api.setTier(user.id, 'lapsed');
+    return { user, phone, flowId };
+  }
+
+  const pose = api.poses.mermaid.id;
+  return { api, pose, phoneOf, member, shareWith, lapsedOffline };
 }
 
 /** The server's rows, by pose. */

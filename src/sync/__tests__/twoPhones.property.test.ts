@@ -4,7 +4,7 @@ import { THEMES } from '@/rules/schemas/account';
 import { STATUSES } from '@/rules/schemas/progress';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
 import { loseReply, loseRequest, pass, type Fate } from './network';
-import { flowContent, startPhone, type Phone } from './phone';
+import { startPhone, type Phone } from './phone';
 import { DAY_MS, MINUTE_MS, openStudio, progressOf } from './studio';
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES || 12);
@@ -29,7 +29,11 @@ const anyStep = fc.record({
     'theme',
     'createFlow',
     'title',
-    'items',
+    'addStep',
+    'removeStep',
+    'cue',
+    'cue',
+    'reorder',
     'wholeFlow',
     'deleteFlow',
     'refresh',
@@ -47,12 +51,15 @@ interface Newest {
   profile: object;
   progress: Record<string, object>;
   flows: Record<string, object>;
+  /** By flow, the cue of each step that nobody has removed. */
+  cues: Record<string, Record<string, string | null>>;
 }
 
 function edit(phone: Phone, step: Step, text: string, newest: Newest) {
   const { action, row, choice } = step;
   const poseId = poses[row].id;
-  const flowId = phone.shown.flows[row % phone.shown.flows.length]?.id;
+  const flow = phone.shown.flows.at(-1 - (row % phone.shown.flows.length));
+  const flowId = flow?.id;
   const items = itemsOf(...poses.slice(choice % 2));
 
   function changeProgress(fields: object) {
@@ -76,23 +83,53 @@ function edit(phone: Phone, step: Step, text: string, newest: Newest) {
   if (action === 'name') changeSettings({ display_name: text });
   if (action === 'theme') changeSettings({ theme: THEMES[choice % 3] });
   if (action === 'createFlow') {
-    const content = flowContent({ title: text, items });
-    newest.flows[phone.createFlow(content)] = content;
+    createFlow(phone, text, items, newest);
   }
   if (!flowId) return;
   if (action === 'title') changeFlow({ title: text });
-  if (action === 'items') changeFlow({ items });
-  if (action === 'wholeFlow')
-    changeFlow({ title: text, description: text, items });
+  if (action === 'wholeFlow') changeFlow({ title: text, description: text });
+  editSteps(phone, step, flow, text, newest.cues[flowId]);
   if (action === 'deleteFlow') {
     phone.actions.flows.remove(flowId);
     delete newest.flows[flowId];
   }
 }
 
+function createFlow(phone: Phone, title: string, items, newest: Newest) {
+  const id = phone.createFlow({ title, items });
+  newest.flows[id] = { title };
+  newest.cues[id] = cuesOf(items);
+}
+
+function cuesOf(items) {
+  return Object.fromEntries(items.map(({ id, cue }) => [id, cue]));
+}
+
+function editSteps(phone: Phone, { action, choice }: Step, flow, text, cues) {
+  const save = (items) => phone.changeFlow(flow.id, { items });
+  const at = choice % flow.items.length;
+  const chosen = flow.items[at];
+
+  if (action === 'addStep') {
+    const [added] = itemsOf(poses[0]);
+    save(flow.items.toSpliced(choice % 4, 0, added));
+    cues[added.id] = null;
+  }
+  if (action === 'reorder') save(flow.items.toReversed());
+  if (action === 'removeStep' && chosen) {
+    save(flow.items.toSpliced(at, 1));
+    delete cues[chosen.id];
+  }
+  if (action === 'cue' && chosen) {
+    save(flow.items.with(at, { ...chosen, cue: text }));
+    // A step that the other phone has removed stays removed.
+    if (chosen.id in cues) cues[chosen.id] = text;
+  }
+}
+
 async function play(phones: Phone[], steps: Step[]): Promise<Newest> {
-  const flows = { [phones[0].createFlow()]: flowContent() };
-  const newest = { profile: {}, progress: {}, flows };
+  const newest = { profile: {}, progress: {}, flows: {}, cues: {} };
+  createFlow(phones[0], 'Warm-up', itemsOf(...poses), newest);
   for (const { account } of phones) await account.refresh(['flows']);
 
   // The phone gives these up for lost, and they reach the server after newer ones.
@@ -148,14 +185,17 @@ async function checkSchedule(skews: number[], steps: Step[]) {
     expect(me).toMatchObject({ profile: newest.profile });
     expect(progress).toMatchObject(newest.progress);
     expect(flows).toHaveLength(Object.keys(newest.flows).length);
-    for (const flow of flows) expect(flow).toMatchObject(newest.flows[flow.id]);
+    for (const flow of flows) {
+      expect(flow).toMatchObject(newest.flows[flow.id]);
+      expect(cuesOf(flow.items)).toEqual(newest.cues[flow.id]);
+    }
   } finally {
     for (const phone of phones) phone.close();
   }
 }
 
 test(
-  'two phones end equal to the server, each field holding its newest edit',
+  'two phones end equal to the server, each field and cue holding its newest edit',
   { timeout: MINUTE_MS + SCHEDULES * 5000 },
   () =>
     fc.assert(

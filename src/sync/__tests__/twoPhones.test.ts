@@ -100,7 +100,7 @@ test('a flow renamed on one phone and filled on another keeps both', async () =>
   expect(second.shown.flows).toMatchObject([{ title: 'Showcase', items }]);
 });
 
-test('a flow deleted on one phone stays deleted, and its edit on another becomes a draft', async () => {
+test('a flow deleted on one phone stays deleted, and its edit on another is kept', async () => {
   const { user, first, second, flowId } = await twoPhones();
   first.actions.flows.remove(flowId);
   aMinutePasses();
@@ -109,11 +109,9 @@ test('a flow deleted on one phone stays deleted, and its edit on another becomes
   await second.sync();
 
   expect([await flowsOf(user), second.shown.flows]).toEqual([[], []]);
-  expect(second.refusals).toEqual(['flow_gone']);
-  expect(second.flowDrafts[flowId]).toMatchObject({
-    title: 'Showcase',
-    changed: ['title'],
-  });
+  expect(second.notSaved).toMatchObject([
+    { reason: 'flow_gone', edits: [{ flow: { title: 'Showcase' } }] },
+  ]);
 });
 
 test('a deletion that arrives after an edit still deletes the flow', async () => {
