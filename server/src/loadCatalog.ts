@@ -1,3 +1,4 @@
+import { describeLoad } from './catalog/describeLoad';
 import { loadCatalog } from './catalog/loadCatalog';
 import { runCommand } from './command';
 import { readDatabaseUrl } from './config';
@@ -9,6 +10,6 @@ runCommand(async () => {
   await requireMigrated(databaseUrl);
 
   const pool = openPool(databaseUrl);
-  console.log(`Poses added: ${await loadCatalog(pool, 'catalog')}`);
+  console.log(describeLoad(await loadCatalog(pool, 'catalog')));
   await pool.end();
 });

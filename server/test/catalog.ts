@@ -8,14 +8,22 @@ import {
   type Pose,
 } from '@/rules/schemas/pose';
 import { readChanges } from '../src/catalog/changes';
-import { loadCatalog } from '../src/catalog/loadCatalog';
+import { loadCatalog, type LoadReport } from '../src/catalog/loadCatalog';
 
-interface FixturePose {
+/** Its links are slugs. */
+interface FixturePose extends Partial<
+  Pick<
+    Pose,
+    'kind' | 'published' | 'tags' | 'contacts' | 'learn_first' | 'leads_to'
+  >
+> {
   slug: string;
   name: string;
   difficulty: Difficulty;
   alt_names?: readonly string[];
   greekName?: string;
+  /** Media files that hold something else than they usually do. */
+  redrawn?: readonly string[];
 }
 
 export const FIXTURE_POSES = [
@@ -44,14 +52,11 @@ export const FIXTURE_POSES = [
 
 export type FixturePoses = Record<(typeof FIXTURE_POSES)[number]['slug'], Pose>;
 
-/**
- * Writes a catalog directory, loads it as the release does, and gives the number
- * of poses added. Each media file holds its own path as text.
- */
+/** Writes a catalog directory, and loads it as the release does. Each media file holds its own path as text. */
 export async function loadFixtureCatalog(
   pool: Pool,
   poses: readonly FixturePose[] = FIXTURE_POSES
-): Promise<number> {
+): Promise<LoadReport> {
   const directory = await mkdtemp(path.join(tmpdir(), 'lyrid-catalog-'));
   try {
     for (const [name, content] of catalogFiles(poses)) {
@@ -75,23 +80,47 @@ export async function readFixturePoses(pool: Pool): Promise<FixturePoses> {
 }
 
 function catalogFiles(poses: readonly FixturePose[]): Map<string, string> {
-  const files = new Map<string, string>();
-  const english: Record<string, object> = {};
-  const greek: Record<string, object> = {};
+  const shown = poses.filter(({ published = true }) => published);
+  const bySlug = (valueOf: (pose: FixturePose) => object): string =>
+    JSON.stringify(
+      Object.fromEntries(shown.map((pose) => [pose.slug, valueOf(pose)]))
+    );
+  const list = poses.map(
+    ({ slug, difficulty, alt_names = [], kind, published }) => ({
+      slug,
+      difficulty,
+      alt_names,
+      kind,
+      published,
+    })
+  );
 
-  for (const { slug, name, greekName } of poses) {
-    english[slug] = { name, description: `How to hold ${name}.` };
-    greek[slug] = { name: greekName, description: `Περιγραφή: ${name}.` };
+  const files = new Map(
+    Object.entries({
+      'poses.json': JSON.stringify(list),
+      'facts.json': bySlug(({ tags = [], contacts = [] }) => ({
+        tags,
+        contacts,
+      })),
+      'links.json': bySlug(({ learn_first = [], leads_to = [] }) => ({
+        learn_first,
+        leads_to,
+      })),
+      'text/en.json': bySlug(({ name }) => ({
+        name,
+        description: `How to hold ${name}.`,
+      })),
+      'text/el.json': bySlug(({ name, greekName }) => ({
+        name: greekName,
+        description: `Περιγραφή: ${name}.`,
+      })),
+    })
+  );
+  for (const { slug, redrawn = [] } of shown)
     for (const file of ['1.webp', '2.webp', '3.webp', 'thumb.webp', 'spin.mp4'])
-      files.set(`media/${slug}/${file}`, `${slug}/${file}`);
-  }
-  const list = poses.map(({ slug, difficulty, alt_names = [] }) => ({
-    slug,
-    difficulty,
-    alt_names,
-  }));
-  return files
-    .set('poses.json', JSON.stringify(list))
-    .set('text/en.json', JSON.stringify(english))
-    .set('text/el.json', JSON.stringify(greek));
+      files.set(
+        `media/${slug}/${file}`,
+        redrawn.includes(file) ? 'redrawn' : `${slug}/${file}`
+      );
+  return files;
 }

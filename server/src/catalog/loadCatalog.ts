@@ -1,72 +1,134 @@
-import type { ClientBase, Pool } from 'pg';
-import { query, transaction } from '../database/query';
-import { readPoseList, readPoseMedia, type ListedPose } from './catalogFiles';
+import { hash } from 'node:crypto';
+import type { Pool } from 'pg';
+import { transaction } from '../database/query';
+import {
+  readPoseList,
+  readPoseMedia,
+  readWithdrawnSlugs,
+  type MediaFile,
+} from './catalogFiles';
+import {
+  correctPose,
+  newPose,
+  withdrawPose,
+  type Correction,
+} from './correctPose';
+import {
+  addMedia,
+  deleteReplacedMedia,
+  readStoredPoses,
+  saveHashes,
+  savePoses,
+  type PoseRow,
+  type StoredPose,
+} from './storedPoses';
 
 // Old enough that the first catalog does not all show as "New".
-const LAUNCH_SET_AGE = '90 days';
+const LAUNCH_SET_AGE_DAYS = 90;
 
-// A loaded pose takes its id from its slug. So it is the same in every
-// database, and is still recognised after staff change the slug.
-const MISSING_SLUGS = `
-  SELECT listed AS slug FROM unnest($1::text[]) listed
-  WHERE NOT EXISTS (SELECT FROM poses WHERE slug = listed OR id = md5(listed)::uuid)`;
+export interface LoadReport {
+  added: StoredPose[];
+  /** One for each listed pose that an earlier load added. */
+  corrections: Correction[];
+  /** Listed slugs that belong to a pose of staff's own, which is left alone. */
+  taken: string[];
+}
 
-const ADD_POSE = `
-  INSERT INTO poses (id, slug, names, alt_names, difficulty, description,
-    sort_order, photo_keys, thumb_key, video_key, added_at)
-  VALUES (md5($1)::uuid, $1, $2, $3, $4, $5, $6, $7, $8, $9, now() - $10::interval)`;
+interface Catalog {
+  /** Their links are still slugs. */
+  listed: PoseRow[];
+  withdrawn: string[];
+  files: MediaFile[];
+}
 
 /**
- * Adds the poses in `directory` that the database lacks, all or none, and gives
- * their number. It never touches a stored pose, which staff may have edited.
+ * Brings the database in step with the files in `directory`, all or nothing.
+ * What staff have edited since it was loaded stays as it is.
  */
 export async function loadCatalog(
   pool: Pool,
   directory: string
-): Promise<number> {
-  const listed = await readPoseList(directory);
+): Promise<LoadReport> {
+  const catalog = await readCatalog(directory);
 
   return transaction(pool, async (db) => {
     // Other loads and edits wait. Phones go on reading.
     await db.query('LOCK poses IN SHARE ROW EXCLUSIVE MODE');
-    const [anyPose] = await query(db, 'SELECT FROM poses LIMIT 1');
-    const age = anyPose ? '0' : LAUNCH_SET_AGE;
+    const stored = await readStoredPoses(db);
+    const report = planLoad(catalog, stored);
+    const { added, corrections } = report;
+    const written = corrections
+      .filter(({ changed }) => changed.length > 0)
+      .map(({ pose }) => pose)
+      .concat(added);
 
-    const rows = await query<{ slug: string }>(db, MISSING_SLUGS, [
-      listed.map(({ slug }) => slug),
-    ]);
-    const missing = new Set(rows.map(({ slug }) => slug));
-    for (const pose of listed)
-      if (missing.has(pose.slug)) await addPose(db, directory, pose, age);
-    return missing.size;
+    await addMedia(db, catalog.files, written);
+    await savePoses(db, written, stored.length > 0 ? 0 : LAUNCH_SET_AGE_DAYS);
+    await saveHashes(db, corrections.map(({ pose }) => pose).concat(added));
+    await deleteReplacedMedia(db, stored);
+    return report;
   });
 }
 
-async function addPose(
-  db: ClientBase,
-  directory: string,
-  pose: ListedPose,
-  age: string
-): Promise<void> {
-  const { photos, thumb, video } = await readPoseMedia(directory, pose.slug);
-  for (const { key, contentType, data } of [...photos, thumb, video])
-    await query(
-      db,
-      `INSERT INTO media (key, content_type, data) VALUES ($1, $2, $3)
-       ON CONFLICT DO NOTHING`,
-      [key, contentType, data]
-    );
+async function readCatalog(directory: string): Promise<Catalog> {
+  const listed: PoseRow[] = [];
+  const files: MediaFile[] = [];
+  for (const pose of await readPoseList(directory)) {
+    const { photos, thumb, video } = await readPoseMedia(directory, pose.slug);
+    files.push(...photos, thumb, video);
+    listed.push({
+      ...pose,
+      id: loadedId(pose.slug),
+      photo_keys: photos.map(({ key }) => key),
+      thumb_key: thumb.key,
+      video_key: video.key,
+    });
+  }
+  return { listed, files, withdrawn: await readWithdrawnSlugs(directory) };
+}
 
-  await query(db, ADD_POSE, [
-    pose.slug,
-    pose.names,
-    pose.alt_names,
-    pose.difficulty,
-    pose.description,
-    pose.sort_order,
-    photos.map(({ key }) => key),
-    thumb.key,
-    video.key,
-    age,
-  ]);
+function planLoad(
+  { listed, withdrawn }: Catalog,
+  stored: StoredPose[]
+): LoadReport {
+  const byId = new Map(stored.map((pose) => [pose.id, pose]));
+  const bySlug = new Map(stored.map((pose) => [pose.slug, pose]));
+  const storedAs = ({ id, slug }: PoseRow): StoredPose | undefined =>
+    byId.get(id) ?? bySlug.get(slug);
+  const ids = new Map(
+    listed.map((pose) => [pose.slug, (storedAs(pose) ?? pose).id])
+  );
+
+  const report: LoadReport = { added: [], corrections: [], taken: [] };
+  for (const pose of listed.map((entry) => linkById(entry, ids))) {
+    const earlier = storedAs(pose);
+    if (!earlier) report.added.push(newPose(pose));
+    else if (earlier.id !== pose.id) report.taken.push(pose.slug);
+    else report.corrections.push(correctPose(earlier, pose));
+  }
+  for (const slug of withdrawn) {
+    const earlier = byId.get(loadedId(slug));
+    if (earlier) report.corrections.push(withdrawPose(earlier));
+  }
+  return report;
+}
+
+function linkById(pose: PoseRow, ids: Map<string, string>): PoseRow {
+  function idOf(slug: string): string {
+    const id = ids.get(slug);
+    if (id) return id;
+    throw new Error(
+      `links.json: ${pose.slug} names ${slug}, which is not a published pose`
+    );
+  }
+  return {
+    ...pose,
+    learn_first: pose.learn_first.map(idOf),
+    leads_to: pose.leads_to.map(idOf),
+  };
+}
+
+/** The same in every database, so a loaded pose is still recognised after staff change its slug. */
+function loadedId(slug: string): string {
+  return hash('md5', slug).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
