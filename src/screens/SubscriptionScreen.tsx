@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Crown, ExternalLink, Settings } from '@/components/icons';
 import { Notice } from '@/components/Notice';
+import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { Row, Rows } from '@/components/Rows';
 import { Text } from '@/components/Text';
 import { usePaywall } from '@/navigation/paywall';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useShown } from '@/hooks/useShown';
 import { formatDate } from '@/i18n/format';
 
@@ -19,6 +21,7 @@ export default function SubscriptionScreen(): ReactElement {
   const language = useLanguage();
   const { openSubscriptions } = useLinks();
   const { tier, plan, expires_at } = useShown(({ me }) => me.entitlement);
+  const missing = useMissingTopic(['me']);
 
   function describe(): string {
     if (tier === 'free') return t('paywall.why.general');
@@ -32,15 +35,19 @@ export default function SubscriptionScreen(): ReactElement {
 
   return (
     <Page title={t('subscription.title')}>
-      <Notice
-        icon={Crown}
-        title={t(`subscription.tier.${tier}`)}
-        body={describe()}
-      >
-        {tier !== 'premium' && (
-          <Button label={t(`upgrade.${tier}.action`)} onPress={openPaywall} />
-        )}
-      </Notice>
+      {missing ? (
+        <NotLoaded query={missing} skeleton="rows" />
+      ) : (
+        <Notice
+          icon={Crown}
+          title={t(`subscription.tier.${tier}`)}
+          body={describe()}
+        >
+          {tier !== 'premium' && (
+            <Button label={t(`upgrade.${tier}.action`)} onPress={openPaywall} />
+          )}
+        </Notice>
+      )}
       <Rows>
         <Row
           icon={Settings}
