@@ -1,5 +1,5 @@
 import { flowsOf, inboxOf, shareFlow } from '../server/test/flows';
-import { expect, test } from './support/test';
+import { expect, test, type Fixtures } from './support/test';
 
 test('a pasted list is shared address by address, and what failed stays in the field', async ({
   newMember,
@@ -68,24 +68,37 @@ test('tapping an old push for a revoked share opens "No longer shared"', async (
   await expect(phone.text('No longer shared')).toBeVisible();
 });
 
-test("a reported sender's shares stop arriving until unblocked", async ({
-  newMember,
-  newPhone,
-}) => {
-  const [sender, student] = [
-    await newMember('premium', { name: 'Sender' }),
-    await newMember('free'),
-  ];
+/** Gives the student's phone after the report, and a way for the sender to try again. */
+async function reportSender({ newMember, newPhone }: Fixtures) {
+  const sender = await newMember('premium', { name: 'Sender' });
+  const student = await newMember('free');
   const send = async (title: string) =>
     shareFlow(sender, (await sender.addFlow(title, [])).id, student.email);
   await send('First');
   const phone = await newPhone(student);
   await phone.openTab('Inbox');
   await phone.tap(/First/);
+  await phone.tap('More');
   await phone.tap('Report and block');
   await phone.confirm('Report and block');
-  await expect(phone.text('Your inbox is empty')).toBeVisible();
+  await expect(phone.text('Reported. The sender is blocked.')).toBeVisible();
+  return { student, phone, send };
+}
 
+test("a reported sender's next share does not arrive", async ({
+  newMember,
+  newPhone,
+}) => {
+  const { student, send } = await reportSender({ newMember, newPhone });
+  await send('Second');
+  expect(await inboxOf(student)).toEqual([]);
+});
+
+test("an unblocked sender's next share arrives", async ({
+  newMember,
+  newPhone,
+}) => {
+  const { student, phone, send } = await reportSender({ newMember, newPhone });
   await phone.openTab('Settings');
   await phone.tap('Blocked senders');
   await phone.tap('Unblock: Sender');

@@ -6,3 +6,5 @@ import './cover';
 import './editor';
 import './music';
 import './sharing';
+import './settings';
+import './home';

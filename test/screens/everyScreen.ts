@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { readdirSync } from 'node:fs';
@@ -40,6 +40,30 @@ const SCREENS = {
 const USUAL = { width: 390, height: 844, fontScale: 1 };
 const CRAMPED = { width: 320, height: 568, fontScale: 2 };
 
+/** Gives the user, and the id that each kind of route takes. */
+async function accountInUse(tier: 'premium' | 'lapsed', language: string) {
+  const user = await api.signIn('premium', { name: 'Trainee' });
+  const flow = await addFlow(user, ['knee-hang', 'gazelle'], {
+    description: 'Slowly, on a low hoop.',
+    music_url: 'https://youtu.be/abcdefghijk?t=42',
+  });
+  await world.shareFlow(user, flow.id, 'student@example.com');
+  const share = await receiveShare(user);
+  await setProgress(user, 'knee-hang', {
+    status: 'learning',
+    note: 'Left side',
+  });
+  await user.put('/me', { language, updated_at: new Date().toISOString() });
+  await api.setTier(user.id, tier);
+  const ids = {
+    pose: poses['knee-hang'].id,
+    flow: flow.id,
+    shared: share.id,
+    status: 'learning',
+  };
+  return { user, ids };
+}
+
 describe('every screen', () => {
   test('no route is left out of these tests', () => {
     const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
@@ -50,7 +74,7 @@ describe('every screen', () => {
     );
   });
 
-  test.each([
+  describe.each([
     ['a usual phone, with Premium', USUAL, 'premium', 'en'],
     [
       'a small phone at 200% text, lapsed and in German',
@@ -58,63 +82,64 @@ describe('every screen', () => {
       'lapsed',
       'de',
     ],
-  ] as const)('behind sign-in fits %s', async (_, display, tier, language) => {
-    const user = await api.signIn('premium', { name: 'Trainee' });
-    const flow = await addFlow(user, ['knee-hang', 'gazelle'], {
-      description: 'Slowly, on a low hoop.',
-      music_url: 'https://youtu.be/abcdefghijk?t=42',
+  ] as const)('on %s', (_, display, tier, language) => {
+    // The Paywall closes itself for a member.
+    const routes = Object.keys(SCREENS).filter(
+      (route) => route !== '/paywall' || tier !== 'premium'
+    );
+    let account: Awaited<ReturnType<typeof accountInUse>>;
+    beforeAll(async () => {
+      account = await accountInUse(tier, language);
     });
-    await world.shareFlow(user, flow.id, 'student@example.com');
-    const share = await receiveShare(user);
-    await setProgress(user, 'knee-hang', {
-      status: 'learning',
-      note: 'Left side',
-    });
-    await user.put('/me', { language, updated_at: new Date().toISOString() });
-    await api.setTier(user.id, tier);
-    const ids: Record<string, string> = {
-      pose: poses['knee-hang'].id,
-      flow: flow.id,
-      shared: share.id,
-      status: 'learning',
-    };
-    setDisplay(display);
-    await openAs(user);
+    beforeEach(() => setDisplay(display));
 
-    const faults = [];
-    for (const [route, landmark] of Object.entries(SCREENS)) {
-      if (route === '/paywall' && tier === 'premium') continue;
-      await visit(route.replace(/\[\w+\]/, ids[route.split('/')[1]]));
-      await see(landmark());
+    test.each(routes)('%s fits', async (route) => {
+      const id = account.ids[route.split('/')[1]];
+      await openAs(account.user, route.replace(/\[\w+\]/, id));
+      await see(SCREENS[route]());
       await settled();
-      faults.push(...layoutFaults().map((fault) => `${route}: ${fault}`));
-      if (router.canDismiss()) await act(async () => router.back());
-    }
-    await tap(t('settings.changeName'));
-    expect([...faults, ...layoutFaults()]).toEqual([]);
+      expect(layoutFaults()).toEqual([]);
+    });
+
+    test('a dialog fits', async () => {
+      await openAs(account.user, '/settings');
+      await tap(t('settings.changeName'));
+      expect(layoutFaults()).toEqual([]);
+    });
   });
 
-  test('before sign-in fits a small phone at 200% text', async () => {
-    setDisplay(CRAMPED);
-    await launch();
-    await find('Continue with Google');
-    expect(layoutFaults()).toEqual([]);
+  describe('before sign-in, on a small phone at 200% text', () => {
+    beforeEach(async () => {
+      setDisplay(CRAMPED);
+      await launch();
+    });
 
-    await type('Email address', 'newcomer@example.com');
-    await tap('Email me a sign-in link');
-    await find('Sign in');
-    await act(async () =>
-      showToast({
-        kind: 'done',
-        message: 'Draft discarded',
-        action: { label: 'Open draft', run() {} },
-      })
-    );
-    expect(layoutFaults()).toEqual([]);
+    test('Welcome fits', async () => {
+      await find('Continue with Google');
+      expect(layoutFaults()).toEqual([]);
+    });
 
-    await visit('/sign-in?code=wrong');
-    await see('That link did not sign you in');
-    expect(layoutFaults()).toEqual([]);
+    test('the form for the code fits', async () => {
+      await type('Email address', 'newcomer@example.com');
+      await tap('Email me a sign-in link');
+      await find('Sign in');
+      expect(layoutFaults()).toEqual([]);
+    });
+
+    test('a toast with an action fits', async () => {
+      const action = { label: 'Open draft', run() {} };
+      await act(async () =>
+        showToast({ kind: 'done', message: 'Draft discarded', action })
+      );
+      await see('Open draft');
+      expect(layoutFaults()).toEqual([]);
+    });
+
+    test('a dead link fits', async () => {
+      await visit('/sign-in?code=wrong');
+      await see('That link did not sign you in');
+      expect(layoutFaults()).toEqual([]);
+    });
   });
 
   test('a toast is in reach while a dialog is open', async () => {

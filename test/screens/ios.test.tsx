@@ -7,3 +7,4 @@ import './note';
 import './pose';
 import './plans';
 import './push';
+import './notSaved';

@@ -1,9 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
-import { addFlow, api } from './support/data';
-import { openAs, setSystem } from './support/phone';
-import { field, find, hear, see, tap, type } from './support/user';
+import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { addFlow, api, poseRoute } from './support/data';
+import { answerWith, openAs, setSystem } from './support/phone';
+import { field, hear, see, tap, type, visit } from './support/user';
 
 const ADDRESSES = 'One or more email addresses';
+const OFFLINE = 'You are offline. This needs a connection.';
 
 async function typeInShareSheet(addresses: string) {
   const coach = await api.signIn('premium');
@@ -18,7 +21,7 @@ describe('the Share sheet', () => {
     await typeInShareSheet('student@example.com');
     await setSystem({ online: false });
     await tap('Share');
-    await see('You are offline. This needs a connection.');
+    await see(OFFLINE);
     expect(await field(ADDRESSES)).toHaveDisplayValue('student@example.com');
   });
 
@@ -34,15 +37,29 @@ describe('the Share sheet', () => {
     await tap('Share');
     await hear('Shared with student@example.com\nduo@: Enter an address');
   });
-});
 
-test('signing out with unsent edits says so first', async () => {
-  await openAs('free', '/settings');
-  await setSystem({ online: false });
-  await tap('Dark', 'radio');
-  await see('Offline · 1 change waiting');
-  await tap('Sign out');
-  await see('1 change is not synced yet');
-  await tap('Sign out');
-  await find('Email me a sign-in link');
+  test('takes its offline toast away once the connection is back', async () => {
+    await typeInShareSheet('student@example.com');
+    await setSystem({ online: false });
+    await tap('Share');
+    await see(OFFLINE);
+    await setSystem({ online: true });
+    expect(screen.queryByText(OFFLINE)).not.toBeOnTheScreen();
+  });
+
+  test('shares no old version of a flow whose edit cannot be sent', async () => {
+    const coach = await api.signIn('premium');
+    const { id } = await addFlow(coach, []);
+    answerWith(`PUT /flows/${id}`, () =>
+      Promise.reject(new AxiosError('No signal'))
+    );
+    await openAs(coach, `${poseRoute('mermaid')}/add`);
+    await tap(/Week 3/);
+
+    await visit(`/flow/${id}/share`);
+    await type(ADDRESSES, 'student@example.com');
+    await tap('Share');
+    await hear('This flow is not synced yet');
+    expect((await coach.get(`/flows/${id}/shares`)).body.shares).toEqual([]);
+  });
 });

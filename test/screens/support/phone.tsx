@@ -63,6 +63,18 @@ afterEach(async () => {
   expect(complaints).toEqual([]);
 });
 
+/** Keeps a route such as "GET /progress" from the API, and answers it this way instead. */
+export function answerWith(route: string, answer: typeof sendOverHttp) {
+  const usual = network.getMockImplementation()!;
+  const stand = jest.fn(answer);
+  network.mockImplementation((request) =>
+    `${request.method?.toUpperCase()} ${request.url}` === route
+      ? stand(request)
+      : usual(request)
+  );
+  return stand;
+}
+
 export function setDisplay(display: {
   width: number;
   height: number;

@@ -1,0 +1,85 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { addFlow, api, poseRoute, poses, progressOf } from './support/data';
+import { layoutFaults } from './support/layoutFaults';
+import { openAs, setDisplay, setSystem, synced } from './support/phone';
+import { gone, see, tap, type, until, visit } from './support/user';
+
+const BANNER = '1 change not saved';
+
+/** Premium ends unnoticed, the user writes a note, and goes back to the tabs. */
+async function refuseNote() {
+  const user = await openAs('premium', poseRoute('mermaid'));
+  await api.setTier(user.id, 'lapsed');
+  await type('Your note', 'Left side');
+  await see('A change was not saved');
+  await tap('Back');
+  return user;
+}
+
+describe('the Not saved list', () => {
+  test('names the pose, the change and the reason', async () => {
+    await refuseNote();
+    await tap(BANNER);
+    for (const text of ['Mermaid', 'Note: Left side', 'That needs Premium.'])
+      expect(await see(text)).toBeOnTheScreen();
+  });
+
+  test('fits a small phone at 200% text', async () => {
+    setDisplay({ width: 320, height: 568, fontScale: 2 });
+    await refuseNote();
+    await tap(BANNER);
+    await see('Note: Left side');
+    expect(layoutFaults()).toEqual([]);
+  });
+
+  test('keeps Settings from saying that all is synced', async () => {
+    await refuseNote();
+    await visit('/settings');
+    await see(/^Lyrid .*1 change not saved$/);
+    expect(screen.queryByText(/All changes synced/)).not.toBeOnTheScreen();
+  });
+
+  test('leads through the Paywall to a saved edit', async () => {
+    const user = await refuseNote();
+    await visit('/settings');
+    await tap(/^Not saved/);
+    await tap('Try again');
+    await tap('Buy');
+    await until(async () =>
+      expect(await progressOf(user, 'mermaid')).toMatchObject({
+        note: 'Left side',
+      })
+    );
+  });
+
+  test('discards only after asking', async () => {
+    await refuseNote();
+    await tap(BANNER);
+    await tap('Discard');
+    await see('Discard your changes?');
+    await tap('Discard');
+    await gone('Note: Left side');
+  });
+
+  test('makes a new flow of an edit whose flow was deleted', async () => {
+    const user = await api.signIn('premium');
+    const flow = await addFlow(user, ['gazelle']);
+    await openAs(user, poseRoute('mermaid'));
+    await setSystem({ online: false });
+    await tap('Add to flow');
+    await tap(/Week 3/);
+    await user.delete(`/flows/${flow.id}`);
+    await setSystem({ online: true });
+
+    await visit('/not-saved');
+    await tap('Save as a new flow');
+    await synced();
+    expect(await world.flowsOf(user)).toMatchObject([
+      {
+        title: 'Week 3',
+        items: [{ pose_id: poses.gazelle.id }, { pose_id: poses.mermaid.id }],
+      },
+    ]);
+  });
+});

@@ -1,0 +1,58 @@
+import { describe, expect, test } from '@jest/globals';
+import { AxiosError } from 'axios';
+import { setStringAsync } from 'expo-clipboard';
+import { billingWithoutStore } from '@/services/billing';
+import { answerWith, openAs, setSystem } from './support/phone';
+import { find, see, tap, until } from './support/user';
+
+const noAnswer = () => Promise.reject(new AxiosError('No signal'));
+
+describe('Settings', () => {
+  test('warns of unsent edits before signing out', async () => {
+    await openAs('free', '/settings');
+    await setSystem({ online: false });
+    await tap('Dark', 'radio');
+    await tap('Sign out');
+    expect(await see('1 change is not synced yet')).toBeOnTheScreen();
+  });
+
+  test("does not count the launch's receipt report as a change", async () => {
+    const report = answerWith('POST /entitlement', noAnswer);
+    const getEntitlement = async () => ({ receipt: 'renewal' });
+    await openAs('premium', '/settings', {
+      billing: { ...billingWithoutStore, getEntitlement },
+    });
+    await until(() => expect(report).toHaveBeenCalled());
+    expect(await see(/All changes synced/)).toBeOnTheScreen();
+  });
+
+  test('copies the diagnostics', async () => {
+    await openAs('free', '/settings', { appVersion: '1.1.0' });
+    await tap('Copy diagnostics');
+    await see('Diagnostics copied');
+    expect(setStringAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/^Lyrid 1.1.0 on android/)
+    );
+  });
+});
+
+describe('deleting the account', () => {
+  async function startDeleting(answer: () => Promise<never>) {
+    answerWith('DELETE /account', answer);
+    await openAs('free', '/settings');
+    await tap('Delete account');
+    await tap('Delete account');
+  }
+
+  test('cannot be cancelled once it is under way', async () => {
+    await startDeleting(() => new Promise(() => {}));
+    await until(async () => expect(await find('Cancel')).toBeDisabled());
+  });
+
+  test('is not called a failure when no answer came', async () => {
+    await startDeleting(noAnswer);
+    expect(
+      await see(/we cannot tell whether your account was deleted/)
+    ).toBeOnTheScreen();
+  });
+});
