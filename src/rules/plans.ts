@@ -1,6 +1,8 @@
 import { LIMITS } from './limits';
-import type { Tier } from './schemas/account';
+import type { Entitlement, Tier } from './schemas/account';
 import type { Difficulty } from './schemas/pose';
+
+const PROGRESS_GRACE_MS = 30 * 24 * 60 * 60 * 1000;
 
 interface Subscription {
   premium: boolean;
@@ -28,6 +30,25 @@ export function canUsePose(tier: Tier, difficulty: Difficulty): boolean {
 /** Whether the user may change statuses, favorites and notes. Anyone may read theirs. */
 export function canTrackProgress(tier: Tier): boolean {
   return tier === 'premium';
+}
+
+/**
+ * Whether progress made on Premium, and sent after it ended, is still taken.
+ * Flows get no such grace, since a stamp can be forged.
+ */
+export function isWithinGrace(
+  expiresAt: Entitlement['expires_at'],
+  editedAt: string,
+  now: Date
+): boolean {
+  if (expiresAt === null) return false;
+  const expiry = Date.parse(expiresAt);
+  const sinceExpiry = now.getTime() - expiry;
+  return (
+    Date.parse(editedAt) < expiry &&
+    sinceExpiry >= 0 &&
+    sinceExpiry <= PROGRESS_GRACE_MS
+  );
 }
 
 /** Whether there is any progress to show. A lapsed member's stays readable. */

@@ -1,6 +1,8 @@
 import type { Pool } from 'pg';
-import { tierAt } from '@/rules/plans';
+import { canTrackProgress, isWithinGrace, tierAt } from '@/rules/plans';
+import { Refusal } from '@/rules/refusals';
 import type { Entitlement } from '@/rules/schemas/account';
+import type { Caller } from '../auth/sessions';
 import { query, transaction, type Database } from '../database/query';
 import type { Purchase } from './receipts';
 
@@ -37,6 +39,18 @@ export async function readEntitlement(
     plan: stored?.plan ?? null,
     expires_at: stored?.expires_at ?? null,
   };
+}
+
+/** For progress, which may have waited on a phone while Premium ran out. */
+export async function requirePremiumAt(
+  db: Database,
+  { userId, tier }: Caller,
+  editedAt: string
+): Promise<void> {
+  if (canTrackProgress(tier)) return;
+  const { expires_at } = await readEntitlement(db, userId);
+  if (!isWithinGrace(expires_at, editedAt, new Date()))
+    throw new Refusal('premium_required');
 }
 
 /** A purchase belongs to the account that reported it last. */

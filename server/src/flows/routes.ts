@@ -5,7 +5,7 @@ import {
   newFlowSchema,
 } from '@/rules/schemas/flow';
 import type { Context } from '../context';
-import { sendJson, sendNothing } from '../http/answers';
+import { getWithEtag, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
 import { listFlows } from './read';
 import { changeFlow, createFlow, deleteFlow } from './write';
@@ -14,7 +14,7 @@ export async function flowRoutes(
   app: FastifyInstance,
   { pool }: Context
 ): Promise<void> {
-  app.get('/flows', async ({ caller }, reply) =>
+  await getWithEtag(app, '/flows', async ({ caller }, reply) =>
     sendJson(reply, await listFlows(pool, caller.userId))
   );
 

@@ -1,5 +1,10 @@
 import compress from '@fastify/compress';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import etag from '@fastify/etag';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  RouteHandlerMethod,
+} from 'fastify';
 import { SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 import type { JsonRow } from '../database/json';
 
@@ -26,6 +31,20 @@ export async function gzipLargeAnswers(routes: FastifyInstance): Promise<void> {
     encodings: ['gzip'],
     threshold: WORTH_COMPRESSING_BYTES,
     globalDecompression: false,
+  });
+}
+
+/** Adds a route that phones ask again and again: gzipped, or 304 when they have the answer. */
+export async function getWithEtag(
+  app: FastifyInstance,
+  path: string,
+  handler: RouteHandlerMethod
+): Promise<void> {
+  await app.register(async (route) => {
+    // Weak, since the gzipped and the plain answer share it.
+    await route.register(etag, { weak: true });
+    await gzipLargeAnswers(route);
+    route.get(path, handler);
   });
 }
 

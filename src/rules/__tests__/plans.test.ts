@@ -8,6 +8,7 @@ import {
   canShare,
   canTrackProgress,
   canUsePose,
+  isWithinGrace,
   tierAt,
 } from '../plans';
 import { DIFFICULTIES } from '../schemas/pose';
@@ -23,6 +24,21 @@ test.each([
 ])('on 10 January, the subscription %j is %s', (subscription, tier) => {
   expect(tierAt(subscription, new Date(day(10)))).toBe(tier);
 });
+
+test.each([
+  { expiry: day(10), edited: day(9), now: day(10), taken: true },
+  { expiry: day(10), edited: day(9), now: day(40), taken: true },
+  { expiry: day(10), edited: day(9), now: day(41), taken: false },
+  { expiry: day(10), edited: day(10), now: day(11), taken: false },
+  // Staff ended this one early.
+  { expiry: day(20), edited: day(9), now: day(11), taken: false },
+  { expiry: null, edited: day(9), now: day(11), taken: false },
+])(
+  'with an expiry of $expiry, progress of $edited is taken on $now: $taken',
+  ({ expiry, edited, now, taken }) => {
+    expect(isWithinGrace(expiry, edited, new Date(now))).toBe(taken);
+  }
+);
 
 test('Premium opens everything', () => {
   expect(DIFFICULTIES.every((level) => canUsePose('premium', level))).toBe(

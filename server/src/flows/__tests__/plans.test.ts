@@ -94,6 +94,13 @@ describe('a lapsed user', () => {
     expect((await edit(user, newest, { title: 'Edited' })).status).toBe(200);
   });
 
+  it('gains nothing by a stamp from before the expiry', async () => {
+    const updated_at = minutesFromNow(-2 * 24 * 60);
+    expect(
+      await edit(user, newest, { title: 'Edited', updated_at })
+    ).toMatchObject(refusal('flow_read_only'));
+  });
+
   it('reorders the premium poses already there', async () => {
     const { body } = await edit(user, oldest, {
       items: oldest.items.toReversed(),

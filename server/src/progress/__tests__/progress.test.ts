@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, beforeEach, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '@/rules/limits';
 import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
 import { minutesFromNow } from '../../../test/flows';
@@ -123,6 +123,7 @@ it('stays readable after Premium lapses', async () => {
 it.each([
   ['unknown_pose', { pose_id: randomUUID(), note: '' }],
   ['note_too_long', { note: 'a'.repeat(LIMITS.note + 1) }],
+  ['own_name_too_long', { own_name: 'a'.repeat(LIMITS.ownName + 1) }],
   ['invalid_text', { note: 'a\0b' }],
   ['invalid_text', { note: '\ud83d' }],
   ['invalid_request', { status: 'perfect' }],
@@ -130,4 +131,50 @@ it.each([
 ])('refuses with %s and stores nothing', async (code, fields) => {
   expect(await send(FIRST, fields)).toMatchObject(refusal(code));
   expect(await progressOf(user)).toEqual([]);
+});
+
+describe('the user’s own name for a pose', () => {
+  const own_name = '🦌'.repeat(LIMITS.ownName);
+  beforeEach(async () => void (await edit(SECOND, { own_name })));
+
+  it('stays when an edit leaves it out', async () => {
+    expect(await edit(THIRD, { note: 'Note' })).toMatchObject({ own_name });
+  });
+
+  it('wins over an older one', async () => {
+    expect(await edit(FIRST, { own_name: 'Deer' })).toMatchObject({ own_name });
+  });
+
+  it('is removed by an empty one', async () => {
+    expect((await edit(THIRD, { own_name: ' ' })).own_name).toBeNull();
+  });
+});
+
+describe('after Premium has expired', () => {
+  const daysAgo = (days) => minutesFromNow(-days * 24 * 60);
+  const expire = (days) =>
+    api.pool.query(
+      'UPDATE entitlements SET expires_at = $2 WHERE user_id = $1',
+      [user.id, daysAgo(days)]
+    );
+
+  it('takes an edit from before the expiry', async () => {
+    await expire(29);
+    await send(daysAgo(40), { status: 'mastered' });
+    expect(await progressOf(user)).toMatchObject([{ status: 'mastered' }]);
+  });
+
+  it('refuses an edit from after it', async () => {
+    await expire(2);
+    expect(await send(daysAgo(1), { status: 'mastered' })).toMatchObject(
+      refusal('premium_required')
+    );
+  });
+
+  it('refuses every edit once 30 days have passed', async () => {
+    await expire(31);
+    expect(await send(daysAgo(40), { status: 'mastered' })).toMatchObject(
+      refusal('premium_required')
+    );
+  });
 });
