@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import type { Pool } from 'pg';
 import sharp from 'sharp';
+import type { FlowList, Uploaded } from '@/rules/schemas/answers';
 import type { Flow, NewFlow } from '@/rules/schemas/flow';
 import { BLANK_ITEM, type FlowItem } from '@/rules/schemas/flowItem';
-import type { ReceivedShare, SentShare } from '@/rules/schemas/share';
+import type { Inbox, ReceivedShare, SentShare } from '@/rules/schemas/share';
 import type { HttpClient } from './http';
 
 /** A stamp so many minutes from now. The past is negative. */
@@ -40,8 +42,26 @@ export function createFlow(
   return accepted(owner.post<Flow>('/flows', newFlow(fields)));
 }
 
+/** Fills an account straight in the database, which knows none of the account's limits. */
+export async function insertFlows(
+  pool: Pool,
+  ownerId: string,
+  flows: number,
+  itemsEach: number
+): Promise<void> {
+  await pool.query(
+    `WITH added AS (
+       INSERT INTO flows (owner_id, title, type)
+       SELECT $1, 'Drills', 'training' FROM generate_series(1, $2) RETURNING id
+     )
+     INSERT INTO flow_items (flow_id, position, label)
+     SELECT id, position, 'Step' FROM added, generate_series(0, $3 - 1) position`,
+    [ownerId, flows, itemsEach]
+  );
+}
+
 export async function flowsOf(owner: HttpClient): Promise<Flow[]> {
-  return (await accepted(owner.get<{ flows: Flow[] }>('/flows'))).flows;
+  return (await accepted(owner.get<FlowList>('/flows'))).flows;
 }
 
 export function shareFlow(
@@ -55,8 +75,7 @@ export function shareFlow(
 }
 
 export async function inboxOf(user: HttpClient): Promise<ReceivedShare[]> {
-  return (await accepted(user.get<{ shares: ReceivedShare[] }>('/inbox')))
-    .shares;
+  return (await accepted(user.get<Inbox>('/inbox'))).shares;
 }
 
 /** A body for POST /media. */
@@ -80,7 +99,7 @@ export function blankPicture(
 /** Gives the key of a newly uploaded cover. */
 export async function uploadCover(owner: HttpClient): Promise<string> {
   const form = fileForm(await blankPicture(160, 90).jpeg().toBuffer());
-  return (await accepted(owner.post<{ key: string }>('/media', form))).key;
+  return (await accepted(owner.post<Uploaded>('/media', form))).key;
 }
 
 async function accepted<Body>(

@@ -1,4 +1,5 @@
 import { REFUSAL_STATUS, type RefusalCode } from '@/rules/refusals';
+import { checkAnswer } from './answers';
 
 interface Answer<Body> {
   status: number;
@@ -18,7 +19,10 @@ type Write = <Body = unknown>(
   headers?: HeaderValues
 ) => Promise<Answer<Body>>;
 
-/** Resolves with every answer, refusals included. A body goes as JSON, unless it is a string or a form. */
+/**
+ * Resolves with every answer that is as its schema declares, refusals included.
+ * A body goes as JSON, unless it is a string or a form.
+ */
 export interface HttpClient {
   get: Read;
   delete: Read;
@@ -44,11 +48,13 @@ export function createHttpClient(url: string, token?: string): HttpClient {
       },
       body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
     });
-    return {
+    const answer = {
       status: response.status,
       headers: response.headers,
       body: (await readBody(response)) as Body,
     };
+    checkAnswer(`${method} ${path}`, answer);
+    return answer;
   }
 
   return {
@@ -60,6 +66,7 @@ export function createHttpClient(url: string, token?: string): HttpClient {
 }
 
 async function readBody(response: Response): Promise<unknown> {
+  if (!response.body) return Buffer.alloc(0);
   const type = response.headers.get('content-type') ?? '';
   if (type.startsWith('application/json')) return response.json();
   if (type.startsWith('text/')) return response.text();

@@ -2,8 +2,10 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import english from '@/i18n/locales/en.json';
+import { ANSWERS } from '../../test/answers';
 import { startTestApi, type TestApi } from '../../test/api';
 import { fileForm, minutesFromNow } from '../../test/flows';
+import { everythingStored } from '../../test/stored';
 import { newAddress } from '../../test/users';
 import { issueCode } from '../auth/codes';
 import { GOOD_REQUESTS } from './goodRequests';
@@ -80,19 +82,10 @@ async function send(route, { token, param, query = {}, body, file, json }) {
   return { status: answer.status, text: await answer.text() };
 }
 
-/** Every row of every table, but for the counts of requests. */
-async function everythingStored() {
-  const { rows } = await api.pool.query(
-    `SELECT query_to_xml(format('SELECT t::text FROM %I t ORDER BY 1', tablename), true, true, '')
-     FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits' ORDER BY tablename`
-  );
-  return rows;
-}
-
 async function expectNoChange(act) {
-  const before = await everythingStored();
+  const before = await everythingStored(api.pool);
   await act();
-  expect(await everythingStored()).toEqual(before);
+  expect(await everythingStored(api.pool)).toEqual(before);
 }
 
 function forEachSpoiled(route, check) {
@@ -116,6 +109,10 @@ function forEachSpoiled(route, check) {
 
 it('has a request for every route that the API serves', () => {
   expect(new Set(ROUTES)).toEqual(new Set(served));
+});
+
+it('has a schema for the answer of every route', () => {
+  expect(new Set(Object.keys(ANSWERS))).toEqual(new Set(served));
 });
 
 it('starts from requests that the API accepts', async () => {

@@ -5,13 +5,24 @@ import { newAddress } from '../../test/users';
 const photo = await blankPicture(160, 90).jpeg().toBuffer();
 const updated_at = minutesFromNow(0);
 
+const fullItems = (pose) =>
+  itemsOf({ id: pose }).map((item) => ({
+    ...item,
+    label: 'Finale',
+    side: 'left',
+    seconds: 8,
+    cue: 'Hold',
+  }));
+
 const flowFields = ({ cover, pose }) => ({
   title: 'Showcase',
   type: 'routine',
   description: 'Slowly',
   cover_key: cover,
   music_url: 'youtu.be/abcdefghijk',
-  items: itemsOf({ id: pose }).map((item) => ({ ...item, cue: 'Hold' })),
+  music_title: 'Clair de lune',
+  music_seconds: 210,
+  items: fullItems(pose),
   updated_at,
 });
 
@@ -71,6 +82,7 @@ export const GOOD_REQUESTS = {
       status: 'learning',
       is_favorite: true,
       note: 'Hips up',
+      own_name: 'Fish',
       updated_at,
     },
   }),
@@ -79,7 +91,11 @@ export const GOOD_REQUESTS = {
   'PUT /flows/:id': (ids) => ({ param: ids.flow, body: flowFields(ids) }),
   'PUT /flows/:id/items': (ids) => ({
     param: ids.flow,
-    body: { items: flowFields(ids).items, updated_at },
+    body: {
+      items: fullItems(ids.pose),
+      base_items: fullItems(ids.pose),
+      updated_at,
+    },
   }),
   'GET /flows/:id/shares': ({ flow }) => ({ param: flow }),
   'POST /flows/:id/shares': ({ flow }) => ({
@@ -88,9 +104,9 @@ export const GOOD_REQUESTS = {
   }),
   'GET /inbox': () => ({}),
   'POST /inbox/seen': ({ received }) => ({ body: { ids: [received] } }),
-  'POST /shares/:id/copy': ({ received }) => ({
-    param: received,
-    body: { id: randomUUID() },
+  'POST /shares/:id/copy': (ids) => ({
+    param: ids.received,
+    body: { id: randomUUID(), ...flowFields(ids) },
   }),
   'GET /blocks': () => ({}),
   'GET /pushes': () => ({ query: { wait: 'false' } }),

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
+import { ITEM_FIELDS } from '@/rules/schemas/flowItem';
 import { SERVER_LIMITS } from '../limits';
 
-const NULLABLE = ['status', 'cover_key', 'music_url', 'cue'];
+const NULLABLE = [
+  'status',
+  'own_name',
+  'cover_key',
+  'music_url',
+  'music_title',
+  'music_seconds',
+  ...ITEM_FIELDS,
+];
 const PLACEHOLDER = 'the spoiled value';
 
 const impossibleDate = fc.constantFrom(

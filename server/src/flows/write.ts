@@ -7,6 +7,7 @@ import type { JsonRow } from '../database/json';
 import { editStamp } from '../database/lastWriteWins';
 import { lockUser } from '../database/locks';
 import { query, transaction } from '../database/query';
+import { createRateLimit } from '../http/rateLimit';
 import { releaseCover } from '../media/covers';
 import { requireRoomForFlow } from './accountLimits';
 import { FLOW_COLUMNS } from './columns';
@@ -78,6 +79,8 @@ export function addFlow(
     const { fields, items, stamp } = await prepare(db);
     await requireRoomInPlan(db, caller);
     await requireRoomForFlow(db, userId);
+    // Inside the transaction, so that only a flow that is really added counts.
+    await createRateLimit(db, 'newFlowsPerUser').spend(userId);
     const [added] = await query(
       db,
       `INSERT INTO flows (id, owner_id, title, type, updated_at)

@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
+import type { PushList } from '@/rules/schemas/answers';
 import { deviceTokenSchema } from '@/rules/schemas/device';
 import type { Context } from '../context';
 import { listen } from '../database/listen';
 import { sendNothing } from '../http/answers';
+import { inTime } from '../http/deadline';
 import { pathId } from '../http/pathId';
 import { SERVER_LIMITS } from '../limits';
 import { acknowledgePush, collectPushes, registerDevice } from './queries';
@@ -33,11 +35,11 @@ export async function pushRoutes(
     return sendNothing(reply);
   });
 
-  app.get('/pushes', async ({ caller, query }, reply) => {
+  app.get('/pushes', async ({ caller, query }, reply): Promise<PushList> => {
     const { wait } = pushesQuerySchema.parse(query);
     const pushes = wait
       ? await room.hold(caller.sessionId, reply.raw)
-      : await collectPushes(pool, caller.sessionId);
+      : await inTime(reply, collectPushes(pool, caller.sessionId));
     return { pushes };
   });
 

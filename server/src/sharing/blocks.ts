@@ -33,9 +33,11 @@ export function reportShare(
     if (!sender) throw new Refusal('share_gone');
 
     await query(db, FILE_REPORT, [shareId]);
-    await query(db, 'UPDATE flow_shares SET left_at = now() WHERE id = $1', [
-      shareId,
-    ]);
+    await query(
+      db,
+      'UPDATE flow_shares SET left_at = coalesce(left_at, now()) WHERE id = $1',
+      [shareId]
+    );
     await query(
       db,
       'INSERT INTO blocks (user_id, sender_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',

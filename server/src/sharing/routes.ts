@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { BlockList } from '@/rules/schemas/answers';
 import {
   newShareSchema,
   seenSharesSchema,
@@ -6,10 +7,11 @@ import {
 } from '@/rules/schemas/share';
 import { mailboxAddress } from '../auth/address';
 import type { Context } from '../context';
-import { gzipLargeAnswers, sendJson, sendNothing } from '../http/answers';
+import { getWithEtag, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
 import { listBlocks, reportShare, unblock } from './blocks';
-import { copyShare, markSeen, readInbox } from './received';
+import { copyShare } from './copies';
+import { markSeen, readInbox } from './received';
 import { endShare, listShares, shareFlow } from './sent';
 
 const shareRequestSchema = newShareSchema.extend({
@@ -21,7 +23,6 @@ export async function sharingRoutes(
   context: Context
 ): Promise<void> {
   const { pool } = context;
-  await gzipLargeAnswers(app);
 
   app.post('/flows/:id/shares', (request) => {
     const { recipient_email } = shareRequestSchema.parse(request.body);
@@ -37,7 +38,7 @@ export async function sharingRoutes(
     return sendNothing(reply);
   });
 
-  app.get('/inbox', async ({ caller }, reply) =>
+  await getWithEtag(app, '/inbox', async ({ caller }, reply) =>
     sendJson(reply, await readInbox(pool, caller.userId))
   );
 
@@ -47,8 +48,8 @@ export async function sharingRoutes(
   });
 
   app.post('/shares/:id/copy', async (request, reply) => {
-    const { id } = shareCopySchema.parse(request.body);
-    const copy = await copyShare(pool, request.caller, pathId(request), id);
+    const sent = shareCopySchema.parse(request.body);
+    const copy = await copyShare(pool, request.caller, pathId(request), sent);
     return sendJson(reply, copy);
   });
 
@@ -57,7 +58,7 @@ export async function sharingRoutes(
     return sendNothing(reply);
   });
 
-  app.get('/blocks', async ({ caller }) => ({
+  app.get('/blocks', async ({ caller }): Promise<BlockList> => ({
     blocks: await listBlocks(pool, caller.userId),
   }));
 

@@ -22,11 +22,15 @@ const RECENT_RECIPIENTS = `
   GROUP BY recipient_email ORDER BY max(created_at) DESC LIMIT $2`;
 
 const SENDER_STANDING = `
+  WITH today AS (
+    SELECT recipient_email FROM flow_shares
+    WHERE sender_id = $1 AND created_at > now() - interval '1 day'
+  )
   SELECT email,
     (SELECT count(*)::int FROM flow_shares
      WHERE flow_id = $2 AND revoked_at IS NULL) AS recipients,
-    (SELECT count(*)::int FROM flow_shares
-     WHERE sender_id = $1 AND created_at > now() - interval '1 day') AS shares_today
+    (SELECT count(*)::int FROM today) AS shares_today,
+    (SELECT count(*)::int FROM today WHERE recipient_email = $3) AS to_address_today
   FROM profiles WHERE id = $1`;
 
 const ADD_SHARE = `
@@ -119,12 +123,15 @@ async function addShare(
     email: string;
     recipients: number;
     shares_today: number;
-  }>(db, SENDER_STANDING, [senderId, flowId]);
+    to_address_today: number;
+  }>(db, SENDER_STANDING, [senderId, flowId, email]);
   if (sender.email === email) throw new Refusal('own_address');
   if (sender.recipients >= LIMITS.recipientsPerFlow)
     throw new Refusal('too_many_recipients');
   if (sender.shares_today >= SERVER_LIMITS.sharesPerDay)
     throw new Refusal('too_many_shares');
+  if (sender.to_address_today >= SERVER_LIMITS.sharesToOneAddressPerDay)
+    throw new Refusal('too_many_shares_to_address');
 
   return queryOne(db, ADD_SHARE, [flowId, senderId, email]);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
-import { line, refuse, stamp, storableText } from './fields';
+import { id, line, refuse, stamp, storableText, time } from './fields';
 
 export const THEMES = ['light', 'dark', 'system'] as const;
 
@@ -25,33 +25,36 @@ export const receiptSchema = z.object({
   receipt: storableText.min(1).max(100_000),
 });
 
-export type Settings = z.output<typeof settingsSchema>;
-export type ProfileChange = z.output<typeof profileChangeSchema>;
-
-export interface Profile extends Settings {
-  id: string;
-  email: string;
-  created_at: string;
+const profileSchema = settingsSchema.extend({
+  id,
+  email: z.string(),
+  created_at: time,
   /** The newest of the profile's field stamps. */
-  updated_at: string;
-}
+  updated_at: time,
+});
 
-export type Plan = 'monthly' | 'yearly';
-
-export type Tier = 'free' | 'premium' | 'lapsed';
-
-export interface Entitlement {
+export const entitlementSchema = z.object({
   /**
    * As of the server's answer. The phone keeps it until the next one, since a
    * subscription renews while the phone is offline.
    */
-  tier: Tier;
-  premium: boolean;
-  plan: Plan | null;
-  expires_at: string | null;
-}
+  tier: z.enum(['free', 'premium', 'lapsed']),
+  premium: z.boolean(),
+  plan: z.enum(['monthly', 'yearly']).nullable(),
+  expires_at: time.nullable(),
+});
 
-export interface Me {
-  profile: Profile;
-  entitlement: Entitlement;
-}
+export const meSchema = z.object({
+  profile: profileSchema,
+  entitlement: entitlementSchema,
+});
+
+export const signedInSchema = meSchema.extend({ token: z.string() });
+
+export type Settings = z.output<typeof settingsSchema>;
+export type ProfileChange = z.output<typeof profileChangeSchema>;
+export type Profile = z.output<typeof profileSchema>;
+export type Entitlement = z.output<typeof entitlementSchema>;
+export type Plan = NonNullable<Entitlement['plan']>;
+export type Tier = Entitlement['tier'];
+export type Me = z.output<typeof meSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { storableText } from './fields';
+import { id, storableText } from './fields';
 
 export const platformSchema = z.enum(['ios', 'android']);
 
@@ -8,19 +8,21 @@ export const deviceTokenSchema = z.object({
   platform: platformSchema,
 });
 
+/** Facts only: the phone words the notification in its own language. */
+export const sharePushSchema = z.object({
+  id,
+  share_id: id,
+  sender_name: z.string(),
+  flow_title: z.string(),
+});
+
+export const appVersionSchema = z.object({
+  latest: z.string(),
+  min_supported: z.string(),
+  store_url: z.string(),
+});
+
 export type PhonePlatform = z.output<typeof platformSchema>;
 export type DeviceToken = z.output<typeof deviceTokenSchema>;
-
-/** Facts only: the phone words the notification in its own language. */
-export interface SharePush {
-  id: string;
-  share_id: string;
-  sender_name: string;
-  flow_title: string;
-}
-
-export interface AppVersion {
-  latest: string;
-  min_supported: string;
-  store_url: string;
-}
+export type SharePush = z.output<typeof sharePushSchema>;
+export type AppVersion = z.output<typeof appVersionSchema>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { email, id, refuse } from './fields';
-import type { SharedFlow } from './flow';
+import { email, id, refuse, time } from './fields';
+import { newFlowSchema, sharedFlowSchema } from './flow';
 
 const SEEN_AT_ONCE = 10_000;
 
@@ -10,38 +10,46 @@ export const seenSharesSchema = z.object({
   ids: z.array(id).max(SEEN_AT_ONCE, refuse('too_large')),
 });
 
-export const shareCopySchema = z.object({ id });
+/** The new flow's id, and its content as the phone showed it. */
+export const shareCopySchema = newFlowSchema.partial().required({ id: true });
 
 /** A share as its sender sees it. Nothing tells whether the address has an account. */
-export interface SentShare {
-  id: string;
-  recipient_email: string;
-  created_at: string;
-}
+export const sentShareSchema = z.object({
+  id,
+  recipient_email: z.string(),
+  created_at: time,
+});
 
-export interface FlowShares {
-  shares: SentShare[];
+export const flowSharesSchema = z.object({
+  shares: z.array(sentShareSchema),
   /** Addresses that the sender last shared any flow with, newest first. */
-  recent: string[];
-}
+  recent: z.array(z.string()),
+});
 
-export interface ReceivedShare {
-  id: string;
-  sender_name: string;
-  created_at: string;
-  seen_at: string | null;
-  flow: SharedFlow;
-}
+export const receivedShareSchema = z.object({
+  id,
+  sender_name: z.string(),
+  created_at: time,
+  seen_at: time.nullable(),
+  flow: sharedFlowSchema,
+});
 
-export interface Inbox {
+export const inboxSchema = z.object({
   /** Newest first. */
-  shares: ReceivedShare[];
+  shares: z.array(receivedShareSchema),
   /** How many older shares did not fit. Absent when all did. */
-  left_out?: number;
-}
+  left_out: z.int().positive().optional(),
+});
 
-export interface Block {
-  id: string;
-  sender_name: string;
-  created_at: string;
-}
+export const blockSchema = z.object({
+  id,
+  sender_name: z.string(),
+  created_at: time,
+});
+
+export type ShareCopy = z.output<typeof shareCopySchema>;
+export type SentShare = z.output<typeof sentShareSchema>;
+export type FlowShares = z.output<typeof flowSharesSchema>;
+export type ReceivedShare = z.output<typeof receivedShareSchema>;
+export type Inbox = z.output<typeof inboxSchema>;
+export type Block = z.output<typeof blockSchema>;
