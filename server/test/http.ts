@@ -30,7 +30,11 @@ export interface HttpClient {
   put: Write;
 }
 
-export function createHttpClient(url: string, token?: string): HttpClient {
+export function createHttpClient(
+  url: string,
+  token?: string,
+  check = checkAnswer
+): HttpClient {
   async function send<Body>(
     method: string,
     path: string,
@@ -53,7 +57,7 @@ export function createHttpClient(url: string, token?: string): HttpClient {
       headers: response.headers,
       body: (await readBody(response)) as Body,
     };
-    checkAnswer(`${method} ${path}`, answer);
+    check(`${method} ${path}`, answer);
     return answer;
   }
 
@@ -66,7 +70,6 @@ export function createHttpClient(url: string, token?: string): HttpClient {
 }
 
 async function readBody(response: Response): Promise<unknown> {
-  if (!response.body) return Buffer.alloc(0);
   const type = response.headers.get('content-type') ?? '';
   if (type.startsWith('application/json')) return response.json();
   if (type.startsWith('text/')) return response.text();

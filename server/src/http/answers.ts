@@ -25,15 +25,6 @@ export function setCommonHeaders(reply: FastifyReply): void {
     reply.header('cache-control', 'no-store');
 }
 
-/** Applies to this group of routes only, and not to answers that fit one packet. */
-export async function gzipLargeAnswers(routes: FastifyInstance): Promise<void> {
-  await routes.register(compress, {
-    encodings: ['gzip'],
-    threshold: WORTH_COMPRESSING_BYTES,
-    globalDecompression: false,
-  });
-}
-
 /** Adds a route that phones ask again and again: gzipped, or 304 when they have the answer. */
 export async function getWithEtag(
   app: FastifyInstance,
@@ -43,7 +34,16 @@ export async function getWithEtag(
   await app.register(async (route) => {
     // Weak, since the gzipped and the plain answer share it.
     await route.register(etag, { weak: true });
-    await gzipLargeAnswers(route);
+    route.addHook('onSend', (_request, reply, _payload, done) => {
+      // The plugin leaves the type of the body that it has dropped.
+      if (reply.statusCode === 304) reply.removeHeader('content-type');
+      done();
+    });
+    await route.register(compress, {
+      encodings: ['gzip'],
+      threshold: WORTH_COMPRESSING_BYTES,
+      globalDecompression: false,
+    });
     route.get(path, handler);
   });
 }
