@@ -1,6 +1,5 @@
 import { beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { act, screen, within } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';

@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LIMITS } from '@/rules/limits';
 import type { TestUser } from '../../server/test/api';
-import { api, poseRoute, progressOf, setProgress } from './support/data';
+import { poseRoute, progressOf, setProgress } from './support/data';
 import {
   leaveAndReturn,
   openAs,

@@ -53,7 +53,8 @@ test('each item is there once, unless someone removed it', () => {
       (id) =>
         !idsOf(BASE).includes(id) || (mine.includes(id) && theirs.includes(id))
     );
-    expect(idsOf(merged).sort()).toEqual(kept.sort());
+    expect(new Set(idsOf(merged))).toEqual(new Set(kept));
+    expect(merged).toHaveLength(kept.length);
   });
 });
 
