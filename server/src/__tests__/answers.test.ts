@@ -47,7 +47,7 @@ describe.each([
   const known = async () => ({
     'if-none-match': (await user.get(path)).headers.get('etag'),
   });
-  beforeAll(async () => void (await change()));
+  beforeAll(() => change());
 
   it('is gzipped', async () => {
     const { headers } = await user.get(path);

@@ -135,7 +135,7 @@ it.each([
 
 describe('the user’s own name for a pose', () => {
   const own_name = '🦌'.repeat(LIMITS.ownName);
-  beforeEach(async () => void (await edit(SECOND, { own_name })));
+  beforeEach(() => edit(SECOND, { own_name }));
 
   it('stays when an edit leaves it out', async () => {
     expect(await edit(THIRD, { note: 'Note' })).toMatchObject({ own_name });
