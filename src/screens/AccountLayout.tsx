@@ -9,6 +9,7 @@ import {
   type PaywallReturn,
 } from '@/context/PaywallReturnContext';
 import { useSession } from '@/context/SessionContext';
+import { useRecoveredCover } from '@/hooks/editor/useCoverPicker';
 import { useIconBadge } from '@/hooks/sharing/useIconBadge';
 import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
 import { usePushDelivery } from '@/hooks/sharing/usePushDelivery';
@@ -48,7 +49,7 @@ function AccountStack(): ReactNode {
       <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="paywall" options={MODAL} />
-        <Stack.Screen name="add-poses" options={MODAL} />
+        <Stack.Screen name="flow/[id]/poses" options={MODAL} />
         <Stack.Screen
           name="pose/[id]/photos"
           options={{ presentation: 'fullScreenModal', animation: 'fade' }}
@@ -68,5 +69,6 @@ function BackgroundWork(): null {
   useIconBadge();
   usePicturesAhead();
   useRenewalReport();
+  useRecoveredCover();
   return null;
 }

@@ -6,12 +6,15 @@ import { Button } from '@/components/Button';
 import { FlowRow } from '@/components/flows/FlowRow';
 import { Icon } from '@/components/Icon';
 import { Lock, Plus } from '@/components/icons';
+import { NotLoaded } from '@/components/NotLoaded';
 import { Sheet } from '@/components/Sheet';
 import { useAccount } from '@/context/AccountContext';
 import { showFailure, showToast } from '@/session/toast';
-import { goBack, openNewFlow } from '@/navigation/routes';
+import { goBack } from '@/navigation/routes';
 import { usePaywall } from '@/navigation/paywall';
-import { newFlowItem, useWithRoomForFlow } from '@/hooks/flows/useFlows';
+import { useNewFlow } from '@/hooks/editor/useNewFlow';
+import { newFlowItem } from '@/hooks/flows/useFlows';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { LIMITS } from '@/rules/limits';
@@ -28,7 +31,8 @@ export default function AddToFlowScreen(): ReactElement {
   const name = usePoseName(usePose(id));
   const flows = useShown((data) => data.flows);
   const tier = useTier();
-  const withRoomForFlow = useWithRoomForFlow();
+  const missing = useMissingTopic(['flows']);
+  const newFlow = useNewFlow();
 
   function addTo(flow: Flow, editable: boolean): void {
     if (flow.items.length >= LIMITS.flowItems)
@@ -48,8 +52,15 @@ export default function AddToFlowScreen(): ReactElement {
 
   function addToNewFlow(): void {
     goBack();
-    withRoomForFlow(() => openNewFlow(id));
+    newFlow(id);
   }
+
+  if (missing)
+    return (
+      <Sheet title={t('pose.addToFlow')} subtitle={name}>
+        <NotLoaded query={missing} skeleton="rows" />
+      </Sheet>
+    );
 
   return (
     <Sheet title={t('pose.addToFlow')} subtitle={name}>

@@ -1,31 +1,35 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { DangerDialog } from '@/components/DangerDialog';
-import { CoverField } from '@/components/editor/CoverField';
-import { FlowFields } from '@/components/editor/FlowFields';
-import { ItemList } from '@/components/editor/ItemList';
+import { EditorBody } from '@/components/editor/EditorBody';
+import { LeaveGuard } from '@/components/editor/LeaveGuard';
+import { StepSheet } from '@/components/editor/StepSheet';
+import { UndoBar } from '@/components/editor/UndoBar';
 import { Header } from '@/components/Header';
-import { Check, Plus } from '@/components/icons';
+import { Check, Plus, Type } from '@/components/icons';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { showFailure } from '@/session/toast';
-import { afterPickingPoses } from '@/navigation/routes';
-import { useCoverPicker } from '@/hooks/editor/useCoverPicker';
-import { useFlowForm } from '@/hooks/editor/useFlowForm';
-import { useFlowItems } from '@/hooks/editor/useFlowItems';
+import { useIsPickingCover } from '@/hooks/editor/useCoverPicker';
+import { useDraftNotice } from '@/hooks/editor/useDraftNotice';
+import { useFlowDraft } from '@/hooks/editor/useFlowDraft';
+import { useSaveFlow } from '@/hooks/editor/useSaveFlow';
+import { useSteps } from '@/hooks/editor/useSteps';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useIsCramped } from '@/hooks/useTextScale';
-import { LIMITS } from '@/rules/limits';
+import type { Problem } from '@/rules/flows/drafts';
 import { Refusal } from '@/rules/refusals';
+import { showFailure } from '@/session/toast';
 
 /** It waits for the flows: without them, an existing flow would open as a blank one. */
 export default function FlowEditorScreen(): ReactElement {
-  const missing = useMissingTopic(['flows']);
-  if (!missing) return <Editor />;
+  const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  const missing = useMissingTopic(['flows', 'catalog']);
+  useFreshTopic('flows');
+
+  if (!missing) return <Editor key={id} flowId={id} isFresh={Boolean(fresh)} />;
   return (
     <Page>
       <NotLoaded query={missing} skeleton="rows" />
@@ -33,46 +37,48 @@ export default function FlowEditorScreen(): ReactElement {
   );
 }
 
-/** Save is in the header, where the keyboard never covers it. */
-function Editor(): ReactElement {
-  const { t } = useTranslation();
-  const { id, pose } = useLocalSearchParams<{ id: string; pose?: string }>();
-  const {
-    form,
-    isNew,
-    resumesDraft,
-    hasUnsavedChanges,
-    keepDraft,
-    save,
-    discard,
-  } = useFlowForm(id, pose);
-  const items = useFlowItems(form);
-  const cover = useCoverPicker({
-    beforePicking: keepDraft,
-    resumesDraft,
-    onUploaded: (key) => form.setValue('cover_key', key),
-  });
-  const cramped = useIsCramped();
-  const [leaving, setLeaving] = useState(false);
-  usePreventRemove(hasUnsavedChanges, () => setLeaving(true));
+interface EditorProps {
+  flowId: string;
+  /** The flow was started just now. */
+  isFresh: boolean;
+}
 
-  function addPoses(): void {
-    const room = LIMITS.flowItems - form.getValues('items').length;
-    if (room === 0) return showFailure(new Refusal('too_many_items'));
-    afterPickingPoses.expect(items.add);
-    router.navigate(`/add-poses?room=${room}`);
-  }
+/** Save is in the header, where the keyboard never covers it. */
+function Editor({ flowId, isFresh }: EditorProps): ReactElement {
+  const { t } = useTranslation();
+  const cramped = useIsCramped();
+  const draft = useFlowDraft(flowId);
+  const { isNew, notice } = useDraftNotice(flowId, isFresh);
+  const { actions, openId, lastRemoved, undoRemoval } = useSteps(draft);
+  const isPickingCover = useIsPickingCover();
+  const [problems, setProblems] = useState<Problem[]>([]);
+
+  const save = useSaveFlow(draft, (problem) => {
+    setProblems((earlier) => [...earlier, problem]);
+    if (problem.itemId) actions.openSheet(problem.itemId);
+    else if (problem.field === 'items') showFailure(new Refusal(problem.code));
+  });
 
   return (
     <Screen
       footer={
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('editor.addPoses')}
-          onPress={addPoses}
-          className="flex-1"
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('editor.addPoses')}
+            onPress={() => actions.openPicker({})}
+            className={cramped ? 'flex-1' : 'grow'}
+          />
+          <Button
+            variant="secondary"
+            icon={Type}
+            iconOnly={cramped}
+            label={t('steps.textStep')}
+            onPress={actions.addTextStep}
+            className={cramped ? undefined : 'grow'}
+          />
+        </>
       }
     >
       <Header
@@ -84,24 +90,22 @@ function Editor(): ReactElement {
           iconOnly={cramped}
           icon={cramped ? Check : undefined}
           label={t('common.save')}
-          disabled={cover.busy}
-          onPress={() => void form.handleSubmit(save)()}
+          disabled={isPickingCover}
+          onPress={save}
         />
       </Header>
-      <ItemList form={form} actions={items}>
-        <CoverField form={form} picker={cover} />
-        <FlowFields form={form} />
-      </ItemList>
-      {leaving && (
-        <DangerDialog
-          title={t('common.unsavedTitle')}
-          body={t('common.unsavedBody')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={discard}
-          onClose={() => setLeaving(false)}
-        />
+      <EditorBody
+        draft={draft}
+        actions={actions}
+        autoFocus={isFresh}
+        notice={notice}
+        problems={problems}
+      />
+      {lastRemoved && <UndoBar removed={lastRemoved} onUndo={undoRemoval} />}
+      {openId !== undefined && (
+        <StepSheet key={openId} draft={draft} itemId={openId} actions={actions} />
       )}
+      <LeaveGuard draft={draft} />
     </Screen>
   );
 }

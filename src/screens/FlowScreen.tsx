@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DangerDialog } from '@/components/DangerDialog';
+import { DraftNotice } from '@/components/flows/FlowDrafts';
 import { FlowView } from '@/components/flows/FlowView';
 import { GoneScreen } from '@/components/GoneScreen';
-import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import {
   Copy,
@@ -16,6 +16,7 @@ import {
   Send,
   Trash,
 } from '@/components/icons';
+import { MoreMenu } from '@/components/MoreMenu';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/session/toast';
@@ -26,6 +27,7 @@ import {
   useIsEditable,
   useWithRoomForFlow,
 } from '@/hooks/flows/useFlows';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { whenOnline } from '@/hooks/useOnline';
 import { useTier } from '@/hooks/useShown';
 import { titleOfCopy } from '@/rules/flows/edits';
@@ -35,6 +37,7 @@ import type { Flow } from '@/rules/schemas/flow';
 export default function FlowScreen(): ReactElement {
   const { t } = useTranslation();
   const flow = useFlow(useLocalSearchParams<{ id: string }>().id);
+  useFreshTopic('flows');
   if (!flow)
     return (
       <GoneScreen
@@ -92,13 +95,6 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
       footer={
         <>
           <Button
-            variant="secondary"
-            icon={editable ? Pencil : Lock}
-            label={t('flows.edit')}
-            onPress={edit}
-            className="min-w-[140px] grow"
-          />
-          <Button
             icon={opensSharing ? Send : Lock}
             label={t('share.action')}
             onPress={share}
@@ -107,23 +103,24 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         </>
       }
     >
-      <Header>
-        <IconButton
-          icon={Copy}
-          label={t('flows.duplicate')}
-          onPress={() => withRoomForFlow(duplicate)}
-        />
-        <IconButton
-          icon={Trash}
-          tone="danger"
-          label={t('common.delete')}
-          onPress={() => setDeleting(true)}
-        />
-      </Header>
       <FlowView
         flow={flow}
         remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
-      />
+        actions={
+          <>
+            <IconButton icon={editable ? Pencil : Lock} label={t('flows.edit')} onPress={edit} />
+            <MoreMenu
+              title={flow.title}
+              actions={[
+                { icon: Copy, label: t('flows.duplicate'), run: () => withRoomForFlow(duplicate) },
+                { icon: Trash, tone: 'danger', label: t('common.delete'), run: () => setDeleting(true) },
+              ]}
+            />
+          </>
+        }
+      >
+        <DraftNotice flowId={flow.id} />
+      </FlowView>
       {deleting && (
         <DangerDialog
           title={t('flows.deleteTitle')}

@@ -9,14 +9,13 @@ import { Plus } from '@/components/icons';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { ReceivedFlows } from '@/components/sharing/ReceivedFlows';
-import { openNewFlow } from '@/navigation/routes';
-import { useWithRoomForFlow } from '@/hooks/flows/useFlows';
+import { useNewFlow } from '@/hooks/editor/useNewFlow';
 
 export default function FlowsScreen(): ReactElement {
   const { t } = useTranslation();
   const [topic, setTopic] = useState<'flows' | 'inbox'>('flows');
-  const withRoomForFlow = useWithRoomForFlow();
-  const create = (): void => withRoomForFlow(() => openNewFlow());
+  const newFlow = useNewFlow();
+  const create = (): void => newFlow();
 
   return (
     <Screen placement="tab">
@@ -40,7 +39,7 @@ export default function FlowsScreen(): ReactElement {
           onChange={setTopic}
         />
       </View>
-      <Loaded topics={[topic]} skeleton="covers">
+      <Loaded topics={[topic]} skeleton="rows">
         {topic === 'flows' ? <OwnFlows onCreate={create} /> : <ReceivedFlows />}
       </Loaded>
     </Screen>

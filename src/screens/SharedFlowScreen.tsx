@@ -6,9 +6,8 @@ import { Button } from '@/components/Button';
 import { DangerDialog } from '@/components/DangerDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FlowView } from '@/components/flows/FlowView';
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
 import { Copy, Flag, Trash, Users } from '@/components/icons';
+import { MoreMenu } from '@/components/MoreMenu';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
@@ -79,20 +78,18 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
         />
       }
     >
-      <Header>
-        <IconButton
-          icon={Flag}
-          label={t('shared.report.action')}
-          onPress={() => whenOnline(() => setAsking('report'))}
-        />
-        <IconButton
-          icon={Trash}
-          tone="danger"
-          label={t('shared.remove.action')}
-          onPress={() => setAsking('remove')}
-        />
-      </Header>
-      <FlowView flow={share.flow}>
+      <FlowView
+        flow={share.flow}
+        actions={
+            <MoreMenu
+              title={share.flow.title}
+              actions={[
+                { icon: Flag, label: t('shared.report.action'), run: () => whenOnline(() => setAsking('report')) },
+                { icon: Trash, tone: 'danger', label: t('shared.remove.action'), run: () => setAsking('remove') },
+              ]}
+            />
+        }
+      >
         <PersonRow
           name={name}
           detail={t('share.when', {

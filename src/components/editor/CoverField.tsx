@@ -1,81 +1,58 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { usePalette } from '@/context/SchemeContext';
-import type { CoverPicker } from '@/hooks/editor/useCoverPicker';
-import type { FlowForm } from '@/hooks/editor/useFlowForm';
+import { useCoverPicker } from '@/hooks/editor/useCoverPicker';
+import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
 import { useLinks } from '@/hooks/useLinks';
-import { COVER_ASPECT } from '@/theme';
+import { useOneTap } from '@/hooks/useOneTap';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Camera, ImagePlus, Trash } from '../icons';
+import { Camera, ImagePlus } from '../icons';
 import { Picture } from '../Picture';
 import { Text } from '../Text';
+import { CoverSheet } from './CoverSheet';
 
-interface CoverFieldProps {
-  form: FlowForm;
-  picker: CoverPicker;
-}
-
-/** The library and the camera each have a button, so a cover is one tap away. */
-export function CoverField({ form, picker }: CoverFieldProps): ReactElement {
+/** Without a cover, the library and the camera are each one tap away. With one, a tap shows it large. */
+export const CoverField = memo(function CoverField({
+  draft,
+}: {
+  draft: OpenDraft;
+}): ReactElement {
   const { t } = useTranslation();
-  const { accent } = usePalette();
   const { openSystemSettings } = useLinks();
-  const { value: coverKey, onChange } = useController({
-    control: form.control,
-    name: 'cover_key',
-  }).field;
-  const { pick, busy, denied, acknowledgeDenial } = picker;
+  const coverKey = useStore(draft.content, (flow) => flow.cover_key);
+  const { pick, busy, denied, acknowledgeDenial } = useCoverPicker(
+    draft.flowId
+  );
+  const [viewing, setViewing] = useState(false);
 
   return (
-    <View className="gap-2">
-      {coverKey !== null && (
-        <View
-          style={{ aspectRatio: COVER_ASPECT }}
-          className="overflow-hidden rounded bg-stage"
-        >
-          <Picture
-            mediaKey={coverKey}
-            fit="cover"
-            description={t('cover.description')}
-          />
-        </View>
-      )}
-      <View className="flex-row items-center gap-2">
-        <Pressable
-          role="button"
-          aria-busy={busy}
-          disabled={busy}
-          onPress={() => pick('library')}
-          className="min-h-11 flex-1 flex-row items-center justify-center gap-2 rounded border-2 border-dashed border-line px-2 active:opacity-60"
-        >
-          {busy ? (
-            <ActivityIndicator aria-hidden color={accent} />
-          ) : (
-            <Icon of={ImagePlus} tone="muted" />
-          )}
-          <Text variant="label" tone="muted" className="shrink">
-            {t(coverKey ? 'cover.replace' : 'cover.add')}
-          </Text>
-        </Pressable>
+    <View className="max-w-full flex-row items-center overflow-hidden rounded border border-dashed border-line bg-panel">
+      <CoverTile
+        coverKey={coverKey}
+        busy={busy}
+        onPress={() => (coverKey ? setViewing(true) : pick('library'))}
+      />
+      {coverKey === null && (
         <IconButton
+          bare
           icon={Camera}
           label={t('cover.camera')}
           onPress={() => pick('camera')}
         />
-        {coverKey !== null && (
-          <IconButton
-            icon={Trash}
-            tone="danger"
-            label={t('cover.remove')}
-            onPress={() => onChange(null)}
-          />
-        )}
-      </View>
+      )}
+      {viewing && coverKey !== null && (
+        <CoverSheet
+          coverKey={coverKey}
+          onPick={pick}
+          onRemove={() => draft.change({ cover_key: null })}
+          onClose={() => setViewing(false)}
+        />
+      )}
       {denied && (
         <Dialog
           title={t(`cover.denied.${denied}.title`)}
@@ -92,5 +69,46 @@ export function CoverField({ form, picker }: CoverFieldProps): ReactElement {
         </Dialog>
       )}
     </View>
+  );
+});
+
+interface CoverTileProps {
+  coverKey: string | null;
+  busy: boolean;
+  onPress: () => void;
+}
+
+function CoverTile({ coverKey, busy, onPress }: CoverTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = usePalette();
+  const press = useOneTap(onPress);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(coverKey ? 'cover.replace' : 'cover.add')}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={press}
+      className="min-h-[46px] min-w-[82px] shrink items-center justify-center px-1.5 active:opacity-60"
+    >
+      {coverKey === null ? (
+        <>
+          <Icon of={ImagePlus} tone="muted" size={18} />
+          <Text variant="tag" tone="muted" className="text-center">
+            {t('cover.add')}
+          </Text>
+        </>
+      ) : (
+        <View className="absolute inset-0">
+          <Picture mediaKey={coverKey} fit="cover" />
+        </View>
+      )}
+      {busy && (
+        <View className="absolute inset-0 justify-center bg-panel">
+          <ActivityIndicator aria-hidden color={accent} />
+        </View>
+      )}
+    </Pressable>
   );
 }

@@ -1,31 +1,80 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { FlowForm } from '@/hooks/editor/useFlowForm';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
+import { explainField } from '@/i18n/explain';
+import type { Problem } from '@/rules/flows/drafts';
 import { LIMITS } from '@/rules/limits';
-import { FLOW_TYPES } from '@/rules/schemas/flow';
+import {
+  checkedContentSchema,
+  FLOW_TYPES,
+  type FlowContent,
+} from '@/rules/schemas/flow';
 import { Choices } from '../Choices';
-import { FormField } from '../FormField';
-import { MusicField } from './MusicField';
+import { Field } from '../Field';
+import { TextColumn } from '../TextColumn';
+import { CoverField } from './CoverField';
+import { GROWING_FIELD } from './growingField';
 
-export function FlowFields({ form }: { form: FlowForm }): ReactElement {
+type Texts = Pick<FlowContent, 'title' | 'description'>;
+
+const resolver = zodResolver(
+  checkedContentSchema.pick({ title: true, description: true })
+);
+
+interface FlowFieldsProps {
+  draft: OpenDraft;
+  /** Opens with the keyboard on the title. */
+  autoFocus: boolean;
+  /** What stopped the last try at saving. */
+  problem: Problem | undefined;
+}
+
+/** The cover, title, type and description. The form checks the texts, and the draft holds them. */
+export function FlowFields({
+  draft,
+  autoFocus,
+  problem,
+}: FlowFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control } = form;
-  const { value: type, onChange: setType } = useController({
-    control,
-    name: 'type',
-  }).field;
+  const type = useStore(draft.content, (flow) => flow.type);
+  const texts = useStore(
+    draft.content,
+    useShallow(({ title, description }): Texts => ({ title, description }))
+  );
+  const { control, trigger } = useForm<Texts>({
+    resolver,
+    values: texts,
+    mode: 'onChange',
+    resetOptions: { keepErrors: true },
+  });
+
+  useEffect(() => {
+    if (problem?.field === 'title' || problem?.field === 'description')
+      void trigger(problem.field, { shouldFocus: true });
+  }, [problem, trigger]);
 
   return (
     <>
-      <FormField
-        control={control}
-        name="title"
-        label={t('editor.title')}
-        placeholder={t('editor.titlePlaceholder')}
-        limit={LIMITS.flowTitle}
-        enterKeyHint="done"
-      />
+      <View className="flex-row flex-wrap items-start gap-2">
+        <CoverField draft={draft} />
+        <TextColumn width={170}>
+          <DraftText
+            draft={draft}
+            control={control}
+            name="title"
+            label={t('editor.title')}
+            placeholder={t('editor.titlePlaceholder')}
+            limit={LIMITS.flowTitle}
+            autoFocus={autoFocus}
+            enterKeyHint="done"
+          />
+        </TextColumn>
+      </View>
       <Choices
         label={t('editor.type')}
         options={FLOW_TYPES.map((value) => ({
@@ -33,21 +82,49 @@ export function FlowFields({ form }: { form: FlowForm }): ReactElement {
           label: t(`flowType.${value}`),
         }))}
         value={type}
-        onChange={setType}
+        onChange={(chosen) => draft.change({ type: chosen })}
       />
-      <FormField
-        multiline
+      <DraftText
+        {...GROWING_FIELD}
+        draft={draft}
         control={control}
         name="description"
         label={t('editor.description')}
         placeholder={t('editor.descriptionPlaceholder')}
         limit={LIMITS.flowDescription}
       />
-      <MusicField
-        music={form.watch()}
-        onChange={(change) => form.setValues(change)}
-        triedToSave={form.formState.submitCount}
-      />
     </>
+  );
+}
+
+interface DraftTextProps extends Omit<ComponentProps<typeof Field>, 'value'> {
+  draft: OpenDraft;
+  control: Control<Texts>;
+  name: keyof Texts;
+}
+
+function DraftText({
+  draft,
+  control,
+  name,
+  ...look
+}: DraftTextProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <Field
+      labelHidden
+      ref={ref}
+      value={value}
+      onChangeText={(text) => {
+        onChange(text);
+        draft.change({ [name]: text });
+      }}
+      error={explainField(fieldState.error)}
+      {...look}
+    />
   );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTime } from '@/rules/flows/times';
+import { totalSeconds } from '@/rules/flows/timing';
 import type { FlowContent } from '@/rules/schemas/flow';
 import { Text } from '../Text';
+import { describeCount, joinFacts } from './describeSteps';
 
-/** "Routine · 14 poses", and whatever else is worth saying. */
+/** "Routine · 14 poses · 3:05", and whatever else is worth saying. */
 export function FlowFacts({
   flow,
   remark,
@@ -12,14 +15,15 @@ export function FlowFacts({
   remark?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const facts = [
-    t(`flowType.${flow.type}`),
-    t('catalog.count', { count: flow.items.length }),
-    remark,
-  ];
+  const total = totalSeconds(flow.items);
   return (
     <Text variant="small" tone="muted">
-      {facts.filter(Boolean).join(' · ')}
+      {joinFacts(
+        t(`flowType.${flow.type}`),
+        describeCount(flow.items, t),
+        total > 0 && formatTime(total),
+        remark
+      )}
     </Text>
   );
 }

@@ -12,7 +12,7 @@ interface FlowRowProps {
   flow: FlowContent;
   /** A line above the title. */
   lead?: string;
-  /** One more fact, after the type and the pose count. */
+  /** One more fact, after the type, the count and the length. */
   remark?: string;
   highlighted?: boolean;
   onPress: () => void;
@@ -29,7 +29,7 @@ export function FlowRow({
   onPress,
   children,
 }: FlowRowProps): ReactElement {
-  const firstPose = usePose(flow.items[0]?.pose_id);
+  const firstPose = usePose(flow.items.find(({ pose_id }) => pose_id)?.pose_id);
   return (
     <Card
       onPress={onPress}

@@ -2,76 +2,100 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useIsCramped } from '@/hooks/useTextScale';
+import { shownStarts } from '@/rules/flows/timing';
 import type { FlowContent } from '@/rules/schemas/flow';
+import { COVER_ASPECT, POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
+import { Header } from '../Header';
 import { List } from '../List';
 import { Loaded } from '../Loaded';
-import { PoseRow } from '../poses/PoseRow';
 import { Text } from '../Text';
+import { describeCount, joinFacts } from './describeSteps';
 import { FlowCover } from './FlowCover';
-import { FlowFacts } from './FlowFacts';
 import { MusicButton } from './MusicButton';
+import { StepRow } from './StepRow';
+import { Timeline } from './Timeline';
 
-/** A title longer than this takes the smaller size, and leaves room for the poses. */
-const LONG_TITLE = 40;
+const POSES_ON_COVER = 4;
+/** The letters that fit two lines of the header. */
+const TITLE_ROOM = { usual: 32, cramped: 18 };
 
 interface FlowViewProps {
   flow: FlowContent;
-  /** One more fact, after the type and the pose count. */
+  /** One more fact, after the type and the count. */
   remark?: string;
-  /** Shown under the title. */
+  /** The header's buttons. */
+  actions: ReactNode;
+  /** Shown first. */
   children?: ReactNode;
 }
 
-/** A flow to read, the same for its owner and its recipients. */
+/** A flow to read, under its header. It is the same for its owner and its recipients. */
 export function FlowView({
   flow,
   remark,
+  actions,
   children,
 }: FlowViewProps): ReactElement {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh();
+  const starts = shownStarts(flow.items);
+  const type = t(`flowType.${flow.type}`);
+  const description = flow.description.trim();
+  // A longer title would fill the screen from there, so it scrolls with the rest.
+  const titleFitsHeader =
+    flow.title.length <= TITLE_ROOM[useIsCramped() ? 'cramped' : 'usual'];
+  const aspectRatio = flow.cover_key
+    ? COVER_ASPECT
+    : POSE_ASPECT * POSES_ON_COVER;
+
+  const top = (
+    <View className="gap-3 pb-3">
+      {!titleFitsHeader && (
+        <Text role="heading" variant="heading">
+          {flow.title}
+        </Text>
+      )}
+      {children}
+      <Card>
+        <View style={{ aspectRatio }}>
+          <FlowCover flow={flow} poses={POSES_ON_COVER} />
+        </View>
+      </Card>
+      {description !== '' && <Text selectable>{description}</Text>}
+      <MusicButton url={flow.music_url} />
+      <Timeline
+        heading={joinFacts(
+          titleFitsHeader && type,
+          describeCount(flow.items, t),
+          remark
+        )}
+        items={flow.items}
+        musicSeconds={flow.music_seconds}
+      />
+    </View>
+  );
 
   return (
-    <Loaded topics={['catalog']} skeleton="rows">
-      <List
-        data={flow.items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <PoseRow
-            poseId={item.pose_id ?? ''}
-            number={index + 1}
-            detail={item.cue}
-          />
-        )}
-        refreshControl={refreshControl}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3">
-            <View className="overflow-hidden rounded">
-              <FlowCover flow={flow} />
-            </View>
-            <View>
-              <Text
-                role="heading"
-                variant={flow.title.length > LONG_TITLE ? 'heading' : 'title'}
-              >
-                {flow.title}
-              </Text>
-              <FlowFacts flow={flow} remark={remark} />
-            </View>
-            {children}
-            {flow.description.trim() !== '' && (
-              <Text selectable>{flow.description.trim()}</Text>
-            )}
-            <MusicButton url={flow.music_url} />
-          </View>
-        }
-        ListEmptyComponent={
-          <Card className="p-3">
-            <Text tone="muted">{t('flows.noPoses')}</Text>
-          </Card>
-        }
-      />
-    </Loaded>
+    <>
+      <Header title={titleFitsHeader ? flow.title : type}>{actions}</Header>
+      <Loaded topics={['catalog']} skeleton="rows">
+        <List
+          data={flow.items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <StepRow item={item} index={index} start={starts[index]} />
+          )}
+          refreshControl={refreshControl}
+          ListHeaderComponent={top}
+          ListEmptyComponent={
+            <Card className="p-3">
+              <Text tone="muted">{t('flows.noPoses')}</Text>
+            </Card>
+          }
+        />
+      </Loaded>
+    </>
   );
 }

@@ -2,26 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsEditable } from '@/hooks/flows/useFlows';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShown } from '@/hooks/useShown';
+import { searchableText } from '@/rules/flows/search';
 import type { Flow } from '@/rules/schemas/flow';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ListOrdered, Lock, Plus, Users } from '../icons';
-import { List } from '../List';
 import { FlowCard } from './FlowCard';
 import { FlowDrafts } from './FlowDrafts';
+import { FlowList } from './FlowList';
 
 export function OwnFlows({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation();
   const flows = useShown((data) => data.flows);
 
   return (
-    <List
+    <FlowList
       data={flows}
-      keyExtractor={({ id }) => id}
+      textOf={searchableText}
       renderItem={({ item }) => <OwnFlowCard flow={item} />}
-      refreshControl={usePullToRefresh()}
       ListHeaderComponent={FlowDrafts}
       ListEmptyComponent={
         <EmptyState

@@ -18,16 +18,13 @@ import { PoseThumb } from './PoseThumb';
 
 interface PoseRowProps {
   poseId: string;
-  /** Its place in a flow, from 1. */
-  number?: number;
-  /** A second line: a cue, or when something happened. */
+  /** A second line, such as when something happened. */
   detail?: string | null;
 }
 
 /** A pose in a list, with the viewer's own status. It opens the pose. */
 export const PoseRow = memo(function PoseRow({
   poseId,
-  number,
   detail,
 }: PoseRowProps): ReactElement {
   const { t } = useTranslation();
@@ -42,15 +39,6 @@ export const PoseRow = memo(function PoseRow({
       onPress={pose && (() => openPose(pose))}
       className="mb-2 flex-row items-center gap-3 p-1.5 pr-3"
     >
-      {number !== undefined && (
-        <Text
-          variant="label"
-          tone="muted"
-          className="-mr-1.5 min-w-6 text-center"
-        >
-          {number}
-        </Text>
-      )}
       <PoseThumb pose={pose} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
         <TextColumn width={112}>

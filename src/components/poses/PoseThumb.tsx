@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Pose } from '@/rules/schemas/pose';
 import { Icon } from '../Icon';
 import { ImageOff, type Glyph } from '../icons';
@@ -9,23 +10,30 @@ interface PoseThumbProps {
   pose: Pose | undefined;
   /** Shown when there is no pose. */
   fallback?: Glyph;
+  /** In place of the usual size. */
+  className?: string;
+  /** Lies on the picture. */
+  children?: ReactNode;
 }
 
 /** The small picture that leads a row. */
 export function PoseThumb({
   pose,
   fallback = ImageOff,
+  className = 'h-[65px] w-[52px] rounded-sm',
+  children,
 }: PoseThumbProps): ReactElement {
   return (
     <Themed
       scheme="dark"
-      className="h-[65px] w-[52px] items-center justify-center overflow-hidden rounded-sm bg-stage"
+      className={`items-center justify-center overflow-hidden bg-stage ${className}`}
     >
       {pose ? (
-        <Picture mediaKey={pose.thumb_key} />
+        <View className="absolute inset-0"><Picture mediaKey={pose.thumb_key} /></View>
       ) : (
         <Icon of={fallback} tone="muted" />
       )}
+      {children}
     </Themed>
   );
 }

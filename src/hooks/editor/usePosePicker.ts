@@ -1,42 +1,69 @@
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { createStore, useStore } from 'zustand';
-import { showFailure } from '@/session/toast';
-import { canUsePose } from '@/rules/plans';
-import { Refusal } from '@/rules/refusals';
-import type { Pose } from '@/rules/schemas/pose';
+import { useStore } from 'zustand';
 import { usePaywall } from '@/navigation/paywall';
+import { goBack } from '@/navigation/routes';
+import { changeStep, placeOf, removeStep } from '@/rules/flows/steps';
+import { canUsePose } from '@/rules/plans';
+import type { FlowItem } from '@/rules/schemas/flowItem';
+import type { Pose } from '@/rules/schemas/pose';
+import { newFlowItem } from '../flows/useFlows';
 import { useTier } from '../useShown';
+import type { OpenDraft } from './useFlowDraft';
+
+/** The id of the step that picks go in front of, or that one pick replaces. With neither, they go last. */
+export type PickTarget = { before?: string; replace?: string };
 
 interface PosePicker {
-  /** Pose ids, in the order tapped. */
-  picked: string[];
-  toggle: (pose: Pose) => void;
+  /** The steps added since the picker opened, in order. */
+  picks: FlowItem[];
+  /** The pose that the next pick will follow. */
+  previousPoseId: string | null | undefined;
+  /** Keeps its identity, so that untouched cards do not re-render. */
+  pick: (pose: Pose) => void;
+  addTextStep: (label: string) => void;
+  unpick: (itemId: string) => void;
 }
 
-export function usePosePicker(room: number): PosePicker {
+/** Each pick goes straight into the draft, so no way of leaving the picker loses one. */
+export function usePosePicker(
+  { content, changeSteps }: OpenDraft,
+  { before, replace }: PickTarget,
+  onAdded: () => void
+): PosePicker {
   const { whenAllowed } = usePaywall();
   const tier = useTier();
-  // A store, so that `toggle` keeps its identity and untouched cards do not re-render.
-  const [store] = useState(() =>
-    createStore(() => ({ picked: [] as string[] }))
-  );
+  const items = useStore(content, (flow) => flow.items);
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
 
-  const toggle = useCallback(
-    ({ id, difficulty }: Pose) => {
-      // It would cover the button that adds what was picked.
-      Keyboard.dismiss();
-      whenAllowed(canUsePose(tier, difficulty), { pose: id }, () => {
-        const { picked } = store.getState();
-        if (picked.includes(id))
-          store.setState({ picked: picked.filter((other) => other !== id) });
-        else if (picked.length < room)
-          store.setState({ picked: [...picked, id] });
-        else showFailure(new Refusal('too_many_items'));
-      });
+  const add = useCallback(
+    (item: FlowItem) => {
+      if (!changeSteps((all) => all.toSpliced(placeOf(all, before), 0, item)))
+        return;
+      setPickedIds((ids) => [...ids, item.id]);
+      onAdded();
     },
-    [store, tier, room, whenAllowed]
+    [changeSteps, before, onAdded]
   );
 
-  return { picked: useStore(store).picked, toggle };
+  const pick = useCallback(
+    ({ id, difficulty }: Pose) =>
+      whenAllowed(canUsePose(tier, difficulty), { pose: id }, () => {
+        if (!replace) return add(newFlowItem(id));
+        changeSteps((all) =>
+          changeStep(all, replace, { pose_id: id, label: null })
+        );
+        goBack();
+      }),
+    [whenAllowed, tier, replace, add, changeSteps]
+  );
+
+  return {
+    pick,
+    picks: items.filter(({ id }) => pickedIds.includes(id)),
+    previousPoseId: items
+      .slice(0, placeOf(items, replace ?? before))
+      .findLast(({ pose_id }) => pose_id)?.pose_id,
+    addTextStep: (label) => add({ ...newFlowItem(null), label }),
+    unpick: (itemId) => changeSteps((all) => removeStep(all, itemId)),
+  };
 }

@@ -17,3 +17,8 @@ export function stepStarts(items: Holds): number[] {
   }
   return starts;
 }
+
+/** The starts that rows show: none in a flow with no holds. */
+export function shownStarts(items: Holds): number[] {
+  return totalSeconds(items) > 0 ? stepStarts(items) : [];
+}

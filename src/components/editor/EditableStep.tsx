@@ -4,51 +4,48 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
-import type { ItemActions } from '@/hooks/editor/useFlowItems';
-import { useIsLocked, usePose, usePoseName } from '@/hooks/poses/usePoses';
-import type { FlowItem } from '@/rules/schemas/flowItem';
+import type { StepActions } from '@/hooks/editor/useSteps';
+import { useStepName } from '@/hooks/flows/useStepName';
+import { useOneTap } from '@/hooks/useOneTap';
+import { stepProblem } from '@/rules/flows/drafts';
+import { StepLine, type StepLineProps } from '../flows/StepLine';
 import { Icon } from '../Icon';
-import { GripVertical, Lock, Trash } from '../icons';
-import { PoseThumb } from '../poses/PoseThumb';
-import { Text } from '../Text';
+import { GripVertical, Trash } from '../icons';
 
 /** Further than any screen is wide: a swipe to the right is the system's, for going back. */
 const NEVER = 10_000;
 
-interface ItemRowProps {
-  item: FlowItem;
-  index: number;
-  actions: ItemActions;
-  onEditCue: (item: FlowItem) => void;
+interface EditableStepProps extends StepLineProps {
+  actions: StepActions;
 }
 
-/** Tap for the cue, drag by the handle, swipe to remove. Screen readers get the gestures as actions. */
-export const ItemRow = memo(function ItemRow({
+/** Tap for its sheet, drag by the handle, swipe to remove. Screen readers get the gestures as actions. */
+export const EditableStep = memo(function EditableStep({
   item,
   index,
+  start,
   actions,
-  onEditCue,
-}: ItemRowProps): ReactElement {
+}: EditableStepProps): ReactElement {
   const { t } = useTranslation();
-  const pose = usePose(item.pose_id);
-  const name = usePoseName(pose);
-  const locked = useIsLocked(pose);
+  const name = useStepName(item);
+  const problem = stepProblem(item);
+  const openSheet = useOneTap(() => actions.openSheet(item.id));
   const startDrag = useReorderableDrag();
   const dragging = useIsActive();
   const [sliding, setSliding] = useState(false);
   const dragStart = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const remove = (): void => actions.remove(item.id, name);
+  const remove = (): void => actions.remove(item.id);
   const spokenActions = [
     {
       name: 'moveUp',
       label: t('editor.moveUp'),
-      run: () => actions.step(index, -1, name),
+      run: () => actions.shift(index, -1, name),
     },
     {
       name: 'moveDown',
       label: t('editor.moveDown'),
-      run: () => actions.step(index, 1, name),
+      run: () => actions.shift(index, 1, name),
     },
     { name: 'remove', label: t('common.remove'), run: remove },
   ];
@@ -65,33 +62,16 @@ export const ItemRow = memo(function ItemRow({
       >
         <View
           className={clsx(
-            'flex-row rounded border bg-panel',
+            'flex-row overflow-hidden rounded border bg-panel',
             dragging ? 'border-accent' : 'border-line'
           )}
         >
           <Pressable
             role="button"
-            accessibilityHint={locked ? t('paywall.needsPremium') : undefined}
-            onPress={() => !sliding && onEditCue(item)}
-            className="flex-1 flex-row items-center gap-3 p-1.5 active:opacity-70"
+            onPress={() => !sliding && openSheet()}
+            className="flex-1 flex-row active:opacity-70"
           >
-            <Text
-              variant="label"
-              tone="muted"
-              className="-mr-1.5 min-w-6 text-center"
-            >
-              {index + 1}
-            </Text>
-            <PoseThumb pose={pose} />
-            <View className="flex-1">
-              <Text variant="strong" tone={pose ? 'ink' : 'muted'}>
-                {name}
-              </Text>
-              <Text variant="small" tone="muted">
-                {item.cue ?? t('editor.addCue')}
-              </Text>
-            </View>
-            {locked && <Icon of={Lock} tone="muted" size={16} />}
+            <StepLine item={item} index={index} start={start} problem={problem && t(`refusals.${problem}`)} />
           </Pressable>
           <Pressable
             role="button"
@@ -108,7 +88,8 @@ export const ItemRow = memo(function ItemRow({
             // A drag that began after the finger had left would take over the next scroll.
             onPressIn={() => (dragStart.current = setTimeout(startDrag))}
             onTouchEnd={() => clearTimeout(dragStart.current)}
-            className="w-12 items-center justify-center web:touch-none"
+            testID="drag-handle"
+ className="w-11 items-center justify-center"
           >
             <Icon of={GripVertical} tone={dragging ? 'accent' : 'muted'} />
           </Pressable>

@@ -1,60 +1,71 @@
 import {
   useCallback,
   useMemo,
-  useState,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, View, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import ReorderableList, {
   type ReorderableListRenderItem,
 } from 'react-native-reorderable-list';
-import type { FlowForm } from '@/hooks/editor/useFlowForm';
-import type { ItemActions } from '@/hooks/editor/useFlowItems';
-import { usePose, usePoseName } from '@/hooks/poses/usePoses';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
+import { useScrollToAdded } from '@/hooks/editor/useScrollToAdded';
+import type { StepActions } from '@/hooks/editor/useSteps';
 import { vibrateFor } from '@/motion/haptics';
-import { LIMITS } from '@/rules/limits';
-import { cueSchema, type FlowItem } from '@/rules/schemas/flowItem';
-import { Section } from '../Section';
+import { shownStarts } from '@/rules/flows/timing';
+import type { FlowItem } from '@/rules/schemas/flowItem';
+import { describeCount } from '../flows/describeSteps';
+import { Timeline } from '../flows/Timeline';
 import { Text } from '../Text';
-import { TextDialog } from '../TextDialog';
-import { ItemRow } from './ItemRow';
+import { EditableStep } from './EditableStep';
 
 const SOLID_WHILE_DRAGGED = { opacity: 1 };
+/** How many screens' worth of rows stay mounted. Each row has gestures of its own. */
+const SCREENS_MOUNTED = 5;
 
-interface ItemListProps {
-  form: FlowForm;
-  actions: ItemActions;
-  /** The form's other fields, which scroll with the list. */
+const idOf = ({ id }: FlowItem): string => id;
+
+interface StepListProps {
+  draft: OpenDraft;
+  actions: StepActions;
+  list: RefObject<FlatList<FlowItem> | null>;
+  /** The flow's other fields, which scroll with the steps. */
   children: ReactNode;
 }
 
-export function ItemList({
-  form,
+export function StepList({
+  draft,
   actions,
+  list,
   children,
-}: ItemListProps): ReactElement {
+}: StepListProps): ReactElement {
   const { t } = useTranslation();
-  const items = useWatch({ control: form.control, name: 'items' });
-  const [cueItem, setCueItem] = useState<FlowItem>();
-  const cuePoseName = usePoseName(usePose(cueItem?.pose_id));
+  const items = useStore(draft.content, (flow) => flow.items);
+  const musicSeconds = useStore(draft.content, (flow) => flow.music_seconds);
+  const starts = useStore(
+    draft.content,
+    useShallow((flow) => shownStarts(flow.items))
+  );
+  const scrollCloser = useScrollToAdded(list, draft);
 
   // Vertical only, so that a row's swipe and the system's swipe back still work.
   const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
   const renderItem = useCallback<ReorderableListRenderItem<FlowItem>>(
     ({ item, index }) => (
-      <ItemRow
+      <EditableStep
         item={item}
         index={index}
+        start={starts[index]}
         actions={actions}
-        onEditCue={setCueItem}
       />
     ),
-    [actions]
+    [actions, starts]
   );
 
   return (
@@ -65,9 +76,11 @@ export function ItemList({
       style={{ flex: 1 }}
     >
       <ReorderableList
+        ref={list}
         data={items}
-        keyExtractor={({ id }) => id}
+        keyExtractor={idOf}
         renderItem={renderItem}
+        windowSize={SCREENS_MOUNTED}
         panGesture={dragGesture}
         cellAnimations={SOLID_WHILE_DRAGGED}
         shouldUpdateActiveItem
@@ -75,16 +88,16 @@ export function ItemList({
           actions.move(from, to);
           vibrateFor.poseDropped();
         }}
+        onScrollToIndexFailed={scrollCloser}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <View className="gap-4 px-4 pb-2">
+          <View className="gap-3 px-4 pb-3">
             {children}
-            <Section
-              title={t('editor.poses', {
-                used: items.length,
-                limit: LIMITS.flowItems,
-              })}
+            <Timeline
+              heading={describeCount(items, t)}
+              items={items}
+              musicSeconds={musicSeconds}
             />
           </View>
         }
@@ -94,19 +107,6 @@ export function ItemList({
           </Text>
         }
       />
-      {cueItem && (
-        <TextDialog
-          multiline
-          title={cuePoseName}
-          label={t('editor.cue')}
-          placeholder={t('editor.cuePlaceholder')}
-          initialText={cueItem.cue ?? ''}
-          schema={cueSchema}
-          limit={LIMITS.cue}
-          onSave={(cue) => actions.setCue(cueItem.id, cue || null)}
-          onClose={() => setCueItem(undefined)}
-        />
-      )}
     </KeyboardAvoidingView>
   );
 }
