@@ -12,16 +12,28 @@ export const scenes: Record<string, Scene> = {
   },
   flow: { as: 'premium', route: '/flow/{flow}' },
   'flow-long': { as: 'empty-premium', route: '/flow/{long}' },
+  'flow-untimed': {
+    as: 'premium',
+    route: '/flows',
+    act: ({ phone }) => phone.tap(/^Grip and core/),
+  },
+  'flow-more': {
+    as: 'coach',
+    route: '/flow/{flow}',
+    act: ({ phone, t }) => phone.tap(t.common.more),
+  },
   'flow-delete': {
     as: 'coach',
     route: '/flow/{flow}',
-    act: ({ phone, t }) => phone.tap(t.common.delete),
+    async act({ phone, t }) {
+      await phone.tap(t.common.more);
+      await phone.tap(t.common.delete);
+    },
   },
   editor: { as: 'premium', route: '/flow/{flow}/edit' },
   'editor-long': {
     as: 'empty-premium',
     route: '/flow/{long}/edit',
-    act: ({ phone, t }) => phone.tap(t.editor.addPoses),
   },
   'editor-errors': {
     as: 'empty-free',
@@ -31,10 +43,35 @@ export const scenes: Record<string, Scene> = {
       await phone.tap(t.common.save);
     },
   },
-  'editor-cue': {
+  'editor-step': {
     as: 'premium',
     route: '/flow/{flow}/edit',
-    act: ({ phone }) => phone.tap(/^1 /),
+    act: ({ phone }) => phone.tap(/^2 /),
+  },
+  'editor-text-step': {
+    as: 'free',
+    route: '/flow/{flow}/edit',
+    act: ({ phone, t }) => phone.tap(t.steps.textStep),
+  },
+  'editor-over': {
+    as: 'premium',
+    route: '/flow/{flow}/edit',
+    async act({ phone, t }) {
+      await phone.tap(/^1 /);
+      await phone.field(t.editor.hold).fill('1:10');
+      await phone.confirm(t.common.close);
+      await phone.page.reload();
+      await phone.tap(/^2 /);
+      await phone.confirm(t.common.remove);
+    },
+  },
+  'editor-leave': {
+    as: 'free',
+    route: '/flow/{flow}/edit',
+    async act({ phone, t }) {
+      await phone.find('radio', t.flowType.routine).click();
+      await phone.tap(t.common.close);
+    },
   },
   'editor-photos-denied': {
     as: 'empty-free',
@@ -44,7 +81,7 @@ export const scenes: Record<string, Scene> = {
   },
   'add-poses': {
     as: 'free',
-    route: '/add-poses?room=200',
+    route: '/flow/{flow}/poses',
     async act({ phone, t }) {
       const cards = phone.button(new RegExp(`, ${t.difficulty.beginner}`));
       await cards.nth(1).click();

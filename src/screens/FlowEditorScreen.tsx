@@ -103,7 +103,12 @@ function Editor({ flowId, isFresh }: EditorProps): ReactElement {
       />
       {lastRemoved && <UndoBar removed={lastRemoved} onUndo={undoRemoval} />}
       {openId !== undefined && (
-        <StepSheet key={openId} draft={draft} itemId={openId} actions={actions} />
+        <StepSheet
+          key={openId}
+          draft={draft}
+          itemId={openId}
+          actions={actions}
+        />
       )}
       <LeaveGuard draft={draft} />
     </Screen>

@@ -108,12 +108,25 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
         actions={
           <>
-            <IconButton icon={editable ? Pencil : Lock} label={t('flows.edit')} onPress={edit} />
+            <IconButton
+              icon={editable ? Pencil : Lock}
+              label={t('flows.edit')}
+              onPress={edit}
+            />
             <MoreMenu
               title={flow.title}
               actions={[
-                { icon: Copy, label: t('flows.duplicate'), run: () => withRoomForFlow(duplicate) },
-                { icon: Trash, tone: 'danger', label: t('common.delete'), run: () => setDeleting(true) },
+                {
+                  icon: Copy,
+                  label: t('flows.duplicate'),
+                  run: () => withRoomForFlow(duplicate),
+                },
+                {
+                  icon: Trash,
+                  tone: 'danger',
+                  label: t('common.delete'),
+                  run: () => setDeleting(true),
+                },
               ]}
             />
           </>

@@ -81,13 +81,22 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
       <FlowView
         flow={share.flow}
         actions={
-            <MoreMenu
-              title={share.flow.title}
-              actions={[
-                { icon: Flag, label: t('shared.report.action'), run: () => whenOnline(() => setAsking('report')) },
-                { icon: Trash, tone: 'danger', label: t('shared.remove.action'), run: () => setAsking('remove') },
-              ]}
-            />
+          <MoreMenu
+            title={share.flow.title}
+            actions={[
+              {
+                icon: Flag,
+                label: t('shared.report.action'),
+                run: () => whenOnline(() => setAsking('report')),
+              },
+              {
+                icon: Trash,
+                tone: 'danger',
+                label: t('shared.remove.action'),
+                run: () => setAsking('remove'),
+              },
+            ]}
+          />
         }
       >
         <PersonRow

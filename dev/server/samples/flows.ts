@@ -1,13 +1,19 @@
 import type { FlowContent } from '@/rules/schemas/flow';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { TestLogin } from '../../testLogins';
+
+/** Without a slug, it is a text step. */
+export type SampleStep = Partial<FlowItem> & { slug?: string };
 
 export interface SampleFlow {
   title: string;
   type: FlowContent['type'];
   description: string;
   music?: string;
+  musicTitle?: string;
+  musicSeconds?: number;
   daysAgo: number;
-  items: [slug: string, cue?: string][];
+  items: ([slug: string, cue?: string] | SampleStep)[];
   shares?: { to: TestLogin; hoursAgo: number; seen: boolean }[];
 }
 
@@ -40,16 +46,20 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
       description:
         'For the studio showcase. Start the spin on the floor and keep it slow.',
       music: CLAIR_DE_LUNE,
+      musicTitle: 'Clair de lune',
+      musicSeconds: 150,
       daysAgo: 4,
       items: [
-        ['delilah', 'Mount as the melody starts'],
-        ['basic-sit'],
-        ['mermaid', 'Sweep the free arm for four counts'],
-        ['man-in-the-moon', 'Hold for one full turn'],
-        ['amazon'],
-        ['gazelle'],
-        ['no-hands-gazelle', 'Let go on the high note'],
-        ['knee-hang', 'Stay still until the music ends'],
+        { label: 'Floor intro', seconds: 25, cue: 'Walk in on the piano' },
+        { slug: 'delilah', side: 'right', seconds: 10, cue: 'Spin first' },
+        { slug: 'basic-sit', seconds: 8 },
+        { slug: 'mermaid', side: 'left', seconds: 12, cue: 'Sweep the arm' },
+        { slug: 'man-in-the-moon', side: 'left', seconds: 15 },
+        { slug: 'amazon', side: 'right', seconds: 15, cue: 'One full turn' },
+        { slug: 'gazelle', side: 'right', seconds: 10 },
+        { slug: 'no-hands-gazelle', seconds: 15, cue: 'On the high note' },
+        { slug: 'knee-hang', seconds: 15, cue: 'Stay still' },
+        { label: 'Final bow', seconds: 10 },
       ],
     },
     {
@@ -86,14 +96,17 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
       description:
         'Learn the order before rehearsal. We will set the counts together.',
       music: GYMNOPEDIE,
+      musicTitle: 'Gymnopédie No. 1',
+      musicSeconds: 185,
       daysAgo: 2,
       items: [
-        ['delilah', 'Everyone mounts on the right'],
-        ['man-in-the-moon'],
-        ['wine-glass', 'Face the audience'],
-        ['amazon', 'Shoulder down, neck long'],
-        ['back-balance', 'Only with a spotter'],
-        ['single-knee-hang', 'Or keep both knees on the bar'],
+        { label: 'Floor intro', seconds: 35, cue: 'Circle your hoop twice' },
+        { slug: 'delilah', side: 'right', seconds: 20, cue: 'All together' },
+        { slug: 'man-in-the-moon', side: 'left', seconds: 25 },
+        { slug: 'wine-glass', seconds: 20, cue: 'Face the audience' },
+        { slug: 'amazon', side: 'right', seconds: 25, cue: 'Neck long' },
+        { slug: 'back-balance', seconds: 25, cue: 'Only with a spotter' },
+        { slug: 'single-knee-hang', seconds: 20, cue: 'Or keep both knees on' },
       ],
       shares: [
         { to: 'premium', hoursAgo: 3, seen: false },

@@ -14,7 +14,7 @@ import {
   testEmail,
   type TestLogin,
 } from '../../testLogins';
-import { SAMPLE_FLOWS, type SampleFlow } from './flows';
+import { SAMPLE_FLOWS, type SampleFlow, type SampleStep } from './flows';
 import { SAMPLE_PROGRESS, type SampleProgress } from './progress';
 
 const PREMIUM_DAYS_LEFT: Partial<Record<TestLogin, number>> = {
@@ -115,8 +115,9 @@ async function addFlow(
   const { id } = await queryOne<{ id: string }>(
     db,
     `INSERT INTO flows
-       (owner_id, title, type, description, music_url, music_kind, created_at, updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $7) RETURNING id`,
+       (owner_id, title, type, description, music_url, music_kind, music_title, music_seconds,
+        created_at, updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $9) RETURNING id`,
     [
       ownerId,
       flow.title,
@@ -124,17 +125,24 @@ async function addFlow(
       flow.description,
       music?.url,
       music?.kind,
+      flow.musicTitle,
+      flow.musicSeconds,
       ago(flow.daysAgo, 'day'),
     ]
   );
 
+  const steps = flow.items.map((item): SampleStep =>
+    Array.isArray(item) ? { slug: item[0], cue: item[1] } : item
+  );
   await query(
     db,
-    `INSERT INTO flow_items (flow_id, pose_id, position, cue)
-     SELECT $1, poses.id, row_number() OVER (ORDER BY place) - 1, cue
-     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS item (slug, cue, place)
-     JOIN poses USING (slug)`,
-    [id, flow.items.map(([slug]) => slug), flow.items.map(([, cue]) => cue)]
+    `INSERT INTO flow_items (flow_id, pose_id, position, label, side, seconds, cue)
+     SELECT $1, poses.id, row_number() OVER (ORDER BY place) - 1, label, side, seconds, cue
+     FROM json_to_recordset($2)
+       AS step (place int, slug text, label text, side side, seconds int, cue text)
+     LEFT JOIN poses USING (slug)
+     WHERE poses.id IS NOT NULL OR label IS NOT NULL`,
+    [id, JSON.stringify(steps.map((step, place) => ({ ...step, place })))]
   );
 
   for (const { to, hoursAgo, seen } of flow.shares ?? []) {

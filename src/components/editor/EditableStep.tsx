@@ -71,7 +71,12 @@ export const EditableStep = memo(function EditableStep({
             onPress={() => !sliding && openSheet()}
             className="flex-1 flex-row active:opacity-70"
           >
-            <StepLine item={item} index={index} start={start} problem={problem && t(`refusals.${problem}`)} />
+            <StepLine
+              item={item}
+              index={index}
+              start={start}
+              problem={problem && t(`refusals.${problem}`)}
+            />
           </Pressable>
           <Pressable
             role="button"
@@ -89,7 +94,7 @@ export const EditableStep = memo(function EditableStep({
             onPressIn={() => (dragStart.current = setTimeout(startDrag))}
             onTouchEnd={() => clearTimeout(dragStart.current)}
             testID="drag-handle"
- className="w-11 items-center justify-center"
+            className="w-11 items-center justify-center"
           >
             <Icon of={GripVertical} tone={dragging ? 'accent' : 'muted'} />
           </Pressable>

@@ -27,7 +27,11 @@ interface StepSheetProps {
 }
 
 /** All that can be done to one step. It closes by itself if another phone removes the step. */
-export function StepSheet({ draft, itemId, actions }: StepSheetProps): ReactNode {
+export function StepSheet({
+  draft,
+  itemId,
+  actions,
+}: StepSheetProps): ReactNode {
   const items = useStore(draft.content, (flow) => flow.items);
   const item = items.find(({ id }) => id === itemId);
   return item && <OpenSheet items={items} item={item} actions={actions} />;

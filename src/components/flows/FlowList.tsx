@@ -57,7 +57,12 @@ export function FlowList<Row extends { id: string }>({
           enterKeyHint="search"
           trailing={
             isSearching && (
-              <IconButton bare icon={X} label={t('common.clear')} onPress={clear} />
+              <IconButton
+                bare
+                icon={X}
+                label={t('common.clear')}
+                onPress={clear}
+              />
             )
           }
           className="px-4 pb-3"

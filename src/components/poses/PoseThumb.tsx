@@ -29,7 +29,9 @@ export function PoseThumb({
       className={`items-center justify-center overflow-hidden bg-stage ${className}`}
     >
       {pose ? (
-        <View className="absolute inset-0"><Picture mediaKey={pose.thumb_key} /></View>
+        <View className="absolute inset-0">
+          <Picture mediaKey={pose.thumb_key} />
+        </View>
       ) : (
         <Icon of={fallback} tone="muted" />
       )}

@@ -10,13 +10,17 @@ interface DraftStanding {
 }
 
 /** Says when the editor shows something other than the saved flow that the user may expect. */
-export function useDraftNotice(flowId: string, isFresh: boolean): DraftStanding {
+export function useDraftNotice(
+  flowId: string,
+  isFresh: boolean
+): DraftStanding {
   const { t } = useTranslation();
   const isNew = useShown(({ flows }) => !flows.some(({ id }) => id === flowId));
   const hasDraft = useHasDraft(flowId);
   const [opened] = useState({ isNew, hasDraft });
 
   if (isNew && !opened.isNew) return { isNew, notice: t('editor.deleted') };
-  if (opened.hasDraft && !isFresh) return { isNew, notice: t('editor.resumed') };
+  if (opened.hasDraft && !isFresh)
+    return { isNew, notice: t('editor.resumed') };
   return { isNew };
 }
