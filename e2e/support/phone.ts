@@ -100,7 +100,7 @@ export class Phone {
       await this.search(name);
       await this.poseCard(name).click();
     }
-    await this.tap(/^Add \d+ poses?$/);
+    await this.tap('Done');
   }
 
   /** The numbered rows of the flow on screen, in the editor or a detail view. */
@@ -111,6 +111,20 @@ export class Phone {
         this.button(new RegExp(`^${index + 1} ${name}`))
       ).toBeVisible();
     }
+  }
+
+  /** Two clicks on one spot, as fast as a finger. The second lands on whatever is there by then. */
+  async doubleTap(name: Name) {
+    await this.pauseAfterTap();
+    await this.button(name).dblclick({ delay: 40 });
+    await this.pauseAfterTap();
+  }
+
+  /** Waits until no edit is left on the phone. */
+  synced() {
+    return this.page.waitForFunction(
+      () => !Object.keys(localStorage).some((key) => key.includes('/edits/'))
+    );
   }
 
   /** Presses the middle of a control, moves by so many points, and lets go. */

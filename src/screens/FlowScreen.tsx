@@ -7,7 +7,6 @@ import { DangerDialog } from '@/components/DangerDialog';
 import { DraftNotice } from '@/components/flows/FlowDrafts';
 import { FlowView } from '@/components/flows/FlowView';
 import { GoneScreen } from '@/components/GoneScreen';
-import { IconButton } from '@/components/IconButton';
 import {
   Copy,
   ListOrdered,
@@ -30,6 +29,7 @@ import {
 import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { whenOnline } from '@/hooks/useOnline';
 import { useTier } from '@/hooks/useShown';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { titleOfCopy } from '@/rules/flows/edits';
 import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
@@ -108,11 +108,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
         actions={
           <>
-            <IconButton
-              icon={editable ? Pencil : Lock}
-              label={t('flows.edit')}
-              onPress={edit}
-            />
+            <EditButton editable={editable} onPress={edit} />
             <MoreMenu
               title={flow.title}
               actions={[
@@ -146,5 +142,26 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+interface EditButtonProps {
+  editable: boolean;
+  onPress: () => void;
+}
+
+function EditButton({ editable, onPress }: EditButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const cramped = useIsCramped();
+  const pencil = cramped ? Pencil : undefined;
+  return (
+    <Button
+      compact
+      variant="secondary"
+      iconOnly={cramped}
+      icon={editable ? pencil : Lock}
+      label={t('flows.edit')}
+      onPress={onPress}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { useCoverPicker } from '@/hooks/editor/useCoverPicker';
 import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
 import { useLinks } from '@/hooks/useLinks';
 import { useOneTap } from '@/hooks/useOneTap';
+import { useIsCramped, useTextScale } from '@/hooks/useTextScale';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
@@ -15,6 +16,9 @@ import { Camera, ImagePlus } from '../icons';
 import { Picture } from '../Picture';
 import { Text } from '../Text';
 import { CoverSheet } from './CoverSheet';
+
+/** At the height of a field, this is 16:9. */
+const TILE_WIDTH = 82;
 
 /** Without a cover, the library and the camera are each one tap away. With one, a tap shows it large. */
 export const CoverField = memo(function CoverField({
@@ -82,6 +86,8 @@ function CoverTile({ coverKey, busy, onPress }: CoverTileProps): ReactElement {
   const { t } = useTranslation();
   const { accent } = usePalette();
   const press = useOneTap(onPress);
+  const cramped = useIsCramped();
+  const width = TILE_WIDTH * useTextScale();
 
   return (
     <Pressable
@@ -90,11 +96,13 @@ function CoverTile({ coverKey, busy, onPress }: CoverTileProps): ReactElement {
       aria-busy={busy}
       disabled={busy}
       onPress={press}
-      className="min-h-[46px] min-w-[82px] shrink items-center justify-center px-1.5 active:opacity-60"
+      // Where room is short, the words take the icon's line instead of the title's place.
+      style={cramped ? { width } : { minWidth: width }}
+      className="min-h-[46px] shrink items-center justify-center px-1 active:opacity-60"
     >
       {coverKey === null ? (
         <>
-          <Icon of={ImagePlus} tone="muted" size={18} />
+          {!cramped && <Icon of={ImagePlus} tone="muted" size={18} />}
           <Text variant="tag" tone="muted" className="text-center">
             {t('cover.add')}
           </Text>

@@ -62,7 +62,7 @@ export function FlowFields({
     <>
       <View className="flex-row flex-wrap items-start gap-2">
         <CoverField draft={draft} />
-        <TextColumn width={170}>
+        <TextColumn width={150}>
           <DraftText
             draft={draft}
             control={control}

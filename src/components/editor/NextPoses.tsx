@@ -1,9 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { useIsLocked, usePose, usePoseName } from '@/hooks/poses/usePoses';
-import { useShown } from '@/hooks/useShown';
+import {
+  useIsLocked,
+  usePose,
+  usePoseName,
+  usePoses,
+} from '@/hooks/poses/usePoses';
 import type { Pose } from '@/rules/schemas/pose';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -17,7 +20,7 @@ interface NextPosesProps {
   onPick: (pose: Pose) => void;
 }
 
-/** The poses that the catalog says a pose leads to. */
+/** What a pose leads to, or else the mounts: a row that came and went would move the grid under a finger. */
 export const NextPoses = memo(function NextPoses({
   afterPoseId,
   onPick,
@@ -25,18 +28,17 @@ export const NextPoses = memo(function NextPoses({
   const { t } = useTranslation();
   const previous = usePose(afterPoseId);
   const name = usePoseName(previous);
-  const next = useShown(
-    useShallow(({ catalog }) =>
-      (previous?.leads_to ?? [])
-        .flatMap((id) => catalog.poses[id] ?? [])
-        .filter(({ published }) => published)
-    )
-  );
+  const poses = usePoses();
+  const following = poses.filter(({ id }) => previous?.leads_to.includes(id));
+  const [title, next] =
+    following.length > 0
+      ? [t('editor.leadsTo', { name }), following]
+      : [t('editor.mounts'), poses.filter(({ kind }) => kind === 'mount')];
   if (next.length === 0) return null;
 
   return (
     <View className="py-1.5">
-      <Section title={t('editor.leadsTo', { name })}>
+      <Section title={title}>
         <ScrollView
           key={afterPoseId}
           horizontal

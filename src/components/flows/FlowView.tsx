@@ -18,8 +18,8 @@ import { StepRow } from './StepRow';
 import { Timeline } from './Timeline';
 
 const POSES_ON_COVER = 4;
-/** The letters that fit two lines of the header. */
-const TITLE_ROOM = { usual: 32, cramped: 18 };
+/** The letters that fit beside the header's buttons: on its two lines, and on one. */
+const TITLE_ROOM = { usual: 26, cramped: 18, word: 12 };
 
 interface FlowViewProps {
   flow: FlowContent;
@@ -45,7 +45,8 @@ export function FlowView({
   const description = flow.description.trim();
   // A longer title would fill the screen from there, so it scrolls with the rest.
   const titleFitsHeader =
-    flow.title.length <= TITLE_ROOM[useIsCramped() ? 'cramped' : 'usual'];
+    flow.title.length <= TITLE_ROOM[useIsCramped() ? 'cramped' : 'usual'] &&
+    flow.title.split(' ').every((word) => word.length <= TITLE_ROOM.word);
   const aspectRatio = flow.cover_key
     ? COVER_ASPECT
     : POSE_ASPECT * POSES_ON_COVER;

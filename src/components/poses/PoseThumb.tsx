@@ -19,7 +19,7 @@ interface PoseThumbProps {
 /** The small picture that leads a row. */
 export function PoseThumb({
   pose,
-  fallback = ImageOff,
+  fallback,
   className = 'h-[65px] w-[52px] rounded-sm',
   children,
 }: PoseThumbProps): ReactElement {
@@ -33,7 +33,7 @@ export function PoseThumb({
           <Picture mediaKey={pose.thumb_key} />
         </View>
       ) : (
-        <Icon of={fallback} tone="muted" />
+        <Icon of={fallback ?? ImageOff} tone={fallback ? 'accent' : 'muted'} />
       )}
       {children}
     </Themed>
