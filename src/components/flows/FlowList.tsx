@@ -30,7 +30,7 @@ export function FlowList<Row extends { id: string }>({
   const [query, setQuery] = useState('');
   const isSearching = query !== '';
   const texts = useMemo(
-    () => (isSearching ? data.map(textOf) : []),
+    () => (isSearching ? data.map((row) => textOf(row)) : []),
     [data, textOf, isSearching]
   );
   const matches = texts.map(matcherFor(query));

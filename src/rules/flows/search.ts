@@ -1,9 +1,11 @@
 import type { FlowContent } from '../schemas/flow';
 import { bareWords, fold } from '../search/fold';
 
-/** What a flow is found by: its title, its description and its music's name. */
-export function searchableText(flow: FlowContent): string {
-  const text = [flow.title, flow.description, flow.music_title].join(' ');
+/** What a flow is found by: its title, its description, its music's name and its sender. */
+export function searchableText(flow: FlowContent, sender = ''): string {
+  const text = [flow.title, flow.description, flow.music_title, sender].join(
+    ' '
+  );
   return bareWords(fold(text)).join(' ');
 }
 
