@@ -2,21 +2,26 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox } from '@/hooks/sharing/useInbox';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { searchableText } from '@/rules/flows/search';
+import type { ReceivedShare } from '@/rules/schemas/share';
 import { EmptyState } from '../EmptyState';
 import { FlowCard } from '../flows/FlowCard';
+import { FlowList } from '../flows/FlowList';
 import { Users } from '../icons';
-import { List } from '../List';
 import { LeftOutShares } from './LeftOutShares';
+
+function textOf({ flow, sender_name }: ReceivedShare): string {
+  return searchableText(flow, sender_name);
+}
 
 export function ReceivedFlows(): ReactElement {
   const { t } = useTranslation();
   const shares = useInbox();
 
   return (
-    <List
+    <FlowList
       data={shares}
-      keyExtractor={({ id }) => id}
+      textOf={textOf}
       renderItem={({ item }) => (
         <FlowCard
           flow={item.flow}
@@ -24,7 +29,6 @@ export function ReceivedFlows(): ReactElement {
           onPress={() => router.navigate(`/shared/${item.id}`)}
         />
       )}
-      refreshControl={usePullToRefresh()}
       ListFooterComponent={LeftOutShares}
       ListEmptyComponent={
         <EmptyState
