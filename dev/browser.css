@@ -28,3 +28,8 @@ textarea {
 [data-testid='drag-handle'] {
   touch-action: none;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
