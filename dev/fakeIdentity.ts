@@ -12,7 +12,12 @@ export function createFakeProviders(
       const { providerSignIn } = switches.getState();
       if (providerSignIn === 'fails') throw new Error('Sign-in is set to fail');
       if (providerSignIn === 'cancels') return null;
-      return { identity_token: fakeIdentityToken(provider), name };
+      const token = fakeIdentityToken(provider);
+      if (providerSignIn === 'succeeds')
+        return { proof: { identity_token: token, name } };
+
+      const email = `${provider}-unconfirmed@lyrid.test`;
+      return { proof: { identity_token: `${token} ${email}`, name }, email };
     },
   });
 

@@ -7,7 +7,8 @@ type Outcome = 'succeeds' | 'fails' | 'cancels';
 export interface SwitchPositions {
   purchase: Outcome;
   restore: 'premium' | 'nothing' | 'fails';
-  providerSignIn: Outcome;
+  /** A code is needed once, for an address that the provider does not vouch for. */
+  providerSignIn: Outcome | 'needs a code';
   photoAccess: 'granted' | 'denied';
   notifications: PushPermission;
   /** What the user answers when the app asks for notifications. */

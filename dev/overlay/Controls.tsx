@@ -15,7 +15,11 @@ type SwitchRow = {
 const EVERYWHERE: SwitchRow[] = [
   ['purchase', 'Purchase', ['succeeds', 'fails', 'cancels']],
   ['restore', 'Restore', ['premium', 'nothing', 'fails']],
-  ['providerSignIn', 'Apple and Google', ['succeeds', 'fails', 'cancels']],
+  [
+    'providerSignIn',
+    'Apple and Google',
+    ['succeeds', 'fails', 'cancels', 'needs a code'],
+  ],
   ['photoAccess', 'Photo access', ['granted', 'denied']],
 ];
 

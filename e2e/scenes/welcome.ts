@@ -11,6 +11,13 @@ export const scenes: Record<string, Scene> = {
       await expect(phone.text(t.refusals.invalid_code)).toBeVisible();
     },
   },
+  'welcome-confirm-address': {
+    switches: { providerSignIn: 'needs a code' },
+    async act({ phone, t }) {
+      await phone.tap(t.welcome.google);
+      await phone.text(t.welcome.confirmOnce).waitFor();
+    },
+  },
   'link-expired': {
     route: '/sign-in?code=AAAABBBBCCCC',
     act: ({ phone, t }) => phone.text(t.signIn.failed).waitFor(),

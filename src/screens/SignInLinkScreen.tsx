@@ -7,14 +7,29 @@ import { EmptyState } from '@/components/EmptyState';
 import { KeyRound } from '@/components/icons';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { EmailForm } from '@/components/welcome/EmailForm';
+import { SwitchAccount } from '@/components/welcome/SwitchAccount';
 import { useSession } from '@/context/SessionContext';
-import { useCodeSignIn } from '@/hooks/welcome/useSignIn';
+import { useCodeSignIn, wasRefused } from '@/hooks/welcome/useSignIn';
 import { explainFailure } from '@/i18n/explain';
+import { askForCode } from '@/session/signInAttempt';
+import { showToast } from '@/session/toast';
 
-/** Where the mailed link lands. If someone is signed in it asks first: a stranger's link must not switch accounts. */
+/** Where the mailed link lands. A second link starts afresh. */
 export default function SignInLinkScreen(): ReactElement {
-  const { t } = useTranslation();
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  return (
+    <Screen>
+      <ScrollBody>
+        <SignInWith key={code} code={code} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** If someone is signed in it asks first: a stranger's link must not switch accounts. */
+function SignInWith({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
   const { state } = useSession();
   const { user } = useStore(state);
   const { mutate: signIn, status, error } = useCodeSignIn();
@@ -28,46 +43,36 @@ export default function SignInLinkScreen(): ReactElement {
     if (status === 'success') router.dismissTo('/');
   }, [status]);
 
-  function content(): ReactElement {
-    if (error) {
-      return (
-        <EmptyState
-          icon={KeyRound}
-          title={t('signIn.failed')}
-          body={explainFailure(error)}
-        >
-          <Button label={t('common.back')} onPress={leave} />
-          <Button
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={() => signIn(code)}
-          />
-        </EmptyState>
-      );
-    }
-    if (user && status === 'idle') {
-      const address = user.account.shown.getState().me.profile.email;
-      return (
-        <EmptyState
-          icon={KeyRound}
-          title={t('signIn.switchTitle')}
-          body={t('signIn.switchBody', { address })}
-        >
-          <Button label={t('signIn.switch')} onPress={() => signIn(code)} />
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={leave}
-          />
-        </EmptyState>
-      );
-    }
-    return <EmptyState icon={KeyRound} title={t('signIn.working')} />;
+  function awaitNewLink(address: string): void {
+    if (user) showToast({ kind: 'done', message: t('welcome.resent') });
+    else askForCode(address);
+    leave();
   }
 
-  return (
-    <Screen>
-      <ScrollBody>{content()}</ScrollBody>
-    </Screen>
-  );
+  if (error) {
+    const isDead = wasRefused(error, 'invalid_code');
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title={t('signIn.failed')}
+        body={isDead ? t('signIn.dead') : explainFailure(error)}
+      >
+        {isDead ? (
+          <EmailForm onSent={awaitNewLink} />
+        ) : (
+          <Button label={t('common.retry')} onPress={() => signIn(code)} />
+        )}
+        <Button variant="secondary" label={t('common.back')} onPress={leave} />
+      </EmptyState>
+    );
+  }
+  if (user && status === 'idle')
+    return (
+      <SwitchAccount
+        account={user.account}
+        onSwitch={() => signIn(code)}
+        onCancel={leave}
+      />
+    );
+  return <EmptyState icon={KeyRound} title={t('signIn.working')} />;
 }

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -10,11 +11,18 @@ import { TextButton } from '@/components/TextButton';
 import { CodeForm } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { ProviderButtons } from '@/components/welcome/ProviderButtons';
+import {
+  askForCode,
+  forgetAttempt,
+  keepAddress,
+  signInAttempt,
+} from '@/session/signInAttempt';
 
 /** Signing in and signing up are one step. The picture takes whatever height the form leaves. */
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const [mail, setMail] = useState<{ address?: string }>();
+  const step = useStore(signInAttempt, (attempt) => attempt.step);
+  useEffect(() => forgetAttempt, []);
 
   return (
     <Screen onStage>
@@ -45,19 +53,16 @@ export default function WelcomeScreen(): ReactElement {
           </Text>
         </View>
         <View className="gap-3">
-          {mail ? (
-            <CodeForm
-              address={mail.address}
-              onChangeAddress={() => setMail(undefined)}
-            />
+          {step === 'code' ? (
+            <CodeForm />
           ) : (
             <>
-              <EmailForm onSent={(address) => setMail({ address })} />
+              <EmailForm onEdit={keepAddress} onSent={askForCode} />
               <ProviderButtons />
               <View>
                 <TextButton
                   label={t('welcome.haveCode')}
-                  onPress={() => setMail({})}
+                  onPress={() => askForCode()}
                 />
                 <LegalLinks note={t('welcome.consent')} />
               </View>

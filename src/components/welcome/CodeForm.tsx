@@ -1,31 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { askForAddress, signInAttempt } from '@/session/signInAttempt';
 import { showFailure, showToast } from '@/session/toast';
 import { whenOnline } from '@/hooks/useOnline';
+import { useFailureFor } from '@/hooks/welcome/useFailureFor';
 import { useCodeSignIn, useMagicLink } from '@/hooks/welcome/useSignIn';
-import { explainFailure } from '@/i18n/explain';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { KeyRound } from '../icons';
+import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 
-interface CodeFormProps {
-  /** Unknown when the app was closed since the mail was asked for. */
-  address?: string;
-  onChangeAddress: () => void;
-}
-
 /** For mail that is read on another device. On this one, its link signs in by itself. */
-export function CodeForm({
-  address,
-  onChangeAddress,
-}: CodeFormProps): ReactElement {
+export function CodeForm(): ReactElement {
   const { t } = useTranslation();
+  const { sentTo: address, waiting } = useStore(signInAttempt);
   const [code, setCode] = useState('');
   const signIn = useCodeSignIn();
   const magicLink = useMagicLink();
+  const failure = useFailureFor(code, signIn);
 
   function submit(): void {
     if (!signIn.isPending) whenOnline(() => signIn.mutate(code));
@@ -34,14 +30,21 @@ export function CodeForm({
   function resend(to: string): void {
     if (magicLink.isPending) return;
     magicLink.mutate(to, {
-      onSuccess: () =>
-        showToast({ kind: 'done', message: t('welcome.resent') }),
+      onSuccess() {
+        signIn.reset();
+        showToast({ kind: 'done', message: t('welcome.resent') });
+      },
       onError: showFailure,
     });
   }
 
   return (
     <>
+      {waiting && (
+        <Text variant="strong" className="text-center">
+          {t('welcome.confirmOnce')}
+        </Text>
+      )}
       {address !== undefined && (
         <Announcement className="text-center">
           {t('welcome.sent', { address })}
@@ -54,11 +57,7 @@ export function CodeForm({
         icon={KeyRound}
         value={code}
         onChangeText={setCode}
-        error={
-          signIn.error && signIn.variables === code
-            ? explainFailure(signIn.error)
-            : undefined
-        }
+        error={failure}
         autoComplete="one-time-code"
         autoCapitalize="characters"
         autoCorrect={false}
@@ -79,7 +78,7 @@ export function CodeForm({
         )}
         <TextButton
           label={t(address ? 'welcome.otherAddress' : 'common.back')}
-          onPress={onChangeAddress}
+          onPress={askForAddress}
         />
       </View>
     </>

@@ -1,29 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { whenOnline } from '@/hooks/useOnline';
+import { useFailureFor } from '@/hooks/welcome/useFailureFor';
 import { useMagicLink } from '@/hooks/welcome/useSignIn';
-import { explainFailure } from '@/i18n/explain';
 import { pastedEmail } from '@/rules/sharing/addresses';
+import { signInAttempt } from '@/session/signInAttempt';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Mail } from '../icons';
 
 const resolver = zodResolver(z.object({ email: pastedEmail }));
 
-export function EmailForm({
-  onSent,
-}: {
+interface EmailFormProps {
+  onEdit?: (text: string) => void;
   onSent: (address: string) => void;
-}): ReactElement {
+}
+
+export function EmailForm({ onEdit, onSent }: EmailFormProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver,
-    defaultValues: { email: '' },
+    defaultValues: { email: signInAttempt.getState().address },
   });
-  const { mutate, isPending, error } = useMagicLink();
+  const text = useWatch({ control, name: 'email' });
+  const magicLink = useMagicLink();
+  const { mutate, isPending } = magicLink;
+  const failure = useFailureFor(pastedEmail.safeParse(text).data, magicLink);
+  useEffect(() => onEdit?.(text), [onEdit, text]);
 
   function submit(): void {
     if (isPending) return;
@@ -41,7 +47,7 @@ export function EmailForm({
         label={t('welcome.email')}
         placeholder={t('welcome.email')}
         icon={Mail}
-        error={error ? explainFailure(error) : undefined}
+        error={failure}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -1,26 +1,72 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { showFailure } from '@/session/toast';
 import { languageFor } from '@/i18n/phoneLanguage';
-import { Refusal } from '@/rules/refusals';
-import type { ProviderName } from '@/rules/schemas/signIn';
-import { useLanguage } from '../useLanguage';
+import { Refusal, type RefusalCode } from '@/rules/refusals';
+import type { ProviderName, SignedIn } from '@/rules/schemas/signIn';
+import { reportError } from '@/services/reportError';
+import type { Identity, IdentityProvider } from '@/services/types';
+import {
+  askForCode,
+  signInAttempt,
+  type ProviderProof,
+} from '@/session/signInAttempt';
+import { showFailure } from '@/session/toast';
+import type { Api } from '@/api/client';
+
+export function wasRefused(error: unknown, code: RefusalCode): boolean {
+  return error instanceof Refusal && error.code === code;
+}
+
+/** Nothing, when the user cancels. */
+async function showSheet(
+  provider: IdentityProvider | undefined
+): Promise<Identity | null | undefined> {
+  try {
+    return await provider?.signIn();
+  } catch (error) {
+    reportError(error, 'signing in with Apple or Google');
+    throw new Refusal('invalid_identity');
+  }
+}
+
+function sendProof(
+  api: Api,
+  { provider, proof }: ProviderProof,
+  code?: string
+): Promise<SignedIn> {
+  const language = languageFor('system');
+  return api.signInWithProvider(provider, { ...proof, code, language });
+}
 
 export function useMagicLink(): UseMutationResult<void, Error, string> {
   const { publicApi } = useSession();
-  const language = useLanguage();
   return useMutation({
-    mutationFn: (email) => publicApi.requestMagicLink(email, language),
+    mutationFn: (email) =>
+      publicApi.requestMagicLink(email, languageFor('system')),
   });
 }
 
 export function useCodeSignIn(): UseMutationResult<void, Error, string> {
+  const { identityProviders } = useServices();
   const { publicApi, signIn } = useSession();
-  return useMutation({
-    mutationFn: async (code) =>
-      signIn(await publicApi.signInWithCode(code, languageFor('system'))),
-  });
+
+  async function spend(code: string): Promise<SignedIn> {
+    const { waiting } = signInAttempt.getState();
+    if (!waiting) return publicApi.signInWithCode(code, languageFor('system'));
+    try {
+      return await sendProof(publicApi, waiting, code);
+    } catch (error) {
+      if (!wasRefused(error, 'invalid_identity')) throw error;
+      // The proof has expired, and the code is still good.
+      const { provider } = waiting;
+      const fresh = await showSheet(identityProviders[provider]);
+      if (!fresh) throw error;
+      return sendProof(publicApi, { provider, proof: fresh.proof }, code);
+    }
+  }
+
+  return useMutation({ mutationFn: async (code) => signIn(await spend(code)) });
 }
 
 export function useProviderSignIn(): UseMutationResult<
@@ -30,18 +76,20 @@ export function useProviderSignIn(): UseMutationResult<
 > {
   const { identityProviders } = useServices();
   const { publicApi, signIn } = useSession();
+  const magicLink = useMagicLink();
+
   return useMutation({
     async mutationFn(provider) {
-      const proof = await identityProviders[provider]
-        ?.signIn()
-        .catch(() => Promise.reject(new Refusal('invalid_identity')));
-      if (!proof) return;
-      await signIn(
-        await publicApi.signInWithProvider(provider, {
-          ...proof,
-          language: languageFor('system'),
-        })
-      );
+      const identity = await showSheet(identityProviders[provider]);
+      if (!identity) return;
+      const { proof, email } = identity;
+      try {
+        await signIn(await sendProof(publicApi, { provider, proof }));
+      } catch (error) {
+        if (!email || !wasRefused(error, 'email_unconfirmed')) throw error;
+        await magicLink.mutateAsync(email);
+        askForCode(email.toLowerCase(), { provider, proof });
+      }
     },
     onError: showFailure,
   });

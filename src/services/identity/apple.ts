@@ -17,14 +17,17 @@ export const apple: IdentityProvider = {
     });
     if (!credential) return null;
 
-    const { identityToken, authorizationCode, fullName } = credential;
+    const { identityToken, authorizationCode, fullName, email } = credential;
     if (!identityToken) throw new Error('Apple gave no identity token');
     return {
-      identity_token: identityToken,
-      authorization_code: authorizationCode ?? undefined,
-      // Every part of the name is empty after the first sign-in.
-      name: (fullName && Apple.formatFullName(fullName)) || undefined,
-      nonce,
+      proof: {
+        identity_token: identityToken,
+        authorization_code: authorizationCode ?? undefined,
+        // Every part of the name is empty after the first sign-in.
+        name: (fullName && Apple.formatFullName(fullName)) || undefined,
+        nonce,
+      },
+      email: email ?? undefined,
     };
   },
 };

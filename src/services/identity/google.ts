@@ -29,9 +29,12 @@ export function createGoogle(clients: GoogleClients): IdentityProvider {
       // Our own session takes over, so Google's need not stay on the phone.
       await google.signOut();
       return {
-        identity_token: data.idToken,
-        name: data.user.name ?? undefined,
-        nonce,
+        proof: {
+          identity_token: data.idToken,
+          name: data.user.name ?? undefined,
+          nonce,
+        },
+        email: data.user.email ?? undefined,
       };
     },
   };

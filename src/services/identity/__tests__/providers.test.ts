@@ -50,7 +50,7 @@ test('the server gets the nonce that Apple was given', async () => {
     fullName: { givenName: 'Trainee' },
   });
 
-  expect(await apple.signIn()).toEqual({
+  expect((await apple.signIn()).proof).toEqual({
     identity_token: 'token',
     authorization_code: 'code',
     name: 'Trainee',
@@ -65,7 +65,9 @@ test('a later Apple sign-in, which has no name, is still a valid request', async
     fullName: { givenName: null },
   });
 
-  expect(providerSignInSchema.parse(await apple.signIn()).name).toBeUndefined();
+  expect(
+    providerSignInSchema.parse((await apple.signIn()).proof).name
+  ).toBeUndefined();
 });
 
 test('the server gets the nonce that Google was given', async () => {
@@ -74,10 +76,19 @@ test('the server gets the nonce that Google was given', async () => {
     data: { idToken: 'token', user: { name: null } },
   });
 
-  expect(await google.signIn()).toEqual({
+  expect((await google.signIn()).proof).toEqual({
     identity_token: 'token',
     nonce: Google.configure.mock.lastCall[0].nonce,
   });
+});
+
+test("Google's address comes with its proof, for a mailed code", async () => {
+  Google.presentExplicitSignIn.mockResolvedValue({
+    type: 'success',
+    data: { idToken: 'token', user: { email: 'trainee@example.com' } },
+  });
+
+  expect((await google.signIn()).email).toBe('trainee@example.com');
 });
 
 test('closing either sheet is a cancellation', async () => {
