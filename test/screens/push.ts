@@ -1,9 +1,9 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { api, receiveShare } from './support/data';
+import { api, poseRoute, receiveShare } from './support/data';
 import { notifications, tapNotification, tray } from './support/notifications';
-import { launch, openAs, synced } from './support/phone';
+import { launch, openAs, setSystem, synced } from './support/phone';
 import {
   field,
   find,
@@ -21,17 +21,31 @@ async function studentWithShare() {
 }
 
 describe('notifications', () => {
-  test('are asked for from the card, never at launch, and then badge the icon', async () => {
-    const { student } = await studentWithShare();
-    await openAs(student);
+  test('are not asked for at launch', async () => {
+    await openAs('free');
     await see('Know when a flow arrives');
     expect(tray.getState().prompts).toBe(0);
+  });
 
+  test('are asked for from the card, which then goes', async () => {
+    await openAs('free');
     await tap('Turn on notifications');
     await gone('Know when a flow arrives');
-    await until(() =>
-      expect(tray.getState()).toMatchObject({ prompts: 1, badge: 1 })
-    );
+    expect(tray.getState().prompts).toBe(1);
+  });
+
+  test('badge the icon as soon as they are allowed', async () => {
+    await openAs((await studentWithShare()).student);
+    await tap('Turn on notifications');
+    await until(() => expect(tray.getState().badge).toBe(1));
+  });
+
+  test('are asked for without a channel in Expo Go', async () => {
+    await setSystem({ inExpoGo: true });
+    await openAs('free');
+    await tap('Turn on notifications');
+    await until(() => expect(tray.getState().permission).toBe('granted'));
+    expect(notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
   });
 
   test('say so when the system fails to ask', async () => {
@@ -44,38 +58,65 @@ describe('notifications', () => {
 
     await see('Something went wrong');
   });
+});
 
-  test('once denied, leave the toggle off, a way to settings, and the inbox', async () => {
+describe('denied notifications', () => {
+  async function deny() {
     tray.setState({ answer: 'denied' });
+    await openAs((await studentWithShare()).student, '/settings');
+    fireEvent(await field('Notifications'), 'valueChange', true);
+    await find('Open system settings');
+  }
+
+  test('leave the toggle off', async () => {
+    await deny();
+    expect(await field('Notifications')).not.toBeChecked();
+  });
+
+  test("offer a way to the system's settings", async () => {
     const openSettings = jest
       .spyOn(Linking, 'openSettings')
       .mockResolvedValue();
-    const { student } = await studentWithShare();
-    await openAs(student, '/settings');
-    fireEvent(await field('Notifications'), 'valueChange', true);
+    await deny();
     await tap('Open system settings');
     expect(openSettings).toHaveBeenCalledTimes(1);
-    expect(await field('Notifications')).not.toBeChecked();
+  });
 
+  test('leave shares in the inbox', async () => {
+    await deny();
     await visit('/inbox');
     await see('Coach shared a flow');
   });
+});
 
-  test('"Mark all read" clears the tab, the badge and the other phones', async () => {
+describe('"Mark all read"', () => {
+  async function markTwoRead() {
     tray.setState({ permission: 'granted' });
     const { student } = await studentWithShare();
     await receiveShare(student, 'Week 4');
     await openAs(student, '/inbox');
     await field('Inbox, 2 unread');
     await until(() => expect(tray.getState().badge).toBe(2));
-
     await tap('Mark all read');
     await synced();
+    return student;
+  }
+
+  test("clears the tab's count", async () => {
+    await markTwoRead();
     expect(screen.queryByLabelText(/unread/i)).not.toBeOnTheScreen();
+  });
+
+  test("clears the icon's badge", async () => {
+    await markTwoRead();
     expect(tray.getState().badge).toBe(0);
-    expect(
-      (await world.inboxOf(student)).map(({ seen_at }) => seen_at)
-    ).not.toContain(null);
+  });
+
+  test('reaches the other phones', async () => {
+    expect(await world.inboxOf(await markTwoRead())).toMatchObject([
+      { seen_at: expect.any(String) },
+      { seen_at: expect.any(String) },
+    ]);
   });
 });
 
@@ -118,4 +159,24 @@ describe('a tap on a notification opens the flow', () => {
     await tap('Back');
     expect(await field('Display name')).toHaveDisplayValue('Student');
   });
+
+  test('in place of the open sheets', async () => {
+    const { student, share } = await studentWithShare();
+    await openAs(student, poseRoute('mermaid'));
+    await visit(`${poseRoute('mermaid')}/add`);
+    await visit('/paywall');
+    await act(async () => tapNotification(share.id));
+    await find('Week 3', 'heading');
+    await tap('Back');
+    await find('Mermaid', 'heading');
+  });
+});
+
+test('a link from outside closes the open sheet', async () => {
+  await openAs('free', '/paywall');
+  const listeners = jest.mocked(Linking).addEventListener.mock.calls;
+  await act(async () => {
+    for (const [, hear] of listeners) hear({ url: 'lyrid://sign-in' });
+  });
+  await find(/^Hello, /, 'heading');
 });

@@ -1,21 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
+import { useLinksFromOutside, useOpenShare } from '@/navigation/fromOutside';
 import { usePushSetting } from './usePushSetting';
-
-function openShare(shareId: string): void {
-  router.navigate(`/shared/${shareId}`);
-}
 
 /** While signed in: registers this phone, shows a banner for each push, and follows taps. */
 export function usePushDelivery(): void {
   const { push } = useServices();
   const { api, refetch } = useAccount();
   const { on } = usePushSetting();
+  const openShare = useOpenShare();
 
   const { data: registered } = useQuery({
     queryKey: ['push-registration'],
@@ -42,8 +39,7 @@ export function usePushDelivery(): void {
         },
       });
     });
-  }, [push, refetch, on, registered]);
+  }, [push, refetch, openShare, on, registered]);
 
-  // A tap made while signed out is heard here too, once the user has signed in.
-  useEffect(() => push.onOpen(openShare), [push]);
+  useLinksFromOutside();
 }

@@ -16,9 +16,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./system').netInfo);
 jest.mock('expo-localization', () => require('./system').localization);
 jest.mock('expo-secure-store', () => require('./system').secureStore);
-jest.mock('expo-video', () => require('./system').video);
+jest.mock('expo-video', () => require('./video').video);
 jest.mock('expo-speech', () => require('./system').speech);
 jest.mock('expo-keep-awake', () => require('./system').keepAwake);
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => require('./system').system.getState().inExpoGo,
+}));
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(),
   setStringAsync: jest.fn(async () => true),
@@ -64,7 +68,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+globalThis.HermesInternal = require('./system').hermes;
+
 // Babel would write this into the router.
 Object.assign(process.env, { EXPO_OS: require('react-native').Platform.OS });
 require('expo-router/testing-library');
+// That has put its own mock of expo-linking in place.
+Object.assign(require('expo-linking'), require('./system').linking);
 require('react-native-css-interop/dist/runtime/components');

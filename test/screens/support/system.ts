@@ -1,5 +1,4 @@
 import { jest } from '@jest/globals';
-import { useState } from 'react';
 import type { AppStateStatus } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
@@ -9,6 +8,9 @@ export const system = createStore(() => ({
   appState: 'active' as AppStateStatus,
   locales: [{ languageTag: 'en-US', currencyCode: 'USD' }],
   keychain: {} as Record<string, string | undefined>,
+  /** The last link that the app was opened with. */
+  newestLink: null as string | null,
+  inExpoGo: false,
   voices: ['en-US', 'de-DE'],
   /** What the phone has said aloud, oldest first. */
   said: [] as { text: string; language: string }[],
@@ -56,24 +58,6 @@ export const secureStore = {
   deleteItemAsync: (key: string) => setSecret(key),
 };
 
-export const video = {
-  VideoView: 'VideoView',
-  useVideoPlayer(source: unknown, setUp: (player: object) => void) {
-    const [player] = useState(() => {
-      const created = {
-        source,
-        status: 'readyToPlay',
-        playing: false,
-        play: () => void (created.playing = true),
-        addListener: () => ({ remove() {} }),
-      };
-      setUp(created);
-      return created;
-    });
-    return player;
-  },
-};
-
 export const speech = {
   getAvailableVoicesAsync: async () =>
     system.getState().voices.map((language) => ({ language })),
@@ -94,4 +78,16 @@ export const keepAwake = {
       wakeLocks: wakeLocks.filter((held) => held !== tag),
     }));
   },
+};
+
+export const linking = {
+  getLinkingURL: () => system.getState().newestLink,
+  clearInitialURL: () => system.setState({ newestLink: null }),
+};
+
+export const hermes = {
+  enablePromiseRejectionTracker:
+    jest.fn<
+      (tracker: { onUnhandled: (id: number, error: Error) => void }) => void
+    >(),
 };

@@ -67,7 +67,7 @@ function launchApp() {
 }
 
 async function share(title, email = student.email) {
-  const flow = await coach.createFlow(newFlow({ title }));
+  const flow = await coach.post('/flows', newFlow({ title }));
   return coach.shareFlow(flow.id, email);
 }
 
@@ -146,7 +146,7 @@ test.each([
 test.each(["Coach's <studio> & co", '{{name}} $t(push.channel)', '$& $1'])(
   'the name %s is shown as typed',
   async (name) => {
-    await coach.changeProfile({ display_name: name });
+    await coach.put('/me', { display_name: name });
     await share('Showcase');
 
     await runBackgroundTasks();
@@ -159,7 +159,7 @@ test('after a background check the badge counts the unread shares', async () => 
   const read = await share('Read');
   await share('Unread');
   await runBackgroundTasks();
-  await student.markSeen([read.id]);
+  await student.post('/inbox/seen', { ids: [read.id] });
   await share('New');
 
   await runBackgroundTasks();
