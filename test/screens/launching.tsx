@@ -1,8 +1,10 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import CrashScreen from '@/screens/CrashScreen';
+import { errorLog } from '@/services/reportError';
+import { reportUncaughtErrors } from '@/services/uncaughtErrors';
 import { paletteVariables } from '@/theme';
 import { api } from './support/data';
 import {
@@ -14,6 +16,7 @@ import {
   setSystem,
   settled,
 } from './support/phone';
+import { hermes } from './support/system';
 import { find, see, tap, until } from './support/user';
 
 describe('the release entry', () => {
@@ -44,6 +47,32 @@ describe('the release entry', () => {
     await tap('See Premium');
     await see('Purchases are not available');
     expect(screen.queryByText('Buy')).not.toBeOnTheScreen();
+  });
+});
+
+describe('an error that nobody caught', () => {
+  const lastReport = () => errorLog.getState().at(-1);
+  const crash = jest.fn();
+
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    ErrorUtils.setGlobalHandler(crash);
+    reportUncaughtErrors();
+  });
+
+  test('is reported before it ends the app', async () => {
+    const error = new RangeError();
+    ErrorUtils.getGlobalHandler()(error, true);
+    expect(lastReport()).toMatchObject({ kind: 'RangeError' });
+    expect(crash).not.toHaveBeenCalled();
+    await until(() => expect(crash).toHaveBeenCalledWith(error, true));
+  });
+
+  test('is reported from a promise too', () => {
+    const [{ onUnhandled }] =
+      hermes.enablePromiseRejectionTracker.mock.lastCall!;
+    onUnhandled(1, new TypeError());
+    expect(lastReport()).toMatchObject({ kind: 'TypeError' });
   });
 });
 
