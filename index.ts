@@ -11,14 +11,17 @@ import { keepAwake } from '@/services/keepAwake';
 import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
-import { pictures } from '@/services/pictures';
+import { createPictures } from '@/services/pictures';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
 import type { Services } from '@/services/types';
+import { reportUncaughtErrors } from '@/services/uncaughtErrors';
 import { videoSource } from '@/services/videoSource';
 import { voice } from '@/services/voice';
 import { createSessionStore } from '@/storage/sessionStore';
 import { phoneShelf } from '@/storage/shelf';
+
+reportUncaughtErrors();
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
 if (!apiUrl) throw new Error('The app was built without EXPO_PUBLIC_API_URL.');
@@ -31,7 +34,7 @@ const services: Services = {
   appVersion,
   secrets,
   links,
-  pictures,
+  pictures: createPictures(),
   videoSource,
   voice,
   keepAwake,

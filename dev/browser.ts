@@ -2,6 +2,7 @@ import './browser.css';
 import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import { browserPhotoFolder } from './browserPhotoFolder';
+import { browserPictures } from './browserPictures';
 import { browserVoice } from './browserVoice';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
@@ -17,12 +18,6 @@ const switches = createSwitches(
 switches.subscribe((positions) =>
   localStorage.setItem(SWITCHES_KEY, JSON.stringify(positions))
 );
-
-async function download(url: string, headers?: HeadersInit): Promise<Blob> {
-  const response = await fetch(url, { headers });
-  if (!response.ok) throw new Error(`${url} answered ${response.status}`);
-  return response.blob();
-}
 
 async function openTab(url: string, possible: boolean): Promise<void> {
   if (!possible) throw new Error(`Nothing is set to open ${url}`);
@@ -44,15 +39,7 @@ export const device: Device = {
     // The overlay is where the preview's permissions are changed.
     openSystemSettings: async () => overlayState.setState({ open: true }),
   },
-  // expo-image draws from the browser's HTTP cache, which a page cannot empty.
-  pictures: {
-    fetchAhead: (url, headers) =>
-      download(url, headers).then(
-        () => true,
-        () => false
-      ),
-    forgetAll: async () => {},
-  },
+  pictures: browserPictures,
   // A <video> element sends no headers, so the dev server takes them from the query.
   videoSource: (url, headers) => ({
     uri: `${url.replace('/media/', '/dev/media/')}?${new URLSearchParams(headers)}`,

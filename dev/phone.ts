@@ -4,7 +4,7 @@ import { keepAwake } from '@/services/keepAwake';
 import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
-import { pictures } from '@/services/pictures';
+import { createPictures } from '@/services/pictures';
 import { prompt } from '@/services/push/notifications';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
@@ -18,7 +18,7 @@ export const device: Device = {
   switches: createSwitches(),
   secrets,
   links,
-  pictures,
+  pictures: createPictures(),
   videoSource,
   voice,
   keepAwake,

@@ -1,7 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
+import { usePictureRetry } from '@/hooks/usePictureRetry';
 import { isUnsentPhoto } from '@/rules/unsentPhotos';
 
 const FILL: ImageStyle = { width: '100%', height: '100%' };
@@ -14,44 +17,54 @@ interface PictureProps {
   description?: string;
   /** Pose pictures are never cropped. */
   fit?: ImageContentFit;
+  /** Hears the picture's width over its height, once it is drawn. */
+  onDrawn?: (aspect: number) => void;
 }
 
-/** One of the API's pictures, filling its parent. Once seen, it is on the phone's disk. */
+/** One of the API's pictures, filling its parent. It comes from the phone's own file where there is one. */
 export const Picture = memo(function Picture({
   mediaKey,
   fallbackKey,
   description,
   fit = 'contain',
+  onDrawn,
 }: PictureProps): ReactElement {
   const { api, photos } = useAccount();
-  const [failedKey, setFailedKey] = useState<string>();
-  const [attempt, setAttempt] = useState(0);
-  const hasFailed = failedKey === mediaKey;
-  const shownKey = hasFailed ? (fallbackKey ?? mediaKey) : mediaKey;
+  const { pictures } = useServices();
+  const { attempt, hasFailed, fail, succeed } = usePictureRetry(mediaKey);
+  const file = isUnsentPhoto(mediaKey)
+    ? photos.uriOf(mediaKey)
+    : pictures.uriOf(mediaKey);
 
-  useEffect(() => {
-    if (!hasFailed) return undefined;
-    return onlineManager.subscribe((online) => {
-      if (!online) return;
-      setFailedKey(undefined);
-      setAttempt((count) => count + 1);
-    });
-  }, [hasFailed]);
+  function hearOfFailure(): void {
+    fail();
+    // A kept file that cannot be drawn makes way for a new download.
+    if (file && onlineManager.isOnline()) pictures.remove([mediaKey]);
+  }
 
   return (
-    <Image
-      // A new view asks again. The same one would keep its failure.
-      key={attempt}
-      source={
-        isUnsentPhoto(shownKey) ? photos.uriOf(shownKey) : api.media(shownKey)
-      }
-      recyclingKey={shownKey}
-      cachePolicy="memory-disk"
-      contentFit={fit}
-      accessible={description !== undefined}
-      accessibilityLabel={description ?? ''}
-      onError={() => setFailedKey(mediaKey)}
-      style={FILL}
-    />
+    <>
+      {hasFailed && fallbackKey !== undefined && (
+        <View className="absolute inset-0">
+          <Picture mediaKey={fallbackKey} fit={fit} />
+        </View>
+      )}
+      <Image
+        // A new view asks again. The same one would keep its failure.
+        key={attempt}
+        source={file ?? api.media(mediaKey)}
+        recyclingKey={mediaKey}
+        cachePolicy={file ? 'memory' : 'memory-disk'}
+        contentFit={fit}
+        accessible={description !== undefined}
+        accessibilityLabel={description ?? ''}
+        onLoad={({ source }) => {
+          succeed();
+          onDrawn?.(source.width / source.height);
+        }}
+        onError={hearOfFailure}
+        style={FILL}
+      />
+    </>
   );
 });

@@ -2,22 +2,47 @@ import { canUsePose } from './plans';
 import type { Tier } from './schemas/account';
 import type { FlowContent } from './schemas/flow';
 import type { Pose } from './schemas/pose';
+import type { ProgressByPose } from './schemas/progress';
+import { isUnsentPhoto } from './unsentPhotos';
 
-/** The keys of every thumbnail, each flow's cover, and the photos of those flows' unlocked poses. */
-export function picturesToKeep(
-  poses: readonly Pose[],
-  flows: readonly FlowContent[],
-  tier: Tier
-): string[] {
+export interface WantedPicture {
+  key: string;
+  /** Every account may see it, so it can stay after a sign-out. */
+  isPublic: boolean;
+}
+
+interface Training {
+  poses: readonly Pose[];
+  flows: readonly FlowContent[];
+  progress: ProgressByPose;
+  tier: Tier;
+}
+
+/** Every thumbnail, each flow's cover, and the photos of the unlocked poses in a flow or in Learning. */
+export function picturesToKeep({
+  poses,
+  flows,
+  progress,
+  tier,
+}: Training): WantedPicture[] {
   const inFlows = new Set(
     flows.flatMap(({ items }) => items.map((item) => item.pose_id))
   );
-  const studied = poses.filter(
-    (pose) => inFlows.has(pose.id) && canUsePose(tier, pose.difficulty)
-  );
+  const covers = flows
+    .flatMap((flow) => flow.cover_key ?? [])
+    .filter((key) => !isUnsentPhoto(key));
+  const photos = poses
+    .filter(({ id }) => inFlows.has(id) || progress[id]?.status === 'learning')
+    .filter((pose) => canUsePose(tier, pose.difficulty))
+    .flatMap((pose) => pose.photo_keys);
   return [
-    ...poses.map((pose) => pose.thumb_key),
-    ...flows.flatMap((flow) => flow.cover_key ?? []),
-    ...studied.flatMap((pose) => pose.photo_keys),
+    ...poses.map((pose) => ({ key: pose.thumb_key, isPublic: true })),
+    ...[...covers, ...photos].map((key) => ({ key, isPublic: false })),
   ];
+}
+
+export function lockedPhotos(poses: readonly Pose[], tier: Tier): string[] {
+  return poses
+    .filter((pose) => !canUsePose(tier, pose.difficulty))
+    .flatMap((pose) => pose.photo_keys);
 }

@@ -1,5 +1,6 @@
 import type { VideoSource } from 'expo-video';
 import type { Language } from '@/rules/languages';
+import type { WantedPicture } from '@/rules/offlinePictures';
 import type { Plan } from '@/rules/schemas/account';
 import type {
   DeviceToken,
@@ -108,18 +109,33 @@ export interface Links {
   openSystemSettings: () => Promise<void>;
 }
 
-export interface IdentityProvider {
-  /** Shows Apple's or Google's own sheet. Null when the user cancels. */
-  signIn: () => Promise<ProviderSignIn | null>;
+export interface Identity {
+  proof: ProviderSignIn;
+  /** Where a code can be mailed, should the server ask for one. */
+  email?: string;
 }
 
-/** The picture cache that expo-image draws from. */
+export interface IdentityProvider {
+  /** Shows Apple's or Google's own sheet. Null when the user cancels. */
+  signIn: () => Promise<Identity | null>;
+}
+
+/** The API's pictures that are files on this phone, by media key. */
 export interface Pictures {
-  /** Whether the picture is now on the phone. */
-  fetchAhead: (
-    url: string,
-    headers: Record<string, string>
+  keys: () => string[];
+  uriOf: (key: string) => string | undefined;
+  /** Whether the picture is now kept. One that was cut short or aborted is not. */
+  download: (
+    picture: WantedPicture,
+    source: { uri: string; headers: Record<string, string> },
+    signal: AbortSignal
   ) => Promise<boolean>;
+  /** Keeps a copy of a photo that was just uploaded as this key. It never throws. */
+  adopt: (key: string, fileUri: string) => void;
+  remove: (keys: string[]) => void;
+  /** Empties expo-image's cache of the pictures that were only looked at. */
+  forgetSeen: () => Promise<void>;
+  /** Leaves only the public pictures. */
   forgetAll: () => Promise<void>;
 }
 

@@ -15,19 +15,26 @@ function flowOf(poseIds, cover_key = null) {
   return { cover_key, items: poseIds.map((pose_id) => ({ pose_id })) };
 }
 
+function keysFor(poses, flows, tier, progress = {}) {
+  return picturesToKeep({ poses, flows, tier, progress }).map(({ key }) => key);
+}
+
 test('a pose in no flow keeps only its thumbnail', () => {
-  expect(picturesToKeep(CATALOG, [flowOf([])], 'premium')).toEqual(THUMBNAILS);
+  expect(keysFor(CATALOG, [flowOf([])], 'premium')).toEqual(THUMBNAILS);
 });
 
 test('thumbnails come first, then covers, then photos', () => {
-  expect(
-    picturesToKeep(CATALOG, [flowOf(['drop'], 'cover')], 'premium')
-  ).toEqual([...THUMBNAILS, 'cover', 'drop/1', 'drop/2']);
+  expect(keysFor(CATALOG, [flowOf(['drop'], 'cover')], 'premium')).toEqual([
+    ...THUMBNAILS,
+    'cover',
+    'drop/1',
+    'drop/2',
+  ]);
 });
 
 test('a pose in several flows has its photos listed once', () => {
   const flows = [flowOf(['sit', 'sit']), flowOf(['sit'])];
-  expect(picturesToKeep(CATALOG, flows, 'free')).toEqual([
+  expect(keysFor(CATALOG, flows, 'free')).toEqual([
     ...THUMBNAILS,
     'sit/1',
     'sit/2',
@@ -37,14 +44,25 @@ test('a pose in several flows has its photos listed once', () => {
 test.each(['free', 'lapsed'])(
   'a %s user keeps no photo of a locked pose',
   (tier) => {
-    expect(picturesToKeep(CATALOG, [flowOf(['drop'])], tier)).toEqual(
-      THUMBNAILS
-    );
+    expect(keysFor(CATALOG, [flowOf(['drop'])], tier)).toEqual(THUMBNAILS);
   }
 );
 
 test('a pose that has left the catalog adds nothing', () => {
-  expect(picturesToKeep(CATALOG, [flowOf(['gone'])], 'premium')).toEqual(
-    THUMBNAILS
-  );
+  expect(keysFor(CATALOG, [flowOf(['gone'])], 'premium')).toEqual(THUMBNAILS);
+});
+
+test.each([
+  ['learning', ['sit/1', 'sit/2']],
+  ['mastered', []],
+])('a pose that is %s keeps the photos %j', (status, photos) => {
+  expect(keysFor(CATALOG, [], 'premium', { sit: { status } })).toEqual([
+    ...THUMBNAILS,
+    ...photos,
+  ]);
+});
+
+test('a cover that the server does not have yet is not asked of it', () => {
+  const flows = [flowOf([], 'unsent-1.jpg')];
+  expect(keysFor(CATALOG, flows, 'premium')).toEqual(THUMBNAILS);
 });

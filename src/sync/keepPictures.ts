@@ -1,0 +1,103 @@
+import { onlineManager } from '@tanstack/react-query';
+import { inCatalogOrder } from '@/rules/catalog';
+import {
+  lockedPhotos,
+  picturesToKeep,
+  type WantedPicture,
+} from '@/rules/offlinePictures';
+import { reportError } from '@/services/reportError';
+import type { Pictures } from '@/services/types';
+import { takeTurns } from '@/storage/turns';
+import type { Account } from './account';
+import { onResume } from './queryClient';
+import type { AccountData, TopicName } from './topics';
+
+/** A burst of edits is looked at once, and after the tap has been drawn. */
+const SETTLE_MS = 300;
+const RETRY_MS = 60_000;
+const TOPICS: TopicName[] = ['me', 'catalog', 'progress', 'flows', 'inbox'];
+
+function wantedBy(data: AccountData): WantedPicture[] {
+  return picturesToKeep({
+    poses: inCatalogOrder(Object.values(data.catalog.poses)),
+    flows: [...data.flows, ...data.inbox.shares.map(({ flow }) => flow)],
+    progress: data.progress,
+    tier: data.me.entitlement.tier,
+  });
+}
+
+function report(error: unknown): void {
+  reportError(error, 'keeping pictures');
+}
+
+/** Keeps on the phone the pictures that the studio will need, and no others. Gives a way to stop. */
+export function keepPictures(
+  { api, shown, loads }: Account,
+  pictures: Pictures
+): () => void {
+  const running = new AbortController();
+  const inTurn = takeTurns();
+  const failed = new Set<string>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const canDownload = (): boolean =>
+    !running.signal.aborted && onlineManager.isOnline();
+
+  function removeAllBut(wanted: WantedPicture[]): void {
+    // A topic that has not loaded looks empty.
+    if (!TOPICS.every((topic) => loads.getState()[topic].isKnown)) return;
+    const keys = new Set(wanted.map(({ key }) => key));
+    pictures.remove(pictures.keys().filter((key) => !keys.has(key)));
+  }
+
+  async function update(): Promise<void> {
+    // Offline nothing is removed either, since an Undo could not bring it back.
+    if (!canDownload()) return;
+    const wanted = wantedBy(shown.getState());
+    removeAllBut(wanted);
+
+    // One at a time, to leave room for the screen's own requests.
+    for (const picture of wanted) {
+      const { key } = picture;
+      if (!canDownload()) return;
+      if (pictures.uriOf(key) || failed.has(key)) continue;
+      if (!(await pictures.download(picture, api.media(key), running.signal)))
+        failed.add(key);
+    }
+  }
+
+  function updateSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => inTurn(update).catch(report), SETTLE_MS);
+  }
+
+  function retry(): void {
+    failed.clear();
+    updateSoon();
+  }
+
+  async function removePaid({ catalog, me }: AccountData): Promise<void> {
+    const poses = Object.values(catalog.poses);
+    pictures.remove(lockedPhotos(poses, me.entitlement.tier));
+    await pictures.forgetSeen();
+  }
+
+  const retries = setInterval(retry, RETRY_MS);
+  const stops = [
+    onResume(retry),
+    loads.subscribe(updateSoon),
+    shown.subscribe((now, before) => {
+      if (before.me.entitlement.premium && !now.me.entitlement.premium)
+        removePaid(now).catch(report);
+      updateSoon();
+    }),
+  ];
+  updateSoon();
+
+  return () => {
+    running.abort();
+    clearTimeout(timer);
+    clearInterval(retries);
+    for (const stop of stops) stop();
+  };
+}
