@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 import fs from 'node:fs';
-import { Image } from 'expo-image';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Paths, storedFiles } from '@/services/__tests__/fakeFiles';
 import { createPictures } from '@/services/pictures';
@@ -10,10 +9,11 @@ import { keepPictures } from '../keepPictures';
 import { hang, loseRequest, type Fate } from './network';
 import { openStudio } from './studio';
 
+const clearDiskCache = vi.hoisted(() => vi.fn());
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('expo-file-system', () => import('@/services/__tests__/fakeFiles'));
 vi.mock('expo-image', () => ({
-  Image: { clearMemoryCache: vi.fn(), clearDiskCache: vi.fn() },
+  Image: { clearMemoryCache: vi.fn(), clearDiskCache },
 }));
 
 const { api } = await openStudio();
@@ -120,7 +120,7 @@ test('a lapse removes the paid photos, and those that were only looked at', asyn
   await app.account.refresh(['me']);
 
   await holdsOnly(...THUMBNAILS, cover, ...free.photo_keys);
-  expect(Image.clearDiskCache).toHaveBeenCalledOnce();
+  expect(clearDiskCache).toHaveBeenCalledOnce();
 });
 
 test('a download that was cut short is not kept', async () => {
