@@ -13,13 +13,14 @@ export function storeCover(
 ): Promise<string> {
   return transaction(pool, async (db) => {
     await lockUser(db, userId);
-    const key = await keyForNewCover(db, userId);
+    const key = newCoverKey();
     await query(
       db,
       `INSERT INTO media (key, content_type, data, owner_id)
        VALUES ($1, 'image/jpeg', $2, $3)`,
       [key, jpeg, userId]
     );
+    await requireWithinLimits(db, userId);
     return key;
   });
 }
@@ -34,8 +35,9 @@ export async function copyCover(
     db,
     `INSERT INTO media (key, content_type, data, owner_id)
      SELECT $1, content_type, data, $2 FROM media WHERE key = $3 RETURNING key`,
-    [await keyForNewCover(db, userId), userId, originalKey]
+    [newCoverKey(), userId, originalKey]
   );
+  await requireWithinLimits(db, userId);
   return copy?.key ?? null;
 }
 
@@ -67,14 +69,23 @@ export async function releaseCover(
   );
 }
 
-async function keyForNewCover(db: ClientBase, userId: string): Promise<string> {
-  const { unused } = await queryOne<{ unused: number }>(
+function newCoverKey(): string {
+  return `cover-${randomUUID()}.jpg`;
+}
+
+/** Call after adding a picture. A refusal undoes the transaction. */
+async function requireWithinLimits(
+  db: ClientBase,
+  userId: string
+): Promise<void> {
+  const { bytes, unused } = await queryOne<{ bytes: number; unused: number }>(
     db,
-    `SELECT count(*)::int AS unused FROM media
-     WHERE owner_id = $1 AND NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key)`,
+    `SELECT coalesce(sum(octet_length(data)), 0)::float AS bytes,
+       count(*) FILTER (WHERE NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key))::int AS unused
+     FROM media WHERE owner_id = $1`,
     [userId]
   );
-  if (unused >= SERVER_LIMITS.unusedCovers)
-    throw new Refusal('too_many_covers');
-  return `cover-${randomUUID()}.jpg`;
+  if (bytes > SERVER_LIMITS.pictureBytesPerAccount)
+    throw new Refusal('too_many_pictures');
+  if (unused > SERVER_LIMITS.unusedCovers) throw new Refusal('too_many_covers');
 }

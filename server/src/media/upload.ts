@@ -4,12 +4,16 @@ import sharp from 'sharp';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 import { SERVER_LIMITS } from '../limits';
+import { decodeInTurn } from './decodingTurns';
 
 const LONGEST_SIDE = 1920;
 
 // The first bytes of JPEG, PNG and WebP, in hex. sharp would also open SVG and
 // other formats that cost far more to read than their size suggests.
 const PHOTO_SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
+
+// No photo is decoded twice, and the cache would keep each decoder's memory.
+sharp.cache(false);
 
 /** The bytes of the request's one file. */
 export async function readUpload(request: FastifyRequest): Promise<Buffer> {
@@ -43,16 +47,15 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
   if (width * height > SERVER_LIMITS.coverPixels)
     throw new Refusal('image_too_large');
 
-  return photo
+  const jpeg = photo
     .autoOrient()
     .resize(LONGEST_SIDE, LONGEST_SIDE, {
       fit: 'inside',
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(refuseImage);
+    .jpeg({ quality: 82 });
+  return decodeInTurn(width * height, () => jpeg.toBuffer().catch(refuseImage));
 }
 
 function refuseImage(): never {

@@ -84,6 +84,11 @@ describe('an upload', () => {
     expect(await storedAs(sideways)).toMatchObject({ width: 160, height: 90 });
   });
 
+  it('leaves no decoder in memory', async () => {
+    await uploadCover(user);
+    expect(sharp.cache().items.current).toBe(0);
+  });
+
   it('loses its location', async () => {
     const located = blankPicture(160, 90)
       .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '50/1 5/1 0/1' } })
@@ -129,11 +134,17 @@ describe('an upload', () => {
     await expect(reading).rejects.toThrow('invalid_image');
   });
 
-  it('of 100 megapixels is refused from its header', async () => {
+  it('of 16 megapixels is accepted', async () => {
+    expect(await storedAs(blankPicture(4000, 4000).jpeg())).toMatchObject({
+      width: 1920,
+    });
+  });
+
+  it('of more pixels is refused from its header', async () => {
     const jpeg = await blankPicture(16, 16).jpeg().toBuffer();
     const frameHeader = jpeg.indexOf('ffc0', 0, 'hex');
-    jpeg.writeUInt16BE(10_000, frameHeader + 5);
-    jpeg.writeUInt16BE(10_000, frameHeader + 7);
+    jpeg.writeUInt16BE(4000, frameHeader + 5);
+    jpeg.writeUInt16BE(4001, frameHeader + 7);
     expect(await upload(jpeg)).toMatchObject(refusal('image_too_large'));
   });
 
