@@ -52,7 +52,7 @@ export function refuse(
     .send({ code, message: english.refusals[code], ...details });
 }
 
-function refusalFor(error: FastifyError): RefusalCode {
+export function refusalFor(error: FastifyError): RefusalCode {
   const { statusCode = 500 } = error;
   if (error instanceof Refusal) return error.code;
   if (error instanceof ZodError) {

@@ -11,6 +11,7 @@ beforeAll(async () => {
   await student.post('/device-token', { token: 'phone', platform: 'ios' });
   await shareFlow(coach, (await createFlow(coach)).id, student.email);
   await api.guest.post('/auth/magic-link', { email: student.email });
+  await (await api.signIn('free')).delete('/account');
   return api.close;
 });
 
@@ -23,6 +24,7 @@ it.each([
   ['sign_in_codes', `expires_at = '2020-01-01'`],
   ['rate_limits', 'expire = 0'],
   ['pushes', `created_at = '2020-01-01'`],
+  ['deleted_sessions', `expires_at = '2020-01-01'`],
   ['sessions', `expires_at = '2020-01-01'`],
 ])('keeps %s until they expire', async (table, expired) => {
   expect(await rowsAfterSweep(table)).toBeGreaterThan(0);
