@@ -27,7 +27,14 @@ const STATED = {
     LIMITS.coverBytes / 2 ** 20,
     SERVER_LIMITS.coverPixels / 1e6,
   ],
-  'privacy.sections.3.text': [SERVER_LIMITS.unusedCoverDays],
+  'refusals.too_many_pictures': [
+    SERVER_LIMITS.pictureBytesPerAccount / 2 ** 20,
+    SERVER_LIMITS.unusedCoverDays,
+  ],
+  'privacy.sections.3.text': [
+    SERVER_LIMITS.unusedCoverDays,
+    SERVER_LIMITS.sessionDays,
+  ],
 };
 
 /** The numbers in each text that has any, however their thousands are set off. */
