@@ -4,6 +4,8 @@ import { DIFFICULTIES, type Pose } from './schemas/pose';
 
 const NEW_FOR_DAYS = 30;
 
+type PosesById = Readonly<Record<string, Pose>>;
+
 export function poseName(pose: Pose, language: Language): string {
   return pose.names[language] || pose.names.en;
 }
@@ -21,13 +23,18 @@ export function otherNames(pose: Pose, language: Language): string[] {
 
 /** The poses on show, by level and then in teaching order. */
 export function inCatalogOrder(poses: readonly Pose[]): Pose[] {
-  const level = (pose: Pose): number => DIFFICULTIES.indexOf(pose.difficulty);
   return poses
     .filter((pose) => pose.published)
     .sort(
-      (a, b) =>
-        level(a) - level(b) || a.sort_order - b.sort_order || bySlug(a, b)
+      (a, b) => byLevel(a, b) || a.sort_order - b.sort_order || bySlug(a, b)
     );
+}
+
+/** Sorts the easier pose first. */
+export function byLevel(a: Pose, b: Pose): number {
+  return (
+    DIFFICULTIES.indexOf(a.difficulty) - DIFFICULTIES.indexOf(b.difficulty)
+  );
 }
 
 /** Settles a tie the same way on every phone, whatever order the poses came in. */
@@ -37,4 +44,19 @@ function bySlug(a: Pose, b: Pose): number {
 
 export function isNewPose(pose: Pose, now: number): boolean {
   return dayjs(now).diff(pose.added_at, 'day') < NEW_FOR_DAYS;
+}
+
+/** Never a harder pose, which staff may have made of one since it was linked. */
+export function learnFirst(pose: Pose, poses: PosesById): Pose[] {
+  return publishedAmong(pose.learn_first, poses).filter(
+    (first) => byLevel(first, pose) <= 0
+  );
+}
+
+export function leadsTo(pose: Pose, poses: PosesById): Pose[] {
+  return publishedAmong(pose.leads_to, poses);
+}
+
+function publishedAmong(ids: string[], poses: PosesById): Pose[] {
+  return ids.flatMap((id) => poses[id] ?? []).filter((pose) => pose.published);
 }

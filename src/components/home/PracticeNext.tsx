@@ -3,25 +3,28 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useNow } from '@/hooks/useNow';
 import { useOpenPose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
 import {
+  firstUntried,
+  isNewcomer,
   practiceNext,
-  startHere,
   type Suggestion,
 } from '@/rules/training/practiceNext';
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
+import { NotLoaded } from '../NotLoaded';
 import { Picture } from '../Picture';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
 const CARD_WIDTH = 160;
 
-/** The rule gives newcomers nothing, so they get the first poses of the catalog instead. */
+/** Where the rule gives nothing, the first untried poses stand in. */
 export function PracticeNext(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
@@ -29,16 +32,22 @@ export function PracticeNext(): ReactNode {
   const tier = useTier();
   const progress = useShown((data) => data.progress);
   const flows = useShown((data) => data.flows);
+  const missing = useMissingTopic(['flows']);
+  if (missing)
+    return (
+      <Section title={t('home.practiceNext')}>
+        <NotLoaded query={missing} skeleton="rows" />
+      </Section>
+    );
 
   const next = practiceNext({ poses, progress, flows, tier });
   const suggestions =
-    next.length > 0 ? next : startHere({ poses, progress, tier });
+    next.length > 0 ? next : firstUntried({ poses, progress, tier });
   if (suggestions.length === 0) return null;
+  const untried = isNewcomer(progress) ? 'home.startHere' : 'home.tryNext';
 
   return (
-    <Section
-      title={t(next.length > 0 ? 'home.practiceNext' : 'home.startHere')}
-    >
+    <Section title={t(next.length > 0 ? 'home.practiceNext' : untried)}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -103,7 +112,7 @@ function reasonFor(suggestion: Suggestion, now: number, t: TFunction): string {
       return t('home.inFlows', { count: suggestion.flowCount });
     case 'nextAtLevel':
       return t('home.nextAtLevel');
-    case 'startHere':
+    case 'untried':
       return t('home.notTried');
   }
 }

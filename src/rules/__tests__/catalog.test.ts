@@ -3,10 +3,13 @@ import { expect, test } from 'vitest';
 import {
   inCatalogOrder,
   isNewPose,
+  leadsTo,
+  learnFirst,
   otherNames,
   poseDescription,
   poseName,
 } from '../catalog';
+import { poseSchema } from '../schemas/pose';
 import { day, pose, SEEDED } from './fixtures';
 
 const kneeHang = pose('Knee Hang', {
@@ -57,4 +60,39 @@ test('a pose is new for 30 days', () => {
   const added = pose('Star', { added_at: day(1) });
   expect(isNewPose(added, Date.parse(day(31)) - 1)).toBe(true);
   expect(isNewPose(added, Date.parse(day(31)))).toBe(false);
+});
+
+const LINKED = {
+  sit: pose('sit'),
+  harder: pose('harder', { difficulty: 'advanced' }),
+  withdrawn: pose('withdrawn', { published: false }),
+};
+const LINKS = ['harder', 'withdrawn', 'draft', 'sit'];
+
+test('a pose leads to those of its links that are published', () => {
+  expect(leadsTo(pose('star', { leads_to: LINKS }), LINKED)).toEqual([
+    LINKED.harder,
+    LINKED.sit,
+  ]);
+});
+
+test('what to learn first is published, and never harder', () => {
+  expect(learnFirst(pose('star', { learn_first: LINKS }), LINKED)).toEqual([
+    LINKED.sit,
+  ]);
+});
+
+test('a kind, tag or part from a newer server is passed over', () => {
+  const hand = { part: 'hand', x: 0, y: 1 };
+  const newer = pose('star', {
+    kind: 'drop',
+    tags: ['duo', 'split'],
+    contacts: [{ part: 'teeth', x: 0, y: 0 }, hand],
+  });
+  expect(poseSchema.parse(newer)).toEqual({
+    ...newer,
+    kind: 'pose',
+    tags: ['split'],
+    contacts: [hand],
+  });
 });

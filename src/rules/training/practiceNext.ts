@@ -1,4 +1,5 @@
 import { posesWithStatus } from './dashboard';
+import { byLevel, learnFirst } from '../catalog';
 import { canUsePose } from '../plans';
 import type { Tier } from '../schemas/account';
 import type { Flow } from '../schemas/flow';
@@ -12,7 +13,7 @@ export type Suggestion = { pose: Pose } & (
   | { reason: 'learning'; since: string }
   | { reason: 'inFlows'; flowCount: number }
   | { reason: 'nextAtLevel' }
-  | { reason: 'startHere' }
+  | { reason: 'untried' }
 );
 
 interface Trainee {
@@ -23,7 +24,7 @@ interface Trainee {
 
 type Flows = readonly Pick<Flow, 'items'>[];
 
-/** Empty for a newcomer, who is shown `startHere` instead. */
+/** Where this is empty, as for a newcomer, `firstUntried` is shown instead. */
 export function practiceNext({
   poses,
   progress,
@@ -38,11 +39,16 @@ export function practiceNext({
   ].slice(0, MOST_SUGGESTIONS);
 }
 
-/** The first unstarted poses that the plan opens, in catalog order. */
-export function startHere({ poses, progress, tier }: Trainee): Suggestion[] {
-  return posesWithStatus(openPoses(poses, tier), progress, null)
+/** The first unstarted poses that the plan opens. */
+export function firstUntried({ poses, progress, tier }: Trainee): Suggestion[] {
+  return unstartedReadyFirst(openPoses(poses, tier), progress)
     .slice(0, MOST_SUGGESTIONS)
-    .map((pose) => ({ pose, reason: 'startHere' }));
+    .map((pose) => ({ pose, reason: 'untried' }));
+}
+
+/** Only someone with no status on any pose is told "Start here". */
+export function isNewcomer(progress: ProgressByPose): boolean {
+  return Object.values(progress).every(({ status }) => status === null);
 }
 
 function openPoses(poses: readonly Pose[], tier: Tier): Pose[] {
@@ -90,16 +96,35 @@ function nextAtLevel(
   poses: readonly Pose[],
   progress: ProgressByPose
 ): Suggestion[] {
+  const unstarted = unstartedReadyFirst(poses, progress);
   for (const difficulty of DIFFICULTIES) {
     const level = poses.filter((pose) => pose.difficulty === difficulty);
-    const unstarted = posesWithStatus(level, progress, null);
-    const known =
-      posesWithStatus(level, progress, 'competent').length +
-      posesWithStatus(level, progress, 'mastered').length;
+    const left = unstarted.filter((pose) => pose.difficulty === difficulty);
+    const known = level.filter((pose) => isKnown(pose, progress)).length;
     const isReady = 100 * known >= READY_AT_PERCENT * level.length;
-    if (isReady && unstarted.length > 0) {
-      return unstarted.map((pose) => ({ pose, reason: 'nextAtLevel' }));
+    if (isReady && left.length > 0) {
+      return left.map((pose) => ({ pose, reason: 'nextAtLevel' }));
     }
   }
   return [];
+}
+
+/** In catalog order, but within a level those whose "Learn first" are all known come first. */
+function unstartedReadyFirst(
+  poses: readonly Pose[],
+  progress: ProgressByPose
+): Pose[] {
+  const byId = Object.fromEntries(poses.map((pose) => [pose.id, pose]));
+  const unstarted = posesWithStatus(poses, progress, null);
+  const isReady = (pose: Pose): boolean =>
+    learnFirst(pose, byId).every((first) => isKnown(first, progress));
+  return [
+    ...unstarted.filter(isReady),
+    ...unstarted.filter((pose) => !isReady(pose)),
+  ].sort(byLevel);
+}
+
+function isKnown({ id }: Pose, progress: ProgressByPose): boolean {
+  const status = progress[id]?.status;
+  return status === 'competent' || status === 'mastered';
 }

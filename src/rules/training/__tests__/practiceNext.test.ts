@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { practiceNext, startHere } from '../practiceNext';
+import { firstUntried, isNewcomer, practiceNext } from '../practiceNext';
 import { STATUSES } from '../../schemas/progress';
 import {
   day,
@@ -91,10 +91,10 @@ describe('practiceNext', () => {
   });
 });
 
-describe('startHere', () => {
+describe('firstUntried', () => {
   test('gives the first five unstarted poses in catalog order', () => {
     expect(
-      startHere(
+      firstUntried(
         trainee([
           [a, 'mastered'],
           [b, null],
@@ -103,19 +103,62 @@ describe('startHere', () => {
     ).toEqual(
       [b, c, d, e, intermediate[0]].map((each) => ({
         pose: each,
-        reason: 'startHere',
+        reason: 'untried',
       }))
     );
   });
 
   test('stops at what the plan opens', () => {
     expect(
-      ids(startHere(trainee(all([a, b, c], 'mastered'), { tier: 'lapsed' })))
+      ids(firstUntried(trainee(all([a, b, c], 'mastered'), { tier: 'lapsed' })))
     ).toEqual([d.id, e.id]);
   });
 });
 
-describe.each([practiceNext, startHere])(
+describe.each([practiceNext, firstUntried])(
+  '$name and "Learn first"',
+  (suggest) => {
+    const needing = (each, ...first) => ({
+      ...each,
+      learn_first: first.map(({ id }) => id),
+    });
+    const rows = [[a, 'competent'], ...all([b, c], 'mastered')];
+
+    test('a pose comes first if all of them are Competent or better', () => {
+      const linked = [a, b, c, needing(d, a, e), needing(e, a, b)];
+      expect(ids(suggest(trainee(rows, { poses: linked })))).toEqual([
+        e.id,
+        d.id,
+      ]);
+    });
+
+    test('a withdrawn one holds nothing back', () => {
+      const hidden = pose('Hidden', { published: false });
+      const linked = [a, b, c, hidden, needing(d, hidden), e];
+      expect(ids(suggest(trainee(rows, { poses: linked })))).toEqual([
+        d.id,
+        e.id,
+      ]);
+    });
+
+    test('a harder pose with none does not jump the queue', () => {
+      const linked = [a, b, c, needing(d, e), e, intermediate[0]];
+      expect(
+        ids(suggest(trainee(rows, { poses: linked }))).slice(0, 2)
+      ).toEqual([e.id, d.id]);
+    });
+  }
+);
+
+test.each([
+  ['no progress', [], true],
+  ['only a cleared status', [[a, null]], true],
+  ['a whole level mastered', all(beginner, 'mastered'), false],
+])('whether someone with %s is a newcomer', (_, rows, expected) => {
+  expect(isNewcomer(progressOf(rows))).toBe(expected);
+});
+
+describe.each([practiceNext, firstUntried])(
   '$name, for any trainee',
   (suggest) => {
     const state = fc.record({
