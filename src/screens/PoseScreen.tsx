@@ -4,30 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { ChevronLeft, ListPlus, Lock, ShieldAlert } from '@/components/icons';
-import { FavoriteButton } from '@/components/poses/FavoriteButton';
-import { NoteEditor } from '@/components/poses/NoteEditor';
+import { ListPlus, Lock, ShieldAlert } from '@/components/icons';
+import { HeldBy } from '@/components/poses/HeldBy';
+import { LinkedPoses } from '@/components/poses/LinkedPoses';
+import { OwnName } from '@/components/poses/OwnName';
+import { PoseDescription } from '@/components/poses/PoseDescription';
 import { PoseGone } from '@/components/poses/PoseGone';
+import { PoseHeader } from '@/components/poses/PoseHeader';
 import { PoseMedia } from '@/components/poses/PoseMedia';
-import { LevelTag } from '@/components/poses/PoseTags';
-import { StatusPicker } from '@/components/poses/StatusPicker';
+import { PoseProgress } from '@/components/poses/PoseProgress';
+import { KindAndNeeds } from '@/components/poses/PoseTags';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Text } from '@/components/Text';
-import { Themed } from '@/components/Themed';
-import { goBack } from '@/navigation/routes';
-import { usePaywall } from '@/navigation/paywall';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
-import { otherNames, poseDescription, poseName } from '@/rules/catalog';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOneTap } from '@/hooks/useOneTap';
+import { useShown } from '@/hooks/useShown';
+import { usePaywall } from '@/navigation/paywall';
+import { leadsTo, learnFirst, otherNames } from '@/rules/catalog';
 
-/** A locked pose opens here only so that a lapsed member can read their status and note. */
+/** A locked pose opens here only so that a lapsed member can read what they wrote on it. */
 export default function PoseScreen(): ReactElement {
   const { t } = useTranslation();
   const { openPaywall } = usePaywall();
   const { id } = useLocalSearchParams<{ id: string }>();
   const language = useLanguage();
+  const poses = useShown(({ catalog }) => catalog.poses);
   const pose = usePose(id);
   const locked = useIsLocked(pose);
   if (!pose) return <PoseGone />;
@@ -50,54 +53,47 @@ export default function PoseScreen(): ReactElement {
   );
 
   return (
-    <Screen onStage footer={action}>
-      <ScrollBody
-        key={id}
-        hero={
-          <Themed scheme="dark" className="bg-stage">
-            <View className="absolute left-4 top-3 z-10">
-              <IconButton
-                icon={ChevronLeft}
-                label={t('common.back')}
-                onPress={goBack}
-              />
-            </View>
-            <PoseMedia pose={pose} />
-            <View className="absolute right-4 top-3">
-              <FavoriteButton framed pose={pose} />
-            </View>
-          </Themed>
-        }
-      >
-        <View className="gap-1 pt-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text role="heading" variant="title" className="shrink">
-              {poseName(pose, language)}
-            </Text>
-            <LevelTag difficulty={pose.difficulty} />
-          </View>
+    <Screen footer={action}>
+      <PoseHeader pose={pose} />
+      <ScrollBody key={id} hero={<PoseMedia pose={pose} />}>
+        <View className="gap-3 pt-3">
+          <PoseProgress poseId={id} />
+          <KindAndNeeds pose={pose} />
+          {!locked && <HeldBy contacts={pose.contacts} />}
+        </View>
+        <LinkedPoses
+          title={t('pose.learnFirst')}
+          poses={learnFirst(pose, poses)}
+        />
+        {!locked && <PoseDescription pose={pose} />}
+        <LinkedPoses title={t('pose.leadsTo')} poses={leadsTo(pose, poses)} />
+        <View className="gap-2">
           {names !== '' && (
             <Text variant="small" tone="muted">
               {t('pose.alsoCalled', { names })}
             </Text>
           )}
-          {!locked && (
-            <Text className="pt-1">{poseDescription(pose, language)}</Text>
-          )}
+          <OwnName pose={pose} />
+          <SafetyLink />
         </View>
-        <StatusPicker poseId={id} />
-        <NoteEditor poseId={id} />
-        <Pressable
-          role="link"
-          onPress={() => router.navigate('/safety')}
-          className="min-h-11 flex-row items-center gap-2 active:opacity-60"
-        >
-          <Icon of={ShieldAlert} tone="muted" size={16} />
-          <Text variant="small" tone="muted" className="shrink underline">
-            {t('safety.reminder')}
-          </Text>
-        </Pressable>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function SafetyLink(): ReactElement {
+  const { t } = useTranslation();
+  const open = useOneTap(() => router.navigate('/safety'));
+  return (
+    <Pressable
+      role="link"
+      onPress={open}
+      className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+    >
+      <Icon of={ShieldAlert} tone="muted" size={16} />
+      <Text variant="small" tone="muted" className="shrink underline">
+        {t('safety.reminder')}
+      </Text>
+    </Pressable>
   );
 }

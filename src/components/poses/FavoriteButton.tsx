@@ -1,10 +1,10 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { usePaywall } from '@/navigation/paywall';
-import { usePoseName } from '@/hooks/poses/usePoses';
+import { useMissingProgress, usePoseName } from '@/hooks/poses/usePoses';
 import { useShown, useTier } from '@/hooks/useShown';
 import { canTrackProgress } from '@/rules/plans';
 import type { Pose } from '@/rules/schemas/pose';
@@ -18,7 +18,7 @@ export function FavoriteButton({
 }: {
   pose: Pose;
   framed?: boolean;
-}): ReactElement {
+}): ReactNode {
   const { t } = useTranslation();
   const { whenAllowed } = usePaywall();
   const { actions } = useAccount();
@@ -29,6 +29,8 @@ export function FavoriteButton({
   const allowed = canTrackProgress(useTier());
   const toggle = (): void =>
     actions.progress.change(pose.id, { is_favorite: !favorite });
+  // An empty heart would say that the pose is no favorite.
+  if (useMissingProgress()) return null;
 
   return (
     <Pressable
@@ -49,7 +51,7 @@ export function FavoriteButton({
         filled={favorite}
       />
       {!allowed && (
-        <View className="absolute bottom-1.5 right-1.5 rounded-sm bg-stage p-0.5">
+        <View className="absolute bottom-1.5 right-1.5 rounded-sm bg-panel p-0.5">
           <Icon of={Lock} size={11} tone="accent" />
         </View>
       )}

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 export function PageDots({
   count,
   current,
+  className,
 }: {
   count: number;
   current: number;
+  /** Where on their parent they lie. */
+  className: string;
 }): ReactNode {
   if (count < 2) return null;
   return (
-    <View
-      aria-hidden
-      className="absolute bottom-4 flex-row gap-1.5 self-center"
-    >
+    <View aria-hidden className={`absolute flex-row gap-1.5 ${className}`}>
       {Array.from({ length: count }, (_, page) => (
         <View
           key={page}

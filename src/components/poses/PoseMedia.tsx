@@ -1,103 +1,79 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsLocked, usePoseName } from '@/hooks/poses/usePoses';
+import { forgetPoseView, usePoseView } from '@/hooks/poses/usePoseView';
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Button } from '../Button';
 import { Images, Play } from '../icons';
 import { Picture } from '../Picture';
-import { PageDots } from './PageDots';
+import { Text } from '../Text';
+import { Themed } from '../Themed';
+import { MirrorButton } from './Mirror';
+import { PhotoCarousel } from './PhotoCarousel';
 import { PoseVideo } from './PoseVideo';
 
-/** Leaves the name and the status in view on a usual phone. */
-const SHARE_OF_SCREEN = 0.46;
+/** Leaves the status and the note in view on a usual phone. */
+const SHARE_OF_SCREEN = 0.36;
+const LEAST_HEIGHT = 250;
 
-/** The photos to swipe through, or the video in their place. A locked pose has only its thumbnail. */
+/** The photos, or the video in their place. A locked pose has only its thumbnail. */
 export function PoseMedia({ pose }: { pose: Pose }): ReactElement {
   const { t } = useTranslation();
   const screen = useWindowDimensions();
   const name = usePoseName(pose);
   const locked = useIsLocked(pose);
-  const [playing, setPlaying] = useState(false);
-  useFocusEffect(useCallback(() => () => setPlaying(false), []));
+  const [{ mirrored }] = usePoseView(pose.id);
+  const [wantsVideo, setWantsVideo] = useState(false);
+  useFocusEffect(useCallback(() => () => setWantsVideo(false), []));
+  useEffect(() => () => forgetPoseView(pose.id), [pose.id]);
 
   const height = Math.min(
     screen.width / POSE_ASPECT,
-    screen.height * SHARE_OF_SCREEN
+    Math.max(screen.height * SHARE_OF_SCREEN, LEAST_HEIGHT)
   );
-  if (locked) {
+  if (locked)
     return (
-      <View style={{ height }} className="opacity-50">
-        <Picture mediaKey={pose.thumb_key} />
-      </View>
+      <Themed scheme="dark" className="bg-stage">
+        <View style={{ height }} className="opacity-50">
+          <Picture mediaKey={pose.thumb_key} />
+        </View>
+      </Themed>
     );
-  }
   return (
-    <View style={{ height }}>
-      {playing && pose.video_key ? (
-        <PoseVideo
-          videoKey={pose.video_key}
-          description={t('pose.videoOf', { name })}
-        />
-      ) : (
-        <Carousel pose={pose} width={screen.width} height={height} />
+    <Themed scheme="dark" className="bg-stage">
+      <View style={{ minHeight: height }}>
+        {wantsVideo && pose.video_key ? (
+          <PoseVideo
+            videoKey={pose.video_key}
+            description={t('pose.videoOf', { name })}
+            mirrored={mirrored}
+          />
+        ) : (
+          <PhotoCarousel pose={pose} width={screen.width} height={height} />
+        )}
+        <View className="absolute bottom-2 left-4">
+          <MirrorButton poseId={pose.id} />
+        </View>
+        {pose.video_key !== null && (
+          <Button
+            compact
+            variant="secondary"
+            iconOnly={wantsVideo}
+            icon={wantsVideo ? Images : Play}
+            label={t(wantsVideo ? 'pose.photos' : 'pose.video')}
+            onPress={() => setWantsVideo(!wantsVideo)}
+            className="absolute bottom-2 right-4"
+          />
+        )}
+      </View>
+      {pose.kind !== 'pose' && (
+        <Text variant="small" tone="muted" className="px-4 pb-2 text-center">
+          {t('pose.keyPositions')}
+        </Text>
       )}
-      {pose.video_key !== null && (
-        <Button
-          compact
-          variant="secondary"
-          icon={playing ? Images : Play}
-          label={t(playing ? 'pose.photos' : 'pose.video')}
-          onPress={() => setPlaying(!playing)}
-          className="absolute bottom-3 right-4"
-        />
-      )}
-    </View>
-  );
-}
-
-function Carousel({
-  pose,
-  width,
-  height,
-}: {
-  pose: Pose;
-  width: number;
-  height: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  const name = usePoseName(pose);
-  const [page, setPage] = useState(0);
-  const total = pose.photo_keys.length;
-
-  return (
-    <>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setPage(Math.round(nativeEvent.contentOffset.x / width))
-        }
-      >
-        {pose.photo_keys.map((key, index) => (
-          <Pressable
-            key={key}
-            role="button"
-            aria-label={t('pose.photoOf', { name, number: index + 1, total })}
-            onPress={() =>
-              router.navigate(`/pose/${pose.id}/photos?first=${index}`)
-            }
-            style={{ width, height }}
-          >
-            <Picture mediaKey={key} fallbackKey={pose.thumb_key} />
-          </Pressable>
-        ))}
-      </ScrollView>
-      <PageDots count={total} current={page} />
-    </>
+    </Themed>
   );
 }

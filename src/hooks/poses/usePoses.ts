@@ -9,6 +9,7 @@ import type { Pose } from '@/rules/schemas/pose';
 import type { Status } from '@/rules/schemas/progress';
 import { usePaywall } from '@/navigation/paywall';
 import { useLanguage } from '../useLanguage';
+import { useMissingTopic, type Missing } from '../useMissingTopic';
 import { useShown } from '../useShown';
 
 /** The published poses, in catalog order. */
@@ -30,6 +31,11 @@ export function usePoseName(pose: Pose | undefined): string {
   return pose ? poseName(pose, language) : t('pose.unavailable');
 }
 
+/** Set until the phone has the user's progress, and the plan that says whether it may be changed. */
+export function useMissingProgress(): Missing | undefined {
+  return useMissingTopic(['me', 'progress']);
+}
+
 export function useStatus(poseId: string): Status | null {
   return useShown(({ progress }) => progress[poseId]?.status ?? null);
 }
@@ -41,7 +47,7 @@ export function useIsLocked(pose: Pose | undefined): boolean {
   );
 }
 
-/** A locked pose opens the Paywall, unless a lapsed member has a status or note on it to read. */
+/** A locked pose opens the Paywall, unless a lapsed member has a status, note or name on it to read. */
 export function useOpenPose(): (pose: Pose) => void {
   const { whenAllowed } = usePaywall();
   const { shown, drafts } = useAccount();
@@ -51,6 +57,7 @@ export function useOpenPose(): (pose: Pose) => void {
       const hasOwnData = Boolean(
         progress[id]?.status ||
         progress[id]?.note ||
+        progress[id]?.own_name ||
         drafts.notes.state.getState()[id]
       );
       const opens = hasOwnData || canUsePose(me.entitlement.tier, difficulty);
