@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { profileChangeSchema } from '@/rules/schemas/account';
 import { endSession } from '../auth/sessions';
 import type { Context } from '../context';
-import { sendNothing } from '../http/answers';
+import { getWithEtag, sendNothing } from '../http/answers';
 import { deleteAccount } from './deleteAccount';
 import { changeProfile, readMe } from './profile';
 
@@ -10,7 +10,7 @@ export async function accountRoutes(
   app: FastifyInstance,
   { pool, services }: Context
 ): Promise<void> {
-  app.get('/me', ({ caller }) => readMe(pool, caller.userId));
+  await getWithEtag(app, '/me', ({ caller }) => readMe(pool, caller.userId));
 
   app.put('/me', async ({ caller, body }) => {
     await changeProfile(pool, caller.userId, profileChangeSchema.parse(body));

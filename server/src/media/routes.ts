@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
+import type { Uploaded } from '@/rules/schemas/answers';
 import { storableText } from '@/rules/schemas/fields';
 import type { Context } from '../context';
 import { inTime } from '../http/deadline';
@@ -19,7 +20,7 @@ export async function mediaRoutes(
   const uploadsPerUser = createRateLimit(pool, 'uploadsPerUser');
   await app.register(multipart);
 
-  app.post('/media', async (request, reply) => {
+  app.post('/media', async (request, reply): Promise<Uploaded> => {
     const { userId } = request.caller;
     await inTime(reply, uploadsPerUser.spend(userId));
     const jpeg = await cleanPhoto(await readUpload(request));

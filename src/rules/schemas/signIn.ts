@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { firstSupportedLanguage } from '../languages';
 import { readSignInCode } from '../signInCode';
-import type { Me } from './account';
+import type { signedInSchema } from './account';
 import { email, refuse, storableText } from './fields';
 
 /** Any tag the phone reports. It words the mail and starts a new profile. */
@@ -34,7 +34,4 @@ export const providerSignInSchema = z.object({
 
 export type ProviderName = 'apple' | 'google';
 export type ProviderSignIn = z.input<typeof providerSignInSchema>;
-
-export interface SignedIn extends Me {
-  token: string;
-}
+export type SignedIn = z.output<typeof signedInSchema>;
