@@ -11,6 +11,7 @@ import { refusal } from '../../test/http';
 import { NEVER_MS, startImpatientApi } from '../../test/impatientApi';
 import { atOnce, countStatuses, PATIENCE } from '../../test/races';
 import { connect } from '../database/pool';
+import { SERVER_LIMITS, TIME_LIMITS } from '../limits';
 
 // More than the buffers of a socket's two ends hold.
 const VIDEO_BYTES = 24 * 2 ** 20;
@@ -32,6 +33,21 @@ async function lockAsStaff(table) {
   await staff.query(`BEGIN; LOCK ${table}`);
   return () => staff.query('ROLLBACK');
 }
+
+describe('by default', () => {
+  const { statementMs, silenceMs, mailMs, answerMs, stalledPhoneMs } =
+    TIME_LIMITS;
+  const pushMs = SERVER_LIMITS.pushHoldSeconds * 1000 + answerMs;
+
+  it.each([
+    ['PostgreSQL ends a statement before we hang up', statementMs, silenceMs],
+    ['a mail fails before its request does', mailMs, answerMs],
+    ['a request fails within 15 seconds', answerMs, 15_000],
+    ['a wait for pushes is not taken for a stall', pushMs, stalledPhoneMs],
+  ])('%s', (_rule, shorter, longer) => {
+    expect(shorter).toBeLessThan(longer);
+  });
+});
 
 describe('while staff hold a table lock', () => {
   const ONLY_THE_DEADLINE = { statementMs: NEVER_MS, silenceMs: NEVER_MS };
@@ -120,6 +136,16 @@ describe('a phone', () => {
     const api = await startImpatientApi(database, { stalledPhoneMs: 700 });
     const video = await startVideo(api);
     await vi.waitUntil(async () => (await api.connections()) === 0, PATIENCE);
+    await expect(buffer(video)).rejects.toThrow('aborted');
+  });
+
+  it('that stops reading does not keep the server from stopping', async () => {
+    const api = await startImpatientApi(database, {
+      answerMs: 1000,
+      stalledPhoneMs: NEVER_MS,
+    });
+    const video = await startVideo(api);
+    await api.stop();
     await expect(buffer(video)).rejects.toThrow('aborted');
   });
 

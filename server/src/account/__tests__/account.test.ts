@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { LIMITS } from '@/rules/limits';
 import { startTestApi, type TestApi } from '../../../test/api';
 import {
@@ -144,17 +144,20 @@ describe('deleting an account', () => {
     expect((await student.get(`/media/${copy.cover_key}`)).status).toBe(200);
   });
 
-  it('works every time for two who shared with each other and delete at once', async () => {
-    for (let round = 0; round < 15; round++) {
-      const pair = await atOnce(2, () => api.signIn('premium'));
-      for (const [sender, recipient] of [pair, pair.toReversed()])
-        await shareFlow(sender, (await createFlow(sender)).id, recipient.email);
+  it('works for two who shared with each other and delete at once', async () => {
+    const pair = await atOnce(2, () => api.signIn('premium'));
+    for (const [sender, recipient] of [pair, pair.toReversed()])
+      await shareFlow(sender, (await createFlow(sender)).id, recipient.email);
 
-      const answers = await atOnce(2, (index) =>
-        pair[index].delete('/account')
-      );
-      expect(countStatuses(answers)).toEqual({ 204: 2 });
-    }
+    // Each deletion lingers on its first share, so that the two surely overlap.
+    await api.pool.query(`
+      CREATE FUNCTION linger() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN PERFORM pg_sleep(0.3); RETURN OLD; END';
+      CREATE TRIGGER linger BEFORE DELETE ON flow_shares FOR EACH ROW EXECUTE FUNCTION linger()`);
+    onTestFinished(() => api.pool.query('DROP FUNCTION linger CASCADE'));
+
+    const answers = await atOnce(2, (index) => pair[index].delete('/account'));
+    expect(countStatuses(answers)).toEqual({ 204: 2 });
   });
 
   it('leaves nothing of writes that race with it', async () => {
