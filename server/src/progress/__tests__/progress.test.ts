@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '@/rules/limits';
+import type { ProgressList } from '@/rules/schemas/answers';
 import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
 import { minutesFromNow } from '../../../test/flows';
 import { refusal } from '../../../test/http';
@@ -26,8 +27,8 @@ const send = (updated_at, fields) =>
   });
 const edit = async (updated_at, fields) =>
   (await send(updated_at, fields)).body;
-const progressOf = async (someone) =>
-  (await someone.get('/progress')).body.progress;
+const progressOf = async (someone: TestUser) =>
+  (await someone.get<ProgressList>('/progress')).body.progress;
 
 it('answers with the whole row, which only its owner can list', async () => {
   const row = await edit(FIRST, { status: 'learning' });
