@@ -36,7 +36,7 @@ const textSchema = z
   .object({ name: z.string(), description: z.string() })
   .partial();
 
-export type Translations = Partial<Record<Language, string>>;
+type Translations = Partial<Record<Language, string>>;
 
 type Entry = z.output<typeof entrySchema>;
 
