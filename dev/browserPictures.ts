@@ -17,5 +17,5 @@ export const browserPictures: Pictures = {
   remove: (keys) => keys.forEach((key) => uris.delete(key)),
   // A page cannot empty the HTTP cache.
   forgetSeen: async () => {},
-  forgetAll: async () => uris.clear(),
+  forgetPrivate: async () => uris.clear(),
 };

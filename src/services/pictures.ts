@@ -92,7 +92,7 @@ export function createPictures(): Pictures {
       }
     },
     forgetSeen,
-    async forgetAll() {
+    async forgetPrivate() {
       uris = undefined;
       erase(folder('private'));
       await forgetSeen();

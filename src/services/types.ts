@@ -136,7 +136,7 @@ export interface Pictures {
   /** Empties expo-image's cache of the pictures that were only looked at. */
   forgetSeen: () => Promise<void>;
   /** Leaves only the public pictures. */
-  forgetAll: () => Promise<void>;
+  forgetPrivate: () => Promise<void>;
 }
 
 /** The phone's own speech. It never stops the user's music, and never rejects. */

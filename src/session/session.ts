@@ -71,6 +71,7 @@ export async function openSession(
       shelf: userShelf(disk, userId),
       photos: services.photoFolderOf(userId),
       storeReceipt: () => services.billing.getEntitlement(),
+      onUploaded: (key, fileUri) => services.pictures.adopt(key, fileUri),
       onRefusal: (refusal) =>
         showToast({
           kind: 'problem',
@@ -97,7 +98,7 @@ export async function openSession(
       sessions.clear(),
       forget(),
       services.push.unregister(),
-      services.pictures.forgetAll(),
+      services.pictures.forgetPrivate(),
     ];
     await Promise.all(steps.map((step) => step.catch(showStorageFault)));
   }

@@ -37,6 +37,8 @@ interface AccountOptions {
   /** As a sign-in has just given it. */
   me?: Me;
   storeReceipt: Billing['getEntitlement'];
+  /** Hears the server's key for a picked photo, before any screen shows that key. */
+  onUploaded?: (key: string, fileUri: string) => void;
   onRefusal: (refusal: Refusal) => void;
   onStorageFault: (error: unknown) => void;
   /** How often a fetch that got no answer is tried again at once. */
@@ -99,8 +101,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         storeReceipt,
         forgetRefused,
         tier: shown.getState().me.entitlement.tier,
-        upload: async (key) =>
-          (await api.uploadPhoto(await photos.formOf(key))).key,
+        upload,
       }),
     onRefused(refusal) {
       options.onRefusal(refusal);
@@ -109,6 +110,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     },
   });
   const outbox = createOutbox({ ...storage, list, queue, unreadable });
+
+  async function upload(unsentKey: string): Promise<string> {
+    const { key } = await api.uploadPhoto(await photos.formOf(unsentKey));
+    if (!closed) options.onUploaded?.(key, photos.uriOf(unsentKey));
+    return key;
+  }
 
   function forgetRefused(id: string): void {
     for (const { name, edit, refusal } of list.entries.getState())

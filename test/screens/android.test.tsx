@@ -2,9 +2,12 @@ import './everyScreen';
 import './launching';
 
 // What does not depend on the platform runs on one: these here, the rest on iOS.
+import './androidLinks';
 import './cover';
 import './editor';
 import './music';
+import './pictures';
 import './sharing';
+import './signIn';
 import './settings';
 import './home';

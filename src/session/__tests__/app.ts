@@ -31,7 +31,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
     photoFolderOf: () => photos,
     billing: { getEntitlement: async () => null },
     push: { unregister: async () => {} },
-    pictures: { forgetAll: async () => {} },
+    pictures: { adopt() {}, forgetPrivate: async () => {} },
   } as unknown as Services;
 
   const toasts: Toast[] = [];
@@ -47,6 +47,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
   });
 
   return {
+    services,
     network,
     disk,
     keychain,

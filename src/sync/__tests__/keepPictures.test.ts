@@ -4,9 +4,14 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Paths, storedFiles } from '@/services/__tests__/fakeFiles';
 import { createPictures } from '@/services/pictures';
 import { installApp } from '@/session/__tests__/app';
-import { createFlow, itemsOf, uploadCover } from '../../../server/test/flows';
+import {
+  blankPicture,
+  createFlow,
+  itemsOf,
+  uploadCover,
+} from '../../../server/test/flows';
 import { keepPictures } from '../keepPictures';
-import { hang, loseRequest, type Fate } from './network';
+import { hang, loseRequest, pass, type Fate } from './network';
 import { openStudio } from './studio';
 
 const clearDiskCache = vi.hoisted(() => vi.fn());
@@ -141,6 +146,26 @@ test('a download that failed is tried again when the signal is back', async () =
   regainSignal();
 
   await holdsOnly(...all);
+});
+
+test('a cover that was just uploaded is kept, though the signal drops at once', async () => {
+  const { app, flow } = await member();
+  const pictures = (app.services.pictures = createPictures());
+  const jpeg = await blankPicture(160, 90).jpeg().toBuffer();
+  const picked = await app.photos.add(
+    `data:image/jpeg;base64,${jpeg.toString('base64')}`
+  );
+  const file = `${Paths.document}/picked.jpg`;
+  fs.writeFileSync(file, jpeg);
+  app.photos.uriOf = () => file;
+  app.goOffline();
+  app.network.next('POST /media', pass);
+
+  app.account.actions.flows.change(flow, { ...flow, cover_key: picked });
+  const cover = () => app.shown.flows[0].cover_key;
+  await expect.poll(cover, PATIENTLY).not.toBe(picked);
+
+  expect(fs.readFileSync(pictures.uriOf(cover()))).toEqual(jpeg);
 });
 
 test.each(['a/b.webp', '100% é=.jpg'])(

@@ -1,4 +1,7 @@
-import { fakeReceiptVerifier } from '../../../dev/server/verifiers';
+import {
+  fakeIdentityVerifier,
+  fakeReceiptVerifier,
+} from '../../../dev/server/verifiers';
 import { startTestApi } from '../../../server/test/api';
 import * as flows from '../../../server/test/flows';
 
@@ -11,6 +14,11 @@ export async function startWorld() {
   return {
     ...flows,
     yoga: await import('yoga-layout'),
-    api: await startTestApi({ services: { receipts: fakeReceiptVerifier } }),
+    api: await startTestApi({
+      services: {
+        receipts: fakeReceiptVerifier,
+        identities: { google: fakeIdentityVerifier('google') },
+      },
+    }),
   };
 }
