@@ -145,6 +145,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     await photos.keepOnly(inUse).catch(onStorageFault);
   }
 
+  const queries = createQueryClient();
   const stops: (() => void)[] = [];
   let closed = false;
 
@@ -156,7 +157,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     outbox,
     drafts,
     photos,
-    queries: createQueryClient(),
+    queries,
     actions: byTopic((name) =>
       topicNamed(name).actions({
         add,
@@ -193,6 +194,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       for (const stop of stops) stop();
       queue.close();
       cache.close();
+      void queries.cancelQueries();
     },
     forgetCache: cache.forget,
     async forgetAll() {

@@ -45,8 +45,11 @@ describe('deleting the account', () => {
   }
 
   test('cannot be cancelled once it is under way', async () => {
-    await startDeleting(() => new Promise(() => {}));
+    let loseSignal = () => {};
+    const underWay = new Promise<void>((resolve) => (loseSignal = resolve));
+    await startDeleting(() => underWay.then(noAnswer));
     await until(async () => expect(await find('Cancel')).toBeDisabled());
+    loseSignal();
   });
 
   test('is not called a failure when no answer came', async () => {
