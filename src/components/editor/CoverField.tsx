@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,11 +21,7 @@ import { CoverSheet } from './CoverSheet';
 const TILE_WIDTH = 82;
 
 /** Without a cover, the library and the camera are each one tap away. With one, a tap shows it large. */
-export const CoverField = memo(function CoverField({
-  draft,
-}: {
-  draft: OpenDraft;
-}): ReactElement {
+export function CoverField({ draft }: { draft: OpenDraft }): ReactElement {
   const { t } = useTranslation();
   const { openSystemSettings } = useLinks();
   const coverKey = useStore(draft.content, (flow) => flow.cover_key);
@@ -74,7 +70,7 @@ export const CoverField = memo(function CoverField({
       )}
     </View>
   );
-});
+}
 
 interface CoverTileProps {
   coverKey: string | null;

@@ -4,7 +4,6 @@ import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
 import { explainField } from '@/i18n/explain';
 import type { Problem } from '@/rules/flows/drafts';
@@ -42,15 +41,11 @@ export function FlowFields({
 }: FlowFieldsProps): ReactElement {
   const { t } = useTranslation();
   const type = useStore(draft.content, (flow) => flow.type);
-  const texts = useStore(
-    draft.content,
-    useShallow(({ title, description }): Texts => ({ title, description }))
-  );
+  const { title, description } = draft.content.getState();
   const { control, trigger } = useForm<Texts>({
     resolver,
-    values: texts,
+    defaultValues: { title, description },
     mode: 'onChange',
-    resetOptions: { keepErrors: true },
   });
 
   useEffect(() => {
@@ -113,16 +108,19 @@ function DraftText({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const text = useStore(draft.content, (flow) => flow[name]);
+
+  // The form follows the draft, whether the text was typed here or on another phone.
+  useEffect(() => {
+    if (text !== value) onChange(text);
+  }, [text, value, onChange]);
 
   return (
     <Field
       labelHidden
       ref={ref}
-      value={value}
-      onChangeText={(text) => {
-        onChange(text);
-        draft.change({ [name]: text });
-      }}
+      value={text}
+      onChangeText={(typed) => draft.change({ [name]: typed })}
       error={explainField(fieldState.error)}
       {...look}
     />
