@@ -1,5 +1,7 @@
+import type { DevBackend } from '../dev/server/backend';
 import { flowsOf } from '../server/test/flows';
 import greek from '../src/i18n/locales/el.json';
+import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
 test('1. a free user who taps an Intermediate pose gets the Paywall', async ({
@@ -113,6 +115,8 @@ test('6. dragging C to the top of A, B, C gives C, A, B on reopening', async ({
   await phone.expectPoses('Gazelle', 'Delilah', 'Mermaid');
   await phone.tap('Save');
   await expect(phone.button('Edit')).toBeVisible();
+  // An edit that still waited would show the order whatever the server did with it.
+  await phone.synced();
 
   await phone.relaunch();
   await phone.openFlow('Solo');
@@ -130,7 +134,8 @@ test("7. another site's link blocks saving, and a YouTube link saves and opens",
   await phone.field('Music link').fill('https://music.example.com/song');
   await expect(phone.text('Only Spotify or YouTube links')).toBeVisible();
   await phone.tap('Save');
-  await expect(phone.field('Music link')).toBeFocused();
+  await phone.synced();
+  await expect(phone.text('Only Spotify or YouTube links')).toBeInViewport();
 
   await phone.field('Music link').fill('youtu.be/a1B2c3D4e5F?si=tracking&t=42');
   await expect(phone.text('YouTube video, starts at 0:42')).toBeVisible();
@@ -194,21 +199,62 @@ test('9. denied photo access is explained, with a link to settings, and changes 
   await phone.confirm('Cancel');
   await phone.tap('Save');
   await expect(phone.button('Edit')).toBeVisible();
+  await phone.synced();
   expect(await flowsOf(member)).toEqual([flow]);
 });
 
-test('10. a purchase unlocks Advanced poses at once, and so does Restore on a fresh install', async ({
-  newMember,
-  newPhone,
-}) => {
-  for (const button of ['Buy', 'Restore']) {
-    const phone = await newPhone(await newMember('free'));
-    await phone.openPose('Back Balance');
+test.describe('10. Advanced poses unlock', () => {
+  /** Unlocked is more than the pose's screen, whose name and thumbnail anyone may see. */
+  async function expectToUnlock(
+    phone: Phone,
+    button: string,
+    { pool }: DevBackend
+  ) {
+    const { rows } = await pool.query(`
+      SELECT names->>'en' AS name, description->>'en' AS description, photo_keys[1] AS photo
+      FROM poses WHERE published AND difficulty = 'advanced' ORDER BY sort_order LIMIT 2`);
+    const [tapped, other] = rows;
+    await phone.openPose(tapped.name);
+    const photo = phone.page.waitForResponse(
+      (response) =>
+        response.url().includes(tapped.photo) && response.status() === 200
+    );
     await phone.tap(button);
 
-    await expect(phone.find('heading', 'Back Balance')).toBeVisible();
-    await expect(phone.button('Add to flow')).toBeVisible();
+    await photo;
+    await expect(phone.text(tapped.description)).toBeVisible();
+    await phone.tap('Back');
+    await phone.search(other.name);
+    await expect(phone.poseCard(other.name)).not.toHaveAccessibleName(
+      /Premium/
+    );
+    await phone.poseCard(other.name).click();
+    await expect(phone.text(other.description)).toBeVisible();
   }
+
+  test('after a purchase, without a restart', async ({
+    backend,
+    newMember,
+    newPhone,
+  }) => {
+    await expectToUnlock(
+      await newPhone(await newMember('free')),
+      'Buy',
+      backend
+    );
+  });
+
+  test('after Restore on a fresh install', async ({
+    backend,
+    newMember,
+    newPhone,
+  }) => {
+    await expectToUnlock(
+      await newPhone(await newMember('free')),
+      'Restore',
+      backend
+    );
+  });
 });
 
 test('11. the update banner shows on Home, and stays dismissed for that version only', async ({
@@ -222,7 +268,9 @@ test('11. the update banner shows on Home, and stays dismissed for that version 
 
   const checked = phone.page.waitForResponse(/\/version/);
   await phone.relaunch();
-  await checked;
+  await (await checked).finished();
+  await phone.openTab('Flows');
+  await phone.openTab('Home');
   await expect(phone.find('heading', 'Start here')).toBeVisible();
   await expect(phone.text(/is here$/)).toBeHidden();
 

@@ -120,9 +120,10 @@ export class Phone {
     await this.pauseAfterTap();
   }
 
-  /** Waits until no edit is left on the phone. */
-  synced() {
-    return this.page.waitForFunction(
+  /** Waits until the last tap is dealt with, and no edit is left on the phone. */
+  async synced() {
+    await this.pauseAfterTap();
+    await this.page.waitForFunction(
       () => !Object.keys(localStorage).some((key) => key.includes('/edits/'))
     );
   }

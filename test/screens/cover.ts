@@ -1,60 +1,95 @@
-import { describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
 import type { CoverPick } from '@/services/types';
-import { editFlow } from './support/flow';
-import { openAs, quit, setSystem } from './support/phone';
-import { field, see, tap, type } from './support/user';
+import { createMemoryPhotos } from '@/sync/__tests__/memoryPhotos';
+import { editFlow, openFlow } from './support/flow';
+import { openAs, quit, setSystem, synced } from './support/phone';
+import { find, see, tap, type, until, visit } from './support/user';
 
-function photosOf(bytes: Uint8Array) {
+async function photoOf(bytes?: Buffer) {
+  const jpeg = bytes ?? (await world.blankPicture(320, 180).jpeg().toBuffer());
+  const uri = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  return { outcome: 'picked', uri } as const;
+}
+
+/** A phone whose picker gives `picked`, and which held `pending` while the app was dead. */
+function phoneWith(
+  picked: CoverPick | Promise<CoverPick>,
+  pending: CoverPick = { outcome: 'cancelled' }
+) {
+  const folder = createMemoryPhotos();
+  const formOf = async (key: string) =>
+    world.fileForm(Buffer.from(folder.uriOf(key).split(',')[1], 'base64'));
   return {
-    pickCover: jest.fn(async (): Promise<CoverPick> => ({
-      outcome: 'picked',
-      form: world.fileForm(bytes),
-    })),
-    recoverCover: jest.fn(async (): Promise<CoverPick> => ({
-      outcome: 'cancelled',
-    })),
+    photos: {
+      pickCover: async () => picked,
+      recoverCover: async () => pending,
+    },
+    photoFolderOf: () => ({ ...folder, formOf }),
   };
 }
 
-describe('the cover stays', () => {
-  test('when the upload is refused', async () => {
-    const { flow, save } = await editFlow([], {
-      photos: photosOf(Buffer.from('No picture')),
-    });
-    await tap('Change cover');
-    await see('That file is not a photo Lyrid can read.');
-    expect((await save()).cover_key).toBe(flow.cover_key);
-  });
+async function changeCover() {
+  await tap('Change cover');
+  await tap('Choose another photo');
+}
 
-  test('offline, where the picker does not open', async () => {
-    const photos = photosOf(Buffer.from(''));
-    await editFlow([], { photos });
+function seePicture(source: string) {
+  return until(() =>
+    expect(screen.UNSAFE_queryAllByProps({ source })).not.toHaveLength(0)
+  );
+}
+
+describe('a cover', () => {
+  test('picked offline shows at once, and is uploaded later', async () => {
+    const photo = await photoOf();
+    const { user, flow } = await editFlow([], phoneWith(photo));
     await setSystem({ online: false });
-    await tap('Change cover');
-    await see('You are offline. This needs a connection.');
-    expect(photos.pickCover).not.toHaveBeenCalled();
-  });
-});
+    await changeCover();
+    await tap('Save');
+    await find('Edit');
+    await seePicture(photo.uri);
 
-describe('a photo picked while the system killed the app', () => {
-  test('is taken up by the draft', async () => {
-    const photos = photosOf(Buffer.from(''));
-    const { user } = await editFlow([]);
+    await setSystem({ online: true });
+    await synced();
+
+    const [{ cover_key }] = await world.flowsOf(user);
+    expect([flow.cover_key, null]).not.toContain(cover_key);
+  });
+
+  test('that the server refuses leaves the old one, and the rest is saved', async () => {
+    const photo = await photoOf(Buffer.from('No picture'));
+    const { user, flow } = await editFlow([], phoneWith(photo));
     await type('Title', 'Week 4');
+    await changeCover();
+    await tap('Save');
+
+    await see('That file is not a photo Lyrid can read.');
+    await until(async () =>
+      expect(await world.flowsOf(user)).toMatchObject([
+        { title: 'Week 4', cover_key: flow.cover_key },
+      ])
+    );
+  });
+
+  test('picked while the system killed the app returns to its own flow, not to another draft', async () => {
+    const photo = await photoOf();
+    const neverPicked = new Promise<CoverPick>(() => {});
+    const { user, flow, save } = await openFlow([], phoneWith(neverPicked));
+    await visit('/flow/new/edit');
+    await type('Title', 'Another draft');
+    await tap('Close');
+    await tap('Keep draft');
+    await tap('Edit');
+    await changeCover();
     await quit();
 
-    await openAs(user, '/flows', { photos });
-    await tap('Open draft');
-    await field('Title');
+    await openAs(user, undefined, phoneWith(neverPicked, photo));
+    await tap('Open');
+    await seePicture(photo.uri);
 
-    expect(photos.recoverCover).toHaveBeenCalledTimes(1);
-  });
-
-  test('is not taken up by another flow', async () => {
-    const photos = photosOf(Buffer.from(''));
-    await editFlow([], { photos });
-    await field('Title');
-
-    expect(photos.recoverCover).not.toHaveBeenCalled();
+    const { id, cover_key } = await save();
+    expect(id).toBe(flow.id);
+    expect([flow.cover_key, null]).not.toContain(cover_key);
   });
 });

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { SEEDED } from '../../__tests__/fixtures';
 import { formatTime, readTime } from '../times';
-import { stepStarts, totalSeconds } from '../timing';
+import { shownStarts, stepStarts, totalSeconds } from '../timing';
 
 describe('reading a time', () => {
   test.each([
@@ -79,7 +80,7 @@ describe('reading a time', () => {
       fc.property(fc.nat(99 * 3600), (seconds) => {
         expect(readTime(formatTime(seconds))).toBe(seconds);
       }),
-      { seed: 1 }
+      SEEDED
     );
   });
 });
@@ -98,6 +99,10 @@ describe("a flow's timing", () => {
 
   test('each step starts when the holds before it are over', () => {
     expect(stepStarts(items)).toEqual([0, 25, 25, 35]);
+  });
+
+  test('a flow with no holds shows no starts', () => {
+    expect(shownStarts([{ seconds: null }])).toEqual([]);
   });
 
   test('the total is the sum of the holds', () => {

@@ -1,6 +1,6 @@
 import * as Picker from 'expo-image-picker';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { createPhotos } from '../photos';
+import { photos } from '../photos';
 
 const crop = vi.hoisted(() => vi.fn());
 
@@ -34,7 +34,6 @@ vi.mock('expo-image-manipulator', () => {
   };
 });
 
-const photos = createPhotos(async (uri) => new Blob([uri]));
 const sidewaysHeic = {
   assets: [{ uri: 'file:///photo.heic', width: 4032, height: 3024 }],
 };
@@ -43,12 +42,13 @@ beforeEach(() => {
   vi.resetAllMocks();
 });
 
-test('a HEIC photo is uploaded as a JPEG', async () => {
+test('a HEIC photo becomes a JPEG', async () => {
   Picker.launchImageLibraryAsync.mockResolvedValue(sidewaysHeic);
 
-  const { form } = await photos.pickCover('library');
-
-  expect(await form.get('file').text()).toBe('file:///cover.jpeg');
+  expect(await photos.pickCover('library')).toEqual({
+    outcome: 'picked',
+    uri: 'file:///cover.jpeg',
+  });
 });
 
 test('a sideways photo is cropped by its upright size', async () => {

@@ -1,0 +1,107 @@
+import { describe, expect, test } from '@jest/globals';
+import { LIMITS } from '@/rules/limits';
+import { api, poseRoute, poses } from './support/data';
+import { editFlow, openFlow, stepsInEditor } from './support/flow';
+import { find, see, tap, type, visit } from './support/user';
+
+const FULL = 'A flow holds up to 200 steps.';
+
+const pick = (name: string) => tap(new RegExp(`^${name}, `));
+
+async function stepsAfter(button: 'Done' | 'Close') {
+  await tap(button);
+  await find('Save');
+  return stepsInEditor();
+}
+
+describe('the pose picker', () => {
+  test('takes a pose twice, and keeps its picks when it is closed', async () => {
+    await editFlow([]);
+    await tap('Add poses');
+    for (const name of ['Mermaid', 'Delilah', 'Mermaid']) await pick(name);
+
+    expect(await stepsAfter('Close')).toEqual([
+      'Mermaid',
+      'Delilah',
+      'Mermaid',
+    ]);
+  });
+
+  test('takes a pick back from its tray', async () => {
+    await editFlow(['mermaid']);
+    await tap('Add poses');
+    await pick('Mermaid');
+    await pick('Delilah');
+    await tap('Remove number 1: Mermaid');
+
+    expect(await stepsAfter('Done')).toEqual(['Mermaid', 'Delilah']);
+  });
+
+  test('adds after a step, in the order picked', async () => {
+    await editFlow(['delilah', 'gazelle']);
+    await tap('Delilah');
+    await tap('Add poses after this');
+    await pick('Basic Sit');
+    await pick('Mermaid');
+
+    expect(await stepsAfter('Done')).toEqual([
+      'Delilah',
+      'Basic Sit',
+      'Mermaid',
+      'Gazelle',
+    ]);
+  });
+
+  test("replaces a step's pose, and leaves its hold", async () => {
+    const { save } = await editFlow(['delilah']);
+    await tap('Delilah');
+    await tap('Longer hold');
+    await tap('Replace the pose');
+    await pick('Mermaid');
+
+    expect((await save()).items).toMatchObject([
+      { pose_id: poses.mermaid.id, seconds: 5 },
+    ]);
+  });
+
+  test('offers what the last step leads to', async () => {
+    await api.pool.query('UPDATE poses SET leads_to = $2 WHERE id = $1', [
+      poses['basic-sit'].id,
+      [poses.mermaid.id],
+    ]);
+    await editFlow(['basic-sit']);
+    await tap('Add poses');
+    await tap('Add: Mermaid');
+
+    expect(await stepsAfter('Done')).toEqual(['Basic Sit', 'Mermaid']);
+  });
+
+  test('adds a name that the catalog lacks as a text step', async () => {
+    await editFlow([]);
+    await tap('Add poses');
+    await type('Search poses', 'Qzxw');
+    await tap('Add as a text step');
+
+    expect(await stepsAfter('Done')).toEqual(['Qzxw']);
+  });
+
+  test('stops at 200 steps', async () => {
+    const { save } = await editFlow(
+      Array(LIMITS.flowItems - 1).fill('basic-sit')
+    );
+    await tap('Add poses');
+    await pick('Mermaid');
+    await pick('Delilah');
+    await see(FULL);
+    await tap('Done');
+
+    expect((await save()).items).toHaveLength(LIMITS.flowItems);
+  });
+});
+
+test('Add to flow stops at 200 steps', async () => {
+  await openFlow(Array(LIMITS.flowItems).fill('basic-sit'));
+  await visit(`${poseRoute('delilah')}/add`);
+  await tap('Week 3');
+  await see(FULL);
+});
