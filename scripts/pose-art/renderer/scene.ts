@@ -60,7 +60,13 @@ const WRAP = { radius: 0.02, length: 0.044 };
 const GATHER = { radius: 0.019, length: 0.06 };
 const COLLAR = { radius: 0.015, length: 0.022 };
 /** Light is worked out at vertices, so even a straight strap needs many. */
-const SEGMENTS = { around: 16, alongHoop: 160, alongStrap: 60, acrossMat: 40 };
+const SEGMENTS = {
+  around: 16,
+  alongHoop: 160,
+  alongStrap: 60,
+  aroundMat: 64,
+  acrossMat: 5,
+};
 const MAT = { radius: 0.7, paint: material('#2C2A52', 'matte') };
 
 function solid(geometry: BufferGeometry, frame: Frame, paint: Material): Model {
@@ -125,8 +131,8 @@ function strapModels(strap: Strap, hoop: Hoop): Model[] {
 
 export function matModels(floor: number | undefined): Model[] {
   if (floor === undefined) return [];
-  const { alongHoop, acrossMat } = SEGMENTS;
-  const disc = new RingGeometry(0, MAT.radius, alongHoop, acrossMat);
+  const { aroundMat, acrossMat } = SEGMENTS;
+  const disc = new RingGeometry(0, MAT.radius, aroundMat, acrossMat);
   const position = new Vector3(0, floor, 0);
   const level = { position, rotation: new Quaternion() };
   return [solid(disc.rotateX(-Math.PI / 2), level, MAT.paint)];
