@@ -1,3 +1,4 @@
+import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
 test("a pose's video plays", async ({ newMember, newPhone }) => {
@@ -29,14 +30,16 @@ test('coming back from a pose keeps the query and the scroll position', async ({
 }) => {
   const phone = await newPhone(await newMember('premium'));
   await phone.openTab('Catalog');
-  await phone.search('hock');
-  const card = phone.poseCard('Single Knee Hang');
+  await phone.search('hang');
+  const card = phone.poseCard('Top Bar Knee Hang');
+  await expect(phone.poseCard('Hanging Straddle')).toBeInViewport();
+  await expect(card).not.toBeInViewport();
   await phone.scrollTo(card);
   const before = await card.boundingBox();
   await card.click();
   await phone.tap('Back');
 
-  await expect(phone.field('Search poses')).toHaveValue('hock');
+  await expect(phone.field('Search poses')).toHaveValue('hang');
   await expect.poll(() => card.boundingBox()).toEqual(before);
 });
 
@@ -44,8 +47,11 @@ test('a new query returns to the top', async ({ newMember, newPhone }) => {
   const phone = await newPhone(await newMember('premium'));
   await phone.openTab('Catalog');
   await phone.scrollTo(phone.poseCard('Gazelle'));
-  await phone.search('knee hang');
-  await expect(phone.poseCard('Knee Hang')).toBeInViewport({ ratio: 1 });
+  // Its list is long enough to stay scrolled.
+  await phone.search('hang');
+  await expect(phone.poseCard('Hanging Straddle')).toBeInViewport({
+    ratio: 0.99,
+  });
 });
 
 test('a pose that staff unpublish becomes a placeholder, and its flow still saves', async ({
@@ -80,14 +86,37 @@ test('cards never overlap as a query is typed', async ({
   const phone = await newPhone(await newMember('premium'));
   await phone.openTab('Catalog');
   await expect(phone.poseCards.first()).toBeVisible();
-  await phone.field('Search poses').pressSequentially('hocks');
 
-  const overlaps = () =>
-    phone.poseCards.evaluateAll((cards) => {
-      const boxes = cards.map((card) => card.getBoundingClientRect());
-      return boxes.filter((upper) =>
-        boxes.some((lower) => lower.top > upper.top && lower.top < upper.bottom)
-      ).length;
-    });
-  await expect.poll(overlaps).toBe(0);
+  for (const key of 'hocks') {
+    await phone.field('Search poses').press(key);
+    const cards = await cardsOnScreen(phone);
+    expect(cards.length).toBeGreaterThan(3);
+    const covered = cards.filter((upper) =>
+      cards.some((lower) => lower.top > upper.top && lower.top < upper.bottom)
+    );
+    expect(covered).toEqual([]);
+  }
 });
+
+test('six whole cards fit a usual phone', async ({ newMember, newPhone }) => {
+  const phone = await newPhone(await newMember('premium'));
+  // What the status bar and the home bar leave of 844 points.
+  await phone.page.setViewportSize({ width: 390, height: 763 });
+  await phone.openTab('Catalog');
+  for (let card = 0; card < 6; card++)
+    await expect(phone.poseCards.nth(card)).toBeInViewport({ ratio: 0.99 });
+});
+
+/** The cards' boxes, once the browser has drawn the last change. */
+async function cardsOnScreen({ page, poseCards }: Phone) {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+  return poseCards.evaluateAll((cards) =>
+    cards
+      .map((card) => card.getBoundingClientRect())
+      .filter(({ top }) => top >= 0 && top < innerHeight)
+      .map(({ top, bottom }) => ({ top, bottom }))
+  );
+}

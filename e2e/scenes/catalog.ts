@@ -17,6 +17,12 @@ async function withoutCatalog(
   await page.reload();
 }
 
+const chooseShape: NonNullable<Scene['act']> = async ({ phone, t }) => {
+  await phone.tap(t.shapes.title);
+  await phone.find('checkbox', t.shapes.tags.inverted).click();
+  await phone.find('checkbox', t.shapes.tags.knees).click();
+};
+
 export const scenes: Record<string, Scene> = {
   catalog: { as: 'premium', route: '/catalog' },
   'catalog-search': {
@@ -33,10 +39,43 @@ export const scenes: Record<string, Scene> = {
       await phone.search('gazelle');
     },
   },
+  'catalog-close': {
+    as: 'premium',
+    route: '/catalog',
+    act: ({ phone }) => phone.search('lyra hocks'),
+  },
+  'catalog-long-words': {
+    as: 'lapsed',
+    route: '/catalog',
+    async act({ phone, t }) {
+      await phone.find('checkbox', t.difficulty.advanced).click();
+      await phone.search('al split');
+    },
+  },
+  'catalog-shapes': { as: 'premium', route: '/catalog', act: chooseShape },
+  'catalog-filtered': {
+    as: 'premium',
+    route: '/catalog',
+    async act(stage) {
+      await chooseShape(stage);
+      await stage.phone.tap(stage.t.common.close);
+    },
+  },
+  'catalog-recent': {
+    as: 'premium',
+    route: '/catalog',
+    async act({ phone, t }) {
+      for (const query of ['mitm', 'gazelle', 'hocks']) {
+        await phone.search(query);
+        await phone.page.keyboard.press('Enter');
+      }
+      await phone.tap(t.common.clear);
+    },
+  },
   'catalog-no-match': {
     as: 'free',
     route: '/catalog',
-    act: ({ phone }) => phone.search('delilha'),
+    act: ({ phone }) => phone.search('xyzzy'),
   },
   'catalog-loading': {
     as: 'free',

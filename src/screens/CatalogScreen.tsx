@@ -1,22 +1,27 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PoseBrowser } from '@/components/catalog/PoseBrowser';
-import { TabHeader } from '@/components/Header';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  PoseBrowser,
+  type PoseBrowserHandle,
+} from '@/components/catalog/PoseBrowser';
 import { Screen } from '@/components/Screen';
 import { useOpenPose } from '@/hooks/poses/usePoses';
 
 /** It stays mounted under a pose, which keeps the query and the scroll position. */
 export default function CatalogScreen(): ReactElement {
-  const { t } = useTranslation();
   const openPose = useOpenPose();
+  const { showAll } = useLocalSearchParams<{ showAll?: string }>();
+  const browser = useRef<PoseBrowserHandle>(null);
+
+  useEffect(() => {
+    if (showAll) browser.current?.showAll();
+  }, [showAll]);
+
   return (
     <Screen placement="tab">
-      <PoseBrowser
-        header={(count) => (
-          <TabHeader title={t('tabs.catalog')}>{count}</TabHeader>
-        )}
-        onPress={openPose}
-      />
+      <View className="h-3" />
+      <PoseBrowser ref={browser} onPress={openPose} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { PoseRow } from '@/components/poses/PoseRow';
 import { STATUS_ICONS } from '@/components/poses/statusIcons';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { browseCatalog } from '@/hooks/catalog/browseCatalog';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePoses } from '@/hooks/poses/usePoses';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -58,10 +59,7 @@ export default function StatusScreen(): ReactElement {
               title={t('home.noneWithStatus')}
               body={t('home.noChanges')}
             >
-              <Button
-                label={t('home.browse')}
-                onPress={() => router.dismissTo('/catalog')}
-              />
+              <Button label={t('home.browse')} onPress={browseCatalog} />
             </EmptyState>
           }
         />

@@ -1,60 +1,54 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  NO_FILTER,
-  type PoseFilter,
-  type SearchHelp,
-} from '@/hooks/catalog/usePoseFilter';
+import type { HiddenMatches } from '@/hooks/catalog/usePoseSearch';
+import { useShown } from '@/hooks/useShown';
+import type { PoseFilter } from '@/rules/search/filter';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchX } from '../icons';
 
 interface NoMatchesProps {
-  filter: PoseFilter;
-  help: SearchHelp | undefined;
-  onChange: (change: Partial<PoseFilter>) => void;
-  children?: ReactNode;
+  /** Favorites were asked for, and nothing was typed. */
+  favoritesOnly: boolean;
+  hidden: HiddenMatches | undefined;
+  onFilter: (filter: PoseFilter) => void;
+  onClear: () => void;
+  /** Further ways on. */
+  children: ReactNode;
 }
 
-/** Results never hold near misses, so this is where a near miss gets help. */
 export function NoMatches({
-  filter,
-  help,
-  onChange,
+  favoritesOnly,
+  hidden,
+  onFilter,
+  onClear,
   children,
 }: NoMatchesProps): ReactElement {
   const { t } = useTranslation();
-  const hasNoFavorites = filter.favoritesOnly && filter.query === '';
+  const hasFavorites = useShown(({ progress }) =>
+    Object.values(progress).some(({ is_favorite }) => is_favorite)
+  );
+  const aboutFavorites = hasFavorites
+    ? t('catalog.noFavoritesHere')
+    : t('catalog.noFavorites');
 
   return (
     <EmptyState
       icon={SearchX}
       title={t('catalog.noMatches')}
-      body={hasNoFavorites ? t('catalog.noFavorites') : undefined}
+      body={favoritesOnly ? aboutFavorites : undefined}
     >
-      {help?.kind === 'spelling' && (
+      {hidden && (
         <Button
-          label={t('catalog.didYouMean', { name: help.query })}
-          onPress={() => onChange({ ...NO_FILTER, query: help.query })}
-        />
-      )}
-      {help?.kind === 'otherLevels' && (
-        <Button
-          label={t('catalog.inOtherLevels', { count: help.count })}
-          onPress={() => onChange({ levels: [] })}
-        />
-      )}
-      {help?.kind === 'notFavorites' && (
-        <Button
-          label={t('catalog.outsideFavorites', { count: help.count })}
-          onPress={() => onChange({ ...NO_FILTER, query: filter.query })}
+          label={t(`catalog.${hidden.where}`, { count: hidden.count })}
+          onPress={() => onFilter(hidden.filter)}
         />
       )}
       {children}
       <Button
         variant="secondary"
         label={t('catalog.clearFilters')}
-        onPress={() => onChange(NO_FILTER)}
+        onPress={onClear}
       />
     </EmptyState>
   );

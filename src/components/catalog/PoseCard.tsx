@@ -1,29 +1,34 @@
-import clsx from 'clsx';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useIsLocked, usePoseName, useStatus } from '@/hooks/poses/usePoses';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useShown } from '@/hooks/useShown';
 import { isNewPose } from '@/rules/catalog';
+import type { Language } from '@/rules/languages';
 import type { Pose } from '@/rules/schemas/pose';
-import { highlightMatch } from '@/rules/search/highlight';
-import { POSE_ASPECT } from '@/theme';
+import { highlightMatch, type NamePart } from '@/rules/search/highlight';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { Lock } from '../icons';
-import { Picture } from '../Picture';
 import { FavoriteButton } from '../poses/FavoriteButton';
-import { LevelTag } from '../poses/PoseTags';
 import { STATUS_ICONS } from '../poses/statusIcons';
-import { Text } from '../Text';
 import { Themed } from '../Themed';
-import { Highlighted } from './Highlighted';
+import { CardPicture } from './CardPicture';
+import { CardText } from './CardText';
+
+/** The border and the padding on both sides. */
+const EDGES = 14;
 
 interface PoseCardProps {
   pose: Pose;
+  /** What to mark. */
   query: string;
   /** The name that the query found it by. */
   matchedName: string;
+  /** The part of the user's note that found it. */
+  note?: string;
+  width: number;
   onPress: (pose: Pose) => void;
   /** While picking poses: its places among the picked, such as "1, 4", or empty. */
   pickedAs?: string;
@@ -33,22 +38,34 @@ export const PoseCard = memo(function PoseCard({
   pose,
   query,
   matchedName,
+  note,
+  width,
   onPress,
   pickedAs,
 }: PoseCardProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const name = usePoseName(pose);
   const status = useStatus(pose.id);
   const locked = useIsLocked(pose);
+  // A lapsed member still sees which locked poses are their favorites.
+  const hasHeart = useShown(
+    ({ progress }) => !locked || progress[pose.id]?.is_favorite === true
+  );
   const isNew = isNewPose(pose, useAccount().clock.now());
-  const foundByOtherName =
-    matchedName !== name &&
-    !highlightMatch(name, query).some(({ matched }) => matched);
+  const isPicking = pickedAs !== undefined;
+  const level = t(`difficulty.${pose.difficulty}`);
+  const room = width - EDGES;
+
+  const nameParts = highlightMatch(name, query, language);
+  const isNameMarked = nameParts.some(({ matched }) => matched);
+  const byOtherName = matchedName !== name && !isNameMarked;
+  const foundBy = byOtherName ? t('catalog.also', { name: matchedName }) : note;
 
   const spoken = [
     name,
-    foundByOtherName && t('catalog.also', { name: matchedName }),
-    t(`difficulty.${pose.difficulty}`),
+    foundBy,
+    level,
     status && t(`status.${status}`),
     isNew && t('catalog.new'),
     locked && t('paywall.needsPremium'),
@@ -56,54 +73,59 @@ export const PoseCard = memo(function PoseCard({
   ];
 
   return (
-    <View className="m-1.5 grow">
+    <View style={{ width }}>
       <Card
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onPress(pose)}
-        repeats={pickedAs !== undefined && !locked}
+        repeats={isPicking && !locked}
         highlighted={Boolean(pickedAs)}
         className="grow"
       >
-        <Themed scheme="dark" className="bg-stage">
-          <View
-            style={{ aspectRatio: POSE_ASPECT }}
-            className={locked ? 'opacity-50' : 'opacity-100'}
-          >
-            <Picture mediaKey={pose.thumb_key} />
-          </View>
-          {isNew && (
-            <View className="absolute left-2 top-2.5 rounded-sm bg-fill px-1.5 py-0.5">
-              <Text variant="tag" tone="night">
-                {t('catalog.new')}
-              </Text>
-            </View>
-          )}
-          <View className="absolute right-0 h-11 min-w-11 items-center justify-center">
-            {locked && <Icon of={Lock} />}
-            {!locked && pickedAs !== undefined && (
-              <PickMark places={pickedAs} />
+        <CardPicture
+          pose={pose}
+          isNew={isNew}
+          locked={locked}
+          pickedAs={pickedAs}
+        />
+        <View className="grow justify-between gap-1 p-1.5">
+          <View>
+            <CardText
+              text={nameParts}
+              variant={isNameMarked ? 'body' : 'strong'}
+              size={13}
+              room={room}
+            />
+            {foundBy !== undefined && (
+              <CardText
+                text={highlightWithin(
+                  foundBy,
+                  note ?? matchedName,
+                  query,
+                  language
+                )}
+                tone="muted"
+                size={12}
+                room={room}
+                numberOfLines={4}
+              />
             )}
           </View>
-        </Themed>
-        <View className="grow justify-between gap-1.5 p-2.5">
-          <View>
-            <Text variant="strong">
-              {foundByOtherName ? (
-                name
-              ) : (
-                <Highlighted name={name} query={query} />
-              )}
-            </Text>
-            {foundByOtherName && <OtherName name={matchedName} query={query} />}
-          </View>
-          <View className="flex-row items-center justify-between gap-1">
-            <LevelTag difficulty={pose.difficulty} />
-            {status && <Icon of={STATUS_ICONS[status]} tone={status} />}
+          <View className="min-h-4 flex-row flex-wrap items-center justify-between">
+            <CardText
+              text={level}
+              variant="tag"
+              tone={pose.difficulty}
+              size={11}
+              room={room}
+            />
+            {status && (
+              <Icon of={STATUS_ICONS[status]} tone={status} size={16} />
+            )}
           </View>
         </View>
       </Card>
       {/* Beside the card and not in it, where screen readers could not reach it. */}
-      {!locked && pickedAs === undefined && (
+      {hasHeart && !isPicking && (
         <Themed scheme="dark" className="absolute right-0 top-0">
           <FavoriteButton pose={pose} />
         </Themed>
@@ -112,38 +134,17 @@ export const PoseCard = memo(function PoseCard({
   );
 });
 
-function PickMark({ places }: { places: string }): ReactElement {
-  return (
-    <View
-      className={clsx(
-        'min-h-6 min-w-6 items-center justify-center rounded-sm border-2 px-0.5',
-        places ? 'border-fill bg-fill' : 'border-muted'
-      )}
-    >
-      {places !== '' && (
-        <Text variant="label" tone="night">
-          {places}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-function OtherName({
-  name,
-  query,
-}: {
-  name: string;
-  query: string;
-}): ReactElement {
-  const { t } = useTranslation();
-  // Each language puts the name where it likes, so the sentence is cut there.
-  const [before, after] = t('catalog.also', { name: '\n' }).split('\n');
-  return (
-    <Text variant="small" tone="muted">
-      {before}
-      <Highlighted name={name} query={query} />
-      {after}
-    </Text>
-  );
+/** Marks only the name in "Also: Hocks". Each language puts it where it likes. */
+function highlightWithin(
+  sentence: string,
+  name: string,
+  query: string,
+  language: Language
+): NamePart[] {
+  const start = sentence.lastIndexOf(name);
+  return [
+    { text: sentence.slice(0, start), matched: false },
+    ...highlightMatch(name, query, language),
+    { text: sentence.slice(start + name.length), matched: false },
+  ];
 }

@@ -28,6 +28,9 @@ const SPECIAL_LETTERS = new RegExp(
  */
 const WORD_BREAK = /[\s\p{Pd}−,;:!¡¿…"“”„«»()/&]|[.?](?![\p{L}\p{N}])/u;
 
+/** A word starts after the apostrophe of "d'oiseau", but not of "bird's". */
+const ELISION = /'(?=\p{L}{2})/gu;
+
 /** Text in lower case, without accents, and with plain apostrophes. */
 export function fold(text: string): string {
   return toPlainLetters(decompose(text));
@@ -47,13 +50,21 @@ export function foldEveryWay(text: string): string[] {
   return ways;
 }
 
-export function splitWords(text: string): string[] {
-  return text.split(WORD_BREAK).filter(Boolean);
-}
-
 /** The words of folded text, without their apostrophes. */
 export function bareWords(folded: string): string[] {
-  return splitWords(folded.replaceAll("'", ''));
+  return folded.replaceAll("'", '').split(WORD_BREAK).filter(Boolean);
+}
+
+/** As `bareWords`, but "l'ange" is two words. */
+export function spokenWords(folded: string): string[] {
+  return bareWords(folded.replace(ELISION, ' '));
+}
+
+/** "lad", for "lady" and "ladies". */
+export function sharedStart(a: string, b: string): string {
+  let length = 0;
+  while (length < a.length && a[length] === b[length]) length++;
+  return a.slice(0, length);
 }
 
 function decompose(text: string): string {

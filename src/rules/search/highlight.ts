@@ -1,8 +1,10 @@
+import type { Language } from '../languages';
+import { fitOf } from './byName';
 import { fold } from './fold';
 import { nameSpellings, type Spelling } from './names';
-import { FIT, fitOf, readQuery, type Query } from './query';
+import { readQuery, type Query } from './query';
 
-interface NamePart {
+export interface NamePart {
   text: string;
   matched: boolean;
 }
@@ -16,16 +18,20 @@ interface Span {
 const CHARACTER_WITH_MARKS = /[^]\p{M}*/gu;
 
 /** The name in consecutive parts. One unmatched part if the query does not find it. */
-export function highlightMatch(name: string, text: string): NamePart[] {
-  const query = readQuery(text);
+export function highlightMatch(
+  name: string,
+  text: string,
+  language: Language
+): NamePart[] {
+  const query = readQuery(text, language);
   const spelling =
     query.words.length > 0 &&
-    nameSpellings(name).find((each) => fitOf(each, query) !== FIT.none);
+    nameSpellings(name).find((each) => fitOf(each, query));
   if (!spelling) return [{ text: name, matched: false }];
 
   const spans = matchedSpans(spelling, query);
   const parts: NamePart[] = [];
-  for (const { character, start, end } of locateCharacters(spelling)) {
+  for (const { character, start, end } of locateCharacters(name, spelling)) {
     const matched = spans.some((span) => span.start < end && start < span.end);
     const last = parts.at(-1);
     if (last?.matched === matched) last.text += character;
@@ -34,16 +40,10 @@ export function highlightMatch(name: string, text: string): NamePart[] {
   return parts;
 }
 
-/** The query in one piece where the name has it so, else each of its words. */
 function matchedSpans(spelling: Spelling, query: Query): Span[] {
-  const { letters, wordStarts, tails } = spelling;
-  const pieces = tails.includes(` ${query.letters}`)
-    ? [query.letters]
-    : query.words;
-
   const spans: Span[] = [];
-  for (const piece of pieces) {
-    const starts = wordStarts.filter((at) => letters.startsWith(piece, at));
+  for (const piece of piecesToMark(spelling, query)) {
+    const starts = findAtWordStarts(spelling, piece);
     // In "stand s", the "s" looks for a word of its own.
     const unused = starts.find((at) =>
       spans.every(({ start }) => start !== at)
@@ -54,15 +54,36 @@ function matchedSpans(spelling: Spelling, query: Query): Span[] {
   return spans;
 }
 
-function findInsideWord({ spaced }: Spelling, word: string): number {
-  return spaced.slice(0, spaced.indexOf(word)).replaceAll(' ', '').length;
+/** The typed words as the name has them, in one piece where they follow each other. */
+function piecesToMark({ words, tails }: Spelling, query: Query): string[] {
+  const pieces = query.words.map(({ typed, forms }) =>
+    words.some((word) => word.startsWith(typed))
+      ? typed
+      : (forms.find((form) => words.includes(form)) ?? typed)
+  );
+  const together = pieces.join('');
+  return tails.includes(` ${together}`) ? [together] : pieces;
+}
+
+function findAtWordStarts(
+  { letters, tails }: Spelling,
+  piece: string
+): number[] {
+  return tails
+    .split(' ')
+    .filter((tail) => tail.startsWith(piece))
+    .map((tail) => letters.length - tail.length);
+}
+
+function findInsideWord({ spaced }: Spelling, piece: string): number {
+  return spaced.slice(0, spaced.indexOf(piece)).replaceAll(' ', '').length;
 }
 
 /** The letters that each character became: two for "ß", none for a space. */
-function locateCharacters({
-  name,
-  letters,
-}: Spelling): (Span & { character: string })[] {
+function locateCharacters(
+  name: string,
+  { letters }: Spelling
+): (Span & { character: string })[] {
   let end = 0;
   return (name.match(CHARACTER_WITH_MARKS) ?? []).map((character) => {
     const folded = fold(character);

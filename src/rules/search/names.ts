@@ -1,66 +1,87 @@
 import { otherNames, poseName } from '../catalog';
 import type { Language } from '../languages';
 import type { Pose } from '../schemas/pose';
-import { bareWords, foldEveryWay } from './fold';
+import { bareWords, foldEveryWay, spokenWords } from './fold';
+import { remember } from './remember';
+
+/** What the user wrote, by pose id. */
+export type TextByPose = Readonly<Record<string, string>>;
 
 /** One way to type a name. The examples are for "Top Bird's Nest". */
 export interface Spelling {
-  /** As it is shown. */
-  name: string;
+  /** "top", "birds" and "nest" */
+  words: string[];
+  /** The same, except that "d'oiseau" would be two. */
+  spoken: string[];
   /** "top birds nest" */
   spaced: string;
   /** "topbirdsnest" */
   letters: string;
-  /** Where in `letters` each word starts: 0, 3 and 8. */
-  wordStarts: number[];
   /** The letters from each word on: " topbirdsnest birdsnest nest". */
   tails: string;
   /** Whether an umlaut is written as ae, oe or ue. */
   spellsOutUmlaut: boolean;
 }
 
-/** A word starts after the apostrophe of "d'oiseau", but not of "bird's". */
-const ELISION = /'(?=\p{L}{2})/gu;
+export interface PoseName extends Spelling {
+  pose: Pose;
+  /** As it is written. */
+  text: string;
+}
 
-// Folding is slow on Hermes, which calls out to the system for it.
-const known = new WeakMap<
-  Pose,
-  { language: Language; spellings: Spelling[] }
->();
+/**
+ * Every name that finds a pose, in the order that settles equal fits: shown
+ * names before the others, then the shorter, then the order of the poses.
+ */
+export interface Names {
+  all: PoseName[];
+  /** Those that have each of these runs of letters somewhere. */
+  withLetters: (runs: readonly string[]) => PoseName[];
+}
 
-/** Every way to type the names that find a pose, its shown name first. */
-export function poseSpellings(pose: Pose, language: Language): Spelling[] {
-  const last = known.get(pose);
-  if (last?.language === language) return last.spellings;
+export function listNames(
+  poses: readonly Pose[],
+  language: Language,
+  ownNames: TextByPose
+): Names {
+  const shown = poses.map((pose) => ({ pose, text: poseName(pose, language) }));
+  const others = poses.flatMap((pose) =>
+    otherNames(pose, language)
+      .concat(ownNames[pose.id] ?? [])
+      .map((text) => ({ pose, text }))
+  );
+  const all = [shown, others]
+    .flatMap((names) => names.sort((a, b) => a.text.length - b.text.length))
+    .flatMap(({ pose, text }) =>
+      nameSpellings(text).map((spelling) => ({ pose, text, ...spelling }))
+    );
 
-  const names = [poseName(pose, language), ...otherNames(pose, language)];
-  const spellings = names.flatMap(nameSpellings);
-  known.set(pose, { language, spellings });
-  return spellings;
+  // Every keystroke of a word asks for the same first two letters.
+  const withStart = remember((start: string) =>
+    all.filter((name) => name.letters.includes(start))
+  );
+
+  function withLetters(runs: readonly string[]): PoseName[] {
+    let names = withStart(runs[0]?.slice(0, 2) ?? '');
+    for (const run of runs)
+      names = names.filter((name) => name.letters.includes(run));
+    return names;
+  }
+
+  return { all, withLetters };
 }
 
 export function nameSpellings(name: string): Spelling[] {
   return foldEveryWay(name).map((folded, index) => {
     const words = bareWords(folded);
-    const letters = words.join('');
-    const wordStarts = startsOf(bareWords(folded.replace(ELISION, ' ')));
+    const spoken = folded.includes("'") ? spokenWords(folded) : words;
     return {
-      name,
+      words,
+      spoken,
       spaced: words.join(' '),
-      letters,
-      wordStarts,
-      tails: wordStarts.map((start) => ` ${letters.slice(start)}`).join(''),
+      letters: words.join(''),
+      tails: spoken.map((_, at) => ` ${spoken.slice(at).join('')}`).join(''),
       spellsOutUmlaut: index > 0,
     };
   });
-}
-
-function startsOf(words: readonly string[]): number[] {
-  const starts: number[] = [];
-  let next = 0;
-  for (const word of words) {
-    starts.push(next);
-    next += word.length;
-  }
-  return starts;
 }

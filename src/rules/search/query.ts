@@ -1,51 +1,51 @@
-import { bareWords, fold } from './fold';
-import type { Spelling } from './names';
+import type { Language } from '../languages';
+import { bareWords, fold, sharedStart } from './fold';
+import { isFiller, singularAndPlural } from './words';
 
 export interface Query {
-  /** Folded, without repeats and longest first. None when nothing was typed. */
-  words: string[];
+  folded: string;
+  /** In the order typed. None when nothing was. */
+  words: QueryWord[];
   /** Everything typed, without its spaces. */
   letters: string;
+  /** What the forms of each word have in common, longest first. */
+  stems: string[];
   maySpellOutUmlaut: boolean;
 }
 
-/** How well a name fits a query, best first. */
-export const FIT = {
-  wholeName: 0,
-  startOfName: 1,
-  startOfWord: 2,
-  insideWord: 3,
-  none: 4,
-} as const;
-
-const BLANK = /^[\s\p{Pd}−']*$/u;
-
-export function readQuery(text: string): Query {
-  const folded = fold(text);
-  const words = bareWords(folded);
-  // Punctuation alone finds nothing, rather than everything.
-  if (words.length === 0 && !BLANK.test(folded)) words.push(folded);
-  return {
-    words: [...new Set(words)].sort((a, b) => b.length - a.length),
-    letters: words.join(''),
-    maySpellOutUmlaut: /[aou]e/.test(folded),
-  };
+export interface QueryWord {
+  typed: string;
+  afterSpace: string;
+  /** What it may be as a whole word: itself, its singular or its plural. */
+  forms: string[];
+  /** Such as "a". The last word never is, as it may be unfinished. */
+  isFiller: boolean;
 }
 
-/** One of `FIT`. Of several words, the one that fits worst decides. */
-export function fitOf(spelling: Spelling, query: Query): number {
-  // Otherwise "ecke" would find "Rücken", by way of "ruecken".
-  if (spelling.spellsOutUmlaut && !query.maySpellOutUmlaut) return FIT.none;
+/** Far more than any name has. The rest of a pasted page is not read. */
+const MOST_CHARACTERS = 400;
+const BLANK = /^[\s\p{Pd}−']*$/u;
 
-  let allStartWords = true;
-  for (const word of query.words) {
-    if (spelling.tails.includes(' ' + word)) continue;
-    // Only from a word's start may it run on: "knee" is not in "Hock Needle".
-    if (!spelling.spaced.includes(word)) return FIT.none;
-    allStartWords = false;
-  }
+export function readQuery(text: string, language: Language): Query {
+  const folded = fold(text.trim().slice(0, MOST_CHARACTERS));
+  const typedWords = bareWords(folded);
+  // Punctuation alone finds nothing, rather than everything.
+  if (typedWords.length === 0 && !BLANK.test(folded)) typedWords.push(folded);
 
-  if (spelling.letters === query.letters) return FIT.wholeName;
-  if (spelling.letters.startsWith(query.letters)) return FIT.startOfName;
-  return allStartWords ? FIT.startOfWord : FIT.insideWord;
+  const words = typedWords.map((typed, at) => ({
+    typed,
+    afterSpace: ` ${typed}`,
+    forms: singularAndPlural(typed, language),
+    isFiller: at < typedWords.length - 1 && isFiller(typed, language),
+  }));
+  const stems = words
+    .map(({ forms }) => forms.reduce(sharedStart))
+    .sort((a, b) => b.length - a.length);
+  return {
+    folded,
+    words,
+    letters: typedWords.join(''),
+    stems,
+    maySpellOutUmlaut: /[aou]e/.test(folded),
+  };
 }

@@ -25,11 +25,15 @@ test.each([
   ['coeu', '[Cœu]r'],
   ['ΑΓΓΕΛΟΣ', '[Άγγελος]'],
   ['star', '⭐️🌙 [Star]'],
+  ['knee hangs', 'Single [Knee Hang]'],
+  ['splits', 'Gazelle [Split]'],
+  ['split', '[Split]s Away'],
+  ['feet', 'Gazelle [Foot] Grab'],
   ['', 'Gazelle'],
   ['*', 'Gazelle'],
   ['gazelle split', 'Gazelle'],
 ])('%j highlights %s', (query, marked) => {
-  const parts = highlightMatch(marked.replace(/[[\]]/g, ''), query);
+  const parts = highlightMatch(marked.replace(/[[\]]/g, ''), query, 'en');
   expect(
     parts.map(({ text, matched }) => (matched ? `[${text}]` : text)).join('')
   ).toBe(marked);
@@ -40,7 +44,7 @@ test('the parts always spell the name', () => {
     fc.property(anyText, anyText, anyText, (before, query, after) => {
       const name = before + query + after;
       expect(
-        highlightMatch(name, query)
+        highlightMatch(name, query, 'en')
           .map((part) => part.text)
           .join('')
       ).toBe(name);

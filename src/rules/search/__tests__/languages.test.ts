@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '../../languages';
 import { createPoseSearch } from '..';
 import { pose } from '../../__tests__/fixtures';
+import { byName } from './support';
 
 /** A name, then ways to type it. */
 const TYPED = {
@@ -71,7 +72,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
   );
 
   test.each(cases)('%s finds %s', (query, name) => {
-    const found = createPoseSearch(named, language)(query);
+    const found = byName(createPoseSearch(named, language)(query));
     expect(found.map((match) => match.matchedName)).toEqual([name]);
   });
 });
@@ -80,5 +81,5 @@ test.each([
   ['toe', 'Top Bar'],
   ['ecke', 'Rücken'],
 ])('spelling out umlauts does not make %s find %s', (query, name) => {
-  expect(createPoseSearch([pose(name)], 'de')(query)).toEqual([]);
+  expect(byName(createPoseSearch([pose(name)], 'de')(query))).toEqual([]);
 });

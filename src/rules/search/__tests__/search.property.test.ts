@@ -4,7 +4,6 @@ import { otherNames, poseName } from '../../catalog';
 import { DIFFICULTIES } from '../../schemas/pose';
 import { createPoseSearch } from '..';
 import { highlightMatch } from '../highlight';
-import { suggestQuery } from '../suggestion';
 import {
   anyText,
   ids,
@@ -12,8 +11,11 @@ import {
   realCatalog,
   SEEDED,
 } from '../../__tests__/fixtures';
+import { atLevel, byName } from './support';
 
 const { catalog, languages } = realCatalog();
+
+const FEW_RUNS = { ...SEEDED, numRuns: 60 };
 
 const RETYPINGS = [
   (name) => name.toUpperCase(),
@@ -40,7 +42,7 @@ describe.each(languages)('the catalog in %s', (language) => {
   test('every name finds its pose in upper case, without accents, decomposed and run together', () => {
     const missed = names.flatMap(({ id, name }) =>
       RETYPINGS.map((retype) => retype(name)).filter(
-        (query) => !ids(search(query)).includes(id)
+        (query) => !ids(byName(search(query))).includes(id)
       )
     );
     expect(missed).toEqual([]);
@@ -54,39 +56,57 @@ describe.each(languages)('the catalog in %s', (language) => {
         fc.nat(40),
         ({ id, name }, ways, length) => {
           const query = ways.reduce((text, retype) => retype(text), name);
-          expect(ids(search(query.slice(0, length)))).toContain(id);
+          expect(ids(byName(search(query.slice(0, length))))).toContain(id);
         }
       ),
       SEEDED
     );
   });
 
-  test('a suggestion for a mistyped name finds something at the chosen levels', () => {
+  test('a shown name with its words in reverse is among the first three', () => {
+    const missed = catalog.filter((each) => {
+      const query = poseName(each, language).split(' ').reverse().join(' ');
+      return !ids(search(query)).slice(0, 3).includes(each.id);
+    });
+    expect(missed.map(({ id }) => id)).toEqual([]);
+  });
+
+  test('a name with a wrong letter in a long word still finds its pose', () => {
+    const LONG_WORD = /(?<=\p{L}{3})\p{L}(?=\p{L}{3})/u;
+    fc.assert(
+      fc.property(anyName, ({ id, name }) => {
+        expect(ids(search(name.replace(LONG_WORD, 'q')))).toContain(id);
+      }),
+      FEW_RUNS
+    );
+  });
+
+  test('a list keeps to the filter, has each pose once, and never mixes in near misses', () => {
     fc.assert(
       fc.property(
         anyName,
-        fc.nat(12),
-        fc.subarray([...DIFFICULTIES], { minLength: 1 }),
-        ({ name }, at, levels) => {
-          const shown = catalog.filter((each) =>
-            levels.includes(each.difficulty)
+        anyName,
+        fc.nat(8),
+        fc.constantFrom(...DIFFICULTIES),
+        (first, second, length, level) => {
+          const found = search(
+            `${first.name} ${second.name.slice(0, length)}`,
+            atLevel(level)
           );
-          const suggestion = suggestQuery(
-            shown,
-            language,
-            `${name.slice(0, at)}q${name.slice(at + 1)}`
+          expect(found.filter(({ pose }) => pose.difficulty !== level)).toEqual(
+            []
           );
-          fc.pre(suggestion !== null);
-          expect(search(suggestion, levels)).not.toHaveLength(0);
+          expect(new Set(ids(found)).size).toBe(found.length);
+          expect([0, found.length]).toContain(byName(found).length);
         }
       ),
-      { ...SEEDED, numRuns: 50 }
+      FEW_RUNS
     );
   });
 
   test('a name typed in full has every letter highlighted', () => {
     const incomplete = names.filter(({ name }) =>
-      highlightMatch(name, name.toUpperCase()).some(
+      highlightMatch(name, name.toUpperCase(), language).some(
         (part) => !part.matched && /(?!ʼ)\p{L}/u.test(part.text)
       )
     );
@@ -100,14 +120,14 @@ test('"knee" with the Beginner chip lists just the Beginner poses with "knee" in
     .filter((each) =>
       [each.names.en, ...each.alt_names].some((name) => /knee/i.test(name))
     );
-  const found = createPoseSearch(catalog, 'en')('knee', ['beginner']);
+  const found = createPoseSearch(catalog, 'en')('knee', atLevel('beginner'));
   expect(found).not.toHaveLength(0);
   expect(new Set(ids(found))).toEqual(new Set(expected.map((each) => each.id)));
 });
 
-test('a name matches just when each typed word is in a word of it, or runs on from the start of one', () => {
+test('a name matches just when it starts with the letters typed, or each typed word is in a word of it or runs on from the start of one', () => {
   const word = fc.string({
-    unit: fc.constantFrom('a', 'b', 'c'),
+    unit: fc.constantFrom('b', 'c', 'd'),
     minLength: 1,
     maxLength: 4,
   });
@@ -124,10 +144,12 @@ test('a name matches just when each typed word is in a word of it, or runs on fr
         names.map((name) => pose(name.join(' '))),
         'en'
       );
-      const expected = names.filter((name) =>
-        query.every((typed) => holds(name, typed))
+      const expected = names.filter(
+        (name) =>
+          name.join('').startsWith(query.join('')) ||
+          query.every((typed) => holds(name, typed))
       );
-      expect(new Set(ids(search(query.join(' '))))).toEqual(
+      expect(new Set(ids(byName(search(query.join(' ')))))).toEqual(
         new Set(expected.map((name) => name.join(' ')))
       );
     }),
@@ -140,6 +162,18 @@ test('whatever staff put in a name, it is found by itself', () => {
     fc.property(anyText, (text) => {
       const name = `Star ${text}`;
       expect(createPoseSearch([pose(name)], 'en')(name)).toHaveLength(1);
+    }),
+    SEEDED
+  );
+});
+
+test('any query gets an answer, whatever the user wrote on a pose', () => {
+  fc.assert(
+    fc.property(anyText, anyText, (query, own) => {
+      const search = createPoseSearch([pose('Star')], 'el', { Star: own });
+      expect([[], ['Star']]).toContainEqual(
+        ids(search(query, { notes: { Star: own } }))
+      );
     }),
     SEEDED
   );

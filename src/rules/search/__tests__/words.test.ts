@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { readJson } from '../../../i18n/__tests__/texts';
+import { LANGUAGES } from '../../languages';
+import { POSE_KINDS } from '../../schemas/pose';
+import { describedShape } from '../close/shapes';
+import { SHAPE_TAGS } from '../filter';
+
+test.each(LANGUAGES)(
+  'in %s, each label of "Find by shape" can be typed',
+  (language) => {
+    const { shapes, kind } = readJson(`src/i18n/locales/${language}.json`);
+    const labels = { ...shapes.tags, ...kind };
+    const moves = POSE_KINDS.filter((each) => each !== 'pose');
+    const misread = [...SHAPE_TAGS, ...moves].filter((choice) => {
+      const shape = describedShape(labels[choice], language);
+      return !shape || [...shape.tags, ...shape.kinds].join() !== choice;
+    });
+    expect(misread.map((choice) => `${choice}: ${labels[choice]}`)).toEqual([]);
+  }
+);

@@ -1,0 +1,91 @@
+import type { Language } from '../../languages';
+import type { Pose } from '../../schemas/pose';
+import { bareWords, fold } from '../fold';
+import { oncePerPose, type PoseMatch } from '../match';
+import type { PoseName } from '../names';
+import { remember } from '../remember';
+import { isFiller, phraseBooks, rephrase } from '../words';
+import { indexByWord, type IndexedName, type Readings } from './wordIndex';
+
+interface Meaning extends IndexedName {
+  /** "Hocks with Hands" means "knee" and "with-hands". */
+  meant: string[];
+  /** Its place in the list of names. */
+  order: number;
+}
+
+/** Finds names by the words that they have, and by those that they mean. */
+export interface Meanings {
+  known: string[];
+  /** The name with the fewest other words first. */
+  holdingAll: (readings: Readings) => PoseMatch[];
+  holdingMost: (readings: Readings) => PoseMatch[];
+}
+
+const ABOUT_HANDS = ['with-hands', 'no-hands'];
+/** A word of the name that was not typed costs half of what a typed one earns. */
+const UNTYPED_WORD = 0.5;
+
+export function indexMeanings(
+  names: readonly PoseName[],
+  language: Language
+): Meanings {
+  const index = indexByWord(
+    names.map(({ pose, text, words, spoken }, order): Meaning => {
+      const meant = meaningOf(spoken, language);
+      const replaced = words.filter(
+        (word) => !meant.includes(word) && !isFiller(word, language)
+      );
+      return { pose, text, meant, order, words: [...meant, ...replaced] };
+    })
+  );
+  const riskOf = remember(handsRisk);
+  const safestFirst = (a: Meaning, b: Meaning): number =>
+    riskOf(a.pose) - riskOf(b.pose) || a.order - b.order;
+
+  function holdingAll(readings: Readings): PoseMatch[] {
+    const found = index.holdingAll(readings);
+    found.sort((a, b) => a.meant.length - b.meant.length || safestFirst(a, b));
+    return byBestKnownName(found);
+  }
+
+  /** Two typed words and half of them at least, unless the whole name is among them. */
+  function holdingMost(readings: Readings): PoseMatch[] {
+    const enough = Math.max(2, readings.length / 2);
+    const free = new Set([...readings.flat(), ...ABOUT_HANDS]);
+    const found: { name: Meaning; score: number }[] = [];
+    for (const [name, held] of index.countHeld(readings)) {
+      const untyped = name.meant.filter((word) => !free.has(word)).length;
+      if (held >= enough || untyped === 0)
+        found.push({ name, score: held - untyped * UNTYPED_WORD });
+    }
+    found.sort((a, b) => b.score - a.score || safestFirst(a.name, b.name));
+    return oncePerPose(found.map(({ name }) => name));
+  }
+
+  return { known: index.known, holdingAll, holdingMost };
+}
+
+/** Without fillers or repeats, and with one word for each set of synonyms. */
+export function meaningOf(
+  words: readonly string[],
+  language: Language
+): string[] {
+  return [...new Set(rephrase(words, phraseBooks(language).synonyms))];
+}
+
+/** A version with hands comes before the plain one, and that before one without. */
+function handsRisk({ names, tags }: Pose): number {
+  const meant = meaningOf(bareWords(fold(names.en)), 'en');
+  if (meant.includes('with-hands')) return 0;
+  return meant.includes('no-hands') || tags.includes('no-hands') ? 2 : 1;
+}
+
+/** "Hox" means "knee" too, but a card that says Knee Hang need not mention it. */
+function byBestKnownName(found: readonly Meaning[]): PoseMatch[] {
+  const best = new Map<Pose, Meaning>();
+  for (const name of found)
+    if (name.order < (best.get(name.pose)?.order ?? Infinity))
+      best.set(name.pose, name);
+  return oncePerPose([...best.values()]);
+}

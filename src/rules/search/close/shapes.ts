@@ -1,0 +1,35 @@
+import type { Language } from '../../languages';
+import { POSE_KINDS } from '../../schemas/pose';
+import { SHAPE_TAGS, type Shape } from '../filter';
+import { spokenWords } from '../fold';
+import { readQuery } from '../query';
+import { phraseBooks, rephrase } from '../words';
+
+const SHAPE_WORDS: ReadonlySet<string> = new Set([
+  ...SHAPE_TAGS,
+  ...POSE_KINDS,
+]);
+
+/** The shape that some of the words describe, if any do, and the other words. */
+export function readShape(
+  words: readonly string[],
+  language: Language
+): { shape: Shape; others: string[] } | undefined {
+  const meant = rephrase(words, phraseBooks(language).shapes);
+  const others = meant.filter((word) => !SHAPE_WORDS.has(word));
+  if (others.length === meant.length) return undefined;
+
+  const tags = SHAPE_TAGS.filter((tag) => meant.includes(tag));
+  const kinds = POSE_KINDS.filter((kind) => meant.includes(kind));
+  return { shape: { tags, kinds }, others };
+}
+
+/** The shape of a query that describes one and says nothing else. */
+export function describedShape(
+  text: string,
+  language: Language
+): Shape | undefined {
+  const words = spokenWords(readQuery(text, language).folded);
+  const read = readShape(words, language);
+  return read?.others.length === 0 ? read.shape : undefined;
+}

@@ -1,0 +1,117 @@
+import type { Language } from '../../languages';
+import type { PoseKind } from '../../schemas/pose';
+import type { ShapeTag } from '../filter';
+import { spokenWords, foldEveryWay } from '../fold';
+import { remember } from '../remember';
+import cs from './cs.json';
+import de from './de.json';
+import el from './el.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import nl from './nl.json';
+import pl from './pl.json';
+import pt from './pt.json';
+import ru from './ru.json';
+import sk from './sk.json';
+import uk from './uk.json';
+
+/** What search knows of a language. Each text is a list of phrases, with commas between. */
+interface LanguageWords {
+  /** A singular's ending, and the endings of its plurals. */
+  plurals: Record<string, string[]>;
+  /** Words that add nothing to a name. */
+  fillers: string;
+  /** By what they mean in English, so that a query may mix the two languages. */
+  synonyms: Record<string, string>;
+  shapes: Record<ShapeTag | Exclude<PoseKind, 'pose'>, string>;
+}
+
+/** Folded phrases, and the words that each stands for. */
+type PhraseBook = Map<string, string[]>;
+
+interface PhraseBooks {
+  fillers: PhraseBook;
+  /** These two also drop the fillers. */
+  synonyms: PhraseBook;
+  shapes: PhraseBook;
+}
+
+// prettier-ignore
+export const WORDS: Record<Language, LanguageWords> = {
+  cs, de, el, en, es, fr, it, nl, pl, pt, ru, sk, uk,
+};
+
+const SHORTEST_NOUN = 3;
+const MOST_WORDS_IN_A_PHRASE = 4;
+
+/** English names are searched in every language, so its words always apply. */
+function withEnglish(language: Language): LanguageWords[] {
+  return language === 'en' ? [en] : [en, WORDS[language]];
+}
+
+const endingsOf = remember((language: Language) =>
+  withEnglish(language)
+    .flatMap(({ plurals }) => Object.entries(plurals))
+    .flatMap(([singular, plurals]) =>
+      plurals.flatMap((plural) => [
+        { from: plural, to: singular },
+        { from: singular, to: plural },
+      ])
+    )
+);
+
+/** The word first, then what its singular or plural might be. Most guesses are in no name. */
+export function singularAndPlural(word: string, language: Language): string[] {
+  if (word.length < SHORTEST_NOUN) return [word];
+  const guesses = endingsOf(language)
+    .filter(({ from }) => word.endsWith(from))
+    .map(({ from, to }) => word.slice(0, word.length - from.length) + to);
+  return [word, ...guesses];
+}
+
+export const phraseBooks = remember((language: Language): PhraseBooks => {
+  const sources = withEnglish(language);
+  const fillers = toPhraseBook(sources.map((words) => ({ '': words.fillers })));
+  const synonyms = toPhraseBook(sources.map((words) => words.synonyms));
+  const shapes = toPhraseBook(sources.map((words) => words.shapes));
+  // Without its "on", "hands on" would find the poses called No-Hands.
+  const keptWhole = [...synonyms.keys()].map(
+    (phrase) => [phrase, phrase.split(' ')] as const
+  );
+  return {
+    fillers: new Map([...fillers, ...keptWhole]),
+    synonyms: new Map([...fillers, ...synonyms]),
+    shapes: new Map([...fillers, ...shapes]),
+  };
+});
+
+export function isFiller(word: string, language: Language): boolean {
+  return phraseBooks(language).fillers.get(word)?.length === 0;
+}
+
+/** Replaces each phrase of the book by what it stands for. The longest phrase wins. */
+export function rephrase(words: readonly string[], book: PhraseBook): string[] {
+  const rephrased: string[] = [];
+  for (let start = 0; start < words.length;) {
+    const phrase = words.slice(start, start + MOST_WORDS_IN_A_PHRASE);
+    while (phrase.length > 1 && !book.has(phrase.join(' '))) phrase.pop();
+    rephrased.push(...(book.get(phrase.join(' ')) ?? phrase));
+    start += phrase.length;
+  }
+  return rephrased;
+}
+
+function toPhraseBook(lists: Record<string, string>[]): PhraseBook {
+  const book: PhraseBook = new Map();
+  for (const [meaning, phrases] of lists.flatMap((list) =>
+    Object.entries(list)
+  ))
+    for (const phrase of phrases.split(',').flatMap(foldEveryWay))
+      book.set(
+        spokenWords(phrase).join(' '),
+        meaning.split(' ').filter(Boolean)
+      );
+  return book;
+}
