@@ -22,6 +22,16 @@ export const scenes: Record<string, Scene> = {
     route: '/sign-in?code=AAAABBBBCCCC',
     act: ({ phone, t }) => phone.text(t.signIn.failed).waitFor(),
   },
+  'switch-account': {
+    as: 'premium',
+    route: '/pose/{gazelle}',
+    async act({ phone, t }) {
+      await phone.setOnline(false);
+      await phone.page.getByRole('radio', { checked: false }).last().click();
+      await phone.relaunch('/sign-in?code=AAAABBBBCCCC');
+      await phone.text(t.settings.unsentBody).waitFor();
+    },
+  },
   'update-required': {
     async act({ phone, t, backend }) {
       await backend.pool.query(

@@ -3,7 +3,6 @@ import { render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import CrashScreen from '@/screens/CrashScreen';
-import { errorLog } from '@/services/reportError';
 import { reportUncaughtErrors } from '@/services/uncaughtErrors';
 import { paletteVariables } from '@/theme';
 import { api } from './support/data';
@@ -16,10 +15,12 @@ import {
   setSystem,
   settled,
 } from './support/phone';
+import { takeNextReport } from './support/reports';
 import { hermes } from './support/system';
 import { find, see, tap, until } from './support/user';
 
 describe('the release entry', () => {
+  const handlerOfThePhone = ErrorUtils.getGlobalHandler();
   let Root: ComponentType;
 
   function launchRelease() {
@@ -41,6 +42,11 @@ describe('the release entry', () => {
     expect(screen.queryByText(/^Continue with/)).not.toBeOnTheScreen();
   });
 
+  test('listens for errors that nobody catches', async () => {
+    await launchRelease();
+    expect(ErrorUtils.getGlobalHandler()).not.toBe(handlerOfThePhone);
+  });
+
   test('says on the Paywall that purchases are not available', async () => {
     await remember(await api.signIn('free'));
     await launchRelease();
@@ -51,28 +57,28 @@ describe('the release entry', () => {
 });
 
 describe('an error that nobody caught', () => {
-  const lastReport = () => errorLog.getState().at(-1);
   const crash = jest.fn();
 
   beforeEach(() => {
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     ErrorUtils.setGlobalHandler(crash);
     reportUncaughtErrors();
   });
 
   test('is reported before it ends the app', async () => {
+    const report = takeNextReport();
     const error = new RangeError();
     ErrorUtils.getGlobalHandler()(error, true);
-    expect(lastReport()).toMatchObject({ kind: 'RangeError' });
+    expect(report()).toMatchObject({ kind: 'RangeError' });
     expect(crash).not.toHaveBeenCalled();
     await until(() => expect(crash).toHaveBeenCalledWith(error, true));
   });
 
   test('is reported from a promise too', () => {
+    const report = takeNextReport();
     const [{ onUnhandled }] =
       hermes.enablePromiseRejectionTracker.mock.lastCall!;
     onUnhandled(1, new TypeError());
-    expect(lastReport()).toMatchObject({ kind: 'TypeError' });
+    expect(report()).toMatchObject({ kind: 'TypeError' });
   });
 });
 
@@ -102,6 +108,7 @@ describe('launching', () => {
   });
 
   test('the screen for a crash needs none of the providers', async () => {
+    takeNextReport();
     const retry = jest.fn(async () => {});
     render(<CrashScreen error={new Error('Broken')} retry={retry} />);
     await tap('Try again');

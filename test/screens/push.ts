@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { api, poseRoute, receiveShare } from './support/data';
 import { notifications, tapNotification, tray } from './support/notifications';
 import { launch, openAs, setSystem, synced } from './support/phone';
+import { takeNextReport } from './support/reports';
 import {
   field,
   find,
@@ -49,6 +50,7 @@ describe('notifications', () => {
   });
 
   test('say so when the system fails to ask', async () => {
+    takeNextReport();
     notifications.setNotificationChannelAsync.mockRejectedValueOnce(
       new Error('No channel')
     );

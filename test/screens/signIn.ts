@@ -4,11 +4,11 @@ import { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
 import german from '@/i18n/locales/de.json';
 import english from '@/i18n/locales/en.json';
-import { errorLog } from '@/services/reportError';
 import type { IdentityProvider } from '@/services/types';
 import { fakeIdentityToken } from '../../dev/fakeProofs';
 import { api, poseRoute } from './support/data';
 import { launch, network, openAs, setSystem, switches } from './support/phone';
+import { takeNextReport } from './support/reports';
 import { field, find, gone, see, tap, type, visit } from './support/user';
 
 const SEND = 'Email me a sign-in link';
@@ -100,12 +100,12 @@ describe('Welcome', () => {
   });
 
   test("reports a provider's sheet that fails", async () => {
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const report = takeNextReport();
     switches.setState({ providerSignIn: 'fails' });
     await launch();
     await tap('Continue with Google');
     await see(english.refusals.invalid_identity);
-    expect(errorLog.getState().at(-1)?.during).toMatch(/Google/);
+    expect(report()?.during).toMatch(/Google/);
   });
 });
 

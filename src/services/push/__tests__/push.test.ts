@@ -16,8 +16,16 @@ import { newFlow } from '../../../../server/test/flows';
 import { startMailbox } from '../../../../server/test/mailbox';
 import { startServerProcess } from '../../../../server/test/process';
 import { signInDirectly } from '../../../../server/test/users';
+import { errorLog } from '../../reportError';
 import { createPush } from '../push';
-import { disk, phone, resetPhone, runBackgroundTasks, tap } from './fakePhone';
+import {
+  disk,
+  notifications,
+  phone,
+  resetPhone,
+  runBackgroundTasks,
+  tap,
+} from './fakePhone';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
 vi.mock('react-native', async () => (await import('./fakePhone')).reactNative);
@@ -107,8 +115,26 @@ test('a push shows once when the server restarts between the share and its colle
   expect(phone.shown).toMatchObject([
     { content: { title: 'Coach shared a flow', body: 'Showcase' } },
   ]);
-  expect(phone.channels.has(phone.shown[0].trigger.channelId)).toBe(true);
   expect(await student.pushes(false)).toEqual({ pushes: [] });
+});
+
+test('a notification goes to a channel that exists', async () => {
+  await share('Showcase');
+  await runBackgroundTasks();
+  expect(phone.channels.has(phone.shown[0].trigger.channelId)).toBe(true);
+});
+
+test('a background check that breaks is reported', async () => {
+  vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+  vi.spyOn(notifications, 'getPermissionsAsync').mockRejectedValueOnce(
+    new Error('No answer from the system')
+  );
+
+  await runBackgroundTasks();
+
+  expect(errorLog.getState()).toMatchObject([
+    { during: 'the background check' },
+  ]);
 });
 
 test('an open app hears a share, which the background check then leaves alone', async () => {
@@ -182,13 +208,17 @@ test('the tap that launched the app opens its share once', async () => {
   expect(opened.mock.calls).toEqual([[id]]);
 });
 
-test('signing out empties the tray and the badge, and ends the background check', async () => {
+test('signing out empties the tray and the badge', async () => {
   await share('Showcase');
   await runBackgroundTasks();
 
   await push.unregister();
 
   expect(phone).toMatchObject({ tray: [], badge: 0 });
+});
+
+test('signing out ends the background check', async () => {
+  await push.unregister();
   expect(await runBackgroundTasks()).toEqual([]);
 });
 
