@@ -11,3 +11,5 @@ import './sharing';
 import './signIn';
 import './settings';
 import './home';
+import './drafts';
+import './picker';

@@ -8,3 +8,4 @@ import './pose';
 import './plans';
 import './push';
 import './notSaved';
+import './flows';
