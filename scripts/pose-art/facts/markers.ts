@@ -1,14 +1,15 @@
 /** Where the contacts that bear weight are on an entry's first picture. */
+import type { ContactPart } from '../../../src/rules/schemas/pose';
 import { frame, project } from '../renderer/camera';
 import { matModels } from '../renderer/scene';
 import { STILL } from '../renderer/sizes';
 import { outlineOf } from './outline';
-import { partOf, type Part } from './parts';
+import { partOf } from './parts';
 import type { Position } from './tags';
 
 /** `x` and `y` are fractions of the picture, from its top left corner. */
 export interface Marker {
-  part: Part;
+  part: ContactPart;
   x: number;
   y: number;
 }

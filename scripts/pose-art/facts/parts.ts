@@ -1,7 +1,11 @@
 /** The app's small vocabulary for the solver's many sites. */
+import {
+  CONTACT_PARTS,
+  type ContactPart,
+} from '../../../src/rules/schemas/pose';
 import type { Contact } from '../solver/contacts';
 
-const SITES_OF_PART = {
+const SITES_OF_PART: Record<ContactPart, string[]> = {
   hand: ['hand'],
   elbow: ['elbowPit'],
   arm: ['upperArm', 'forearm', 'wrist'],
@@ -35,17 +39,13 @@ const SITES_OF_PART = {
   foot: ['foot', 'heel', 'instep', 'sole', 'ballOfFoot'],
 };
 
-export type Part = keyof typeof SITES_OF_PART;
-
-const PARTS = Object.keys(SITES_OF_PART) as Part[];
-
 /** `left kneePit` is a `kneePit`. */
 export const siteOf = ({ siteName }: Pick<Contact, 'siteName'>): string =>
   siteName.replace(/^(left|right) /, '');
 
-export function partOf(contact: Pick<Contact, 'siteName'>): Part {
+export function partOf(contact: Pick<Contact, 'siteName'>): ContactPart {
   const site = siteOf(contact);
-  const part = PARTS.find((each) => SITES_OF_PART[each].includes(site));
+  const part = CONTACT_PARTS.find((each) => SITES_OF_PART[each].includes(site));
   if (!part) throw new Error(`"${site}" belongs to no part`);
   return part;
 }

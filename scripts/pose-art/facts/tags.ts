@@ -1,10 +1,11 @@
 /** The tags that the Catalog filters by, read off solved bodies. */
-import { barAt, hoursBetween } from '../figure/hoop';
-import { axisOf, DEG, LIMB, SIDES, TRUNK } from '../figure/skeleton';
+import type { ContactPart, PoseTag } from '../../../src/rules/schemas/pose';
+import { hoursBetween } from '../figure/hoop';
+import { axisOf, DEG, LIMB, SIDES } from '../figure/skeleton';
 import { isOnApparatus, type Contact } from '../solver/contacts';
 import type { Goals } from '../solver/format';
 import type { Rig } from '../solver/rig';
-import { partOf, siteOf, type Part } from './parts';
+import { partOf, siteOf } from './parts';
 
 /** A pose, or one key position of a move. */
 export interface Position {
@@ -15,29 +16,31 @@ type Rule = (position: Position) => boolean;
 
 /** In metres. */
 const HEAD_BELOW_HIPS = 0.2;
-const SEATED_HEAD_HEIGHT = 0.4;
+const SEATED_HEAD_HEIGHT = 0.3;
+const UPRIGHT_HEAD_HEIGHT = 0.4;
 const STANDING_HIP_HEIGHT = 0.55;
-const SPLIT_ANGLE = 135 * DEG;
+const SPLIT_ANGLE = 110 * DEG;
 const STRAIGHT_KNEE = 20 * DEG;
-const BACKBEND_ARCH = 50 * DEG;
+const BACKBEND_ARCH = 45 * DEG;
 /** The top bar runs from 10 to 2. */
 const TOP_BAR_HOURS = 2;
 
-const HIP_PARTS: Part[] = ['seat', 'pelvis', 'hips', 'side', 'thigh'];
-/** With one of these on the bar, she leans on the side of the ring. */
+const HIP_PARTS: ContactPart[] = ['seat', 'pelvis', 'hips', 'side', 'thigh'];
+/** With one of these on the bar, her upper body leans on the ring. */
 const LEANING_SITES = [
   'shoulderBlade',
   'shoulderBack',
   'shoulderFront',
   'upperBack',
   'armpit',
-  'neckSide',
+  'shoulderTop',
+  'upperChest',
 ];
 
 const holdsOf = ({ goals }: Position) => goals.heldBy.filter(isOnApparatus);
 
 const heldBy =
-  (...parts: Part[]): Rule =>
+  (...parts: ContactPart[]): Rule =>
   (position) =>
     holdsOf(position).some((contact) => parts.includes(partOf(contact)));
 
@@ -73,8 +76,8 @@ const isSplit: Rule = ({ rig: { body, values } }) => {
   );
 };
 
-const isBackbend: Rule = ({ rig: { values } }) =>
-  values[TRUNK.lowArch] + values[TRUNK.highArch] > BACKBEND_ARCH;
+/** By the written arch, since balance alone can bend a straight pose. */
+const isBackbend: Rule = ({ goals }) => goals.spine.arch >= BACKBEND_ARCH;
 
 const hasNoHands: Rule = ({ goals }) =>
   contactsAt(goals.contacts, 'hand').length === 0;
@@ -93,25 +96,29 @@ const isOnTop: Rule = (position) => {
   return holds.length > 0 && [...holds, ...feet].every(isHigh);
 };
 
-function placeOf(position: Position): string {
+function placeOf(position: Position): PoseTag {
   const { goals, rig } = position;
-  if (isOnTop(position)) return 'on-top';
   if (contactsAt(goals.contacts, ...LEANING_SITES).length > 0) return 'inside';
+  if (isOnTop(position)) return 'on-top';
   if (heldBy('back', ...HIP_PARTS)(position) && !isStanding(position))
     return 'on-bar';
-  const isBelowBar = rig.body.spine[3].position.y < barAt(rig.hoop, 6).y;
-  return isBelowBar && !goals.contacts.some(isHigh) ? 'under' : 'inside';
+  const waist = rig.body.spine[3].position;
+  const isBelowBar = waist.y < rig.hoop.position.y - rig.hoop.radius;
+  return isBelowBar && !holdsOf(position).some(isHigh) ? 'under' : 'inside';
 }
 
 /** A slip would land on the head or from height, or the neck takes the load. */
-const needsSpotter: Rule = (position) =>
-  heldBy('neck')(position) ||
-  (hasNoHands(position) &&
-    (headAboveHips(position) < SEATED_HEAD_HEIGHT ||
-      placeOf(position) === 'on-top'));
+const needsSpotter: Rule = (position) => {
+  if (heldBy('neck')(position)) return true;
+  const place = placeOf(position);
+  if (hasNoHands(position)) {
+    return place === 'on-top' || headAboveHips(position) < UPRIGHT_HEAD_HEIGHT;
+  }
+  return isInverted(position) && (place === 'on-top' || place === 'inside');
+};
 
 /** A move has each of these when any of its positions has. */
-const RULES: Record<string, Rule> = {
+const RULES = {
   inverted: isInverted,
   seated: isSeated,
   standing: isStanding,
@@ -126,12 +133,13 @@ const RULES: Record<string, Rule> = {
   feet: heldBy('foot', 'ankle', 'shin'),
   'two-straps': ({ goals }) => goals.apparatus.strapCount === 2,
   spotter: needsSpotter,
-};
+} satisfies Partial<Record<PoseTag, Rule>>;
+const RULED_TAGS = Object.keys(RULES) as (keyof typeof RULES)[];
 
 /** A move's place is that of its middle position. */
-export function tagsOf(positions: Position[]): string[] {
+export function tagsOf(positions: Position[]): PoseTag[] {
   const place = placeOf(positions[Math.floor(positions.length / 2)]);
-  const tags = Object.keys(RULES).filter((tag) => positions.some(RULES[tag]));
+  const tags = RULED_TAGS.filter((tag) => positions.some(RULES[tag]));
   const isHandsOnly = positions.flatMap(holdsOf).every(({ hand }) => hand);
-  return [place, ...tags, ...(isHandsOnly ? ['hands-only'] : [])];
+  return isHandsOnly ? [place, ...tags, 'hands-only'] : [place, ...tags];
 }

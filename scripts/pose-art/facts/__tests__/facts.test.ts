@@ -28,6 +28,15 @@ test('facts.json is what `npm run gen:poses` would write', () => {
   expect(storedFacts).toEqual(facts);
 });
 
+test('no entry is held by more than two of one part', () => {
+  const crowded = Object.entries(facts).filter(([, { contacts }]) =>
+    contacts.some(
+      ({ part }) => contacts.filter((each) => each.part === part).length > 2
+    )
+  );
+  expect(crowded).toEqual([]);
+});
+
 test('every site belongs to a part', () => {
   const sites = [...SITES.keys()].map((siteName) => ({ siteName }));
   expect(() => sites.map(partOf)).not.toThrow();
