@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { selectMoves } from '../../scripts/pose-art/moveFiles';
 import { MEDIA_FILES, MEDIA_FOLDER } from '../../scripts/pose-art/paths';
 import { selectPoses } from '../../scripts/pose-art/shapeFiles';
 import { suitsBeginner } from '../../scripts/pose-art/solver/support';
@@ -45,10 +46,13 @@ test('the published entries, and no others, are drawn', () => {
   expect(readdirSync(MEDIA_FOLDER).toSorted()).toEqual(slugs.toSorted());
 });
 
-test('no Beginner pose hangs from one hand alone', () => {
-  const oneHanded = shapes
-    .filter(({ goals }) => !suitsBeginner(goals))
-    .map(({ slug }) => slug);
+test('no Beginner pose or move hangs from one hand alone', () => {
+  const oneHanded = [
+    ...shapes.filter(({ goals }) => !suitsBeginner(goals)),
+    ...selectMoves([]).moves.filter(({ frames }) =>
+      frames.some(({ goals }) => !suitsBeginner(goals))
+    ),
+  ].map(({ slug }) => slug);
   const beginner = poses.filter(({ difficulty }) => difficulty === 'beginner');
   expect(beginner.filter(({ slug }) => oneHanded.includes(slug))).toEqual([]);
 });

@@ -21,14 +21,17 @@ const slugs = entries.map(({ slug }) => slug);
 const entryOf = Object.fromEntries(entries.map((entry) => [entry.slug, entry]));
 
 const levelOf = (slug: string) => LEVELS.indexOf(entryOf[slug].difficulty);
+const isDismount = (slug: string) => entryOf[slug].kind === 'dismount';
 const pairsOf = (way: Way) =>
   slugs.flatMap((from) => links[from][way].map((to) => ({ from, to })));
 
-/** Everything that is one or more links away. */
+/** Everything one or more links away, by way of nothing harder. */
 function reachedFrom(slug: string, way: Way): string[] {
-  const reached = new Set(links[slug][way]);
+  const stepsFrom = (from: string) =>
+    links[from][way].filter((to) => levelOf(to) <= levelOf(slug));
+  const reached = new Set(stepsFrom(slug));
   for (const each of reached) {
-    for (const next of links[each][way]) reached.add(next);
+    for (const next of stepsFrom(each)) reached.add(next);
   }
   return [...reached];
 }
@@ -92,4 +95,18 @@ test('no Beginner entry leads to an Advanced one', () => {
     ({ from, to }) => levelOf(to) > levelOf(from) + 1
   );
   expect(leaps).toEqual([]);
+});
+
+test('a dismount leads only to mounts', () => {
+  const kinds = pairsOf('leads_to')
+    .filter(({ from }) => isDismount(from))
+    .map(({ to }) => entryOf[to].kind);
+  expect(new Set(kinds)).toEqual(new Set(['mount']));
+});
+
+test('every entry finds its way to a dismount through nothing harder', () => {
+  const stranded = slugs.filter(
+    (slug) => !reachedFrom(slug, 'leads_to').some(isDismount)
+  );
+  expect(stranded).toEqual([]);
 });

@@ -25,15 +25,19 @@ function storedPosition({ slug, shape, goals }: Pose): Position | undefined {
 export function deriveFacts(): Record<string, Facts> {
   const poses = selectPoses([]).poses.map((pose) => ({
     slug: pose.slug,
+    kind: 'pose',
     frames: [pose],
     camera: pose.shape.camera ?? 0,
   }));
   const facts: Record<string, Facts> = {};
-  for (const { slug, frames, camera } of [...poses, ...selectMoves([]).moves]) {
+  for (const { slug, kind, frames, camera } of [
+    ...poses,
+    ...selectMoves([]).moves,
+  ]) {
     const positions = frames.map(storedPosition);
     if (!positions.every((position) => position !== undefined)) continue;
     facts[slug] = {
-      tags: tagsOf(positions),
+      tags: tagsOf(kind, positions),
       contacts: markersOf(positions, camera),
     };
   }

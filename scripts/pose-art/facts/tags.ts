@@ -137,9 +137,14 @@ const RULES = {
 const RULED_TAGS = Object.keys(RULES) as (keyof typeof RULES)[];
 
 /** A move's place is that of its middle position. */
-export function tagsOf(positions: Position[]): PoseTag[] {
-  const place = placeOf(positions[Math.floor(positions.length / 2)]);
-  const tags = RULED_TAGS.filter((tag) => positions.some(RULES[tag]));
+export function tagsOf(kind: string, positions: Position[]): PoseTag[] {
+  const tags = new Set<PoseTag>([
+    placeOf(positions[Math.floor(positions.length / 2)]),
+    ...RULED_TAGS.filter((tag) => positions.some(RULES[tag])),
+  ]);
   const isHandsOnly = positions.flatMap(holdsOf).every(({ hand }) => hand);
-  return isHandsOnly ? [place, ...tags, 'hands-only'] : [place, ...tags];
+  if (isHandsOnly) tags.add('hands-only');
+  // The risk in a roll lies between its key positions.
+  if (kind === 'roll') tags.add('spotter');
+  return [...tags];
 }
