@@ -68,7 +68,7 @@ export function Button({
             className={clsx(
               'flex-row items-center justify-center gap-2 py-1',
               compact ? 'min-h-[38px]' : 'min-h-[46px]',
-              iconOnly ? 'w-10' : 'px-3'
+              iconOnly ? 'w-10 self-center' : 'px-3'
             )}
           >
             {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}

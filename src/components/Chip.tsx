@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { useScheme } from '@/context/SchemeContext';
+import { useChosenLook } from '@/hooks/useChosenLook';
 import type { Tone } from '@/theme';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
@@ -29,11 +29,7 @@ export function Chip({
   icon,
   stacked,
 }: ChipProps): ReactElement {
-  // In the light theme, gold text on a tint turns muddy.
-  const filled = useScheme() === 'light' && tone === 'accent';
-  const chosen = filled
-    ? ({ frame: 'border-edge bg-fill', ink: 'night' } as const)
-    : { frame: `border-${tone} bg-${tone}/10`, ink: tone };
+  const chosen = useChosenLook(tone);
   const ink = checked ? chosen.ink : 'muted';
   return (
     <Pressable

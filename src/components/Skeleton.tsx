@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const SHAPES = {
-  grid: { count: 4, card: 'h-64 basis-2/5 grow justify-end' },
+  grid: { count: 6, card: 'h-52 basis-1/4 grow justify-end' },
   covers: { count: 2, card: 'h-56 w-full justify-end' },
   rows: { count: 3, card: 'h-20 w-full justify-center' },
 };

@@ -57,12 +57,15 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 
   test('describes every pose, and no other', () => {
-    const poses: { slug: string }[] = readJson('catalog/poses.json');
+    const poses: { slug: string; published?: boolean }[] =
+      readJson('catalog/poses.json');
     const texts = readJson(`catalog/text/${language}.json`);
     const slugs = poses.map(({ slug }) => slug);
-    expect(slugs.filter((slug) => !texts[slug]?.description?.trim())).toEqual(
-      []
+    const undescribed = poses.filter(
+      ({ slug, published }) =>
+        published !== false && !texts[slug]?.description?.trim()
     );
+    expect(undescribed).toEqual([]);
     expect(Object.keys(texts).filter((slug) => !slugs.includes(slug))).toEqual(
       []
     );

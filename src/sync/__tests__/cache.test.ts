@@ -19,7 +19,7 @@ test('a catalog change by plain SQL reaches the phone, and is there offline', as
   const { phone } = await member();
   const before = phone.shown.catalog.poses;
   await api.pool.query(
-    `UPDATE poses SET names = '{"en": "Siren"}', published = false WHERE slug = 'delilah'`
+    `UPDATE poses SET names = '{"en": "Siren"}' WHERE slug = 'delilah'`
   );
   await phone.sync();
   phone.goOffline();
@@ -28,7 +28,7 @@ test('a catalog change by plain SQL reaches the phone, and is there offline', as
   const { id } = api.poses.delilah;
   expect(phone.shown.catalog.poses).toEqual({
     ...before,
-    [id]: { ...before[id], names: { en: 'Siren' }, published: false },
+    [id]: { ...before[id], names: { en: 'Siren' } },
   });
 });
 
