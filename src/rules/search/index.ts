@@ -3,6 +3,7 @@ import type { Language } from '../languages';
 import type { Pose } from '../schemas/pose';
 import { findByName } from './byName';
 import { createCloseSearch } from './close';
+import { agreeingOnHands, handsIn } from './hands';
 import type { PoseMatch } from './match';
 import { listNames, type TextByPose } from './names';
 import { readQuery } from './query';
@@ -32,10 +33,16 @@ export function createPoseSearch(
   const findClose = createCloseSearch(everyPose, names, language);
 
   return (text, { isWanted, notes = {} } = {}) => {
-    const keepWanted = (matches: PoseMatch[]): PoseMatch[] =>
-      isWanted ? matches.filter(({ pose }) => isWanted(pose)) : matches;
-
     const query = readQuery(text, language);
+    const hands = handsIn(query.spoken, language);
+
+    function keepWanted(matches: PoseMatch[]): PoseMatch[] {
+      const agreeing = agreeingOnHands(matches, hands);
+      return isWanted
+        ? agreeing.filter(({ pose }) => isWanted(pose))
+        : agreeing;
+    }
+
     if (query.words.length === 0) return keepWanted([...everyPose]);
 
     const byName = keepWanted(findByName(names, query));

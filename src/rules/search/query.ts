@@ -1,11 +1,12 @@
 import type { Language } from '../languages';
-import { bareWords, fold, sharedStart } from './fold';
+import { bareWords, fold, sharedStart, spokenWords } from './fold';
 import { isFiller, singularAndPlural } from './words';
 
 export interface Query {
-  folded: string;
-  /** In the order typed. None when nothing was. */
+  /** Folded, in the order typed. None when nothing was. */
   words: QueryWord[];
+  /** The same, except that "l'ange" is two. */
+  spoken: string[];
   /** Everything typed, without its spaces. */
   letters: string;
   /** What the forms of each word have in common, longest first. */
@@ -42,8 +43,8 @@ export function readQuery(text: string, language: Language): Query {
     .map(({ forms }) => forms.reduce(sharedStart))
     .sort((a, b) => b.length - a.length);
   return {
-    folded,
     words,
+    spoken: spokenWords(folded),
     letters: typedWords.join(''),
     stems,
     maySpellOutUmlaut: /[aou]e/.test(folded),

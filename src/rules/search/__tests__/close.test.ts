@@ -15,6 +15,7 @@ const catalog = [
   pose('One-Arm Split'),
   pose('Seated Arabesque'),
   pose('Gazelle Split', { difficulty: 'advanced' }),
+  pose('Allegra'),
   pose('Mermaid', { published: false }),
 ];
 const search = createPoseSearch(catalog, 'en');
@@ -48,6 +49,7 @@ test.each([
   ['onearm splitt', 'One-Arm Split'],
   ['arabs', 'Seated Arabesque'],
   ['knee*', 'Knee Hang'],
+  ['аллегра', 'Allegra'],
   ['gratsche', 'Grätsche'],
 ])('%s comes closest to the name %s', (query, matchedName) => {
   expect(search(query)[0]).toMatchObject({ matchedName, close: true });
@@ -70,6 +72,30 @@ test('a version with hands comes before one without', () => {
     'Gazelle',
     'No-Hands Gazelle',
   ]);
+});
+
+describe('what is typed about hands', () => {
+  const moons = createPoseSearch(
+    [
+      pose('Moon', { names: { fr: 'Lune' } }),
+      pose('No-Hands Moon', { names: { fr: 'Lune sans les mains' } }),
+      pose('Plank'),
+      pose('Stag', { alt_names: ['No-Hands Plank'] }),
+      pose('Ankle Hang'),
+      pose('Ankle Hang with Hands'),
+    ],
+    'en'
+  );
+
+  test.each([
+    ['moon hands on', ['Moon']],
+    ['moon with hands', ['Moon']],
+    ['lune avec les mains', []],
+    ['plank hands on', ['Plank']],
+    ['ankle hang no hands', ['Ankle Hang']],
+  ])('never finds its opposite: %s', (query, expected) => {
+    expect(ids(moons(query))).toEqual(expected);
+  });
 });
 
 describe('the words of a shape', () => {

@@ -71,6 +71,14 @@ describe.each(languages)('the catalog in %s', (language) => {
     expect(missed.map(({ id }) => id)).toEqual([]);
   });
 
+  test('a shown name with "lyra" before it is among the first three', () => {
+    const missed = catalog.filter((each) => {
+      const query = `lyra ${poseName(each, language)}`;
+      return !ids(search(query)).slice(0, 3).includes(each.id);
+    });
+    expect(missed.map(({ id }) => id)).toEqual([]);
+  });
+
   test('a name with a wrong letter in a long word still finds its pose', () => {
     const LONG_WORD = /(?<=\p{L}{3})\p{L}(?=\p{L}{3})/u;
     fc.assert(

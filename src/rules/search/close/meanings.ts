@@ -1,10 +1,10 @@
 import type { Language } from '../../languages';
 import type { Pose } from '../../schemas/pose';
-import { bareWords, fold } from '../fold';
+import { ABOUT_HANDS, handsRisk } from '../hands';
 import { oncePerPose, type PoseMatch } from '../match';
 import type { PoseName } from '../names';
 import { remember } from '../remember';
-import { isFiller, phraseBooks, rephrase } from '../words';
+import { isFiller, meaningOf } from '../words';
 import { indexByWord, type IndexedName, type Readings } from './wordIndex';
 
 interface Meaning extends IndexedName {
@@ -22,7 +22,6 @@ export interface Meanings {
   holdingMost: (readings: Readings) => PoseMatch[];
 }
 
-const ABOUT_HANDS = ['with-hands', 'no-hands'];
 /** A word of the name that was not typed costs half of what a typed one earns. */
 const UNTYPED_WORD = 0.5;
 
@@ -64,21 +63,6 @@ export function indexMeanings(
   }
 
   return { known: index.known, holdingAll, holdingMost };
-}
-
-/** Without fillers or repeats, and with one word for each set of synonyms. */
-export function meaningOf(
-  words: readonly string[],
-  language: Language
-): string[] {
-  return [...new Set(rephrase(words, phraseBooks(language).synonyms))];
-}
-
-/** A version with hands comes before the plain one, and that before one without. */
-function handsRisk({ names, tags }: Pose): number {
-  const meant = meaningOf(bareWords(fold(names.en)), 'en');
-  if (meant.includes('with-hands')) return 0;
-  return meant.includes('no-hands') || tags.includes('no-hands') ? 2 : 1;
 }
 
 /** "Hox" means "knee" too, but a card that says Knee Hang need not mention it. */

@@ -1,19 +1,35 @@
 import { fold } from '../fold';
+import type { PoseMatch } from '../match';
+import type { TextByPose } from '../names';
 import type { Query } from '../query';
+import { remember } from '../remember';
 
 const WORDS_BEFORE = 1;
 const WORDS_SHOWN = 8;
 
-/** The few words of the note where the query starts, or undefined unless it holds every typed word. */
-export function findInNote(note: string, query: Query): string | undefined {
-  const folded = plain(note);
-  const found = query.words.flatMap(
-    ({ forms }) => forms.find((form) => folded.includes(form)) ?? []
-  );
-  if (found.length < query.words.length) return undefined;
+/** Finds the poses whose note holds every typed word. */
+export function createNoteSearch(
+  everyPose: readonly PoseMatch[]
+): (notes: TextByPose, query: Query) => PoseMatch[] {
+  const plainNote = remember(plain);
 
+  return (notes, query) =>
+    everyPose
+      .filter(({ pose }) => pose.id in notes)
+      .flatMap((match) => {
+        const note = notes[match.pose.id] ?? '';
+        const found = query.words.flatMap(
+          ({ forms }) =>
+            forms.find((form) => plainNote(note).includes(form)) ?? []
+        );
+        if (found.length < query.words.length) return [];
+        return { ...match, note: excerptAround(found[0] ?? '', note) };
+      });
+}
+
+function excerptAround(found: string, note: string): string {
   const words = note.trim().split(/\s+/);
-  const at = words.findIndex((word) => plain(word).includes(found[0] ?? ''));
+  const at = words.findIndex((word) => plain(word).includes(found));
   const start = Math.max(0, at - WORDS_BEFORE);
   const end = start + WORDS_SHOWN;
   const excerpt = words.slice(start, end).join(' ');

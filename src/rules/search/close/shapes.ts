@@ -1,7 +1,6 @@
 import type { Language } from '../../languages';
 import { POSE_KINDS } from '../../schemas/pose';
 import { SHAPE_TAGS, type Shape } from '../filter';
-import { spokenWords } from '../fold';
 import { readQuery } from '../query';
 import { phraseBooks, rephrase } from '../words';
 
@@ -29,7 +28,7 @@ export function describedShape(
   text: string,
   language: Language
 ): Shape | undefined {
-  const words = spokenWords(readQuery(text, language).folded);
+  const words = readQuery(text, language).spoken;
   const read = readShape(words, language);
   return read?.others.length === 0 ? read.shape : undefined;
 }

@@ -91,6 +91,21 @@ export function isFiller(word: string, language: Language): boolean {
   return phraseBooks(language).fillers.get(word)?.length === 0;
 }
 
+export function dropFillers(
+  words: readonly string[],
+  language: Language
+): string[] {
+  return rephrase(words, phraseBooks(language).fillers);
+}
+
+/** Without fillers or repeats, and with one word for each set of synonyms. */
+export function meaningOf(
+  words: readonly string[],
+  language: Language
+): string[] {
+  return [...new Set(rephrase(words, phraseBooks(language).synonyms))];
+}
+
 /** Replaces each phrase of the book by what it stands for. The longest phrase wins. */
 export function rephrase(words: readonly string[], book: PhraseBook): string[] {
   const rephrased: string[] = [];

@@ -1,0 +1,175 @@
+import { LANGUAGES, type Language } from '../../languages';
+import type { Pose } from '../../schemas/pose';
+import { findByName } from '../byName';
+import { NO_FILTER, passesFilter, withShape, type Shape } from '../filter';
+import { agreeingOnHands, handsIn } from '../hands';
+import { oncePerPose, type PoseMatch } from '../match';
+import type { Names, TextByPose } from '../names';
+import { readQuery, type Query } from '../query';
+import { isFiller, meaningOf, singularAndPlural } from '../words';
+import type { Meanings } from './meanings';
+import { toLatin } from './otherLanguages';
+import { readShape } from './shapes';
+import { isWithinSlips, similarWords } from './typos';
+import type { Readings } from './wordIndex';
+
+/** What is searched. The two indexes are built by the first query that needs them. */
+export interface Catalog {
+  language: Language;
+  everyPose: readonly PoseMatch[];
+  names: Names;
+  meanings: () => Meanings;
+  otherLanguages: () => (words: readonly string[]) => PoseMatch[];
+  searchNotes: (notes: TextByPose, query: Query) => PoseMatch[];
+}
+
+/** What was typed, in the ways that the steps read it. */
+export interface Asked {
+  query: Query;
+  words: string[];
+  /** Without the fillers. */
+  kept: string[];
+  meant: string[];
+  /** For each word meant, the words of the names that resemble it. */
+  similar: () => Readings;
+  notes: TextByPose;
+}
+
+type Step = (asked: Asked, catalog: Catalog) => PoseMatch[];
+
+/** The first of these to find a wanted pose gives the list. */
+export const STEPS: Step[] = [
+  byShapeAlone,
+  withoutFillers,
+  bySynonyms,
+  despiteTypos,
+  despiteSpacing,
+  inOtherLanguages,
+  inLatinLetters,
+  byShapeAndName,
+  inNotes,
+  byMostWords,
+];
+
+/** Where the spaces may be wrong, this many first letters are taken to be right. */
+const SURE_LETTERS = 3;
+
+/** "under the hoop". It goes first, or the next step would look for "under" in names. */
+function byShapeAlone({ words, kept }: Asked, catalog: Catalog): PoseMatch[] {
+  const read = readShape(words, catalog.language);
+  if (read?.others.length !== 0) return [];
+  // "The hocks" is a name before it is a hold.
+  if (posesCalled(kept, catalog).size > 0) return [];
+  return shaped(catalog.everyPose, read.shape);
+}
+
+/** "gazelle pose" */
+function withoutFillers({ words, kept }: Asked, catalog: Catalog): PoseMatch[] {
+  if (kept.length === 0 || kept.length === words.length) return [];
+  const matches = findByName(
+    catalog.names,
+    readQuery(kept.join(' '), catalog.language)
+  );
+  const called = posesCalled(kept, catalog);
+  return [
+    ...matches.filter(({ pose }) => called.has(pose)),
+    ...matches.filter(({ pose }) => !called.has(pose)),
+  ];
+}
+
+/** "1 leg hocks" */
+function bySynonyms(
+  { meant }: Asked,
+  { meanings, language }: Catalog
+): PoseMatch[] {
+  return meanings().holdingAll(
+    meant.map((word) => singularAndPlural(word, language))
+  );
+}
+
+/** "gazele", "вис подколенки" */
+function despiteTypos({ similar }: Asked, { meanings }: Catalog): PoseMatch[] {
+  return meanings().holdingAll(similar());
+}
+
+/** "birdnest", "bird snest" */
+function despiteSpacing({ query }: Asked, { names }: Catalog): PoseMatch[] {
+  const start = query.letters.slice(0, SURE_LETTERS);
+  return oncePerPose(
+    names
+      .withLetters([start])
+      .filter(({ letters }) => isWithinSlips(1, query.letters, letters))
+  );
+}
+
+/** "rusalka", "аллегра" */
+function inOtherLanguages(
+  { words }: Asked,
+  { otherLanguages }: Catalog
+): PoseMatch[] {
+  const matches = otherLanguages()(words);
+  if (matches.length === 0) return [];
+  const hands = LANGUAGES.map((language) => handsIn(words, language)).find(
+    Boolean
+  );
+  return agreeingOnHands(matches, hands);
+}
+
+/** "хокс": an English name, spelled by ear in another alphabet. */
+function inLatinLetters({ meant }: Asked, catalog: Catalog): PoseMatch[] {
+  const latin = meant.map(toLatin);
+  if (latin.every((word) => meant.includes(word))) return [];
+  return catalog.meanings().holdingAll(resembling(latin, catalog));
+}
+
+/** "spider under the bar" */
+function byShapeAndName({ words }: Asked, catalog: Catalog): PoseMatch[] {
+  const read = readShape(words, catalog.language);
+  if (!read) return [];
+  const readings = resembling(
+    meaningOf(read.others, catalog.language),
+    catalog
+  );
+  return shaped(catalog.meanings().holdingAll(readings), read.shape);
+}
+
+/** A note that holds every word says more than a name that holds some. */
+function inNotes(
+  { query, notes }: Asked,
+  { searchNotes }: Catalog
+): PoseMatch[] {
+  return searchNotes(notes, query);
+}
+
+/** "popsicle with straight legs" */
+function byMostWords({ similar }: Asked, { meanings }: Catalog): PoseMatch[] {
+  return meanings().holdingMost(similar());
+}
+
+/** The poses with a name that is just these words, fillers aside. */
+function posesCalled(
+  kept: readonly string[],
+  { names, language }: Catalog
+): Set<Pose> {
+  const called = names
+    .withLetters(kept)
+    .filter(({ spoken }) =>
+      spoken.every((word) => kept.includes(word) || isFiller(word, language))
+    );
+  return new Set(called.map(({ pose }) => pose));
+}
+
+export function resembling(
+  words: readonly string[],
+  { meanings, language }: Catalog
+): Readings {
+  return words.map((word) => [
+    ...singularAndPlural(word, language),
+    ...similarWords(word, meanings().known),
+  ]);
+}
+
+function shaped(matches: readonly PoseMatch[], shape: Shape): PoseMatch[] {
+  const filter = withShape(NO_FILTER, shape);
+  return matches.filter(({ pose }) => passesFilter(pose, filter));
+}
