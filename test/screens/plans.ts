@@ -28,18 +28,14 @@ describe('a free user', () => {
     expect(screen.queryByText('Learning')).not.toBeOnTheScreen();
   });
 
-  test('is told why status, heart and note are locked', async () => {
+  test.each([
+    ['status', 'Learning', 'radio'],
+    ['heart', 'Favorite: Mermaid', 'checkbox'],
+    ['note', /^Your better side/, 'button'],
+  ])('is told why the %s is locked', async (_, name, role) => {
     const user = await openAs('free', poseRoute('mermaid'));
-    const controls = {
-      radio: 'Learning',
-      checkbox: 'Favorite: Mermaid',
-      button: /^Your better side/,
-    };
-    for (const [role, name] of Object.entries(controls)) {
-      await tap(name, role);
-      await see(WHY_PROGRESS);
-      await tap('Close');
-    }
+    await tap(name, role);
+    await see(WHY_PROGRESS);
     expect(await progressOf(user, 'mermaid')).toBeUndefined();
   });
 });

@@ -61,13 +61,15 @@ export function VideoPlayer({
         <Slider
           tapToSeek
           accessibilityLabel={t('pose.videoPosition')}
+          aria-valuenow={Math.round(100 * playback.position)}
           value={playback.position}
           onSlidingStart={() => playback.setPaused(true)}
           onValueChange={playback.seek}
           minimumTrackTintColor={palette.fill}
           maximumTrackTintColor={palette.muted}
           thumbTintColor={palette.fill}
-          style={{ flex: 1, height: 44 }}
+          // As a row, it stretches the control inside it to a thumb's height.
+          style={{ flex: 1, height: 44, flexDirection: 'row' }}
         />
       </View>
     </View>
