@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { usePaywall } from '@/navigation/paywall';
 import { useMissingProgress, usePoseName } from '@/hooks/poses/usePoses';
+import { useOneTap } from '@/hooks/useOneTap';
 import { useShown, useTier } from '@/hooks/useShown';
 import { canTrackProgress } from '@/rules/plans';
 import type { Pose } from '@/rules/schemas/pose';
@@ -29,6 +30,10 @@ export function FavoriteButton({
   const allowed = canTrackProgress(useTier());
   const toggle = (): void =>
     actions.progress.change(pose.id, { is_favorite: !favorite });
+  const press = useOneTap(
+    () => whenAllowed(allowed, { lock: 'progress' }, toggle),
+    allowed
+  );
   // An empty heart would say that the pose is no favorite.
   if (useMissingProgress()) return null;
 
@@ -38,7 +43,7 @@ export function FavoriteButton({
       aria-checked={favorite}
       aria-label={t('pose.favorite', { name })}
       accessibilityHint={allowed ? undefined : t('paywall.needsPremium')}
-      onPress={() => whenAllowed(allowed, { lock: 'progress' }, toggle)}
+      onPress={press}
       className={clsx(
         'h-11 w-11 items-center justify-center active:opacity-60',
         framed && 'rounded border border-line bg-panel'

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { usePaywall } from '@/navigation/paywall';
 import { useStatus } from '@/hooks/poses/usePoses';
+import { useOneTap } from '@/hooks/useOneTap';
 import { useTier } from '@/hooks/useShown';
 import { useTextScale } from '@/hooks/useTextScale';
 import { vibrateFor } from '@/motion/haptics';
@@ -54,12 +55,10 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
             key={String(status)}
             className={twoByTwo ? 'min-w-[49%] grow' : 'min-w-[68px] grow'}
           >
-            <Chip
-              stacked
-              role="radio"
+            <StatusChip
+              status={status}
               label={labelOf(status)}
-              icon={STATUS_ICONS[status ?? 'none']}
-              tone={status ?? 'ink'}
+              locked={!allowed}
               checked={status === current}
               onPress={() =>
                 whenAllowed(allowed, { lock: 'progress' }, () => choose(status))
@@ -73,5 +72,33 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
         {t(`statusMeaning.${current ?? 'none'}`)}
       </Text>
     </Section>
+  );
+}
+
+interface StatusChipProps {
+  status: Status | null;
+  label: string;
+  /** It then opens the Paywall, on which a second tap must not land. */
+  locked: boolean;
+  checked: boolean;
+  onPress: () => void;
+}
+
+function StatusChip({
+  status,
+  locked,
+  onPress,
+  ...chip
+}: StatusChipProps): ReactElement {
+  const press = useOneTap(onPress, !locked);
+  return (
+    <Chip
+      {...chip}
+      stacked
+      role="radio"
+      icon={STATUS_ICONS[status ?? 'none']}
+      tone={status ?? 'ink'}
+      onPress={press}
+    />
   );
 }
