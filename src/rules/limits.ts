@@ -15,6 +15,12 @@ export const LIMITS = {
   flowItems: 200,
   freeFlows: 1,
   recipientsPerFlow: 50,
+  shareMessage: 200,
+  className: 60,
+  classAddresses: 50,
+  classes: 100,
+  reply: 500,
+  repliesPerShare: 50,
   coverBytes: 5 * 1024 * 1024,
   signInCodeMinutes: 15,
 } as const;

@@ -23,6 +23,12 @@ const STATED = {
   'refusals.note_too_long': [LIMITS.note],
   'refusals.too_many_items': [LIMITS.flowItems],
   'refusals.too_many_recipients': [LIMITS.recipientsPerFlow],
+  'refusals.message_too_long': [LIMITS.shareMessage],
+  'refusals.reply_too_long': [LIMITS.reply],
+  'refusals.class_name_too_long': [LIMITS.className],
+  'refusals.class_too_large': [LIMITS.classAddresses],
+  'refusals.too_many_classes': [LIMITS.classes],
+  'refusals.too_many_replies': [LIMITS.repliesPerShare],
   'refusals.image_too_large': [
     LIMITS.coverBytes / 2 ** 20,
     SERVER_LIMITS.coverPixels / 1e6,

@@ -15,6 +15,8 @@ export const settingsSchema = z.object({
   language: z.enum(['system', ...LANGUAGES]),
   theme: z.enum(THEMES),
   push_enabled: z.boolean(),
+  /** Mail about shares. It is sent only while `push_enabled` is on too. */
+  mail_enabled: z.boolean().optional(),
 });
 
 export const profileChangeSchema = settingsSchema

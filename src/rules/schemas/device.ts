@@ -16,6 +16,13 @@ export const sharePushSchema = z.object({
   flow_title: z.string(),
 });
 
+export const replyPushSchema = sharePushSchema.extend({
+  reply_id: id,
+  flow_id: id,
+  /** Empty means "Got it". */
+  text: z.string(),
+});
+
 export const appVersionSchema = z.object({
   latest: z.string(),
   min_supported: z.string(),
@@ -25,4 +32,5 @@ export const appVersionSchema = z.object({
 export type PhonePlatform = z.output<typeof platformSchema>;
 export type DeviceToken = z.output<typeof deviceTokenSchema>;
 export type SharePush = z.output<typeof sharePushSchema>;
+export type ReplyPush = z.output<typeof replyPushSchema>;
 export type AppVersion = z.output<typeof appVersionSchema>;

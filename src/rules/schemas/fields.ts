@@ -48,6 +48,17 @@ export function line(
   return z.string().overwrite(toSingleLine).pipe(paragraphs(limit, tooLong));
 }
 
+/** A few lines to another person, trimmed. One with nothing to see is empty. */
+export function remark(
+  limit: number,
+  tooLong: RefusalCode
+): z.ZodType<string, string> {
+  return z
+    .string()
+    .overwrite((text) => (toSingleLine(text) === '' ? '' : text.trim()))
+    .pipe(paragraphs(limit, tooLong));
+}
+
 /** For text that can be taken away: an empty one is stored as null. */
 export function textOrNull(
   text: z.ZodType<string, string>

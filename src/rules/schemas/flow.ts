@@ -44,7 +44,11 @@ export const sharedFlowSchema = flowContentSchema.extend({
 });
 
 /** A flow as its owner sees it. */
-export const flowSchema = sharedFlowSchema.extend({ share_count: z.int() });
+export const flowSchema = sharedFlowSchema.extend({
+  share_count: z.int(),
+  /** Set while the flow's link is on, so that a print made offline has its QR code. */
+  link_token: z.string().nullish(),
+});
 
 /** Whatever was pasted becomes a clean link. Nothing at all removes the link. */
 const musicUrl = z

@@ -1,14 +1,50 @@
 import * as z from 'zod';
-import { email, id, refuse, time } from './fields';
+import { LIMITS } from '../limits';
+import { isRefusalCode, type RefusalCode } from '../refusals';
+import {
+  email,
+  id,
+  refuse,
+  remark,
+  storableText,
+  textOrNull,
+  time,
+} from './fields';
 import { newFlowSchema, sharedFlowSchema } from './flow';
+import { replySchema } from './reply';
 
 const SEEN_AT_ONCE = 10_000;
 
-export const newShareSchema = z.object({ recipient_email: email });
+// Room for the spaces and invisible characters around a pasted address.
+const LONGEST_TYPED_ADDRESS = 4 * LIMITS.email;
 
-export const seenSharesSchema = z.object({
-  ids: z.array(id).max(SEEN_AT_ONCE, refuse('too_large')),
+export const shareMessageSchema = remark(
+  LIMITS.shareMessage,
+  'message_too_long'
+);
+
+const message = textOrNull(shareMessageSchema).optional();
+
+export const newShareSchema = z.object({ recipient_email: email, message });
+
+/** A bad address gets its own verdict, and costs the others nothing. */
+export const shareBatchSchema = z.object({
+  recipient_emails: z
+    .array(storableText.max(LONGEST_TYPED_ADDRESS))
+    .max(LIMITS.recipientsPerFlow, refuse('too_many_recipients')),
+  message,
 });
+
+const seenIds = z.array(id).max(SEEN_AT_ONCE, refuse('too_large'));
+
+/** `ids` are of shares. */
+export const seenSharesSchema = z.object({
+  ids: seenIds,
+  reply_ids: seenIds.optional(),
+});
+
+/** The revision that the phone showed, which may no longer be the newest. */
+export const openedShareSchema = z.object({ revision: z.int32().min(0) });
 
 /** The new flow's id, and its content as the phone showed it. */
 export const shareCopySchema = newFlowSchema.partial().required({ id: true });
@@ -18,6 +54,16 @@ export const sentShareSchema = z.object({
   id,
   recipient_email: z.string(),
   created_at: time,
+});
+
+const verdictSchema = z.union([
+  z.object({ share: sentShareSchema }),
+  z.object({ code: z.custom<RefusalCode>(isRefusalCode) }),
+]);
+
+export const shareVerdictsSchema = z.object({
+  /** One for each address, in the order sent. */
+  verdicts: z.array(verdictSchema),
 });
 
 export const flowSharesSchema = z.object({
@@ -31,12 +77,21 @@ export const receivedShareSchema = z.object({
   sender_name: z.string(),
   created_at: time,
   seen_at: time.nullable(),
+  message: z.string().nullable(),
+  /** Rises with each edit that changes the flow. */
+  revision: z.int(),
+  /** The flow is "Updated" while this is behind. */
+  opened_revision: z.int(),
+  /** How many replies this recipient has sent. */
+  reply_count: z.int(),
   flow: sharedFlowSchema,
 });
 
 export const inboxSchema = z.object({
   /** Newest first. */
   shares: z.array(receivedShareSchema),
+  /** The latest replies to the user's own flows, newest first. */
+  replies: z.array(replySchema).optional(),
   /** How many older shares did not fit. Absent when all did. */
   left_out: z.int().positive().optional(),
 });
@@ -49,6 +104,8 @@ export const blockSchema = z.object({
 
 export type ShareCopy = z.output<typeof shareCopySchema>;
 export type SentShare = z.output<typeof sentShareSchema>;
+export type Verdict = z.output<typeof verdictSchema>;
+export type ShareVerdicts = z.output<typeof shareVerdictsSchema>;
 export type FlowShares = z.output<typeof flowSharesSchema>;
 export type ReceivedShare = z.output<typeof receivedShareSchema>;
 export type Inbox = z.output<typeof inboxSchema>;

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { email, id, line, refuse, stamp, time } from './fields';
+
+/** A named list of addresses, which only its owner sees. */
+export const classSchema = z.object({
+  id,
+  name: z.string(),
+  emails: z.array(z.string()),
+  created_at: time,
+  /** The newer of the two fields' stamps. */
+  updated_at: time,
+});
+
+export const classNameSchema = line(
+  LIMITS.className,
+  'class_name_too_long'
+).refine((name) => name !== '', refuse('name_required'));
+
+/** An address that is listed twice counts once. */
+const classEmails = z
+  .array(email)
+  .overwrite((emails) => [...new Set(emails)])
+  .max(LIMITS.classAddresses, refuse('class_too_large'));
+
+/** A new class needs a name. After that, a field that is left out stays as it is. */
+export const classChangeSchema = z.object({
+  name: classNameSchema.optional(),
+  emails: classEmails.optional(),
+  updated_at: stamp,
+});
+
+export type Class = z.output<typeof classSchema>;
+export type ClassChange = z.output<typeof classChangeSchema>;
