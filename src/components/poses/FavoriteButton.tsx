@@ -18,6 +18,7 @@ export function FavoriteButton({
   framed,
 }: {
   pose: Pose;
+  /** Without a frame it keeps to its corner, clear of a card's picture. */
   framed?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -45,18 +46,25 @@ export function FavoriteButton({
       accessibilityHint={allowed ? undefined : t('paywall.needsPremium')}
       onPress={press}
       className={clsx(
-        'h-11 w-11 items-center justify-center active:opacity-60',
-        framed && 'rounded border border-line bg-panel'
+        'h-11 w-11 active:opacity-60',
+        framed
+          ? 'items-center justify-center rounded border border-line bg-panel'
+          : 'items-end p-1.5'
       )}
     >
       <Icon
         of={Heart}
-        size={22}
+        size={framed ? 22 : 18}
         tone={favorite ? 'advanced' : 'ink'}
         filled={favorite}
       />
       {!allowed && (
-        <View className="absolute bottom-1.5 right-1.5 rounded-sm bg-panel p-0.5">
+        <View
+          className={clsx(
+            'absolute rounded-sm bg-panel p-0.5',
+            framed ? 'bottom-1.5 right-1.5' : 'right-0.5 top-4'
+          )}
+        >
           <Icon of={Lock} size={11} tone="accent" />
         </View>
       )}
