@@ -19,7 +19,7 @@ const HEAD_BELOW_HIPS = 0.2;
 const SEATED_HEAD_HEIGHT = 0.3;
 const UPRIGHT_HEAD_HEIGHT = 0.4;
 const STANDING_HIP_HEIGHT = 0.55;
-const SPLIT_ANGLE = 110 * DEG;
+const SPLIT_ANGLE = 100 * DEG;
 const STRAIGHT_KNEE = 20 * DEG;
 const BACKBEND_ARCH = 45 * DEG;
 /** The top bar runs from 10 to 2. */
@@ -87,13 +87,15 @@ const isHigh = (contact: Contact) =>
   (contact.kind === 'bar' &&
     Math.abs(hoursBetween(12, contact.hour)) <= TOP_BAR_HOURS);
 
-/** What carries her is the top bar or a strap, and no foot is in the ring. */
+/** She is up at the top bar or a strap, which carries her. */
 const isOnTop: Rule = (position) => {
   const holds = holdsOf(position);
   const supports = holds.filter(({ hand }) => !hand);
   if (supports.length > 0) return supports.every(isHigh);
   const feet = contactsAt(position.goals.contacts, 'sole', 'ballOfFoot');
-  return holds.length > 0 && [...holds, ...feet].every(isHigh);
+  const isLifted =
+    isInverted(position) || hipHeight(position) > position.rig.hoop.position.y;
+  return isLifted && [...holds, ...feet].every(isHigh);
 };
 
 function placeOf(position: Position): PoseTag {
