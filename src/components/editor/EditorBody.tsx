@@ -10,8 +10,8 @@ import { Announcement } from '../Announcement';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { FilePenLine } from '../icons';
+import { MusicField } from '../music/MusicField';
 import { FlowFields } from './FlowFields';
-import { MusicField } from './MusicField';
 import { StepList } from './StepList';
 
 interface EditorBodyProps {

@@ -14,6 +14,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Choices } from '../Choices';
 import { Field } from '../Field';
 import { StepThumb } from '../flows/StepThumb';
+import { PlayFromHere } from '../music/PlayFromHere';
 import { Section } from '../Section';
 import { GROWING_FIELD } from './growingField';
 import { HoldField } from './HoldField';
@@ -33,18 +34,34 @@ export function StepSheet({
   actions,
 }: StepSheetProps): ReactNode {
   const items = useStore(draft.content, (flow) => flow.items);
+  const musicUrl = useStore(draft.content, (flow) => flow.music_url);
   const item = items.find(({ id }) => id === itemId);
-  return item && <OpenSheet items={items} item={item} actions={actions} />;
+  return (
+    item && (
+      <OpenSheet
+        items={items}
+        item={item}
+        musicUrl={musicUrl}
+        actions={actions}
+      />
+    )
+  );
 }
 
 interface OpenSheetProps {
   items: FlowItem[];
   item: FlowItem;
+  musicUrl: string | null;
   actions: StepActions;
 }
 
 /** It has no Save: each change is in the draft at once. */
-function OpenSheet({ items, item, actions }: OpenSheetProps): ReactElement {
+function OpenSheet({
+  items,
+  item,
+  musicUrl,
+  actions,
+}: OpenSheetProps): ReactElement {
   const { t } = useTranslation();
   const name = useStepName(item);
   const index = items.indexOf(item);
@@ -104,6 +121,7 @@ function OpenSheet({ items, item, actions }: OpenSheetProps): ReactElement {
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
       />
+      <PlayFromHere musicUrl={musicUrl} item={item} start={start} />
       {!isBlankStep(item) && (
         <StepMenu
           item={item}

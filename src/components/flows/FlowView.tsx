@@ -10,10 +10,10 @@ import { Card } from '../Card';
 import { Header } from '../Header';
 import { List } from '../List';
 import { Loaded } from '../Loaded';
+import { MusicButton } from '../music/MusicButton';
 import { Text } from '../Text';
 import { describeCount, joinFacts } from './describeSteps';
 import { FlowCover } from './FlowCover';
-import { MusicButton } from './MusicButton';
 import { StepRow } from './StepRow';
 import { Timeline } from './Timeline';
 
@@ -65,7 +65,7 @@ export function FlowView({
         </View>
       </Card>
       {description !== '' && <Text selectable>{description}</Text>}
-      <MusicButton url={flow.music_url} />
+      <MusicButton music={flow} />
       <Timeline
         heading={joinFacts(
           titleFitsHeader && type,
@@ -86,7 +86,12 @@ export function FlowView({
           data={flow.items}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
-            <StepRow item={item} index={index} start={starts[index]} />
+            <StepRow
+              item={item}
+              index={index}
+              start={starts[index]}
+              musicUrl={flow.music_url}
+            />
           )}
           refreshControl={refreshControl}
           ListHeaderComponent={top}

@@ -5,14 +5,16 @@ import { useOpenPose, usePose, useStatus } from '@/hooks/poses/usePoses';
 import type { Status } from '@/rules/schemas/progress';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { PlayFromHere } from '../music/PlayFromHere';
 import { StatusTag } from '../poses/PoseTags';
 import { STATUS_ICONS } from '../poses/statusIcons';
 import { StepLine, type StepLineProps } from './StepLine';
 
 /** A step in a flow's view, with the viewer's own status. It opens its pose. */
-export const StepRow = memo(function StepRow(
-  step: StepLineProps
-): ReactElement {
+export const StepRow = memo(function StepRow({
+  musicUrl,
+  ...step
+}: StepLineProps & { musicUrl: string | null }): ReactElement {
   const pose = usePose(step.item.pose_id);
   const status = useStatus(pose?.id ?? '');
   const openPose = useOpenPose();
@@ -20,12 +22,20 @@ export const StepRow = memo(function StepRow(
   const Badge = step.start === undefined ? StatusTag : StatusMark;
 
   return (
-    <Card
-      onPress={pose && (() => openPose(pose))}
-      className="mb-2 flex-row pr-3"
-    >
-      <StepLine {...step}>{status && <Badge status={status} />}</StepLine>
-    </Card>
+    <View className="mb-2 flex-row items-center">
+      <Card
+        onPress={pose && (() => openPose(pose))}
+        className="flex-1 flex-row pr-3"
+      >
+        <StepLine {...step}>{status && <Badge status={status} />}</StepLine>
+      </Card>
+      <PlayFromHere
+        iconOnly
+        musicUrl={musicUrl}
+        item={step.item}
+        start={step.start}
+      />
+    </View>
   );
 });
 

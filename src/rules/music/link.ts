@@ -11,6 +11,10 @@ export interface MusicLink {
   content:
     'track' | 'album' | 'playlist' | 'artist' | 'podcast' | 'video' | 'link';
   startSeconds: number | null;
+  /** The service's phone app can be told where to start it. */
+  takesStart: boolean;
+  /** Why it is unlikely to play. Only the host decides whether it is accepted. */
+  fault: 'noSong' | 'cutOff' | 'extraText' | null;
 }
 
 /** A link taken apart, with its percent escapes decoded. */
@@ -22,29 +26,10 @@ export interface LinkParts {
   fragment: string;
 }
 
-/** "Song:" or "[Song](" right before a link, but not a scheme such as "blob:". */
-const LABEL = /^(?![a-z][a-z\d+.-]*:)[^/?=@]*?(?=([Hh]ttps?|HTTPS?):\/\/)/;
-const SECOND_LINK = /(?!^)https?:\/\/.*/i;
-/** Leaves out the quotes, brackets, full stops and emoji around a word. */
-const BARE_WORD = /[\p{L}\p{N}].*[\p{L}\p{N}_-]/u;
-const SCHEME = /^spotify:|:\/\//i;
 /** User info, a port or a non-ASCII host does not fit this. */
 const WEB_LINK = /^(?:https?:\/\/)?([a-z\d.-]+)(?=[/?#]|$)([^?&#]*)(.*)$/i;
 const UNSAFE_CHARACTER = /[\\\p{Cc}\ud800-\udfff]/u;
 const UNSAFE_SEGMENT = /^\.+$|[/\\\p{Cc}]/u;
-
-/**
- * The words of a paste that may be its link. Where one has a scheme, a bare
- * "youtube.com" beside it is only part of the sentence.
- */
-export function findLinks(text: string): string[] {
-  const words = text
-    .split(/\s+/)
-    .map((word) => word.replace(LABEL, '').replace(SECOND_LINK, ''))
-    .flatMap((word) => BARE_WORD.exec(word)?.[0] ?? []);
-  const withScheme = words.filter((word) => SCHEME.test(word));
-  return withScheme.length > 0 ? withScheme : words;
-}
 
 /** Null for anything that a browser might read differently than we do. */
 export function splitLink(link: string): LinkParts | null {
@@ -78,6 +63,12 @@ export function buildLink(
 /** The id that a parameter's value starts with. */
 export function readId(value: string | undefined): string | undefined {
   return value?.match(/^[\w-]+/)?.[0];
+}
+
+/** What is wrong with an id of a kind that always has this length. */
+export function faultOfId(id: string, length: number): MusicLink['fault'] {
+  if ((readId(id) ?? '').length < length) return 'cutOff';
+  return id.length > length ? 'extraText' : null;
 }
 
 function readParameters(text: string): Map<string, string> {

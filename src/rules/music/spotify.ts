@@ -1,16 +1,20 @@
+import { formatTime } from '../flows/times';
 import {
   buildLink,
+  faultOfId,
   readId,
   splitLink,
   type LinkParts,
   type MusicLink,
 } from './link';
-import { formatStartTime, readStartTime } from './startTime';
+import { readStartTime } from './startTime';
 
 const PLAYER = 'open.spotify.com';
 const PLAYER_HOSTS = new Set([PLAYER, 'play.spotify.com', 'embed.spotify.com']);
 const SITE_HOSTS = new Set(['spotify.com', 'www.spotify.com']);
 const SHORT_HOSTS = new Set(['spotify.link', 'spotify.app.link', 'spoti.fi']);
+
+const ID_LENGTH = 22;
 
 const CONTENT_OF_PAGE = new Map<string, MusicLink['content']>([
   ['track', 'track'],
@@ -41,11 +45,17 @@ export function readSpotifyLink(parts: LinkParts): MusicLink | null {
     return readPlayerLink(embedded?.host === PLAYER ? embedded : parts);
   }
 
-  // Anything but one code on a short host is the shortener's own redirect page.
-  const isShortLink = SHORT_HOSTS.has(host) && path.length === 1;
+  // More than one code on a short host is the shortener's own redirect page.
+  const isShortLink = SHORT_HOSTS.has(host) && path.length <= 1;
   if (!isShortLink && !SITE_HOSTS.has(host)) return null;
-  const url = buildLink(host, path);
-  return { url, kind: 'spotify', content: 'link', startSeconds: null };
+  return {
+    url: buildLink(host, path),
+    kind: 'spotify',
+    content: 'link',
+    startSeconds: null,
+    takesStart: false,
+    fault: isShortLink && path.length === 1 ? null : 'noSong',
+  };
 }
 
 function readPlayerLink(parts: LinkParts): MusicLink {
@@ -53,6 +63,7 @@ function readPlayerLink(parts: LinkParts): MusicLink {
   const path = mainPath(parts.path);
   const [page = '', id] = path;
   const content = (id && CONTENT_OF_PAGE.get(page)) || 'link';
+  const fault = faultOf(path);
 
   // A podcast's start is written "?t=90", and a track's "#1:30".
   const t = readStartTime(parameters.get('t'));
@@ -65,11 +76,20 @@ function readPlayerLink(parts: LinkParts): MusicLink {
   });
 
   return {
-    url: clock ? `${url}#${formatStartTime(clock)}` : url,
+    url: clock ? `${url}#${formatTime(clock)}` : url,
     kind: 'spotify',
     content,
     startSeconds: t ?? clock,
+    // A track's start is kept, but Spotify itself offers one for episodes alone.
+    takesStart: page === 'episode' && !fault,
+    fault,
   };
+}
+
+function faultOf([page = '', id]: readonly string[]): MusicLink['fault'] {
+  if (id && CONTENT_OF_PAGE.has(page)) return faultOfId(id, ID_LENGTH);
+  const isShortLink = id && page === 's';
+  return isShortLink ? null : 'noSong';
 }
 
 function mainPath(path: readonly string[]): string[] {

@@ -1,7 +1,7 @@
 const WITH_UNITS =
   /^(?:(\d{1,2})h)?(?:(\d{1,4})m)?(?:(\d{1,6})(?:\.\d+)?s?)?$/i;
 const ON_A_CLOCK = /^(?:(\d{1,2}):)?(\d{1,3}):(\d\d)$/;
-const LATEST_START = 100 * 3600 - 1;
+export const LATEST_START = 100 * 3600 - 1;
 
 /** The seconds in "90", "90s", "1m30s" or "1:30". Null for the very beginning. */
 export function readStartTime(text = ''): number | null {
@@ -9,18 +9,4 @@ export function readStartTime(text = ''): number | null {
     WITH_UNITS.exec(text) ?? ON_A_CLOCK.exec(text) ?? [];
   const total = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
   return total > 0 && total <= LATEST_START ? total : null;
-}
-
-/** As a player shows it: "0:42" or "1:02:03". */
-export function formatStartTime(seconds: number): string {
-  const hours = Math.floor(seconds / 3600);
-  const minutes = Math.floor(seconds / 60) % 60;
-  const rest = twoDigits(Math.floor(seconds) % 60);
-  return hours > 0
-    ? `${hours}:${twoDigits(minutes)}:${rest}`
-    : `${minutes}:${rest}`;
-}
-
-function twoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }

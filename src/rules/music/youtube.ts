@@ -1,9 +1,17 @@
-import { buildLink, readId, type LinkParts, type MusicLink } from './link';
+import {
+  buildLink,
+  faultOfId,
+  readId,
+  splitLink,
+  type LinkParts,
+  type MusicLink,
+} from './link';
 import { readStartTime } from './startTime';
 
 const MAIN = 'www.youtube.com';
 const MUSIC = 'music.youtube.com';
 const SHORT = 'youtu.be';
+const CONSENT = 'consent.youtube.com';
 
 /** Each accepted host, and the one that is stored for it. */
 const STORED_HOST = new Map([
@@ -17,8 +25,14 @@ const STORED_HOST = new Map([
   ['www.youtu.be', SHORT],
 ]);
 
-const EMBED_PAGES = new Set(['embed', 'v', 'e']);
-const VIDEO_PAGES = new Set(['shorts', 'live', 'clip', 'watch']);
+const EMBED_PAGES = new Set(['embed', 'v', 'vi', 'e']);
+const VIDEO_PAGES = new Set(['shorts', 'live', 'watch']);
+/** Pages that play what the next segment names, by an id of any length. */
+const OTHER_MUSIC_PAGES = new Set(['clip', 'browse', 'podcast']);
+
+const VIDEO_ID_LENGTH = 11;
+/** Lengths vary. The few short ones are a user's own lists, such as Watch later. */
+const WHOLE_LIST_ID = /^(.{12,}|WL|LL|LM|RDMM)$/;
 
 /** Pages that are empty without a parameter of their own. */
 const OWN_PARAMETER = new Map([
@@ -34,6 +48,9 @@ interface Target {
 }
 
 export function readYouTubeLink(parts: LinkParts): MusicLink | null {
+  const wrapped = unwrap(parts);
+  if (wrapped) return readYouTubeLink(wrapped);
+
   const host = STORED_HOST.get(parts.host);
   if (!host) return null;
 
@@ -54,15 +71,45 @@ export function readYouTubeLink(parts: LinkParts): MusicLink | null {
     t: startSeconds,
   });
 
+  const video = videoIdOf(host, target);
+  const fault = video
+    ? faultOfId(video, VIDEO_ID_LENGTH)
+    : faultWithoutVideo(parts, list);
+  const isClip = target.path[0] === 'clip' && !fault;
   const otherContent = list ? 'playlist' : 'link';
-  const content = isVideo(host, target) ? 'video' : otherContent;
-  return { url, kind: 'youtube', content, startSeconds };
+  return {
+    url,
+    kind: 'youtube',
+    content: video || isClip ? 'video' : otherContent,
+    startSeconds,
+    takesStart: video !== undefined && !fault,
+    fault,
+  };
+}
+
+/** The address inside one of YouTube's own wrappers. Null for any other link. */
+function unwrap({ host, path, parameters }: LinkParts): LinkParts | null {
+  const isAttribution = STORED_HOST.has(host) && path[0] === 'attribution_link';
+  if (!isAttribution && host !== CONSENT) return null;
+
+  const name = isAttribution ? 'u' : 'continue';
+  const address = parameters.get(name) ?? '';
+  const inner = splitLink(/^\/(?!\/)/.test(address) ? MAIN + address : address);
+  // An address that was not escaped has left its parameters among the wrapper's.
+  const spilled = [...parameters].filter(([other]) => other !== name);
+  return (
+    inner && {
+      ...inner,
+      parameters: new Map([...spilled, ...inner.parameters]),
+    }
+  );
 }
 
 /** An embedded player's link becomes the ordinary one, which opens the app. */
 function readTarget({ path, parameters }: LinkParts): Target {
   const [page = '', id] = path;
-  const v = readId(parameters.get('v'));
+  const v = readId(parameters.get('v') ?? parameters.get('vi'));
+  if (v && page === '') return { path: ['watch'], v };
   if (!EMBED_PAGES.has(page)) return { path, v };
 
   if (id === 'live_stream') {
@@ -73,7 +120,20 @@ function readTarget({ path, parameters }: LinkParts): Target {
   return video ? { path: ['watch'], v: video } : { path: ['playlist'] };
 }
 
-function isVideo(host: string, { path, v }: Target): boolean {
-  const [page = '', id] = path;
-  return Boolean(v ?? (host === SHORT ? page : VIDEO_PAGES.has(page) && id));
+function videoIdOf(host: string, { path, v }: Target): string | undefined {
+  const [page, id] = path;
+  if (host === SHORT && page !== 'watch') return page;
+  return v ?? (VIDEO_PAGES.has(page ?? '') ? id : undefined);
+}
+
+function faultWithoutVideo(
+  { path: [page = '', id], parameters }: LinkParts,
+  list: string | undefined
+): MusicLink['fault'] {
+  if (list) return WHOLE_LIST_ID.test(list) ? null : 'cutOff';
+  const selectsMusic =
+    page === 'watch_videos'
+      ? parameters.get('video_ids')
+      : OTHER_MUSIC_PAGES.has(page) && id;
+  return selectsMusic ? null : 'noSong';
 }

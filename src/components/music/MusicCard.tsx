@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMusicFields } from '@/hooks/music/useMusicFields';
+import { useLinks } from '@/hooks/useLinks';
+import { useIsCramped } from '@/hooks/useTextScale';
+import type { MusicLink } from '@/rules/music';
+import type { Music } from '@/rules/music/song';
+import { Announcement } from '../Announcement';
+import { Card } from '../Card';
+import { Emblem } from '../Emblem';
+import { IconButton } from '../IconButton';
+import { Music as Notes, Pencil, Play } from '../icons';
+import { Text } from '../Text';
+import { LinkVerdict } from './LinkVerdict';
+import { MusicSheet } from './MusicSheet';
+
+interface MusicCardProps {
+  music: Music;
+  link: MusicLink;
+  onChange: (change: Partial<Music>) => void;
+  onReplace: () => void;
+  onRemove: () => void;
+}
+
+/** An accepted link. It holds its sheet's fields, so closing the sheet loses nothing. */
+export function MusicCard({
+  music,
+  link,
+  onChange,
+  onReplace,
+  onRemove,
+}: MusicCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { openLink } = useLinks();
+  const cramped = useIsCramped();
+  const [isOpen, setIsOpen] = useState(false);
+  const fields = useMusicFields(music, link, onChange);
+  const error = fields.name.error ?? fields.length.error ?? fields.start.error;
+  const test = (): void => openLink(link.url);
+
+  function close(): void {
+    fields.endTyping();
+    setIsOpen(false);
+  }
+
+  return (
+    <Card className="gap-2 p-2">
+      <View className="flex-row items-center gap-2">
+        {!cramped && <Emblem of={Notes} />}
+        <View className="flex-1 pl-1">
+          <Text variant="strong" numberOfLines={2}>
+            {music.music_title?.trim() || t('music.title')}
+          </Text>
+          <LinkVerdict link={link} />
+        </View>
+        <IconButton icon={Play} label={t('music.test')} onPress={test} />
+        <IconButton
+          icon={Pencil}
+          label={t('music.edit')}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
+      {!isOpen && error !== undefined && (
+        <Announcement role="alert" variant="small" tone="danger">
+          {error}
+        </Announcement>
+      )}
+      {isOpen && (
+        <MusicSheet
+          link={link}
+          fields={fields}
+          onTest={test}
+          onReplace={onReplace}
+          onRemove={onRemove}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}
