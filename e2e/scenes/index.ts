@@ -1,8 +1,10 @@
 import { scenes as catalog } from './catalog';
 import { scenes as flows } from './flows';
 import { scenes as home } from './home';
+import { scenes as music } from './music';
 import { scenes as paywall } from './paywall';
 import { scenes as poses } from './poses';
+import { scenes as practice } from './practice';
 import { scenes as settings } from './settings';
 import { scenes as sharing } from './sharing';
 import { scenes as welcome } from './welcome';
@@ -14,6 +16,8 @@ export const SCENES = {
   ...catalog,
   ...poses,
   ...flows,
+  ...music,
+  ...practice,
   ...sharing,
   ...paywall,
   ...settings,

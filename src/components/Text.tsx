@@ -7,6 +7,10 @@ import {
 import { MAX_TEXT_SCALE, type Tone } from '@/theme';
 
 const VARIANTS = {
+  // These three are for Practice, which is read from two metres away.
+  farNumber: 'font-display text-[72px] leading-[80px]',
+  farTitle: 'font-display text-[34px] leading-[40px]',
+  farBody: 'font-strong text-[22px] leading-[28px]',
   wordmark: 'font-display text-[44px] leading-[52px] tracking-[3px]',
   title: 'font-display text-[28px] leading-[34px]',
   heading: 'font-display text-[18px] leading-[24px]',

@@ -54,6 +54,10 @@ function AccountStack(): ReactNode {
           name="pose/[id]/photos"
           options={{ presentation: 'fullScreenModal', animation: 'fade' }}
         />
+        <Stack.Screen
+          name="flow/[id]/practice"
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="pose/[id]/add" options={SHEET} />
         <Stack.Screen name="flow/[id]/share" options={SHEET} />
       </Stack>

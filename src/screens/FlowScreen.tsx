@@ -16,6 +16,7 @@ import {
   Trash,
 } from '@/components/icons';
 import { MoreMenu } from '@/components/MoreMenu';
+import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/session/toast';
@@ -95,11 +96,13 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
       footer={
         <>
           <Button
+            variant="secondary"
             icon={opensSharing ? Send : Lock}
             label={t('share.action')}
             onPress={share}
-            className="min-w-[140px] grow"
+            className="max-w-full grow"
           />
+          <PracticeButton flowId={flow.id} />
         </>
       }
     >

@@ -11,6 +11,7 @@ import { MoreMenu } from '@/components/MoreMenu';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
+import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { useNow } from '@/hooks/useNow';
@@ -70,12 +71,16 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
   return (
     <Screen
       footer={
-        <Button
-          icon={Copy}
-          label={t('shared.saveCopy')}
-          onPress={() => withRoomForFlow(saveCopy)}
-          className="flex-1"
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon={Copy}
+            label={t('shared.saveCopy')}
+            onPress={() => withRoomForFlow(saveCopy)}
+            className="max-w-full grow"
+          />
+          <PracticeButton flowId={share.flow.id} />
+        </>
       }
     >
       <FlowView

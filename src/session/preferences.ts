@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { speak } from '@/i18n';
 import { languageFor } from '@/i18n/phoneLanguage';
+import { FIRST_CHOICES, type PracticeChoices } from '@/rules/practice/choices';
 import {
   readAppearance,
   SYSTEM_APPEARANCE,
@@ -8,6 +9,10 @@ import {
   type Appearance,
 } from '@/storage/appearance';
 import { readDismissed, writeDismissed } from '@/storage/dismissed';
+import {
+  readPracticeChoices,
+  writePracticeChoices,
+} from '@/storage/practiceChoices';
 import type { Shelf } from '@/storage/shelf';
 import type { Account } from '@/sync/account';
 import type { AccountData } from '@/sync/topics';
@@ -16,6 +21,7 @@ import { showStorageFault } from './toast';
 interface PreferencesState extends Appearance {
   /** Names of the cards and banners that were closed for good. */
   dismissed: string[];
+  practice: PracticeChoices;
 }
 
 /** What this phone remembers of its look. It is read before the first screen, so nothing flashes. */
@@ -24,6 +30,7 @@ export interface Preferences {
   /** Takes the language and theme from this account alone, now and as they change. */
   follow: (account: Account) => void;
   dismiss: (name: string) => void;
+  choosePractice: (change: Partial<PracticeChoices>) => void;
   /** Leaves nothing of the last user's for the next. */
   reset: () => void;
 }
@@ -32,9 +39,12 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
   const appearance =
     (await readAppearance(shelf).catch(showStorageFault)) ?? SYSTEM_APPEARANCE;
   const dismissed = (await readDismissed(shelf).catch(showStorageFault)) ?? [];
+  const practice =
+    (await readPracticeChoices(shelf).catch(showStorageFault)) ?? FIRST_CHOICES;
   const state = createStore<PreferencesState>(() => ({
     ...appearance,
     dismissed,
+    practice,
   }));
   speak(languageFor(appearance.language));
 
@@ -57,6 +67,12 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
     writeDismissed(shelf, names).catch(showStorageFault);
   }
 
+  function choosePractice(change: Partial<PracticeChoices>): void {
+    const choices = { ...state.getState().practice, ...change };
+    state.setState({ practice: choices });
+    writePracticeChoices(shelf, choices).catch(showStorageFault);
+  }
+
   let unfollow: (() => void) | undefined;
 
   return {
@@ -66,6 +82,7 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
       unfollow = account.shown.subscribe(adopt);
     },
     dismiss: (name) => setDismissed([...state.getState().dismissed, name]),
+    choosePractice,
     reset() {
       unfollow?.();
       show(SYSTEM_APPEARANCE);

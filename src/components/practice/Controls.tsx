@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Player } from '@/hooks/practice/player';
+import { useIsCramped } from '@/hooks/useTextScale';
+import { undoTap } from '@/rules/practice/recording';
+import { back, next, pause, resume } from '@/rules/practice/timeline';
+import { Button } from '../Button';
+import { Pause, Play, SkipBack, SkipForward } from '../icons';
+
+interface ControlsProps {
+  player: Player;
+  isPaused: boolean;
+  isRecording: boolean;
+}
+
+export function Controls({
+  player,
+  isPaused,
+  isRecording,
+}: ControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const cramped = useIsCramped();
+
+  return (
+    <View className="flex-row gap-2 px-4 pb-3 pt-1">
+      <Button
+        repeats
+        iconOnly
+        variant="secondary"
+        icon={SkipBack}
+        label={t(isRecording ? 'timing.undo' : 'practice.previous')}
+        onPress={() => player.apply(isRecording ? undoTap : back)}
+        className="flex-1"
+      />
+      <Button
+        repeats
+        iconOnly={cramped}
+        icon={isPaused ? Play : Pause}
+        label={t(isPaused ? 'practice.resume' : 'pose.pause')}
+        onPress={() => player.apply(isPaused ? resume : pause)}
+        className="flex-[2]"
+      />
+      <Button
+        repeats
+        iconOnly
+        variant="secondary"
+        icon={SkipForward}
+        label={t('practice.nextStep')}
+        onPress={() => player.apply(next)}
+        className="flex-1"
+      />
+    </View>
+  );
+}

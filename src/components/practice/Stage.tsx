@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useStepName } from '@/hooks/flows/useStepName';
+import type { Player } from '@/hooks/practice/player';
+import { useOneTap } from '@/hooks/useOneTap';
+import { useIsCramped } from '@/hooks/useTextScale';
+import { isCountingIn, next, type Run } from '@/rules/practice/timeline';
+import type { FlowItem } from '@/rules/schemas/flowItem';
+import { Text } from '../Text';
+import { Countdown } from './Countdown';
+import { NextStep } from './NextStep';
+import { StepPicture } from './StepPicture';
+
+/** These sizes are large already, so they follow the system's only a little. */
+const FAR_TEXT = { maxFontSizeMultiplier: 1.3 };
+
+interface StageProps {
+  player: Player;
+  run: Run;
+  step: FlowItem;
+  isRecording: boolean;
+}
+
+/** The step under way. If it has no hold, a tap anywhere on it ends it. */
+export function Stage({
+  player,
+  run,
+  step,
+  isRecording,
+}: StageProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useStepName(step);
+  const cramped = useIsCramped();
+  const countsIn = useStore(player.moment, (moment) =>
+    isCountingIn(moment.run, moment.now)
+  );
+  const isPaused = run.pausedAt !== null;
+  const waitsForTap = !step.seconds && !countsIn && !isPaused;
+  const goOn = useOneTap(() => player.apply(next), true);
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+      {/* Screen readers read what is inside, and have the Next step button. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={waitsForTap ? goOn : undefined}
+        className="grow gap-2 px-4 pb-3 pt-1"
+      >
+        <StepPicture step={step} />
+        {(countsIn || isPaused) && (
+          <View className="absolute left-4 top-3 rounded bg-fill px-3 py-1">
+            <Text {...FAR_TEXT} variant="title" tone="night">
+              {t(isPaused ? 'practice.paused' : 'practice.getReady')}
+            </Text>
+          </View>
+        )}
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+          <View
+            style={{ flexBasis: roomFor(name) }}
+            className="max-w-full grow"
+          >
+            <Text
+              {...FAR_TEXT}
+              role="heading"
+              variant={cramped ? 'title' : 'farTitle'}
+            >
+              {name}
+            </Text>
+            {step.side && (
+              <Text {...FAR_TEXT} variant="farBody" tone="learning">
+                {t(`practice.side.${step.side}`)}
+              </Text>
+            )}
+          </View>
+          <Countdown
+            player={player}
+            tone={waitsForTap || isPaused ? 'muted' : 'accent'}
+          />
+        </View>
+        {step.cue ? (
+          <Text {...FAR_TEXT} variant="farBody">
+            {step.cue}
+          </Text>
+        ) : null}
+        {waitsForTap && (
+          <Text variant="strong" tone="accent">
+            {t(isRecording ? 'timing.tap' : 'practice.tapAnywhere')}
+          </Text>
+        )}
+        <NextStep run={run} />
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const LETTER_WIDTH = 20;
+
+/** The width of a name's longest word. Sooner than break that, the countdown takes a line of its own. */
+function roomFor(name: string): number {
+  const lengths = name.split(/[\s-]/).map((word) => word.length);
+  return Math.max(...lengths, 7) * LETTER_WIDTH;
+}

@@ -1,0 +1,63 @@
+import { describe, expect, test } from '@jest/globals';
+import type { TestUser } from '../../server/test/api';
+import { openAs, quit, synced } from './support/phone';
+import { openRoutine, stopTheClock } from './support/routine';
+import { see, tap } from './support/user';
+
+describe('Set the timing', () => {
+  const pass = stopTheClock();
+
+  async function record(...holds: number[]) {
+    const routine = await openRoutine('/practice');
+    await tap('Set the timing');
+    await tap('Start');
+    pass(10);
+    for (const seconds of holds) {
+      pass(seconds);
+      await tap('Next step');
+    }
+    return routine;
+  }
+
+  async function save(user: TestUser) {
+    await tap('Save');
+    await see('Timing saved');
+    await synced();
+    return (await world.flowsOf(user))[0].items;
+  }
+
+  test('changes nothing until it is confirmed', async () => {
+    const { user, flow } = await record(12, 8, 40);
+    await see('Save this timing?');
+    await tap('Discard');
+    await synced();
+    expect(await world.flowsOf(user)).toEqual([flow]);
+  });
+
+  test('changes only the holds of a flow that another phone edits meanwhile', async () => {
+    const { user, flow } = await record(12, 8, 40);
+    const [intro, , sit] = flow.items;
+    const items = [{ ...sit, cue: 'Breathe' }, intro, world.textStep('Bow')];
+    await user.put(`/flows/${flow.id}`, {
+      items,
+      updated_at: world.minutesFromNow(-1),
+    });
+
+    expect(await save(user)).toEqual([
+      { ...items[0], seconds: 40 },
+      { ...items[1], seconds: 12 },
+      items[2],
+    ]);
+  });
+
+  test('keeps a half-made recording when the app is closed', async () => {
+    const { user, flow } = await record(12);
+    await quit();
+
+    await openAs(user, `/flow/${flow.id}/practice`);
+    await tap('Open');
+    expect((await save(user)).map(({ seconds }) => seconds)).toEqual([
+      12, 10, 30,
+    ]);
+  });
+});
