@@ -8,7 +8,7 @@ import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { FlowGone } from '@/components/practice/FlowGone';
 import { RunView, type StartedRun } from '@/components/practice/RunView';
-import { Setup } from '@/components/practice/Setup';
+import { Setup, type Course } from '@/components/practice/Setup';
 import { TimingReview } from '@/components/practice/TimingReview';
 import { Themed } from '@/components/Themed';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
@@ -33,6 +33,7 @@ function Practice({ flowId }: { flowId: string }): ReactElement {
       inbox.shares.find((share) => share.flow.id === flowId)?.flow
   );
   const missing = useMissingTopic(['catalog']);
+  const [course, setCourse] = useState<Course>({ repeat: 'off' });
   const [run, setRun] = useState<StartedRun>();
   const [isReviewing, setIsReviewing] = useState(false);
 
@@ -60,6 +61,8 @@ function Practice({ flowId }: { flowId: string }): ReactElement {
   return (
     <Setup
       flow={flow}
+      course={course}
+      onCourse={setCourse}
       onStart={setRun}
       onReviewTiming={() => setIsReviewing(true)}
     />

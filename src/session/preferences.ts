@@ -87,6 +87,8 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
       unfollow?.();
       show(SYSTEM_APPEARANCE);
       if (state.getState().dismissed.length > 0) setDismissed([]);
+      if (state.getState().practice !== FIRST_CHOICES)
+        choosePractice(FIRST_CHOICES);
     },
   };
 }

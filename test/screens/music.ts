@@ -4,6 +4,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { links } from '@/services/links';
 import { addFlow, api } from './support/data';
 import { openAs, synced } from './support/phone';
+import { takeNextReport } from './support/reports';
 import { openRoutine, SONG } from './support/routine';
 import { field, find, see, tap, type, until } from './support/user';
 
@@ -68,16 +69,13 @@ describe('the music field', () => {
   });
 
   test('reports a clipboard that cannot be read', async () => {
-    const log = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const report = takeNextReport();
     jest.mocked(getStringAsync).mockRejectedValue(new Error('Not allowed'));
     await openEditor();
     await tap('Paste');
 
     await see(/^Lyrid could not read the clipboard/);
-    expect(log.mock.calls).toMatchObject([
-      [{ during: 'reading the clipboard' }],
-    ]);
-    log.mockRestore();
+    expect(report()).toMatchObject({ during: 'reading the clipboard' });
   });
 
   test('says when there is nothing to paste', async () => {

@@ -150,6 +150,31 @@ describe('Practice', () => {
     expect(layoutFaults()).toEqual([]);
   });
 
+  test('keeps the place and the hold of a withdrawn pose', async () => {
+    const publish = (published: boolean) =>
+      api.pool.query(`UPDATE poses SET published = $1 WHERE slug = 'delilah'`, [
+        published,
+      ]);
+    const { user, flow } = await openRoutine('/practice');
+    await quit();
+    await publish(false);
+    try {
+      await openAs(user, `/flow/${flow.id}/practice`);
+      await tap('Start');
+      pass(10 + 25 + 3);
+      await step('Pose no longer available');
+      await countdown(7);
+    } finally {
+      await publish(true);
+    }
+  });
+
+  test('says so when the phone has no voice for the language', async () => {
+    await setSystem({ voices: ['de-DE'] });
+    await openRoutine('/practice');
+    await see(/^This phone has no voice/);
+  });
+
   test('says that an empty flow has no steps', async () => {
     await openRoutine('', { items: [] });
     await tap('Practice');

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMusicFields } from '@/hooks/music/useMusicFields';
 import { useLinks } from '@/hooks/useLinks';
-import { useIsCramped } from '@/hooks/useTextScale';
 import type { MusicLink } from '@/rules/music';
 import type { Music } from '@/rules/music/song';
 import { Announcement } from '../Announcement';
 import { Card } from '../Card';
-import { Emblem } from '../Emblem';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Music as Notes, Pencil, Play } from '../icons';
 import { Text } from '../Text';
+import { TextColumn } from '../TextColumn';
 import { LinkVerdict } from './LinkVerdict';
 import { MusicSheet } from './MusicSheet';
 
@@ -33,7 +33,6 @@ export function MusicCard({
 }: MusicCardProps): ReactElement {
   const { t } = useTranslation();
   const { openLink } = useLinks();
-  const cramped = useIsCramped();
   const [isOpen, setIsOpen] = useState(false);
   const fields = useMusicFields(music, link, onChange);
   const error = fields.name.error ?? fields.length.error ?? fields.start.error;
@@ -46,14 +45,16 @@ export function MusicCard({
 
   return (
     <Card className="gap-2 p-2">
-      <View className="flex-row items-center gap-2">
-        {!cramped && <Emblem of={Notes} />}
-        <View className="flex-1 pl-1">
-          <Text variant="strong" numberOfLines={2}>
-            {music.music_title?.trim() || t('music.title')}
-          </Text>
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <TextColumn width={130} className="pl-1">
+          <View className="flex-row items-center gap-1.5">
+            <Icon of={Notes} tone="accent" size={16} />
+            <Text variant="strong" numberOfLines={2} className="shrink">
+              {music.music_title?.trim() || t('music.title')}
+            </Text>
+          </View>
           <LinkVerdict link={link} />
-        </View>
+        </TextColumn>
         <IconButton icon={Play} label={t('music.test')} onPress={test} />
         <IconButton
           icon={Pencil}

@@ -18,7 +18,7 @@ const MOST_MARKS = 40;
 interface RunHeaderProps {
   player: Player;
   run: Run;
-  /** A recording goes once through, in order. */
+  /** A recording goes once through, in order and with no voice. */
   isRecording: boolean;
   onClose: () => void;
 }
@@ -51,19 +51,23 @@ export function RunHeader({
           {total > 0 && <ElapsedTime player={player} total={total} />}
         </Card>
         {!isRecording && (
-          <IconButton
-            repeats
-            icon={repeat === 'step' ? RotateCcw : Repeat}
-            tone={repeat === 'off' ? 'muted' : 'accent'}
-            label={t('practice.repeat.now', {
-              what: t(`practice.repeat.${repeat}`),
-            })}
-            onPress={() =>
-              player.apply((latest, now) => setRepeat(latest, now, nextRepeat))
-            }
-          />
+          <>
+            <IconButton
+              repeats
+              icon={repeat === 'step' ? RotateCcw : Repeat}
+              tone={repeat === 'off' ? 'muted' : 'accent'}
+              label={t('practice.repeat.now', {
+                what: t(`practice.repeat.${repeat}`),
+              })}
+              onPress={() =>
+                player.apply((latest, now) =>
+                  setRepeat(latest, now, nextRepeat)
+                )
+              }
+            />
+            <MuteButton />
+          </>
         )}
-        <MuteButton />
       </View>
       <Progress player={player} run={run} />
       {isChoosing && (

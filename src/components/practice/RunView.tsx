@@ -35,7 +35,7 @@ interface RunViewProps extends StartedRun {
   onEnd: () => void;
 }
 
-/** A run from its count-in to its summary. Close only pauses it, so a stray tap loses nothing. */
+/** A run from its count-in to its summary. After Close it can be resumed, so a stray tap loses nothing. */
 export function RunView({
   player,
   flowId,
@@ -53,7 +53,8 @@ export function RunView({
       ? recordedHolds(run).size === 0
       : isCountingIn(run, player.moment.getState().now);
     if (hasNothingToShow) return onEnd();
-    player.apply(pause);
+    // The song that is being timed plays on, so its clock does too.
+    if (!isRecording) player.apply(pause);
     setIsClosed(true);
   }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createPlayer } from '@/hooks/practice/player';
@@ -23,8 +23,17 @@ import { SetTiming } from './SetTiming';
 import { StartButtons } from './StartButtons';
 import { StepChoice } from './StepChoice';
 
+/** The way through the steps. */
+export interface Course {
+  /** An id, since another phone may move or remove the step. */
+  firstId?: string;
+  repeat: Repeat;
+}
+
 interface SetupProps {
   flow: SharedFlow;
+  course: Course;
+  onCourse: (course: Course) => void;
   onStart: (run: StartedRun) => void;
   onReviewTiming: () => void;
 }
@@ -32,6 +41,8 @@ interface SetupProps {
 /** The choices before a run. */
 export function Setup({
   flow,
+  course,
+  onCourse,
   onStart,
   onReviewTiming,
 }: SetupProps): ReactElement {
@@ -40,9 +51,7 @@ export function Setup({
   const [choices, choose] = usePracticeChoices();
   const lacksVoice = useLacksVoice();
   const recording = useRecording(flowId);
-  const [repeat, setRepeat] = useState<Repeat>('off');
-  // By id, since another phone may move or remove the step.
-  const [firstId, setFirstId] = useState<string>();
+  const { repeat, firstId } = course;
   const from = Math.max(
     items.findIndex(({ id }) => id === firstId),
     0
@@ -87,7 +96,7 @@ export function Setup({
             label: t(`practice.repeat.${value}`),
           }))}
           value={repeat}
-          onChange={setRepeat}
+          onChange={(chosen) => onCourse({ firstId, repeat: chosen })}
         />
       </Section>
       <SetTiming flowId={flowId} onReview={onReviewTiming}>
@@ -117,7 +126,7 @@ export function Setup({
       <StepChoice
         steps={items}
         chosen={from}
-        onChoose={(index) => setFirstId(items[index]?.id)}
+        onChoose={(index) => onCourse({ firstId: items[index]?.id, repeat })}
         header={options}
       />
     </Screen>

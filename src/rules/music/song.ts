@@ -32,8 +32,9 @@ export function placeInSong(link: MusicLink, flowSecond: number): number {
 
 /** Two links to one song may differ in where they start. */
 export function isSameSong(one: string | null, other: string | null): boolean {
+  if (one === other) return true;
   const [a, b] = [one ?? '', other ?? ''].map(parseMusicLink);
-  return a && b ? startingAt(a, 0) === startingAt(b, 0) : one === other;
+  return a && b ? startingAt(a, 0) === startingAt(b, 0) : false;
 }
 
 /** The music with another link. Its name and length stay only if that is the same song. */

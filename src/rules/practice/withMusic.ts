@@ -20,8 +20,8 @@ export function startWithMusic(
   flowSecond: number | undefined,
   countIn: number
 ): MusicStart {
-  if (flowSecond === undefined || COLLECTIONS.includes(link.content))
-    return { url: link.url, countIn };
+  const isOneSong = !link.fault && !COLLECTIONS.includes(link.content);
+  if (flowSecond === undefined || !isOneSong) return { url: link.url, countIn };
   if (!link.takesStart) return { url: link.url, countIn: flowSecond };
 
   const place = placeInSong(link, flowSecond);
