@@ -3,9 +3,9 @@ import type { ErrorReport } from '@/services/reportError';
 
 /** Keeps the next error report off the console, where it would fail the test. Gives a way to read it. */
 export function takeNextReport() {
-  let report: ErrorReport | undefined;
+  const reports: ErrorReport[] = [];
   jest.spyOn(console, 'error').mockImplementationOnce((logged) => {
-    report = logged;
+    reports.push(logged);
   });
-  return () => report;
+  return () => reports.at(0);
 }
