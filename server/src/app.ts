@@ -4,6 +4,7 @@ import { requireSession } from './auth/authenticate';
 import { signInRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import { catalogRoutes } from './catalog/routes';
+import { classRoutes } from './classes/routes';
 import type { Config } from './config';
 import type { Context } from './context';
 import { openPool } from './database/pool';
@@ -21,6 +22,8 @@ import { pageRoutes } from './pages/routes';
 import { progressRoutes } from './progress/routes';
 import { pushRoutes } from './push/routes';
 import type { Services } from './services';
+import { linkRoutes } from './sharing/linkRoutes';
+import { replyRoutes } from './sharing/replyRoutes';
 import { sharingRoutes } from './sharing/routes';
 import { statusRoutes } from './status/routes';
 
@@ -74,6 +77,9 @@ export async function buildApp({
     await signedIn.register(progressRoutes, context);
     await signedIn.register(flowRoutes, context);
     await signedIn.register(sharingRoutes, context);
+    await signedIn.register(linkRoutes, context);
+    await signedIn.register(replyRoutes, context);
+    await signedIn.register(classRoutes, context);
     await signedIn.register(pushRoutes, context);
     await signedIn.register(mediaRoutes, context);
   });

@@ -15,7 +15,13 @@ export const SERVER_LIMITS = {
   sharesToOneAddressPerDay: 30,
   inboxItemsPerSender: 5000,
   inboxItems: 20_000,
+  inboxRepliesPerWriter: 100,
+  inboxReplies: 500,
   recentRecipients: 20,
+  unseenShareMinutes: 10,
+  mailsToOneAddressPerDay: 3,
+  invitationsPerDay: 200,
+  daysBetweenInvitations: 7,
   sessionDays: 180,
   sessionsPerAccount: 50,
   pushHoldSeconds: 25,
@@ -31,6 +37,7 @@ export const RATES = {
   signInsPerNonce: { times: 1, minutes: 48 * 60 },
   uploadsPerUser: { times: 60, minutes: 15 },
   newFlowsPerUser: { times: 600, minutes: 15 },
+  newClassesPerUser: { times: 600, minutes: 15 },
 } as const;
 
 /** How long the server waits for others. */

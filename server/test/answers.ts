@@ -7,18 +7,28 @@ import {
 } from '@/rules/schemas/account';
 import {
   blockListSchema,
+  classListSchema,
   flowAnswerSchema,
   flowListSchema,
   inboxAnswerSchema,
   progressListSchema,
   pushListSchema,
   refusalSchema,
+  replyListSchema,
+  shareAnswerSchema,
   uploadedSchema,
 } from '@/rules/schemas/answers';
+import { classSchema } from '@/rules/schemas/class';
 import { appVersionSchema } from '@/rules/schemas/device';
+import { flowLinkSchema, linkPreviewSchema } from '@/rules/schemas/link';
 import { catalogChangesSchema } from '@/rules/schemas/pose';
 import { progressSchema } from '@/rules/schemas/progress';
-import { flowSharesSchema, sentShareSchema } from '@/rules/schemas/share';
+import { sentReplySchema } from '@/rules/schemas/reply';
+import {
+  flowSharesSchema,
+  sentShareSchema,
+  shareVerdictsSchema,
+} from '@/rules/schemas/share';
 
 const NO_CONTENT = 204;
 const NOT_MODIFIED = 304;
@@ -55,6 +65,19 @@ export const ANSWERS: Record<string, z.ZodType> = {
   'DELETE /flows/:id': nothing,
   'GET /flows/:id/shares': flowSharesSchema,
   'POST /flows/:id/shares': sentShareSchema,
+  'POST /flows/:id/shares/batch': shareVerdictsSchema,
+  'GET /flows/:id/link': flowLinkSchema,
+  'PUT /flows/:id/link': flowLinkSchema,
+  'DELETE /flows/:id/link': nothing,
+  'GET /links/:token': linkPreviewSchema,
+  'POST /links/:token/join': shareAnswerSchema,
+  'GET /flows/:id/replies': replyListSchema,
+  'POST /shares/:id/replies': sentReplySchema,
+  'POST /replies/:id/report': nothing,
+  'POST /shares/:id/opened': nothing,
+  'GET /classes': classListSchema,
+  'PUT /classes/:id': classSchema,
+  'DELETE /classes/:id': nothing,
   'DELETE /shares/:id': nothing,
   'GET /inbox': inboxAnswerSchema,
   'POST /inbox/seen': nothing,

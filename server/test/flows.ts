@@ -102,7 +102,8 @@ export async function uploadCover(owner: HttpClient): Promise<string> {
   return (await accepted(owner.post<Uploaded>('/media', form))).key;
 }
 
-async function accepted<Body>(
+/** The answer's body. A refusal throws. */
+export async function accepted<Body>(
   request: Promise<{ status: number; body: Body }>
 ): Promise<Body> {
   const { status, body } = await request;

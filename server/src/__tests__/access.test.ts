@@ -28,7 +28,12 @@ function call(client, route, ids) {
     pose_id: api.poses.mermaid.id,
     status: 'learning',
     recipient_email: newAddress(),
+    recipient_emails: [newAddress()],
     ids: [ids.received],
+    reply_ids: [ids.reply],
+    revision: 1,
+    text: 'Lovely',
+    name: 'Changed',
     token: randomUUID(),
     platform: 'ios',
   });
@@ -49,6 +54,17 @@ const ROUTES = [
   ['PUT /flows/:flow/items', 200, 'flow_gone'],
   ['GET /flows/:flow/shares', 200, 'flow_gone'],
   ['POST /flows/:flow/shares', 'premium_required', 'flow_gone'],
+  ['POST /flows/:flow/shares/batch', 'premium_required', 'flow_gone'],
+  ['GET /flows/:flow/link', 200, 'flow_gone'],
+  ['PUT /flows/:flow/link', 'premium_required', 'flow_gone'],
+  ['GET /links/:joinable', 200, 200],
+  ['POST /links/:joinable/join', 200, 200],
+  ['GET /flows/:flow/replies', 200, 'flow_gone'],
+  ['POST /shares/:received/replies', 200, 'share_gone'],
+  ['POST /shares/:sent/replies', 'share_gone', 'share_gone'],
+  ['POST /shares/:received/opened', 204, 'share_gone'],
+  ['GET /classes', 200, 200],
+  ['PUT /classes/:class', 200, 'class_gone'],
   ['GET /inbox', 200, 200],
   ['POST /inbox/seen', 204, 204],
   ['POST /shares/:received/copy', 'flow_limit', 'share_gone'],
@@ -58,6 +74,9 @@ const ROUTES = [
   ['POST /media', 'invalid_image', 'invalid_image'],
   ['GET /media/:cover', 200, 'not_found'],
   ['POST /shares/:received/report', 204, 'share_gone'],
+  ['POST /replies/:reply/report', 204, 'not_found'],
+  ['DELETE /classes/:class', 204, 'class_gone'],
+  ['DELETE /flows/:flow/link', 204, 'flow_gone'],
   ['DELETE /pushes/:push', 204, 204],
   ['DELETE /blocks/:block', 204, 'not_found'],
   ['DELETE /shares/:sent', 204, 'share_gone'],
@@ -104,6 +123,7 @@ it('lets another user change nothing on any route', async () => {
     '/flows',
     '/inbox',
     '/blocks',
+    '/classes',
     '/pushes?wait=false',
   ];
   const everything = () =>
@@ -119,8 +139,14 @@ it('lets another user change nothing on any route', async () => {
 it('lists nothing of one user’s for another', async () => {
   await memberOn(api, 'premium');
   const stranger = await api.signIn('premium');
-  for (const path of ['/flows', '/inbox', '/blocks', '/pushes?wait=false'])
-    expect(Object.values((await stranger.get(path)).body)).toEqual([[]]);
+  for (const path of [
+    '/flows',
+    '/inbox',
+    '/blocks',
+    '/classes',
+    '/pushes?wait=false',
+  ])
+    expect(Object.values((await stranger.get(path)).body).flat()).toEqual([]);
 });
 
 it.each(['apple', 'google'])(

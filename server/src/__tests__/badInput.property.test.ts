@@ -148,15 +148,15 @@ describe('another user’s id', () => {
       expect(await send(route, request)).toMatchObject({ status })
     );
 
-  it.each(ROUTES.filter((route) => route.includes(':')))(
-    'in the path of %s finds nothing',
-    (route) => {
-      const { param } = goodRequest(route, stranger);
-      // To this phone the push is gone, which is all that acknowledging asks for.
-      const status = route === 'DELETE /pushes/:id' ? 204 : 404;
-      return expectAnswer(route, { ...goodRequest(route), param }, status);
-    }
-  );
+  // A token, unlike an id, is meant to work for whoever has it.
+  it.each(
+    ROUTES.filter((route) => route.includes(':') && !route.includes(':token'))
+  )('in the path of %s finds nothing', (route) => {
+    const { param } = goodRequest(route, stranger);
+    // To this phone the push is gone, which is all that acknowledging asks for.
+    const status = route === 'DELETE /pushes/:id' ? 204 : 404;
+    return expectAnswer(route, { ...goodRequest(route), param }, status);
+  });
 
   it.each(['POST /flows', 'POST /shares/:id/copy'])(
     'cannot be given to a new flow by %s',
@@ -167,8 +167,15 @@ describe('another user’s id', () => {
     }
   );
 
-  it('among the shares to mark seen is passed over', () => {
-    const body = { ids: [stranger.ids.received, stranger.ids.sent] };
+  it('cannot be given to a new reply', () => {
+    const request = goodRequest('POST /shares/:id/replies');
+    request.body.id = stranger.ids.reply;
+    return expectAnswer('POST /shares/:id/replies', request, 404);
+  });
+
+  it('among the shares and replies to mark seen is passed over', () => {
+    const { received, sent, reply } = stranger.ids;
+    const body = { ids: [received, sent], reply_ids: [reply] };
     return expectAnswer('POST /inbox/seen', { token: member.token, body }, 204);
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFlow, shareFlow, uploadCover } from '../../test/flows';
 import { atOnce } from '../../test/races';
+import { createClass, sendReply, turnLinkOn } from '../../test/sharing';
 
 /** A user on the plan who has one of everything, made while they had Premium. */
 export async function memberOn(api, tier) {
@@ -16,7 +17,26 @@ export async function memberOn(api, tier) {
   const received = await receiveFrom(coach);
   const block = (await user.get('/blocks')).body.blocks[0].id;
   const push = (await user.get('/pushes')).body.pushes[0].id;
+  const reply = (await sendReply(coach, sent)).id;
+  await sendReply(user, received);
+  const link = await turnLinkOn(user, flow);
+  const joinable = await turnLinkOn(coach, (await createFlow(coach)).id);
+  const classId = (await createClass(user)).id;
 
   await api.setTier(user.id, tier);
-  return { user, ids: { cover, flow, sent, received, block, push } };
+  return {
+    user,
+    ids: {
+      cover,
+      flow,
+      sent,
+      received,
+      block,
+      push,
+      reply,
+      link,
+      joinable,
+      class: classId,
+    },
+  };
 }

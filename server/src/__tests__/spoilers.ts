@@ -5,6 +5,8 @@ import { SERVER_LIMITS } from '../limits';
 const NULLABLE = [
   'status',
   'own_name',
+  'message',
+  'item_id',
   'cover_key',
   'music_url',
   'music_title',

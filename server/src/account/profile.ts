@@ -10,17 +10,26 @@ const CHANGE_PROFILE = `
     ${setIfNewer('language', '$4', '$5')},
     ${setIfNewer('theme', '$6', '$7')},
     ${setIfNewer('push_enabled', '$8', '$9')},
-    updated_at = greatest(updated_at, $3, $5, $7, $9)
+    ${setIfNewer('mail_enabled', '$10', '$11')},
+    updated_at = greatest(updated_at, $3, $5, $7, $9, $11)
   WHERE id = $1`;
 
+// An unsubscribe turns the switch off, also one from before the account.
+const READ_PROFILE = `
+  SELECT id, email, display_name, language, theme, push_enabled,
+    mail_enabled AND NOT EXISTS (
+      SELECT FROM unsubscribes WHERE email_confirmed AND address_hash = hash_address(email)
+    ) AS mail_enabled,
+    iso(created_at) AS created_at, iso(updated_at) AS updated_at
+  FROM profiles WHERE id = $1`;
+
+const SUBSCRIBE_AGAIN = `
+  DELETE FROM unsubscribes u USING profiles p
+  WHERE p.id = $1 AND p.email_confirmed AND u.address_hash = hash_address(p.email)
+    AND u.created_at <= $2`;
+
 export async function readMe(db: Database, userId: string): Promise<Me> {
-  const [profile] = await query<Profile>(
-    db,
-    `SELECT id, email, display_name, language, theme, push_enabled,
-       iso(created_at) AS created_at, iso(updated_at) AS updated_at
-     FROM profiles WHERE id = $1`,
-    [userId]
-  );
+  const [profile] = await query<Profile>(db, READ_PROFILE, [userId]);
   if (!profile) throw new Refusal('signed_out');
   return { profile, entitlement: await readEntitlement(db, userId) };
 }
@@ -37,5 +46,7 @@ export async function changeProfile(
     ...stamped(change.language, stamp),
     ...stamped(change.theme, stamp),
     ...stamped(change.push_enabled, stamp),
+    ...stamped(change.mail_enabled, stamp),
   ]);
+  if (change.mail_enabled) await query(db, SUBSCRIBE_AGAIN, [userId, stamp]);
 }

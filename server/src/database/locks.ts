@@ -7,16 +7,20 @@ import { query } from './query';
 
 /** Makes account deletions take turns. Two would reach the rows that they share in opposite orders. */
 export function lockDeletions(db: ClientBase): Promise<void> {
-  return lockName(db, 'deletions');
+  return lockNames(db, ['deletions']);
 }
 
 /** Makes sign-ups, deletions and shares that concern one address take turns. */
 export function lockAddress(db: ClientBase, email: string): Promise<void> {
-  return lockName(db, `address ${email}`);
+  return lockAddresses(db, [email]);
+}
+
+export function lockAddresses(db: ClientBase, emails: string[]): Promise<void> {
+  return lockNames(db, emails.map((email) => `address ${email}`).sort());
 }
 
 export function lockDevice(db: ClientBase, token: string): Promise<void> {
-  return lockName(db, `device ${token}`);
+  return lockNames(db, [`device ${token}`]);
 }
 
 /** Makes one user's writes take turns, so that counting and then adding is safe. */
@@ -29,8 +33,10 @@ export async function lockUser(db: ClientBase, userId: string): Promise<void> {
   if (!user) throw new Refusal('signed_out');
 }
 
-async function lockName(db: ClientBase, name: string): Promise<void> {
-  await query(db, 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    name,
-  ]);
+async function lockNames(db: ClientBase, names: string[]): Promise<void> {
+  await query(
+    db,
+    'SELECT pg_advisory_xact_lock(hashtextextended(name, 0)) FROM unnest($1::text[]) name',
+    [names]
+  );
 }

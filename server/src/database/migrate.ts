@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
+import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { connect } from './pool';
+import { connect, withDefaultUser } from './pool';
 
 // Every command runs from the repository's root.
 const DIRECTORY = 'server/migrations';
@@ -9,6 +10,8 @@ const DIRECTORY = 'server/migrations';
 export async function migrate(databaseUrl: string): Promise<string[]> {
   const dbClient = await connect(databaseUrl);
   try {
+    // First, so that a database with all of our migrations has the job queue too.
+    await runMigrations({ connectionString: withDefaultUser(databaseUrl) });
     const applied = await runner({
       dbClient,
       dir: DIRECTORY,

@@ -14,7 +14,8 @@ export const SHARED_FLOW_FIELDS = `
 
 const OWNED_FLOWS = `
   SELECT ${SHARED_FLOW_FIELDS},
-    (SELECT count(*) FROM flow_shares WHERE flow_id = f.id AND revoked_at IS NULL) AS share_count
+    (SELECT count(*) FROM flow_shares WHERE flow_id = f.id AND revoked_at IS NULL) AS share_count,
+    (SELECT token FROM flow_links WHERE flow_id = f.id) AS link_token
   FROM flows f WHERE f.owner_id = $1 AND f.deleted_at IS NULL`;
 
 export const LIST_FLOWS = asJson(`

@@ -1,25 +1,40 @@
 import type { Pool } from 'pg';
-import type { DeviceToken, SharePush } from '@/rules/schemas/device';
+import type { DeviceToken, ReplyPush, SharePush } from '@/rules/schemas/device';
 import type { Caller } from '../auth/sessions';
+import { jsonList } from '../database/json';
 import { lockDevice, lockUser } from '../database/locks';
-import { query, transaction } from '../database/query';
+import { query, queryOne, transaction } from '../database/query';
+
+const SHARE_PUSHES = jsonList(`
+  SELECT id, share_id, sender_name, flow_title
+  FROM due WHERE reply_id IS NULL ORDER BY created_at, id`);
+
+const REPLY_PUSHES = jsonList(`
+  SELECT id, share_id, sender_name, flow_title, reply_id, flow_id, text
+  FROM due WHERE reply_id IS NOT NULL ORDER BY created_at, id`);
 
 const COLLECT_PUSHES = `
   WITH stored AS (
     SELECT p.* FROM pushes p JOIN device_tokens d ON d.token = p.device_token
     WHERE d.session_id = $1
+  ), news AS (
+    SELECT p.*, s.flow_id, s.sender_id, s.recipient_id, NULL AS text
+    FROM stored p JOIN received_shares s ON s.id = p.share_id
+    WHERE p.reply_id IS NULL AND s.seen_at IS NULL
+    UNION ALL
+    SELECT p.*, r.flow_id, r.writer_id, r.reader_id, r.text
+    FROM stored p JOIN received_replies r ON r.id = p.reply_id
+    WHERE r.seen_at IS NULL
   ), due AS (
-    SELECT p.id, p.share_id, p.created_at,
-      sender.display_name AS sender_name, f.title AS flow_title
-    FROM stored p
-    JOIN received_shares s ON s.id = p.share_id AND s.seen_at IS NULL
-    JOIN profiles recipient ON recipient.id = s.recipient_id AND recipient.push_enabled
-    JOIN profiles sender ON sender.id = s.sender_id
-    JOIN flows f ON f.id = s.flow_id
+    SELECT news.*, sender.display_name AS sender_name, f.title AS flow_title
+    FROM news
+    JOIN profiles recipient ON recipient.id = news.recipient_id AND recipient.push_enabled
+    JOIN profiles sender ON sender.id = news.sender_id
+    JOIN flows f ON f.id = news.flow_id
   ), dropped AS (
     DELETE FROM pushes WHERE id IN (SELECT id FROM stored EXCEPT SELECT id FROM due)
   )
-  SELECT id, share_id, sender_name, flow_title FROM due ORDER BY created_at, id`;
+  SELECT ${SHARE_PUSHES} AS pushes, ${REPLY_PUSHES} AS replies`;
 
 /** A token belongs to one session, and a session has one token. */
 export function registerDevice(
@@ -50,8 +65,8 @@ export function registerDevice(
 export function collectPushes(
   pool: Pool,
   sessionId: string
-): Promise<SharePush[]> {
-  return query(pool, COLLECT_PUSHES, [sessionId]);
+): Promise<{ pushes: SharePush[]; replies: ReplyPush[] }> {
+  return queryOne(pool, COLLECT_PUSHES, [sessionId]);
 }
 
 export async function acknowledgePush(

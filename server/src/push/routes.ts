@@ -8,21 +8,22 @@ import { sendNothing } from '../http/answers';
 import { inTime } from '../http/deadline';
 import { pathId } from '../http/pathId';
 import { SERVER_LIMITS } from '../limits';
-import { acknowledgePush, collectPushes, registerDevice } from './queries';
-import { PUSH_CHANNEL } from './sender';
+import { isNews, lookForNews, NEWS_CHANNEL } from './news';
+import { acknowledgePush, registerDevice } from './queries';
 import { createWaitingRoom } from './waitingRoom';
 
-const pushesQuerySchema = z.object({ wait: z.stringbool().default(true) });
+const pushesQuerySchema = z.object({
+  wait: z.stringbool().default(true),
+  /** Empty from a phone that has no cursor yet. */
+  inbox: z.hex().max(32).optional(),
+});
 
 export async function pushRoutes(
   app: FastifyInstance,
   { config, pool }: Context
 ): Promise<void> {
-  const room = createWaitingRoom(
-    (sessionId) => collectPushes(pool, sessionId),
-    SERVER_LIMITS.pushHoldSeconds * 1000
-  );
-  const stopListening = listen(config.databaseUrl, PUSH_CHANNEL, {
+  const room = createWaitingRoom(SERVER_LIMITS.pushHoldSeconds * 1000);
+  const stopListening = listen(config.databaseUrl, NEWS_CHANNEL, {
     onMessage: room.wake,
     onConnected: room.wakeAll,
     onError: (err) => app.log.warn({ err }, 'Push listener is reconnecting'),
@@ -36,11 +37,15 @@ export async function pushRoutes(
   });
 
   app.get('/pushes', async ({ caller, query }, reply): Promise<PushList> => {
-    const { wait } = pushesQuerySchema.parse(query);
-    const pushes = wait
-      ? await room.hold(caller.sessionId, reply.raw)
-      : await inTime(reply, collectPushes(pool, caller.sessionId));
-    return { pushes };
+    const { wait, inbox } = pushesQuerySchema.parse(query);
+    const look = (): Promise<PushList> => lookForNews(pool, caller, inbox);
+    if (!wait) return inTime(reply, look());
+    return room.hold({
+      userId: caller.userId,
+      phone: reply.raw,
+      look,
+      isNews: (answer) => isNews(answer, inbox),
+    });
   });
 
   app.delete('/pushes/:id', async (request, reply) => {

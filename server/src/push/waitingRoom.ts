@@ -1,27 +1,32 @@
 import { EventEmitter } from 'node:events';
-import type { SharePush } from '@/rules/schemas/device';
+
+interface Wait<Answer> {
+  userId: string;
+  phone: EventEmitter;
+  look: () => Promise<Answer>;
+  isNews: (answer: Answer) => boolean;
+}
 
 interface WaitingRoom {
-  /** Resolves once the session has pushes, or with none when the time is up or `phone` closes. */
-  hold: (sessionId: string, phone: EventEmitter) => Promise<SharePush[]>;
-  wake: (sessionId: string) => void;
+  /** Gives the first look that is news, or the last one when the time is up or the phone closes. */
+  hold: <Answer>(wait: Wait<Answer>) => Promise<Answer>;
+  wake: (userId: string) => void;
   wakeAll: () => void;
   /** Answers every held request now, and holds no more. */
   close: () => void;
 }
 
 /** Where this process's held requests wait. They use no database connection meanwhile. */
-export function createWaitingRoom(
-  collect: (sessionId: string) => Promise<SharePush[]>,
-  holdMs: number
-): WaitingRoom {
-  const sessions = new EventEmitter().setMaxListeners(0);
+export function createWaitingRoom(holdMs: number): WaitingRoom {
+  const users = new EventEmitter().setMaxListeners(0);
   let closed = false;
 
-  async function hold(
-    sessionId: string,
-    phone: EventEmitter
-  ): Promise<SharePush[]> {
+  async function hold<Answer>({
+    userId,
+    phone,
+    look,
+    isNews,
+  }: Wait<Answer>): Promise<Answer> {
     let over = false;
     let resume = (): void => {};
     const wake = (): void => resume();
@@ -32,30 +37,31 @@ export function createWaitingRoom(
 
     const timer = setTimeout(end, holdMs);
     phone.once('close', end);
-    sessions.on(sessionId, wake);
+    users.on(userId, wake);
     try {
+      let answer: Answer;
       do {
-        // Made before looking, so that a push stored meanwhile still wakes it.
+        // Made before looking, so that news that comes meanwhile still wakes it.
         const woken = new Promise<void>((resolve) => (resume = resolve));
-        const pushes = await collect(sessionId);
-        if (pushes.length > 0 || closed) return pushes;
+        answer = await look();
+        if (isNews(answer) || closed) break;
         await woken;
       } while (!over && !closed);
-      return [];
+      return answer;
     } finally {
       clearTimeout(timer);
       phone.off('close', end);
-      sessions.off(sessionId, wake);
+      users.off(userId, wake);
     }
   }
 
   function wakeAll(): void {
-    for (const sessionId of sessions.eventNames()) sessions.emit(sessionId);
+    for (const userId of users.eventNames()) users.emit(userId);
   }
 
   return {
     hold,
-    wake: (sessionId) => sessions.emit(sessionId),
+    wake: (userId) => users.emit(userId),
     wakeAll,
     close: () => {
       closed = true;

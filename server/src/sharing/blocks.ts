@@ -1,49 +1,66 @@
 import type { Pool } from 'pg';
-import { Refusal } from '@/rules/refusals';
+import { Refusal, type RefusalCode } from '@/rules/refusals';
 import type { Block } from '@/rules/schemas/share';
 import { lockUser } from '../database/locks';
 import { query, transaction } from '../database/query';
 import { SHARED_FLOW_FIELDS } from '../flows/read';
 
-const FILE_REPORT = `
-  INSERT INTO reports (share_id, reporter_id, sender_id, flow)
-  SELECT s.id, s.recipient_id, s.sender_id, to_jsonb(flow)
-  FROM flow_shares s
-  JOIN (SELECT ${SHARED_FLOW_FIELDS} FROM flows f) flow ON flow.id = s.flow_id
-  WHERE s.id = $1
-  ON CONFLICT DO NOTHING`;
+/** The statements that report one kind of thing. Each takes its id as $1. */
+interface Reporting {
+  /** Finds and locks whoever sent it to user $2. */
+  findSender: string;
+  file: string;
+  hide: string;
+  gone: RefusalCode;
+}
 
-/**
- * Files a report for staff, removes the share and blocks its sender. An ended
- * share can be reported too, so that revoking is no way to dodge a report.
- */
+const OF_SHARE: Reporting = {
+  findSender: `
+    SELECT sender.id FROM flow_shares s JOIN profiles sender ON sender.id = s.sender_id
+    WHERE s.id = $1 AND s.recipient_id = $2 FOR KEY SHARE OF sender`,
+  file: `
+    INSERT INTO reports (share_id, reporter_id, sender_id, flow, message)
+    SELECT s.id, s.recipient_id, s.sender_id, to_jsonb(flow), s.message
+    FROM flow_shares s
+    JOIN (SELECT ${SHARED_FLOW_FIELDS} FROM flows f) flow ON flow.id = s.flow_id
+    WHERE s.id = $1
+    ON CONFLICT DO NOTHING`,
+  hide: 'UPDATE flow_shares SET left_at = coalesce(left_at, now()) WHERE id = $1',
+  gone: 'share_gone',
+};
+
+const OF_REPLY: Reporting = {
+  findSender: `
+    SELECT writer.id FROM replies r
+    JOIN flow_shares s ON s.id = r.share_id
+    JOIN profiles writer ON writer.id = s.recipient_id
+    WHERE r.id = $1 AND r.reader_id = $2 FOR KEY SHARE OF writer`,
+  file: `
+    INSERT INTO reports (reply_id, reporter_id, sender_id, reply)
+    SELECT r.id, r.reader_id, s.recipient_id, r.text
+    FROM replies r JOIN flow_shares s ON s.id = r.share_id
+    WHERE r.id = $1
+    ON CONFLICT DO NOTHING`,
+  hide: 'UPDATE replies SET hidden_at = coalesce(hidden_at, now()) WHERE id = $1',
+  gone: 'not_found',
+};
+
+/** An ended share can be reported too, so that revoking is no way to dodge a report. */
 export function reportShare(
   pool: Pool,
   userId: string,
   shareId: string
 ): Promise<void> {
-  return transaction(pool, async (db) => {
-    await lockUser(db, userId);
-    const [sender] = await query<{ id: string }>(
-      db,
-      `SELECT sender.id FROM flow_shares s JOIN profiles sender ON sender.id = s.sender_id
-       WHERE s.recipient_id = $1 AND s.id = $2 FOR KEY SHARE OF sender`,
-      [userId, shareId]
-    );
-    if (!sender) throw new Refusal('share_gone');
+  return report(pool, OF_SHARE, userId, shareId);
+}
 
-    await query(db, FILE_REPORT, [shareId]);
-    await query(
-      db,
-      'UPDATE flow_shares SET left_at = coalesce(left_at, now()) WHERE id = $1',
-      [shareId]
-    );
-    await query(
-      db,
-      'INSERT INTO blocks (user_id, sender_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-      [userId, sender.id]
-    );
-  });
+/** The writer keeps the flow until its owner revokes it. */
+export function reportReply(
+  pool: Pool,
+  userId: string,
+  replyId: string
+): Promise<void> {
+  return report(pool, OF_REPLY, userId, replyId);
 }
 
 export function listBlocks(pool: Pool, userId: string): Promise<Block[]> {
@@ -67,4 +84,26 @@ export async function unblock(
     [userId, blockId]
   );
   if (!removed) throw new Refusal('not_found');
+}
+
+/** Files a report for staff, hides what was reported and blocks its sender. */
+function report(
+  pool: Pool,
+  { findSender, file, hide, gone }: Reporting,
+  userId: string,
+  id: string
+): Promise<void> {
+  return transaction(pool, async (db) => {
+    await lockUser(db, userId);
+    const [sender] = await query<{ id: string }>(db, findSender, [id, userId]);
+    if (!sender) throw new Refusal(gone);
+
+    await query(db, file, [id]);
+    await query(db, hide, [id]);
+    await query(
+      db,
+      'INSERT INTO blocks (user_id, sender_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      [userId, sender.id]
+    );
+  });
 }

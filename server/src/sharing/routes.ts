@@ -1,9 +1,13 @@
 import type { FastifyInstance } from 'fastify';
+import { Refusal } from '@/rules/refusals';
 import type { BlockList } from '@/rules/schemas/answers';
 import {
   newShareSchema,
+  openedShareSchema,
   seenSharesSchema,
+  shareBatchSchema,
   shareCopySchema,
+  type ShareVerdicts,
 } from '@/rules/schemas/share';
 import { mailboxAddress } from '../auth/address';
 import type { Context } from '../context';
@@ -11,7 +15,7 @@ import { getWithEtag, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
 import { listBlocks, reportShare, unblock } from './blocks';
 import { copyShare } from './copies';
-import { markSeen, readInbox } from './received';
+import { markOpened, markSeen, readInbox } from './received';
 import { endShare, listShares, shareFlow } from './sent';
 
 const shareRequestSchema = newShareSchema.extend({
@@ -24,10 +28,31 @@ export async function sharingRoutes(
 ): Promise<void> {
   const { pool } = context;
 
-  app.post('/flows/:id/shares', (request) => {
-    const { recipient_email } = shareRequestSchema.parse(request.body);
-    return shareFlow(context, request.caller, pathId(request), recipient_email);
+  app.post('/flows/:id/shares', async (request) => {
+    const { recipient_email, message } = shareRequestSchema.parse(request.body);
+    const [verdict] = await shareFlow(context, request.caller, {
+      flowId: pathId(request),
+      addresses: [recipient_email],
+      message,
+    });
+    if (verdict && 'code' in verdict) throw new Refusal(verdict.code);
+    return verdict?.share;
   });
+
+  app.post(
+    '/flows/:id/shares/batch',
+    async (request): Promise<ShareVerdicts> => {
+      const { recipient_emails, message } = shareBatchSchema.parse(
+        request.body
+      );
+      const verdicts = await shareFlow(context, request.caller, {
+        flowId: pathId(request),
+        addresses: recipient_emails,
+        message,
+      });
+      return { verdicts };
+    }
+  );
 
   app.get('/flows/:id/shares', (request) =>
     listShares(pool, request.caller.userId, pathId(request))
@@ -43,7 +68,14 @@ export async function sharingRoutes(
   );
 
   app.post('/inbox/seen', async ({ caller, body }, reply) => {
-    await markSeen(pool, caller.userId, seenSharesSchema.parse(body).ids);
+    const { ids, reply_ids = [] } = seenSharesSchema.parse(body);
+    await markSeen(pool, caller.userId, ids, reply_ids);
+    return sendNothing(reply);
+  });
+
+  app.post('/shares/:id/opened', async (request, reply) => {
+    const { revision } = openedShareSchema.parse(request.body);
+    await markOpened(pool, request.caller.userId, pathId(request), revision);
     return sendNothing(reply);
   });
 

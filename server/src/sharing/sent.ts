@@ -1,15 +1,25 @@
 import type { ClientBase, Pool } from 'pg';
-import { LIMITS } from '@/rules/limits';
 import { canShare } from '@/rules/plans';
 import { Refusal } from '@/rules/refusals';
-import type { FlowShares, SentShare } from '@/rules/schemas/share';
+import type { FlowShares, SentShare, Verdict } from '@/rules/schemas/share';
+import { mailboxAddress } from '../auth/address';
 import type { Caller } from '../auth/sessions';
 import type { Context } from '../context';
-import { lockAddress, lockUser } from '../database/locks';
-import { query, queryOne, transaction } from '../database/query';
+import { lockAddresses, lockUser } from '../database/locks';
+import { query, transaction } from '../database/query';
 import { requireOwnFlow } from '../flows/read';
 import { SERVER_LIMITS } from '../limits';
-import { announceShare } from '../push/announceShare';
+import { queueShareMails } from '../mail/queue';
+import { announceShares } from '../push/announce';
+import { sortAddresses } from './allowance';
+
+interface Sending {
+  flowId: string;
+  /** As they were typed. */
+  addresses: string[];
+  /** Left out, a repeated share keeps the one that it has. */
+  message?: string | null;
+}
 
 const SENT_SHARE_FIELDS = 'id, recipient_email, iso(created_at) AS created_at';
 
@@ -21,59 +31,90 @@ const RECENT_RECIPIENTS = `
   ) latest
   GROUP BY recipient_email ORDER BY max(created_at) DESC LIMIT $2`;
 
-const SENDER_STANDING = `
-  WITH today AS (
-    SELECT recipient_email FROM flow_shares
-    WHERE sender_id = $1 AND created_at > now() - interval '1 day'
-  )
-  SELECT email,
-    (SELECT count(*)::int FROM flow_shares
-     WHERE flow_id = $2 AND revoked_at IS NULL) AS recipients,
-    (SELECT count(*)::int FROM today) AS shares_today,
-    (SELECT count(*)::int FROM today WHERE recipient_email = $3) AS to_address_today
-  FROM profiles WHERE id = $1`;
-
-const ADD_SHARE = `
-  WITH recipient AS (SELECT id FROM profiles WHERE email = $3::text AND email_confirmed)
-  INSERT INTO flow_shares (flow_id, sender_id, recipient_email, recipient_id, left_at)
-  VALUES ($1, $2, $3, (SELECT id FROM recipient),
-    (SELECT now() FROM blocks WHERE user_id = (SELECT id FROM recipient) AND sender_id = $2))
+const ADD_SHARES = `
+  INSERT INTO flow_shares
+    (flow_id, sender_id, opened_revision, message, recipient_email, recipient_id, left_at)
+  SELECT f.id, f.owner_id, f.revision, $3, address, recipient.id,
+    (SELECT now() FROM blocks WHERE user_id = recipient.id AND sender_id = f.owner_id)
+  FROM flows f, unnest($2::text[]) address
+  LEFT JOIN profiles recipient ON recipient.email = address AND recipient.email_confirmed
+  WHERE f.id = $1
   RETURNING ${SENT_SHARE_FIELDS}`;
 
-const RESTORE_SHARE = `
-  UPDATE flow_shares s SET left_at = NULL, seen_at = NULL, restored_at = clock_timestamp()
-  WHERE id = $1 AND left_at IS NOT NULL
+const REPEAT_SHARES = `
+  UPDATE flow_shares SET message = CASE WHEN $4 THEN $3 ELSE message END
+  WHERE flow_id = $1 AND recipient_email = ANY ($2::text[]) AND revoked_at IS NULL
+  RETURNING ${SENT_SHARE_FIELDS}`;
+
+const RESTORE_SHARES = `
+  UPDATE flow_shares s SET left_at = NULL, seen_at = NULL, restored_at = clock_timestamp(),
+    opened_revision = (SELECT revision FROM flows WHERE id = s.flow_id)
+  WHERE id = ANY ($1) AND left_at IS NOT NULL
     AND NOT EXISTS (SELECT FROM blocks WHERE user_id = s.recipient_id AND sender_id = s.sender_id)
   RETURNING id`;
 
 /**
- * Sharing again gives the same share, which arrives anew only if the recipient
- * had removed it. A blocked sender's share counts as removed from the start.
+ * Gives a verdict for each address. Sharing again gives the same share, which
+ * arrives anew only if the recipient had removed it. A blocked sender's share
+ * counts as removed from the start. The same statements run whoever is behind
+ * an address, so that the time taken tells the sender nothing.
  */
 export function shareFlow(
   { pool, services }: Context,
-  caller: Caller,
-  flowId: string,
-  email: string
-): Promise<SentShare> {
-  return transaction(pool, async (db) => {
-    await lockAddress(db, email);
-    await lockUser(db, caller.userId);
-    await requireOwnFlow(db, caller.userId, flowId);
-    if (!canShare(caller.tier)) throw new Refusal('premium_required');
+  { userId, tier }: Caller,
+  { flowId, addresses, message }: Sending
+): Promise<Verdict[]> {
+  const read = addresses.map((typed) => mailboxAddress.safeParse(typed).data);
+  const emails = read.filter((email) => email !== undefined);
 
-    const [existing] = await query<SentShare>(
+  return transaction(pool, async (db) => {
+    await lockAddresses(db, emails);
+    await lockUser(db, userId);
+    await requireOwnFlow(db, userId, flowId);
+    if (!canShare(tier)) throw new Refusal('premium_required');
+
+    const { fresh, repeated, refused } = await sortAddresses(
       db,
-      `SELECT ${SENT_SHARE_FIELDS} FROM flow_shares
-       WHERE flow_id = $1 AND recipient_email = $2 AND revoked_at IS NULL`,
-      [flowId, email]
+      userId,
+      flowId,
+      emails
     );
-    const share =
-      existing ?? (await addShare(db, caller.userId, flowId, email));
-    if (!existing || (await restoreIfLeft(db, share.id)))
-      await announceShare(db, services.push, share.id);
-    return share;
+    const shares = await addShares(db, flowId, fresh, message);
+    const arriving = idsOf(shares);
+    if (repeated.length > 0) {
+      const values = [flowId, repeated, message, message !== undefined];
+      const existing = await query<SentShare>(db, REPEAT_SHARES, values);
+      shares.push(...existing);
+      arriving.push(...(await restoreShares(db, idsOf(existing))));
+    }
+    await announceShares(db, services.push, arriving);
+    await queueShareMails(db, arriving);
+
+    return read.map((email) => {
+      if (!email) return { code: 'invalid_email' };
+      const share = shares.find((sent) => sent.recipient_email === email);
+      // With neither, another phone has revoked the share in this very moment.
+      return share ? { share } : { code: refused.get(email) ?? 'share_gone' };
+    });
   });
+}
+
+/** The caller holds the locks of the addresses and the flow's owner, and has checked the limits. */
+export function addShares(
+  db: ClientBase,
+  flowId: string,
+  emails: string[],
+  message: string | null = null
+): Promise<SentShare[]> {
+  return query(db, ADD_SHARES, [flowId, emails, message]);
+}
+
+/** Brings back those that their recipients had removed, and gives their ids. */
+export async function restoreShares(
+  db: ClientBase,
+  shareIds: string[]
+): Promise<string[]> {
+  return idsOf(await query(db, RESTORE_SHARES, [shareIds]));
 }
 
 export async function listShares(
@@ -113,32 +154,6 @@ export async function endShare(
   if (!ended) throw new Refusal('share_gone');
 }
 
-async function addShare(
-  db: ClientBase,
-  senderId: string,
-  flowId: string,
-  email: string
-): Promise<SentShare> {
-  const sender = await queryOne<{
-    email: string;
-    recipients: number;
-    shares_today: number;
-    to_address_today: number;
-  }>(db, SENDER_STANDING, [senderId, flowId, email]);
-  if (sender.email === email) throw new Refusal('own_address');
-  if (sender.recipients >= LIMITS.recipientsPerFlow)
-    throw new Refusal('too_many_recipients');
-  if (sender.shares_today >= SERVER_LIMITS.sharesPerDay)
-    throw new Refusal('too_many_shares');
-  if (sender.to_address_today >= SERVER_LIMITS.sharesToOneAddressPerDay)
-    throw new Refusal('too_many_shares_to_address');
-
-  return queryOne(db, ADD_SHARE, [flowId, senderId, email]);
-}
-
-async function restoreIfLeft(
-  db: ClientBase,
-  shareId: string
-): Promise<boolean> {
-  return (await query(db, RESTORE_SHARE, [shareId])).length > 0;
+function idsOf(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
 }

@@ -18,15 +18,19 @@ export const classNameSchema = line(
 ).refine((name) => name !== '', refuse('name_required'));
 
 /** An address that is listed twice counts once. */
-const classEmails = z
-  .array(email)
-  .overwrite((emails) => [...new Set(emails)])
-  .max(LIMITS.classAddresses, refuse('class_too_large'));
+export function classEmails(
+  address: z.ZodType<string, string>
+): z.ZodType<string[], string[]> {
+  return z
+    .array(address)
+    .overwrite((emails) => [...new Set(emails)])
+    .max(LIMITS.classAddresses, refuse('class_too_large'));
+}
 
 /** A new class needs a name. After that, a field that is left out stays as it is. */
 export const classChangeSchema = z.object({
   name: classNameSchema.optional(),
-  emails: classEmails.optional(),
+  emails: classEmails(email).optional(),
   updated_at: stamp,
 });
 

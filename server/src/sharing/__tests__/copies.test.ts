@@ -39,6 +39,7 @@ const copy = (fields?, user = student) =>
     ...seen,
     id: randomUUID(),
     share_count: 0,
+    link_token: null,
     updated_at: SAVED_AT,
     ...fields,
   });
@@ -50,6 +51,7 @@ const asSeen = () => ({
   created_at: expect.any(String),
   updated_at: SAVED_AT,
   share_count: 0,
+  link_token: null,
 });
 
 async function rewrite() {

@@ -44,7 +44,11 @@ describe('the inbox', () => {
         sender_name: 'Coach',
         created_at: share.created_at,
         seen_at: null,
-        flow: { ...flow, share_count: undefined },
+        message: null,
+        revision: expect.any(Number),
+        opened_revision: expect.any(Number),
+        reply_count: 0,
+        flow: { ...flow, share_count: undefined, link_token: undefined },
       },
     ]);
   });
