@@ -8,6 +8,7 @@ export const scenes: Record<string, Scene> = {
     act: ({ phone, t }) =>
       phone.find('link', t.safety.reminder).scrollIntoViewIfNeeded(),
   },
+  'pose-move': { as: 'premium', route: '/pose/{pullover}' },
   'pose-mirrored': {
     as: 'premium',
     route: '/pose/{top-bar-sit}',

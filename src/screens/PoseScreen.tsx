@@ -59,7 +59,7 @@ export default function PoseScreen(): ReactElement {
         <View className="gap-3 pt-3">
           <PoseProgress poseId={id} />
           <KindAndNeeds pose={pose} />
-          {!locked && <HeldBy contacts={pose.contacts} />}
+          {!locked && <HeldBy pose={pose} />}
         </View>
         <LinkedPoses
           title={t('pose.learnFirst')}
