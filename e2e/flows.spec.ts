@@ -28,7 +28,17 @@ test('a drag to the edge scrolls a long flow along', async ({
 
   await phone.button('Move or remove: Gazelle').hover();
   await phone.page.mouse.down();
-  await phone.page.mouse.move(350, 755, { steps: 40 });
+  // The list takes its direction from the pointer's speed. Moves that carry their own times have one on a busy computer too.
+  const input = await phone.page.context().newCDPSession(phone.page);
+  const start = Date.now() / 1000;
+  for (let move = 1; move <= 30; move++)
+    await input.send('Input.dispatchMouseEvent', {
+      type: 'mouseMoved',
+      button: 'left',
+      x: 350,
+      y: 455 + move * 10,
+      timestamp: start + move / 100,
+    });
   await expect(phone.button(/^12 Delilah/)).toBeInViewport();
   await phone.page.mouse.up();
   await expect(phone.button(/^\d\d+ Gazelle/)).toBeAttached();

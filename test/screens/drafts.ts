@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { LIMITS } from '@/rules/limits';
 import { addFlow, api, poseRoute, poses } from './support/data';
 import { editFlow, stepsInEditor } from './support/flow';
-import { leaveAndReturn, openAs, quit } from './support/phone';
+import { leaveAndReturn, openAs, quit, synced } from './support/phone';
 import {
   doubleTap,
   field,
@@ -147,8 +147,10 @@ describe('a draft', () => {
 
     await find('Move or remove: Mermaid');
   });
+});
 
-  test('that the plan will not save can be kept', async () => {
+describe('a draft that the plan will not save', () => {
+  async function saveSecondFlow() {
     const user = await api.signIn('free');
     await addFlow(user, []);
     await openAs(user, '/flows');
@@ -156,6 +158,11 @@ describe('a draft', () => {
     await type('Title', 'Second');
     await tap('Save');
     await see('The free plan holds one flow. Premium has no limit.');
+    return user;
+  }
+
+  test('can be kept', async () => {
+    await saveSecondFlow();
     await tap('Close');
     await find('Save');
 
@@ -163,5 +170,15 @@ describe('a draft', () => {
     await tap('Keep draft');
 
     await see('Second');
+  });
+
+  test('is saved after a purchase', async () => {
+    const user = await saveSecondFlow();
+
+    await tap('Buy');
+
+    await find('Edit');
+    await synced();
+    expect(await world.flowsOf(user)).toMatchObject([{ title: 'Second' }, {}]);
   });
 });

@@ -26,8 +26,6 @@ import { Text } from '../Text';
 import { EditableStep } from './EditableStep';
 
 const SOLID_WHILE_DRAGGED = { opacity: 1 };
-/** How many screens' worth of rows stay mounted. Each row has gestures of its own. */
-const SCREENS_MOUNTED = 5;
 
 const idOf = ({ id }: FlowItem): string => id;
 
@@ -80,7 +78,6 @@ export function StepList({
         data={items}
         keyExtractor={idOf}
         renderItem={renderItem}
-        windowSize={SCREENS_MOUNTED}
         panGesture={dragGesture}
         cellAnimations={SOLID_WHILE_DRAGGED}
         shouldUpdateActiveItem
