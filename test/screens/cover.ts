@@ -12,9 +12,9 @@ async function photoOf(bytes?: Buffer) {
   return { outcome: 'picked', uri } as const;
 }
 
-/** A phone whose picker gives `picked`, and which held `pending` while the app was dead. */
+/** A phone with this picker, which held `pending` while the app was dead. */
 function phoneWith(
-  picked: CoverPick | Promise<CoverPick>,
+  pickCover: () => Promise<CoverPick>,
   pending: CoverPick = { outcome: 'cancelled' }
 ) {
   const folder = createMemoryPhotos();
@@ -22,7 +22,7 @@ function phoneWith(
     world.fileForm(Buffer.from(folder.uriOf(key).split(',')[1], 'base64'));
   return {
     photos: {
-      pickCover: async () => picked,
+      pickCover,
       recoverCover: async () => pending,
     },
     photoFolderOf: () => ({ ...folder, formOf }),
@@ -43,7 +43,10 @@ function seePicture(source: string) {
 describe('a cover', () => {
   test('picked offline shows at once, and is uploaded later', async () => {
     const photo = await photoOf();
-    const { user, flow } = await editFlow([], phoneWith(photo));
+    const { user, flow } = await editFlow(
+      [],
+      phoneWith(async () => photo)
+    );
     await setSystem({ online: false });
     await changeCover();
     await tap('Save');
@@ -59,7 +62,10 @@ describe('a cover', () => {
 
   test('that the server refuses leaves the old one, and the rest is saved', async () => {
     const photo = await photoOf(Buffer.from('No picture'));
-    const { user, flow } = await editFlow([], phoneWith(photo));
+    const { user, flow } = await editFlow(
+      [],
+      phoneWith(async () => photo)
+    );
     await type('Title', 'Week 4');
     await changeCover();
     await tap('Save');
@@ -74,8 +80,8 @@ describe('a cover', () => {
 
   test('picked while the system killed the app returns to its own flow, not to another draft', async () => {
     const photo = await photoOf();
-    const neverPicked = new Promise<CoverPick>(() => {});
-    const { user, flow, save } = await openFlow([], phoneWith(neverPicked));
+    const staysOpen = () => new Promise<CoverPick>(() => {});
+    const { user, flow, save } = await openFlow([], phoneWith(staysOpen));
     await visit('/flow/new/edit');
     await type('Title', 'Another draft');
     await tap('Close');
@@ -84,7 +90,7 @@ describe('a cover', () => {
     await changeCover();
     await quit();
 
-    await openAs(user, undefined, phoneWith(neverPicked, photo));
+    await openAs(user, undefined, phoneWith(staysOpen, photo));
     await tap('Open');
     await seePicture(photo.uri);
 
