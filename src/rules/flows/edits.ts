@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { isSameSong, NO_MUSIC } from '../music/song';
 import { flowContentSchema, type FlowContent } from '../schemas/flow';
 import { flowItemSchema } from '../schemas/flowItem';
 import { countCharacters, firstCharacters } from '../text';
@@ -33,10 +34,12 @@ export function changedFlowFields(
   before: FlowContent,
   after: FlowContent
 ): FlowField[] {
+  // A song brings its own name and length, in place of any that another phone gave the old one.
+  const isNewSong = !isSameSong(before.music_url, after.music_url);
   return flowFieldSchema.options.filter((field) =>
     field === 'items'
       ? changesBetween(before.items, after.items).length > 0
-      : before[field] !== after[field]
+      : before[field] !== after[field] || (isNewSong && field in NO_MUSIC)
   );
 }
 

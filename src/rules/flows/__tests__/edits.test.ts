@@ -27,7 +27,6 @@ test.each([
   ['type', 'routine'],
   ['description', 'Slowly'],
   ['cover_key', null],
-  ['music_url', 'https://youtu.be/abcdefghijk'],
 ])('a new %s changes that field alone', (field, value) => {
   expect(changed({ [field]: value })).toEqual([field]);
 });
@@ -49,6 +48,14 @@ test('the same items as the server writes them are no change', () => {
     id,
   }));
   expect(changed({ items })).toEqual([]);
+});
+
+test('a new song changes its name and length too', () => {
+  expect(changed({ music_url: 'https://youtu.be/abcdefghijk' })).toEqual([
+    'music_url',
+    'music_title',
+    'music_seconds',
+  ]);
 });
 
 test('picking gives the named fields, empty ones too', () => {
