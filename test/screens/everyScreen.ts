@@ -27,6 +27,7 @@ const SCREENS = {
   '/flow/[id]/edit': () => t('editor.gestures'),
   '/flow/[id]/share': () => t('share.revoke'),
   '/flow/[id]/poses': () => t('editor.pickPoses'),
+  '/flow/[id]/practice': () => t('practice.countIn'),
   '/shared/[id]': () => t('shared.saveCopy'),
   '/paywall': () => t('paywall.buy'),
   '/subscription': () => t('subscription.manageHint'),

@@ -9,3 +9,5 @@ import './plans';
 import './push';
 import './notSaved';
 import './flows';
+import './practice';
+import './practiceTiming';
