@@ -182,6 +182,7 @@ test('the music button tries the app, then the browser, then says that it could 
     await until(() => expect(opened.splice(0)).toEqual([`${place} ${LINK}`]));
     installed.delete(place);
   }
+  takeNextReport();
   await tap('Play on YouTube');
   await see('That link could not be opened on this phone.');
 });

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeEach } from '@jest/globals';
 import type { NewFlow } from '@/rules/schemas/flow';
 import { links } from '@/services/links';
 import { addFlow, api, poses } from './data';
@@ -32,12 +32,15 @@ export async function openRoutine(page: string, fields?: Partial<NewFlow>) {
 
 /** Stops the phone's clock for the tests of one `describe`. Gives the way to move it on. */
 export function stopTheClock() {
-  let clock: jest.Spied<typeof Date.now>;
+  const realNow = Date.now;
+  let now = 0;
+  // Not a spy: once restored, that gives undefined to a closing app that still holds it.
   beforeEach(() => {
-    const now = Date.now();
-    clock = jest.spyOn(Date, 'now').mockReturnValue(now);
+    now = realNow();
+    Date.now = () => now;
   });
-  afterEach(() => clock.mockRestore());
-  return (seconds: number) =>
-    clock.mockReturnValue(Date.now() + seconds * 1000);
+  afterEach(() => {
+    Date.now = realNow;
+  });
+  return (seconds: number) => (now += seconds * 1000);
 }
