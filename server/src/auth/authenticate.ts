@@ -5,8 +5,8 @@ import { ACCOUNT_HEADER } from '@/rules/schemas/fields';
 import { inTime } from '../http/deadline';
 import { refusalFor } from '../http/refusals';
 import {
+  createCallerLookup,
   isTokenOfDeletedAccount,
-  resumeSession,
   type Caller,
 } from './sessions';
 
@@ -19,10 +19,11 @@ declare module 'fastify' {
 
 /** Refuses any request to these routes that has no live session, before reading its body. */
 export function requireSession(routes: FastifyInstance, pool: Pool): void {
+  const findCaller = createCallerLookup(pool);
   routes.decorateRequest('caller');
   routes.addHook('preParsing', async (request, reply) => {
     const token = tokenOf(request);
-    const caller = token && (await inTime(reply, resumeSession(pool, token)));
+    const caller = token && (await inTime(reply, findCaller(token)));
     if (!caller) throw new Refusal('signed_out');
     request.caller = caller;
   });

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import type { ClientBase } from 'pg';
 import { tierAt } from '@/rules/plans';
 import type { Tier } from '@/rules/schemas/account';
@@ -14,6 +15,8 @@ export interface Caller {
 }
 
 interface SessionRow {
+  /** Of its token among those asked for, from 1. */
+  place: number;
   id: string;
   user_id: string;
   renewal_due: boolean;
@@ -23,11 +26,13 @@ interface SessionRow {
 
 const LIFETIME = `interval '${SERVER_LIMITS.sessionDays} days'`;
 
-export const FIND_SESSION = `
-  SELECT s.id, s.user_id, e.premium, e.expires_at,
+// The subquery hides the list's length. Seeing it, PostgreSQL would plan every call anew.
+export const FIND_SESSIONS = `
+  SELECT asked.place::int, s.id, s.user_id, e.premium, e.expires_at,
     s.renewal_due OR s.expires_at < now() + ${LIFETIME} - interval '1 day' AS renewal_due
-  FROM sessions s LEFT JOIN entitlements e USING (user_id)
-  WHERE s.token_hash = $1 AND s.expires_at > now()`;
+  FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY asked (token_hash, place)
+  JOIN sessions s USING (token_hash) LEFT JOIN entitlements e USING (user_id)
+  WHERE s.expires_at > now()`;
 
 const KEEP_MOST_RECENTLY_USED = `
   DELETE FROM sessions WHERE id IN (
@@ -55,16 +60,39 @@ export async function startSession(
   return token;
 }
 
-/** Using a session extends it. To spare writes, that happens once a day, and after another sign-in. */
-export async function resumeSession(
-  db: Database,
-  token: string
-): Promise<Caller | null> {
-  const [session] = await query<SessionRow>(db, FIND_SESSION, [
-    hashSecret(token),
-  ]);
-  if (!session) return null;
+/**
+ * Gives a function that tells who a token belongs to. Requests that arrive together
+ * share one statement. Nothing is cached, so an ended session stops working at once.
+ */
+export function createCallerLookup(
+  db: Database
+): (token: string) => Promise<Caller | null> {
+  const sessions = new DataLoader(
+    (tokens: readonly string[]) => findSessions(db, tokens),
+    { cache: false, batchScheduleFn: setImmediate }
+  );
+  return async (token) => {
+    const session = await sessions.load(token);
+    return session ? resumeSession(db, session) : null;
+  };
+}
 
+async function findSessions(
+  db: Database,
+  tokens: readonly string[]
+): Promise<(SessionRow | undefined)[]> {
+  const rows = await query<SessionRow>(db, FIND_SESSIONS, [
+    tokens.map(hashSecret),
+  ]);
+  const byPlace = new Map(rows.map((row) => [row.place, row]));
+  return tokens.map((_, index) => byPlace.get(index + 1));
+}
+
+/** Using a session extends it. To spare writes, that happens once a day, and after another sign-in. */
+async function resumeSession(
+  db: Database,
+  session: SessionRow
+): Promise<Caller> {
   const { id, user_id, renewal_due, premium, expires_at } = session;
   if (renewal_due)
     await query(

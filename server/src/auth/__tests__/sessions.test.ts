@@ -4,6 +4,7 @@ import { refusal } from '../../../test/http';
 import { atOnce, countStatuses } from '../../../test/races';
 import { newAddress } from '../../../test/users';
 import { SERVER_LIMITS } from '../../limits';
+import { createCallerLookup } from '../sessions';
 
 let api: TestApi;
 beforeAll(async () => {
@@ -81,4 +82,20 @@ describe('past the limit of sessions', () => {
     const answers = await Promise.all(phones.map((phone) => phone.get('/me')));
     expect(countStatuses(answers)).toEqual({ 200: limit, 401: 5 });
   });
+});
+
+it('tokens that are looked up together each get their own caller', async () => {
+  const [first, second] = [
+    await api.signIn('free'),
+    await api.signIn('premium'),
+  ];
+  const tokens = [second.token, 'unknown', first.token, second.token];
+  const findCaller = createCallerLookup(api.pool);
+  const callers = await Promise.all(tokens.map((token) => findCaller(token)));
+  expect(callers.map((caller) => caller?.userId)).toEqual([
+    second.id,
+    undefined,
+    first.id,
+    second.id,
+  ]);
 });
