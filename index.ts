@@ -14,6 +14,7 @@ import { photos } from '@/services/photos/photos';
 import { createPictures } from '@/services/pictures';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
+import { shareSheet } from '@/services/shareSheet';
 import type { Services } from '@/services/types';
 import { reportUncaughtErrors } from '@/services/uncaughtErrors';
 import { videoSource } from '@/services/videoSource';
@@ -34,6 +35,7 @@ const services: Services = {
   appVersion,
   secrets,
   links,
+  shareSheet,
   pictures: createPictures(),
   videoSource,
   voice,

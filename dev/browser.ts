@@ -3,6 +3,7 @@ import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import { browserPhotoFolder } from './browserPhotoFolder';
 import { browserPictures } from './browserPictures';
+import { browserShareSheet } from './browserSharing';
 import { browserVoice } from './browserVoice';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
@@ -39,6 +40,7 @@ export const device: Device = {
     // The overlay is where the preview's permissions are changed.
     openSystemSettings: async () => overlayState.setState({ open: true }),
   },
+  shareSheet: browserShareSheet,
   pictures: browserPictures,
   // A <video> element sends no headers, so the dev server takes them from the query.
   videoSource: (url, headers) => ({

@@ -11,6 +11,7 @@ export interface Device extends Pick<
   | 'photos'
   | 'photoFolderOf'
   | 'links'
+  | 'shareSheet'
   | 'pictures'
   | 'videoSource'
   | 'voice'

@@ -8,6 +8,7 @@ import { createPictures } from '@/services/pictures';
 import { prompt } from '@/services/push/notifications';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
+import { shareSheet } from '@/services/shareSheet';
 import { videoSource } from '@/services/videoSource';
 import { voice } from '@/services/voice';
 import type { Device } from './device';
@@ -18,6 +19,7 @@ export const device: Device = {
   switches: createSwitches(),
   secrets,
   links,
+  shareSheet,
   pictures: createPictures(),
   videoSource,
   voice,

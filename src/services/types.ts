@@ -23,6 +23,7 @@ export interface Services {
   photos: Photos;
   photoFolderOf: (userId: string) => PhotoFolder;
   links: Links;
+  shareSheet: ShareSheet;
   pictures: Pictures;
   /** A provider that is not configured is absent, and shows no button. */
   identityProviders: Partial<Record<ProviderName, IdentityProvider>>;
@@ -107,6 +108,16 @@ export interface Links {
   openInApp: (url: string) => Promise<void>;
   openInBrowser: (url: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
+}
+
+/** The system's share sheet. Neither method tells whether anything was sent: the user may just close it. */
+export interface ShareSheet {
+  sendText: (text: string) => Promise<void>;
+  sendFile: (file: {
+    name: string;
+    mimeType: string;
+    text: string;
+  }) => Promise<void>;
 }
 
 export interface Identity {
