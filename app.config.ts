@@ -6,6 +6,8 @@ import {
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
+  withPodfile,
+  withSettingsGradle,
 } from 'expo/config-plugins';
 import { version } from './package.json';
 import english from './src/i18n/locales/en.json';
@@ -26,6 +28,8 @@ const { ground, accent } = colors.dark;
 const appleSignIn = process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true';
 const googleWebClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const appStore = process.env.EXPO_PUBLIC_APP_STORE === 'true';
+const playStore = process.env.EXPO_PUBLIC_PLAY_STORE === 'true';
 
 /** The iOS permission prompts of each language, in English where it has none. */
 function permissionPrompts(): ExpoConfig['locales'] {
@@ -147,6 +151,24 @@ function withSignInCheck(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Expo links all of modules/. A build that sells nothing leaves modules/store/ out. */
+function withStoreIfSelling(config: ExpoConfig): ExpoConfig {
+  const withPods = withPodfile(config, (podfile) => {
+    podfile.modResults.contents = podfile.modResults.contents.replace(
+      /use_expo_modules!.*/,
+      `use_expo_modules!(exclude: [${appStore ? '' : "'store'"}])`
+    );
+    return podfile;
+  });
+  return withSettingsGradle(withPods, (settings) => {
+    settings.modResults.contents = settings.modResults.contents.replace(
+      /(expoAutolinking\.exclude = .*\n)?(?=expoAutolinking\.useExpoModules)/,
+      `expoAutolinking.exclude = [${playStore ? '' : "'store'"}]\n`
+    );
+    return settings;
+  });
+}
+
 export default withSignInCheck(
-  withLargerStorage(withoutUnusedEntitlements(app))
+  withLargerStorage(withoutUnusedEntitlements(withStoreIfSelling(app)))
 );

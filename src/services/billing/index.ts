@@ -1,4 +1,4 @@
-import type { Billing } from './types';
+import type { Billing } from '../types';
 
 /** With no offers, the Paywall says that purchases are not available. */
 export const billingWithoutStore: Billing = {
