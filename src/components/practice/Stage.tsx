@@ -15,6 +15,7 @@ import { StepPicture } from './StepPicture';
 
 /** These sizes are large already, so they follow the system's only a little. */
 const FAR_TEXT = { maxFontSizeMultiplier: 1.3 };
+const LETTER_WIDTH = { title: 16, farTitle: 20 };
 
 interface StageProps {
   player: Player;
@@ -32,7 +33,7 @@ export function Stage({
 }: StageProps): ReactElement {
   const { t } = useTranslation();
   const name = useStepName(step);
-  const cramped = useIsCramped();
+  const nameSize = useIsCramped() ? 'title' : 'farTitle';
   const countsIn = useStore(player.moment, (moment) =>
     isCountingIn(moment.run, moment.now)
   );
@@ -59,14 +60,10 @@ export function Stage({
         )}
         <View className="flex-row flex-wrap items-center justify-end gap-x-3">
           <View
-            style={{ flexBasis: roomFor(name) }}
+            style={{ flexBasis: longestWord(name) * LETTER_WIDTH[nameSize] }}
             className="max-w-full grow"
           >
-            <Text
-              {...FAR_TEXT}
-              role="heading"
-              variant={cramped ? 'title' : 'farTitle'}
-            >
+            <Text {...FAR_TEXT} role="heading" variant={nameSize}>
               {name}
             </Text>
             {step.side && (
@@ -96,10 +93,8 @@ export function Stage({
   );
 }
 
-const LETTER_WIDTH = 20;
-
-/** The width of a name's longest word. Sooner than break that, the countdown takes a line of its own. */
-function roomFor(name: string): number {
+/** In letters. Sooner than break that word, the countdown takes a line of its own. */
+function longestWord(name: string): number {
   const lengths = name.split(/[\s-]/).map((word) => word.length);
   return Math.max(...lengths, 7) * LETTER_WIDTH;
 }
