@@ -87,12 +87,12 @@ test('cards never overlap as a query is typed', async ({
   await phone.openTab('Catalog');
   await expect(phone.poseCards.first()).toBeVisible();
 
-  for (const key of 'hocks') {
+  for (const key of ['h', 'o', 'c', 'k', 's', 'Backspace']) {
     await phone.field('Search poses').press(key);
-    const cards = await cardsOnScreen(phone);
+    const cards = await drawnCards(phone);
     expect(cards.length).toBeGreaterThan(3);
-    const covered = cards.filter((upper) =>
-      cards.some((lower) => lower.top > upper.top && lower.top < upper.bottom)
+    const covered = cards.filter((card) =>
+      cards.some((other) => other !== card && overlap(card, other))
     );
     expect(covered).toEqual([]);
   }
@@ -108,15 +108,18 @@ test('six whole cards fit a usual phone', async ({ newMember, newPhone }) => {
 });
 
 /** The cards' boxes, once the browser has drawn the last change. */
-async function cardsOnScreen({ page, poseCards }: Phone) {
+async function drawnCards({ page, poseCards }: Phone): Promise<DOMRect[]> {
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
   return poseCards.evaluateAll((cards) =>
-    cards
-      .map((card) => card.getBoundingClientRect())
-      .filter(({ top }) => top >= 0 && top < innerHeight)
-      .map(({ top, bottom }) => ({ top, bottom }))
+    cards.map((card) => card.getBoundingClientRect().toJSON())
+  );
+}
+
+function overlap(a: DOMRect, b: DOMRect) {
+  return (
+    a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom
   );
 }

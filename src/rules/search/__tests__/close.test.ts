@@ -112,6 +112,10 @@ describe('the words of a shape', () => {
     expect(ids(shapes('upside down under the hoop'))).toEqual(['Bat']);
   });
 
+  test('keep their list while the last one is unfinished', () => {
+    expect(ids(shapes('upside dow'))).toEqual(['Bat', 'Swan']);
+  });
+
   test('include the kinds of move', () => {
     expect(ids(shapes('mounts'))).toEqual(['Zipper']);
   });

@@ -14,9 +14,17 @@ export function readShape(
   words: readonly string[],
   language: Language
 ): { shape: Shape; others: string[] } | undefined {
-  const meant = rephrase(words, phraseBooks(language).shapes);
+  const book = phraseBooks(language).shapes;
+  const meant = rephrase(words, book);
   const others = meant.filter((word) => !SHAPE_WORDS.has(word));
   if (others.length === meant.length) return undefined;
+
+  // The list for "upside" stays while "down" is being typed.
+  const last = words.at(-1);
+  const isUnfinished =
+    others.at(-1) === last &&
+    [...book.keys()].some((phrase) => ` ${phrase}`.includes(` ${last}`));
+  if (isUnfinished) others.pop();
 
   const tags = SHAPE_TAGS.filter((tag) => meant.includes(tag));
   const kinds = POSE_KINDS.filter((kind) => meant.includes(kind));
