@@ -107,13 +107,53 @@ test('six whole cards fit a usual phone', async ({ newMember, newPhone }) => {
     await expect(phone.poseCards.nth(card)).toBeInViewport({ ratio: 0.99 });
 });
 
-/** The cards' boxes, once the browser has drawn the last change. */
-async function drawnCards({ page, poseCards }: Phone): Promise<DOMRect[]> {
-  await page.evaluate(async () => {
+for (const [language, word] of [
+  ['de', 'Fortgeschritten'],
+  ['ru', 'Горизонтальный'],
+]) {
+  test(`"${word}" stays whole on the narrowest cards`, async ({
+    backend,
+    newMember,
+    newPhone,
+  }) => {
+    const member = await newMember('premium');
+    await backend.pool.query(
+      'UPDATE profiles SET language = $1 WHERE email = $2',
+      [language, member.email]
+    );
+    const phone = await newPhone(member);
+    await phone.openTab('Catalog');
+    await phone.search('horizontal split');
+    const text = phone.page.getByRole('button').getByText(word).first();
+
+    // Two columns, then three.
+    for (const width of [320, 360]) {
+      await phone.page.setViewportSize({ width, height: 640 });
+      await drawn(phone);
+      const fits = await text.evaluate((element, length) => {
+        const range = new Range();
+        range.setStart(element.firstChild!, 0);
+        range.setEnd(element.firstChild!, length);
+        const lines = range.getClientRects();
+        const card = element.closest('[role=button]')!.getBoundingClientRect();
+        return lines.length === 1 && lines[0].right < card.right;
+      }, word.length);
+      expect(fits, `at ${width} points`).toBe(true);
+    }
+  });
+}
+
+/** Waits until the browser has drawn the last change. */
+function drawn({ page }: Phone) {
+  return page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
-  return poseCards.evaluateAll((cards) =>
+}
+
+async function drawnCards(phone: Phone): Promise<DOMRect[]> {
+  await drawn(phone);
+  return phone.poseCards.evaluateAll((cards) =>
     cards.map((card) => card.getBoundingClientRect().toJSON())
   );
 }

@@ -29,6 +29,7 @@ export interface Asked {
   words: string[];
   /** Without the fillers. */
   kept: string[];
+  /** Those, with one word for each set of synonyms. */
   meant: string[];
   /** For each word meant, the words of the names that resemble it. */
   similar: () => Readings;
