@@ -62,7 +62,7 @@ describe('close matches', () => {
     ['ru', 'rusalka', 'mermaid'],
     ['el', 'gorgona', 'mermaid'],
     ['el', 'anthropos sto feggari', 'man-in-the-moon'],
-    ['en', 'пенсил', 'pencil'],
+    ['en', 'аллегра', 'allegra'],
     ['ru', 'хокс', 'knee-hang'],
     ['en', 'spider under the bar', 'spider'],
     ['en', 'profile plank with flamenco grip', 'profile-plank'],

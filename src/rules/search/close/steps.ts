@@ -24,7 +24,7 @@ export interface Catalog {
 }
 
 /** What was typed, in the ways that the steps read it. */
-export interface Asked {
+interface Asked {
   query: Query;
   words: string[];
   /** Without the fillers. */
