@@ -8,6 +8,8 @@ import {
   shareFlow,
 } from '../../test/flows';
 import { refusal } from '../../test/http';
+import { createClass } from '../../test/sharing';
+import { newAddresses } from '../../test/users';
 
 let api: TestApi;
 beforeAll(async () => {
@@ -30,6 +32,7 @@ const addFlow = (owner) =>
 
 describe.each([
   ['/flows', () => addFlow(user)],
+  ['/classes', () => createClass(user, { emails: newAddresses(50) })],
   [
     '/inbox',
     async () => shareFlow(coach, (await addFlow(coach)).id, user.email),
@@ -56,6 +59,16 @@ describe.each([
 
   it('answers 304 while nothing has changed', async () => {
     expect((await user.get(path, await known())).status).toBe(304);
+  });
+
+  it('says no more in a 304 than the phone needs', async () => {
+    const { headers } = await user.get(path, await known());
+    expect([...headers.keys()]).toEqual([
+      'connection',
+      'etag',
+      'keep-alive',
+      'lyrid-time',
+    ]);
   });
 
   it('answers in full after a change', async () => {

@@ -9,6 +9,12 @@ import { SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 import type { JsonRow } from '../database/json';
 
 const WORTH_COMPRESSING_BYTES = 1400;
+const NOT_MODIFIED = 304;
+const ABOUT_THE_BODY = [
+  'content-type',
+  'cache-control',
+  'x-content-type-options',
+];
 
 export function addCommonHeaders(app: FastifyInstance): void {
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -35,8 +41,7 @@ export async function getWithEtag(
     // Weak, since the gzipped and the plain answer share it.
     await route.register(etag, { weak: true });
     route.addHook('onSend', (_request, reply, _payload, done) => {
-      // The plugin leaves the type of the body that it has dropped.
-      if (reply.statusCode === 304) reply.removeHeader('content-type');
+      if (reply.statusCode === NOT_MODIFIED) trimHeaders(reply);
       done();
     });
     await route.register(compress, {
@@ -54,4 +59,11 @@ export function sendJson(reply: FastifyReply, { json }: JsonRow): FastifyReply {
 
 export function sendNothing(reply: FastifyReply): FastifyReply {
   return reply.code(204).send();
+}
+
+/** An idle phone's refresh is nothing but headers. */
+function trimHeaders(reply: FastifyReply): void {
+  for (const name of ABOUT_THE_BODY) reply.removeHeader(name);
+  // Our own time header says the same.
+  reply.raw.sendDate = false;
 }
