@@ -1,7 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Pool } from 'pg';
 import * as z from 'zod';
-import { codeSignInSchema } from '@/rules/schemas/signIn';
 import { issueCode } from '../../server/src/auth/codes';
 import { button, htmlDocument } from '../../server/src/pages/layout';
 import { TEST_LOGIN_IDS, testEmail } from '../testLogins';
@@ -32,8 +31,8 @@ export function addLoginRoutes(
     reply.redirect(`/dev/open/sign-in?code=${await codeFor(request)}`)
   );
 
-  app.get('/dev/open/sign-in', ({ query, headers }, reply) => {
-    const route = `sign-in?code=${codeSignInSchema.parse(query).code}`;
+  app.get('/dev/open/*', ({ url, headers }, reply) => {
+    const route = url.replace('/dev/open/', '');
     const onPhone = /Android|iPhone|iPad/.test(headers['user-agent'] ?? '');
     if (!onPhone || !expoGoUrl) return reply.redirect(`${previewUrl}/${route}`);
 

@@ -8,7 +8,6 @@ import { classRoutes } from './classes/routes';
 import type { Config } from './config';
 import type { Context } from './context';
 import { openPool } from './database/pool';
-import { sweepHourly } from './database/sweep';
 import { flowRoutes } from './flows/routes';
 import { addCommonHeaders } from './http/answers';
 import { acceptJsonBodies } from './http/bodies';
@@ -16,6 +15,7 @@ import { answerInTime } from './http/deadline';
 import { loggingOptions, type LogStream } from './http/logging';
 import { answerError, answerNotFound, answerUnroutable } from './http/refusals';
 import { drainOnClose } from './http/shutdown';
+import { runJobs } from './jobs/runner';
 import { SERVER_LIMITS, TIME_LIMITS, type TimeLimits } from './limits';
 import { mediaRoutes } from './media/routes';
 import { pageRoutes } from './pages/routes';
@@ -64,7 +64,7 @@ export async function buildApp({
   addCommonHeaders(app);
   answerInTime(app, timeLimits.answerMs);
   drainOnClose(app, timeLimits.answerMs);
-  sweepHourly(app, pool);
+  runJobs(app, context);
 
   await app.register(statusRoutes, context);
   await app.register(pageRoutes, context);

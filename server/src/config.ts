@@ -23,6 +23,9 @@ export interface Config {
   logLevel: string;
   apple: AppleSettings | undefined;
   googleClientIds: string[] | undefined;
+  /** The builds of the app that may open our links. */
+  iosAppIds: string[];
+  androidFingerprints: string[];
 }
 
 const APPLE_SETTINGS = [
@@ -35,6 +38,12 @@ const APPLE_SETTINGS = [
 const commaList = z
   .string()
   .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+function listOf(pattern: RegExp, advice: string): z.ZodType<string[]> {
+  return commaList
+    .refine((list) => list.every((entry) => pattern.test(entry)), advice)
+    .default([]);
+}
 
 const proxy = z.union([
   z.ipv4(),
@@ -106,6 +115,14 @@ const settingsSchema = z.object({
     .transform((key) => key.replaceAll('\\n', '\n'))
     .default(''),
   GOOGLE_CLIENT_IDS: commaList.optional(),
+  IOS_APP_IDS: listOf(
+    /^[A-Z\d]{10}\.[\w.-]+$/,
+    'must look like A1B2C3D4E5.app.lyrid'
+  ),
+  ANDROID_FINGERPRINTS: listOf(
+    /^([A-F\d]{2}:){31}[A-F\d]{2}$/,
+    'must list SHA-256 fingerprints, such as 14:6D:E9:…'
+  ),
 });
 
 type Environment = Record<string, string | undefined>;
@@ -137,6 +154,8 @@ export function readConfig(env: Environment): Config {
         }
       : undefined,
     googleClientIds: settings.GOOGLE_CLIENT_IDS,
+    iosAppIds: settings.IOS_APP_IDS,
+    androidFingerprints: settings.ANDROID_FINGERPRINTS,
   };
 }
 

@@ -5,6 +5,10 @@ import { SMTPServer } from 'smtp-server';
 import { readSignInCode } from '@/rules/signInCode';
 
 interface Mail {
+  to: string;
+  receivedAt: Date;
+  /** Each as it was sent, unfolded, by its name in lower case. */
+  headers: Record<string, string>;
   subject: string;
   text: string;
   html: string;
@@ -12,9 +16,11 @@ interface Mail {
 
 export interface Mailbox {
   url: string;
-  /** Oldest first. A mail is here by the time the API has answered. */
+  /** Oldest first. */
+  mails: readonly Mail[];
+  /** A sign-in mail is here by the time the API has answered. */
   mailsTo: (address: string) => Mail[];
-  /** The sign-in code in the newest mail to the address. */
+  /** The sign-in code in the newest sign-in mail to the address. */
   codeFor: (address: string) => string;
   /** Answers mail for the address with 550 and this reason from now on. */
   refuse: (address: string, reason: string) => void;
@@ -23,9 +29,10 @@ export interface Mailbox {
 
 /** A real SMTP server on a loopback port, which keeps what it is sent. */
 export async function startMailbox(): Promise<Mailbox> {
-  const mails = new Map<string, Mail[]>();
+  const mails: Mail[] = [];
   const refusals = new Map<string, Error>();
-  const mailsTo = (address: string): Mail[] => mails.get(address) ?? [];
+  const mailsTo = (address: string): Mail[] =>
+    mails.filter(({ to }) => to === address);
 
   const smtp = new SMTPServer({
     // Its built-in certificate has expired.
@@ -34,12 +41,30 @@ export async function startMailbox(): Promise<Mailbox> {
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, done) => done(refusals.get(address)),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        const mail = { subject, text, html: html || '' };
-        for (const { address } of envelope.rcptTo)
-          mails.set(address, [...mailsTo(address), mail]);
-        done();
-      }, done);
+      simpleParser(stream).then(
+        ({ subject = '', text = '', html, headerLines }) => {
+          const headers = Object.fromEntries(
+            headerLines.map(({ key, line }) => [
+              key,
+              line
+                .slice(key.length + 1)
+                .replace(/\s+/g, ' ')
+                .trim(),
+            ])
+          );
+          const mail = {
+            receivedAt: new Date(),
+            headers,
+            subject,
+            text,
+            html: html || '',
+          };
+          for (const { address } of envelope.rcptTo)
+            mails.push({ ...mail, to: address });
+          done();
+        },
+        done
+      );
     },
   });
   // A sender that is killed mid-mail is no fault of the mailbox.
@@ -49,9 +74,13 @@ export async function startMailbox(): Promise<Mailbox> {
 
   return {
     url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    mails,
     mailsTo,
     codeFor: (address) => {
-      const code = readSignInCode(mailsTo(address).at(-1)?.text ?? '');
+      const mail = mailsTo(address).findLast(({ text }) =>
+        text.includes('/sign-in?')
+      );
+      const code = readSignInCode(mail?.text ?? '');
       if (!code) throw new Error(`No sign-in code was mailed to ${address}`);
       return code;
     },

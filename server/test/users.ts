@@ -17,6 +17,10 @@ export function newAddress(): string {
   return `trainee-${randomUUID().slice(0, 13)}@example.com`;
 }
 
+export function newAddresses(count: number): string[] {
+  return Array.from({ length: count }, newAddress);
+}
+
 /** What signing in answers, without the mail and outside the rate limits. */
 export async function signInDirectly(
   pool: Pool,

@@ -5,9 +5,11 @@ import english from '@/i18n/locales/en.json';
 import { ANSWERS } from '../../test/answers';
 import { startTestApi, type TestApi } from '../../test/api';
 import { fileForm, minutesFromNow } from '../../test/flows';
+import { untilJobsDone } from '../../test/jobs';
 import { everythingStored } from '../../test/stored';
 import { newAddress } from '../../test/users';
 import { issueCode } from '../auth/codes';
+import { unsubscribeToken } from '../mail/unsubscribe';
 import { GOOD_REQUESTS } from './goodRequests';
 import { memberOn } from './member';
 import { spoilersOf } from './spoilers';
@@ -22,7 +24,18 @@ const NEVER_REFUSING = [
   'GET /terms',
   'GET /privacy',
   'GET /delete-account',
+  'GET /open',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
 ];
+const REFUSING_ON_A_PAGE = [
+  'GET /f/:token',
+  'GET /unsubscribe/:token',
+  'POST /unsubscribe/:token',
+];
+const REFUSING_IN_JSON = ROUTES.filter(
+  (route) => ![...NEVER_REFUSING, ...REFUSING_ON_A_PAGE].includes(route)
+);
 
 // These believe anything, so that only the API's own checks can refuse.
 const provider = {
@@ -62,7 +75,15 @@ beforeAll(async () => {
 async function newMember() {
   const { user, ids } = await memberOn(api, 'premium');
   const code = await issueCode(api.pool, user.email);
-  return { ...user, ids: { ...ids, code, pose: api.poses.mermaid.id } };
+  return {
+    ...user,
+    ids: {
+      ...ids,
+      code,
+      unsubscribe: await unsubscribeToken(api.pool, 'a'.repeat(32)),
+      pose: api.poses.mermaid.id,
+    },
+  };
 }
 
 const goodRequest = (route, { token, ids } = member) => ({
@@ -70,9 +91,12 @@ const goodRequest = (route, { token, ids } = member) => ({
   ...GOOD_REQUESTS[route](ids),
 });
 
-async function send(route, { token, param, query = {}, body, file, json }) {
+async function send(route, request) {
+  const { token, param, secondParam, query = {}, body, file, json } = request;
   const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:\w+/, () => param);
+  const path = pattern
+    .replace(/:\w+/, () => param)
+    .replace('/:key', () => `/${secondParam}`);
   const search = Object.entries(query).map((pair) => pair.join('='));
   const answer = await fetch(`${api.url}${path}?${search.join('&')}`, {
     method,
@@ -83,6 +107,7 @@ async function send(route, { token, param, query = {}, body, file, json }) {
 }
 
 async function expectNoChange(act) {
+  await untilJobsDone(api.pool);
   const before = await everythingStored(api.pool);
   await act();
   expect(await everythingStored(api.pool)).toEqual(before);
@@ -125,7 +150,7 @@ it('starts from requests that the API accepts', async () => {
 });
 
 describe('bad input', () => {
-  it.each(ROUTES.filter((route) => !NEVER_REFUSING.includes(route)))(
+  it.each(REFUSING_IN_JSON)(
     'to %s is clearly refused and changes nothing',
     (route) =>
       forEachSpoiled(route, ({ status, text }, sent) => {
@@ -133,6 +158,12 @@ describe('bad input', () => {
         const { code, message } = JSON.parse(text);
         expect(english.refusals, sent).toHaveProperty([code], message);
       })
+  );
+
+  it.each(REFUSING_ON_A_PAGE)('in the token of %s finds nothing', (route) =>
+    forEachSpoiled(route, ({ status }, sent) =>
+      expect(status, sent).toBeOneOf([400, 404])
+    )
   );
 
   it.each(NEVER_REFUSING)('in a link to %s is passed over', (route) =>

@@ -31,6 +31,12 @@ const page = () => ({
   query: { code: '7K2M9XQ4B8TD', lang: 'el' },
 });
 
+const unsubscribing = ({ unsubscribe }) => ({
+  open: true,
+  param: unsubscribe,
+  ignoresBody: true,
+});
+
 const providerSignIn = () => ({
   open: true,
   body: {
@@ -52,6 +58,18 @@ export const GOOD_REQUESTS = {
   'GET /terms': page,
   'GET /privacy': page,
   'GET /delete-account': page,
+  'GET /open': page,
+  'GET /.well-known/apple-app-site-association': page,
+  'GET /.well-known/assetlinks.json': page,
+  'GET /fonts/:name': () => ({ open: true, param: 'display.ttf' }),
+  'GET /f/:token': ({ link }) => ({ open: true, param: link }),
+  'GET /f/:token/:key': ({ link, cover }) => ({
+    open: true,
+    param: link,
+    secondParam: cover,
+  }),
+  'GET /unsubscribe/:token': unsubscribing,
+  'POST /unsubscribe/:token': unsubscribing,
   'GET /version': () => ({ open: true, query: { platform: 'ios' } }),
   'POST /auth/magic-link': () => ({
     open: true,

@@ -125,13 +125,15 @@ function badUrlParts(good) {
  * part can have. Each gives the part that replaces the good one.
  */
 export function spoilersOf(route, request) {
-  const { open, param, query = {}, file } = request;
+  const { open, query = {}, file, ignoresBody } = request;
   const spoilers = [];
   const spoil = (kinds, place) =>
     spoilers.push(...kinds.map((kind) => kind.map(place)));
 
   if (!open) spoil([fc.string(), longerThan(5000)], (token) => ({ token }));
-  if (param) spoil(badUrlParts(param), (bad) => ({ param: bad }));
+  for (const name of ['param', 'secondParam'])
+    if (request[name])
+      spoil(badUrlParts(request[name]), (bad) => ({ [name]: bad }));
   for (const [name, good] of Object.entries<string>(query))
     spoil(
       [...badUrlParts(good), fc.constant(`${good}&${name}=${good}`)],
@@ -143,6 +145,7 @@ export function spoilersOf(route, request) {
     const cutOff = fc.nat(file.length - 10).map((end) => file.subarray(0, end));
     spoil([cutOff, fc.uint8Array()], (bad) => ({ file: bad }));
   }
-  if (!route.startsWith('GET')) spoil(badBodies(request), (json) => ({ json }));
+  if (!route.startsWith('GET') && !ignoresBody)
+    spoil(badBodies(request), (json) => ({ json }));
   return spoilers;
 }

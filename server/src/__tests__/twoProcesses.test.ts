@@ -5,16 +5,18 @@ import { holdForPushes } from '../../test/activity';
 import { createTestDatabase } from '../../test/database';
 import { createFlow, newFlow, shareFlow } from '../../test/flows';
 import { createHttpClient, refusal } from '../../test/http';
+import { untilJobsDone } from '../../test/jobs';
 import { startMailbox } from '../../test/mailbox';
 import { startServerProcess } from '../../test/process';
 import { atOnce, countStatuses } from '../../test/races';
-import { newAddress, signInDirectly } from '../../test/users';
+import { shareWithMany } from '../../test/sharing';
+import { newAddress, newAddresses, signInDirectly } from '../../test/users';
 import { RATES } from '../limits';
 
-let database, servers;
+let database, mailbox, servers;
 beforeAll(async () => {
   database = await createTestDatabase();
-  const mailbox = await startMailbox();
+  mailbox = await startMailbox();
   servers = await atOnce(2, () =>
     startServerProcess({
       DATABASE_URL: database.url,
@@ -111,4 +113,19 @@ it('send one push for a share that both are asked to make', async () => {
 
   await atOnce(4, (turn) => shareFlow(coach.on(turn), flow.id, student.email));
   expect((await student.on(1).get('/pushes')).body.pushes).toHaveLength(1);
+});
+
+it('send each invitation once', async () => {
+  const coach = await signIn('premium');
+  const flow = await createFlow(coach.on(0));
+  const emails = newAddresses(12);
+
+  await atOnce(2, (turn) => shareWithMany(coach.on(turn), flow.id, emails));
+  await untilJobsDone(database.pool);
+  expect(emails.flatMap(mailbox.mailsTo).map(({ to }) => to)).toEqual(emails);
+});
+
+it('stop cleanly on SIGTERM', async () => {
+  const stopped = servers.map((server) => server.stop('SIGTERM'));
+  expect(await Promise.all(stopped)).toEqual([0, 0]);
 });

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { Language } from '@/rules/languages';
 import type { Config } from '../config';
+import type { Mail } from '../pages/layout';
 import { signInMail } from '../pages/signIn';
 
 const CONNECTIONS = 5;
@@ -12,7 +13,8 @@ const CLOSE_IDLE_MS = 10_000;
 // relay, are our fault and not the address's.
 const UNKNOWN_MAILBOX = /\b5\d\d[ -]5\.1\.[123]\b/;
 
-interface Mailer {
+export interface Mailer {
+  send: (email: string, mail: Mail) => Promise<void>;
   sendCode: (email: string, code: string, language: Language) => Promise<void>;
   close: () => void;
 }
@@ -26,15 +28,19 @@ export function createMailer(config: Config, mailMs: number): Mailer {
     idleTimeout: CLOSE_IDLE_MS,
   });
 
+  async function send(email: string, mail: Mail): Promise<void> {
+    await smtp.sendMail({
+      from: config.mailFrom,
+      to: { name: '', address: email },
+      ...mail,
+      signal: AbortSignal.timeout(mailMs),
+    });
+  }
+
   return {
-    async sendCode(email, code, language) {
-      await smtp.sendMail({
-        from: config.mailFrom,
-        to: { name: '', address: email },
-        ...signInMail(config.publicUrl, code, language),
-        signal: AbortSignal.timeout(mailMs),
-      });
-    },
+    send,
+    sendCode: (email, code, language) =>
+      send(email, signInMail(config.publicUrl, code, language)),
     close: () => smtp.close(),
   };
 }

@@ -1,9 +1,7 @@
-import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { SERVER_LIMITS } from '../limits';
 import { query } from './query';
 
-const HOUR_MS = 3_600_000;
 const PICTURES_AT_ONCE = 200;
 
 // The lock passes over a picture that is just being put to use.
@@ -15,22 +13,11 @@ const SWEEP_PICTURES = `
     LIMIT $2 FOR UPDATE SKIP LOCKED
   ) RETURNING key`;
 
-/** Sweeps at start-up and every hour. Several processes may do so at once. */
-export function sweepHourly(app: FastifyInstance, pool: Pool): void {
-  const run = (): Promise<void> =>
-    sweep(pool).catch((err: unknown) => app.log.error({ err }, 'Sweep failed'));
-
-  let timer: ReturnType<typeof setInterval> | undefined;
-  let latest: Promise<void> | undefined;
-  app.addHook('onReady', async () => {
-    latest = run();
-    timer = setInterval(() => (latest = run()), HOUR_MS);
-  });
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await latest;
-  });
-}
+// The queue keeps a job that has used up its attempts. Each of those was logged.
+const SWEEP_FAILED_JOBS = `
+  SELECT FROM graphile_worker.complete_jobs(ARRAY(
+    SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts
+  ))`;
 
 /** Deletes what has expired. */
 export async function sweep(pool: Pool): Promise<void> {
@@ -43,6 +30,12 @@ export async function sweep(pool: Pool): Promise<void> {
     'DELETE FROM pushes WHERE created_at < now() - make_interval(days => $1)',
     [SERVER_LIMITS.pushDays]
   );
+  await query(
+    pool,
+    'DELETE FROM share_mails WHERE created_at < now() - make_interval(days => $1)',
+    [SERVER_LIMITS.daysBetweenInvitations]
+  );
+  await query(pool, SWEEP_FAILED_JOBS);
   await sweepUnusedPictures(pool);
 }
 

@@ -14,6 +14,15 @@ const COLORS = {
   onGold: '#1B1A33',
 };
 
+const BUTTON_STYLE = `display:block;margin:24px 0;padding:14px 16px;border:0;border-radius:4px;border-bottom:4px solid ${COLORS.goldEdge};background:${COLORS.gold};color:${COLORS.onGold};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
+
+export interface Mail {
+  subject: string;
+  text: string;
+  html: string;
+  headers?: Record<string, string>;
+}
+
 export function htmlDocument(
   language: Language,
   title: string,
@@ -50,7 +59,16 @@ export function aside(text: string): string {
 }
 
 export function button(label: string, href: string): string {
-  return `<a href="${escapeHtml(href)}" style="display:block;margin:24px 0;padding:14px 16px;border-radius:4px;border-bottom:4px solid ${COLORS.goldEdge};background:${COLORS.gold};color:${COLORS.onGold};font-weight:700;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
+  return `<a href="${escapeHtml(href)}" style="${BUTTON_STYLE}">${escapeHtml(label)}</a>`;
+}
+
+/** Posts to the page's own address. */
+export function postButton(label: string): string {
+  return `<form method="post"><button style="width:100%;font:inherit;${BUTTON_STYLE}">${escapeHtml(label)}</button></form>`;
+}
+
+export function quietLink(label: string, href: string): string {
+  return `<a href="${escapeHtml(href)}" style="display:inline-block;padding:12px 24px 12px 0;font-size:14px;color:${COLORS.gold}">${escapeHtml(label)}</a>`;
 }
 
 export function codeBox(code: string): string {

@@ -1,13 +1,14 @@
 import helmet from '@fastify/helmet';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { firstSupportedLanguage, type Language } from '@/rules/languages';
 import { readSignInCode } from '@/rules/signInCode';
 import type { Context } from '../context';
+import { mailPageRoutes } from '../mail/routes';
+import { appLinkRoutes } from './appLinks';
+import { flowPageRoutes } from './flowPage';
 import { legalPage } from './legalPage';
+import { languageOf, sendPage } from './serving';
 import { signInPage } from './signIn';
-
-const HTML = 'text/html; charset=utf-8';
 
 const LEGAL_PAGES = [
   ['/terms', 'terms'],
@@ -16,45 +17,41 @@ const LEGAL_PAGES = [
 ] as const;
 
 // A person with a mangled link still gets a page, not a refusal in JSON.
-const pageQuerySchema = z.object({
-  code: z.string().catch(''),
-  lang: z.string().catch(''),
-});
+const signInQuerySchema = z.object({ code: z.string().catch('') });
 
 export async function pageRoutes(
   app: FastifyInstance,
-  { config }: Context
+  context: Context
 ): Promise<void> {
+  const { config } = context;
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
         styleSrc: ["'unsafe-inline'"],
+        imgSrc: ["'self'"],
+        fontSrc: ["'self'"],
+        formAction: ["'self'"],
         frameAncestors: ["'none'"],
       },
     },
   });
 
+  await app.register(appLinkRoutes, context);
+  await app.register(flowPageRoutes, context);
+  await app.register(mailPageRoutes, context);
+
   app.get('/sign-in', (request, reply) => {
-    const code = readSignInCode(pageQuerySchema.parse(request.query).code);
+    const code = readSignInCode(signInQuerySchema.parse(request.query).code);
     const page = signInPage(config.appLink, code, languageOf(request));
-    return reply.type(HTML).send(page);
+    return sendPage(reply, page);
   });
 
   for (const [path, name] of LEGAL_PAGES) {
     app.get(path, (request, reply) => {
       const page = legalPage(name, languageOf(request), config.contactEmail);
-      return reply.type(HTML).send(page);
+      return sendPage(reply, page);
     });
   }
-}
-
-/** `?lang=`, else the browser's languages, which it lists favorite first. */
-function languageOf({ query, headers }: FastifyRequest): Language {
-  const accepted = headers['accept-language']?.split(/[,;]/) ?? [];
-  return firstSupportedLanguage([
-    pageQuerySchema.parse(query).lang,
-    ...accepted,
-  ]);
 }

@@ -1,13 +1,14 @@
 import type { Language } from '@/rules/languages';
 import { formatSignInCode } from '@/rules/signInCode';
-import { aside, button, codeBox, htmlDocument, paragraph } from './layout';
-import { signInStrings } from './signInStrings';
-
-interface Mail {
-  subject: string;
-  text: string;
-  html: string;
-}
+import {
+  aside,
+  button,
+  codeBox,
+  htmlDocument,
+  paragraph,
+  type Mail,
+} from './layout';
+import { wordsIn } from './words';
 
 /** Links to our page and not to the app, because mail readers remove app links. */
 export function signInMail(
@@ -15,26 +16,26 @@ export function signInMail(
   code: string,
   language: Language
 ): Mail {
-  const words = signInStrings(language);
+  const t = wordsIn(language);
   const link = `${publicUrl}/sign-in?code=${code}&lang=${language}`;
   const typed = formatSignInCode(code);
   return {
-    subject: words.subject,
+    subject: t('mail.subject'),
     text: [
-      words.intro,
+      t('mail.intro'),
       link,
-      words.orCode,
+      t('mail.orCode'),
       typed,
-      words.validity,
-      words.ignore,
+      t('mail.validity'),
+      t('mail.ignore'),
     ].join('\n\n'),
-    html: htmlDocument(language, words.subject, [
-      paragraph(words.intro),
-      button(words.button, link),
-      paragraph(words.orCode),
+    html: htmlDocument(language, t('mail.subject'), [
+      paragraph(t('mail.intro')),
+      button(t('mail.button'), link),
+      paragraph(t('mail.orCode')),
       codeBox(typed),
-      aside(words.validity),
-      aside(words.ignore),
+      aside(t('mail.validity')),
+      aside(t('mail.ignore')),
     ]),
   };
 }
@@ -45,14 +46,16 @@ export function signInPage(
   code: string | null,
   language: Language
 ): string {
-  const words = signInStrings(language);
+  const t = wordsIn(language);
   if (!code)
-    return htmlDocument(language, words.subject, [paragraph(words.broken)]);
+    return htmlDocument(language, t('mail.subject'), [
+      paragraph(t('signInPage.broken')),
+    ]);
 
-  return htmlDocument(language, words.title, [
-    button(words.open, `${appLink}sign-in?code=${code}`),
-    paragraph(words.orCode),
+  return htmlDocument(language, t('signInPage.title'), [
+    button(t('signInPage.open'), `${appLink}sign-in?code=${code}`),
+    paragraph(t('mail.orCode')),
     codeBox(formatSignInCode(code)),
-    aside(words.validity),
+    aside(t('mail.validity')),
   ]);
 }

@@ -20,14 +20,31 @@ declare module 'i18next' {
   }
 }
 
-const STRINGS: Record<Language, object> = { cs, de, el, en, es, fr, it, nl, pl, pt, ru, sk, uk };
+const STRINGS: Record<Language, object> = {
+  cs,
+  de,
+  el,
+  en,
+  es,
+  fr,
+  it,
+  nl,
+  pl,
+  pt,
+  ru,
+  sk,
+  uk,
+};
 
 const i18n = createInstance();
 
 void i18n.init({
   fallbackLng: 'en',
   resources: Object.fromEntries(
-    Object.entries(STRINGS).map(([language, translation]) => [language, { translation }])
+    Object.entries(STRINGS).map(([language, translation]) => [
+      language,
+      { translation },
+    ])
   ),
   initAsync: false,
   // Whatever writes HTML escapes the whole sentence.

@@ -72,6 +72,7 @@ export function joinFlow(
     await query(db, LOCK_OWNER, [owner_id]);
     // Again, since anything may have changed before the locks were ours.
     const visit = await visitLink(db, userId, token);
+    if (!visit.email_confirmed) throw new Refusal('email_unconfirmed');
 
     if (visit.standing_share_id) {
       await restoreShares(db, [visit.standing_share_id]);
@@ -99,7 +100,6 @@ async function visitLink(
 
 async function requireMayJoin(db: ClientBase, visit: Visit): Promise<void> {
   if (visit.preview.own_flow_id) throw new Refusal('own_address');
-  if (!visit.email_confirmed) throw new Refusal('email_unconfirmed');
   const { tier } = await readEntitlement(db, visit.owner_id);
   if (!canShare(tier)) throw new Refusal('link_paused');
   if (visit.recipients >= LIMITS.recipientsPerFlow)

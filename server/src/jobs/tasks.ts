@@ -1,0 +1,19 @@
+import type { TaskList } from 'graphile-worker';
+import type { Mailer } from '../auth/mailer';
+import type { Context } from '../context';
+import { sweep } from '../database/sweep';
+import { mailShare } from '../mail/mailShare';
+import { SHARE_MAIL_TASK } from '../mail/queue';
+
+/** In UTC. Each time comes once, however many processes there are. */
+export const CRONTAB = `
+  0 * * * * sweep ?max=1
+`;
+
+/** Everything that the server does outside a request. A task that throws is tried again later. */
+export function createTasks(context: Context, mailer: Mailer): TaskList {
+  return {
+    sweep: () => sweep(context.pool),
+    [SHARE_MAIL_TASK]: (job) => mailShare(context, mailer, job),
+  };
+}

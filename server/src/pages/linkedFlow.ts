@@ -1,0 +1,49 @@
+import type { Pool } from 'pg';
+import type { Language } from '@/rules/languages';
+import type { SharedFlow } from '@/rules/schemas/flow';
+import { jsonList } from '../database/json';
+import { query } from '../database/query';
+import { SHARED_FLOW_FIELDS } from '../flows/read';
+import type { MediaFile } from '../media/access';
+
+/** All that a link shows to whoever has it. */
+export interface LinkedFlow extends SharedFlow {
+  owner_name: string;
+  poses: { id: string; name: string; thumb_key: string }[];
+}
+
+const ITS_POSES = `
+  poses WHERE published AND id IN (SELECT pose_id FROM flow_items WHERE flow_id = f.id)`;
+
+const NAMED_POSES = jsonList(`
+  SELECT id, coalesce(nullif(names ->> $2, ''), names ->> 'en') AS name, thumb_key FROM ${ITS_POSES}`);
+
+const READ_FLOW = `
+  SELECT ${SHARED_FLOW_FIELDS}, owner.display_name AS owner_name, ${NAMED_POSES} AS poses
+  FROM flow_links link
+  JOIN flows f ON f.id = link.flow_id
+  JOIN profiles owner ON owner.id = f.owner_id
+  WHERE link.token = $1`;
+
+const FIND_PICTURE = `
+  SELECT key, content_type, octet_length(data) AS size
+  FROM flow_links link JOIN flows f ON f.id = link.flow_id, media
+  WHERE link.token = $1 AND key = $2
+    AND (key = f.cover_key OR key IN (SELECT thumb_key FROM ${ITS_POSES}))`;
+
+export async function readLinkedFlow(
+  pool: Pool,
+  token: string,
+  language: Language
+): Promise<LinkedFlow | undefined> {
+  return (await query<LinkedFlow>(pool, READ_FLOW, [token, language]))[0];
+}
+
+/** Finds only the flow's cover and the thumbnails of its poses. */
+export async function findLinkedPicture(
+  pool: Pool,
+  token: string,
+  key: string
+): Promise<MediaFile | undefined> {
+  return (await query<MediaFile>(pool, FIND_PICTURE, [token, key]))[0];
+}

@@ -1,0 +1,22 @@
+import type { Pool } from 'pg';
+import { vi } from 'vitest';
+import { PATIENCE } from './races';
+
+/** Resolves once no job is running or due. */
+export async function untilJobsDone(pool: Pool): Promise<void> {
+  const due =
+    'SELECT FROM graphile_worker.jobs WHERE run_at <= now() AND (locked_at IS NOT NULL OR attempts < max_attempts)';
+  await vi.waitUntil(async () => !(await pool.query(due)).rowCount, {
+    ...PATIENCE,
+    interval: 10,
+  });
+}
+
+/** Lets the time pass that the queued jobs are waiting for. */
+export async function runWaitingJobs(pool: Pool): Promise<void> {
+  await untilJobsDone(pool);
+  await pool.query(`
+    SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now());
+    NOTIFY "jobs:insert"`);
+  await untilJobsDone(pool);
+}
