@@ -36,6 +36,8 @@ export const RATES = {
   /** Longer than any identity token lives, so none can be replayed. */
   signInsPerNonce: { times: 1, minutes: 48 * 60 },
   uploadsPerUser: { times: 60, minutes: 15 },
+  newEntriesPerUser: { times: 25_000, minutes: 24 * 60 },
+  exportsPerUser: { times: 30, minutes: 15 },
   newFlowsPerUser: { times: 600, minutes: 15 },
   newClassesPerUser: { times: 600, minutes: 15 },
 } as const;

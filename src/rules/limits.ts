@@ -21,6 +21,8 @@ export const LIMITS = {
   classes: 100,
   reply: 500,
   repliesPerShare: 50,
+  entryNote: 500,
+  logEntries: 20_000,
   coverBytes: 5 * 1024 * 1024,
   signInCodeMinutes: 15,
 } as const;

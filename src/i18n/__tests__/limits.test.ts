@@ -21,6 +21,8 @@ const STATED = {
     SERVER_LIMITS.sharesToOneAddressPerDay,
   ],
   'refusals.note_too_long': [LIMITS.note],
+  'refusals.entry_note_too_long': [LIMITS.entryNote],
+  'refusals.too_many_entries': [LIMITS.logEntries],
   'refusals.too_many_items': [LIMITS.flowItems],
   'refusals.too_many_recipients': [LIMITS.recipientsPerFlow],
   'refusals.message_too_long': [LIMITS.shareMessage],
