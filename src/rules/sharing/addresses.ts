@@ -1,41 +1,59 @@
 import * as z from 'zod';
 import { email } from '../schemas/fields';
 import { withoutInvisibles } from '../text';
+import { addressesInCell } from './cell';
+import { splitIntoCells } from './rows';
 
 export interface Address {
-  /** The piece as it was written, without the name or punctuation around it. */
+  /** As it was written, without the name or punctuation around it. */
   text: string;
-  /** Null when the piece is not an address. */
+  /** Null when it is mistyped. */
   email: string | null;
 }
 
-const MAILTO_LINK = /mailto:[^\s<>]*/gi;
-// Names are matched up to a length, which keeps a huge paste quick.
-const QUOTED_NAME = /["“„«](?:\\"|[^"“”„«»<>\\\n]){0,200}["“”»][ \t]*(?=<)/g;
-const NAME_IN_BRACKETS = /(?<=[ >])\([^()@\n]{0,200}\)/g;
-/** "Last, First <address>", which Outlook writes without quotes. */
-const SURNAME_FIRST = /^[^@<>,.]{1,200},[^@<>,]{1,200}(?=<[^<>]*>\s*$)/;
-/** The words after an address, and the "<" that shows them to be the next one's name. */
-const WORDS = /(?:^|[\s>])[^@<>]*<?/g;
-/** A word with an "@" in it. The group makes `split` keep it. */
-const ADDRESS_LIKE = /(?<![^\s<>])([^\s<>@]*@[^\s<>]*)/;
-/** Leaves out the bullets, quotes, brackets and full stops around a piece. */
-const BARE_PIECE = /[\p{L}\p{N}_+@](?:.*[\p{L}\p{N}@])?/su;
-const LIST_NUMBER = /^\s*\d{1,3}[.)]\s/;
-/** A spreadsheet's cell that holds a name or a number. */
-const NAME_CELL = /^[^@.]*$/;
-/** "head coach@example.com" may be one address with a stray space, and its end a stranger's. */
-const SPACE_IN_ADDRESS =
-  /^[^@<>]*[\p{L}\p{N}][._+-]? +[^\s@<>]+@[^\s@<>]*\s*$/u;
+interface PastedList {
+  /** In order, and without repeats. */
+  addresses: Address[];
+  /** The lines that hold words but no address, such as a header. */
+  skipped: string[];
+}
 
-/** The addresses in what someone typed or pasted, in order and without repeats. */
+const LINE_BREAK = /[\n\r\u0085\u2028\u2029]/;
+const HAS_WORDS = /[\p{L}\p{N}]/u;
+const WEB_LINK = /(?:^|\s)www\.[^\s@,;]+(?=\s|$)|https?:\/\/[^\s,;]*/gi;
+const MAILTO_LINK = /mailto:[^\s<>]*/gi;
+/** Matched up to a length, which keeps a huge paste quick. */
+const QUOTED_NAME = /["“„«](?:\\"|[^"“”„«»<>\\]){1,200}["“”»] *(?=<)/g;
+/** "and" after an address, in the app's languages. */
+const AND =
+  /(@[^\s,;@]+)(?:,? +(?:and|or)| +(?:und|et|en|[aeiyиі]|та|και)) +(?=[^\s@]+@)/g;
+
+/** Reads what someone typed or pasted. Names, dates and numbers are left out, and are no mistakes. */
+export function readList(text: string): PastedList {
+  const lines = withoutInvisibles(text)
+    .normalize('NFKC')
+    .split(LINE_BREAK)
+    .filter((line) => HAS_WORDS.test(line));
+  const found = splitIntoCells(lines.map(tidy)).map((cells) =>
+    cells.flatMap(addressesInCell)
+  );
+  return {
+    addresses: judgeAddresses(found.flat()),
+    skipped: lines.filter((_, index) => found[index]?.length === 0),
+  };
+}
+
 export function readAddresses(text: string): Address[] {
+  return readList(text).addresses;
+}
+
+/** Checks each as the server would, and keeps the first of any repeats. */
+export function judgeAddresses(texts: readonly string[]): Address[] {
   const addresses = new Map<string, Address>();
-  for (const piece of splitList(text)) {
-    const address = email.safeParse(piece).data ?? null;
-    const key = address ?? piece.toLowerCase();
-    if (!addresses.has(key))
-      addresses.set(key, { text: piece, email: address });
+  for (const text of texts) {
+    const address = email.safeParse(text).data ?? null;
+    const key = address ?? text.toLowerCase();
+    if (!addresses.has(key)) addresses.set(key, { text, email: address });
   }
   return [...addresses.values()];
 }
@@ -45,37 +63,17 @@ export const pastedEmail = z
   .string()
   .overwrite((text) =>
     readAddresses(text)
-      .map((piece) => piece.text)
+      .map((address) => address.text)
       .join(' ')
   )
   .pipe(email);
 
-/** Only what is clearly a name is dropped. Other words stay as pieces, to be reported. */
-function splitList(text: string): string[] {
-  return withoutInvisibles(text)
-    .normalize('NFKC')
+function tidy(line: string): string {
+  return line
+    .replace(WEB_LINK, ' ')
     .replace(MAILTO_LINK, fromMailto)
     .replace(QUOTED_NAME, '')
-    .replace(NAME_IN_BRACKETS, '')
-    .split(/[;\n\r\u2028\u2029]/)
-    .flatMap(withoutNameCells)
-    .map((entry) => entry.replace(LIST_NUMBER, '').replace(SURNAME_FIRST, ''))
-    .flatMap((entry) => entry.split(','))
-    .flatMap((entry) =>
-      SPACE_IN_ADDRESS.test(entry)
-        ? entry
-        : withoutNames(entry).split(ADDRESS_LIKE)
-    )
-    .flatMap((piece) => BARE_PIECE.exec(piece)?.[0] ?? []);
-}
-
-function withoutNameCells(line: string): string[] {
-  if (!line.includes('@')) return [line];
-  return line.split('\t').filter((cell) => !NAME_CELL.test(cell));
-}
-
-function withoutNames(entry: string): string {
-  return entry.replace(WORDS, (words) => (words.endsWith('<') ? '<' : words));
+    .replace(AND, '$1 ');
 }
 
 function fromMailto(link: string): string {

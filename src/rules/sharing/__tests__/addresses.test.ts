@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pastedEmail, readAddresses } from '../addresses';
+import { pastedEmail, readAddresses, readList } from '../addresses';
 import { email } from '../../schemas/fields';
 import { anyText, SEEDED } from '../../__tests__/fixtures';
 
@@ -51,14 +51,91 @@ test.each([
   expect(emails(text)).toEqual([COACH, STUDENT]);
 });
 
+test.each([
+  ['Cleo Roe (cleo@example.org)', ['cleo']],
+  ['Fay [fay@example.org]', ['fay']],
+  ['Pia: pia@example.org', ['pia']],
+  ['a@example.org and b@example.org', ['a', 'b']],
+  ['a@example.org, b@example.org, and c@example.org', ['a', 'b', 'c']],
+  ['a@example.org und b@example.org y c@example.org', ['a', 'b', 'c']],
+  ['Roe, Pia <pia@example.org>, Li, Bo <bo@example.org>', ['pia', 'bo']],
+  ['Pia Roe pia@example.org\nBo Li hoop7@example.org', ['pia', 'hoop7']],
+  ['pia roe pia.roe@example.org', ['pia.roe']],
+  ['Zoë zoe@example.org\nАнна a@example.org', ['zoe', 'a']],
+  ['Pia - hoop@example.org - paid', ['hoop']],
+  ['| Pia | hoop@example.org |', ['hoop']],
+  ['"Pia"hoop@example.org', ['hoop']],
+  ['Pia;8.1.2027;12,50;pia@example.org', ['pia']],
+  ['Pia,@pia_hoop,https://example.com/@pia,pia@example.org', ['pia']],
+  ['level,email\nbeginner,a@example.org\nadvanced,b@example.org', ['a', 'b']],
+  ['Pia\ta@example.org,b@example.org', ['a', 'b']],
+])('%j gives its addresses and no mistake', (text, names) => {
+  expect(emails(text)).toEqual(names.map((name) => `${name}@example.org`));
+});
+
+test.each([
+  ['Anna\tanna,novak@example.org', 'anna,novak@example.org'],
+  ['Anna;anna,novak@example.org', 'anna,novak@example.org'],
+  ['Anna,"anna,novak@example.org"', 'anna,novak@example.org'],
+  ['Anna,anna,novak@example.org', 'anna,novak@example.org'],
+  ['Anna <Anna,Novak@example.org>', 'Anna,Novak@example.org'],
+  ['<anna smith@example.org>', 'anna smith@example.org'],
+  ['Anna (anna smith@example.org)', 'anna smith@example.org'],
+  ['Anna,Smith,Anna Smith@example.org', 'Anna Smith@example.org'],
+  ['Mary Ann Smith@example.org', 'Mary Ann Smith@example.org'],
+  ['jan jansen@example.org', 'jan jansen@example.org'],
+  ['anna@example.co,uk', 'anna@example.co,uk'],
+  ['anna @example.org', 'anna @example.org'],
+  ['anna@ example.org', 'anna@ example.org'],
+])('%j is one mistake, and no stranger is guessed from it', (text, mistake) => {
+  expect(readAddresses(text)).toEqual([{ text: mistake, email: null }]);
+});
+
+test('ten rows under a header, one with a bad address, hold one mistake', () => {
+  const good = Array.from({ length: 9 }, (_, row) => `s${row}@example.org`);
+  const rows = [...good, 'dan@school'].map((address) => `Pia,Roe,${address}`);
+  const text = ['First,Last,Email', ...rows].join('\r\n');
+  expect(emails(text)).toEqual([...good, null]);
+});
+
+test('lines with no address are listed as skipped, and empty ones are not', () => {
+  const text = `Monday 8.1.2027\n\n,,\nPia,${STUDENT}\nBo,no email yet`;
+  expect(readList(text).skipped).toEqual([
+    'Monday 8.1.2027',
+    'Bo,no email yet',
+  ]);
+});
+
+test('a stray space or comma in a marked address never gives another address', () => {
+  const word = fc.stringMatching(/^[a-z]{1,8}$/);
+  const mark = fc.constantFrom(
+    (address) => `Anna\t${address}\t12`,
+    (address) => `Anna <${address}>`,
+    (address) => `Anna (${address})`,
+    (address) => `Anna [${address}]`,
+    (address) => `Anna,"${address}"`
+  );
+  const slip = fc.constantFrom(' ', ',', ', ', '. ');
+  fc.assert(
+    fc.property(word, slip, word, mark, (first, stray, last, write) => {
+      fc.pre(first !== last);
+      const text = write(`${first}${stray}${last}@example.org`);
+      expect(emails(text)).toEqual([null]);
+    }),
+    SEEDED
+  );
+});
+
 test('separators alone hold no address', () => {
   expect(readAddresses(' ,;\n\u200b')).toEqual([]);
 });
 
 test('a repeat is listed once, as it was first written', () => {
-  expect(readAddresses(`Coach@Example.com, oops, <${COACH}>, Oops`)).toEqual([
+  expect(
+    readAddresses(`Coach@Example.com, dan@school, <${COACH}>, Dan@School`)
+  ).toEqual([
     { text: 'Coach@Example.com', email: COACH },
-    { text: 'oops', email: null },
+    { text: 'dan@school', email: null },
   ]);
 });
 

@@ -1,0 +1,64 @@
+/** A delimiter between quotes or brackets ends no cell. */
+const ENCLOSED = String.raw`"[^"]*"|<[^<>]*>|\([^()]*\)|\[[^[\]]*\]`;
+const TOKEN = new RegExp(`${ENCLOSED}|[^,;\t"<([]+|.`, 'g');
+
+/** "anna,novak@example.org" and "anna@example.co,uk", where the comma was meant as a full stop. */
+const STRAY_COMMA =
+  /(?:^|[\s;])\p{Ll}[^\s@;,]*,[^\s@"<([]+@|@[^\s@">)\]]+,\p{Ll}{2,3}\s*$/u;
+
+interface Row {
+  delimiter: string;
+  cells: string[];
+}
+
+/**
+ * Each line's cells. Parsers of CSV and of mail headers do not serve here: they
+ * cut `<anna,novak@example.org>` or `anna smith@example.org` into a stranger's address.
+ */
+export function splitIntoCells(lines: readonly string[]): string[][] {
+  const rows = lines.map(readRow);
+  const columns = tableWidth(rows);
+  return rows.map(({ delimiter, cells }) =>
+    delimiter === ',' && cells.length !== columns
+      ? rejoinStrayCommas(cells)
+      : cells
+  );
+}
+
+function readRow(line: string): Row {
+  const tokens = line.match(TOKEN) ?? [];
+  const delimiter = delimiterOf(tokens);
+  const cells = [''];
+  for (const token of tokens) {
+    if (token === delimiter) cells.push('');
+    else cells[cells.length - 1] += token;
+  }
+  return { delimiter, cells };
+}
+
+function delimiterOf(tokens: readonly string[]): string {
+  const count = (mark: string): number =>
+    tokens.filter((token) => token === mark).length;
+  if (count('\t') > 0) return '\t';
+  return count(',') > count(';') ? ',' : ';';
+}
+
+/** How many columns most rows have, if the text is a table. */
+function tableWidth(rows: readonly Row[]): number | undefined {
+  const counts = new Map<number, number>();
+  for (const { delimiter, cells } of rows)
+    if (delimiter === ',')
+      counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+  const most = Math.max(1, rows.length / 2);
+  return [...counts].find(([, count]) => count > most)?.[0];
+}
+
+function rejoinStrayCommas(cells: readonly string[]): string[] {
+  const joined: string[] = [];
+  for (const [index, cell] of cells.entries()) {
+    if (index > 0 && STRAY_COMMA.test(`${cells[index - 1]},${cell}`))
+      joined[joined.length - 1] += `,${cell}`;
+    else joined.push(cell);
+  }
+  return joined;
+}
