@@ -12,6 +12,7 @@ import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
 import { createPictures } from '@/services/pictures';
+import { printer } from '@/services/printer';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
 import { shareSheet } from '@/services/shareSheet';
@@ -36,6 +37,7 @@ const services: Services = {
   secrets,
   links,
   shareSheet,
+  printer,
   pictures: createPictures(),
   videoSource,
   voice,

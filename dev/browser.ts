@@ -3,7 +3,7 @@ import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import { browserPhotoFolder } from './browserPhotoFolder';
 import { browserPictures } from './browserPictures';
-import { browserShareSheet } from './browserSharing';
+import { browserPrinter, browserShareSheet } from './browserSharing';
 import { browserVoice } from './browserVoice';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
@@ -41,6 +41,7 @@ export const device: Device = {
     openSystemSettings: async () => overlayState.setState({ open: true }),
   },
   shareSheet: browserShareSheet,
+  printer: browserPrinter,
   pictures: browserPictures,
   // A <video> element sends no headers, so the dev server takes them from the query.
   videoSource: (url, headers) => ({

@@ -12,6 +12,7 @@ export interface Device extends Pick<
   | 'photoFolderOf'
   | 'links'
   | 'shareSheet'
+  | 'printer'
   | 'pictures'
   | 'videoSource'
   | 'voice'

@@ -1,13 +1,17 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { SharePush } from '@/rules/schemas/device';
 import { platform } from '@/services/install';
+import {
+  messageOf,
+  type AnyPush,
+  type PushTarget,
+} from '@/services/push/message';
 import type { Receiver } from '@/services/push/receiver';
 import type { Push } from '@/services/types';
 import type { Switches } from './switches';
 
 interface PushRecord {
   /** What the server has sent to this install, oldest first. */
-  sends: SharePush[];
+  sends: AnyPush[];
   badge: number;
 }
 
@@ -23,9 +27,9 @@ export function createFakePush(
   receiver: Receiver
 ): FakePush {
   const record = createStore<PushRecord>(() => ({ sends: [], badge: 0 }));
-  const openers = new Set<(shareId: string) => void>();
+  const openers = new Set<(target: PushTarget) => void>();
 
-  function recordSend(push: SharePush): void {
+  function recordSend(push: AnyPush): void {
     const { sends } = record.getState();
     if (!sends.includes(push)) record.setState({ sends: [...sends, push] });
   }
@@ -54,6 +58,7 @@ export function createFakePush(
         recordSend(push);
         callback(push);
       }),
+    onInboxChange: receiver.onInboxChange,
     onOpen(callback) {
       openers.add(callback);
       return () => openers.delete(callback);
@@ -61,7 +66,7 @@ export function createFakePush(
     setBadge: async (badge) => record.setState({ badge }),
     tapLastNotification() {
       const last = record.getState().sends.at(-1);
-      if (last) for (const open of openers) open(last.share_id);
+      if (last) for (const open of openers) open(messageOf(last).target);
     },
   };
 }

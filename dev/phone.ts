@@ -5,6 +5,7 @@ import { links } from '@/services/links';
 import { photoFolderOf } from '@/services/photos/photoFolder';
 import { photos } from '@/services/photos/photos';
 import { createPictures } from '@/services/pictures';
+import { printer } from '@/services/printer';
 import { prompt } from '@/services/push/notifications';
 import { createPush } from '@/services/push/push';
 import { secrets } from '@/services/secrets';
@@ -20,6 +21,7 @@ export const device: Device = {
   secrets,
   links,
   shareSheet,
+  printer,
   pictures: createPictures(),
   videoSource,
   voice,

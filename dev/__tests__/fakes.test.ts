@@ -64,7 +64,7 @@ test('one account restoring does not take the purchase of another', async () => 
   expect(await restorer.billing.getEntitlement()).toBeNull();
   await restorer.api.reportReceipt((await restorer.billing.restore()).receipt);
 
-  expect((await buyer.api.me()).entitlement).toMatchObject({
+  expect((await buyer.api.getList('/me')).entitlement).toMatchObject({
     tier: 'premium',
     plan: 'monthly',
   });
@@ -102,13 +102,13 @@ test('a share reaches the fake push, and tapping it opens that share', async () 
   const arrival = new Promise((resolve) => push.onReceive(resolve));
   push.onOpen(opened);
 
-  const flow = await sender.api.createFlow(newFlow());
-  const share = await sender.api.shareFlow(flow.id, email);
+  const flow = await sender.api.post('/flows', newFlow());
+  const { verdicts } = await sender.api.shareFlow(flow.id, [email]);
   const received = await arrival;
   push.tapLastNotification();
 
   expect(push.record.getState().sends).toEqual([received]);
-  expect(opened.mock.calls).toEqual([[share.id]]);
+  expect(opened.mock.calls).toEqual([[{ shareId: verdicts[0].share.id }]]);
   await push.unregister();
 });
 

@@ -1,17 +1,19 @@
 import type { Language } from '@/rules/languages';
 import type { Entitlement } from '@/rules/schemas/account';
+import type { PushList, ReplyList } from '@/rules/schemas/answers';
 import type {
   AppVersion,
   DeviceToken,
   PhonePlatform,
-  SharePush,
 } from '@/rules/schemas/device';
+import type { FlowLink, LinkPreview } from '@/rules/schemas/link';
 import type { CatalogChanges } from '@/rules/schemas/pose';
 import type {
   Block,
   FlowShares,
   Inbox,
-  SentShare,
+  ReceivedShare,
+  ShareVerdicts,
 } from '@/rules/schemas/share';
 import type {
   ProviderName,
@@ -52,19 +54,32 @@ export interface Api {
   media: (key: string) => MediaSource;
 
   flowShares: (flowId: string) => Promise<FlowShares>;
-  shareFlow: (flowId: string, email: string) => Promise<SentShare>;
+  shareFlow: (
+    flowId: string,
+    emails: string[],
+    message?: string
+  ) => Promise<ShareVerdicts>;
   endShare: (id: string) => Promise<void>;
   inbox: () => Promise<Inbox>;
   reportShare: (id: string) => Promise<void>;
+  flowReplies: (flowId: string) => Promise<ReplyList>;
+  reportReply: (id: string) => Promise<void>;
   blocks: () => Promise<{ blocks: Block[] }>;
   unblock: (id: string) => Promise<void>;
 
+  flowLink: (flowId: string) => Promise<FlowLink>;
+  turnLinkOn: (flowId: string) => Promise<FlowLink>;
+  turnLinkOff: (flowId: string) => Promise<void>;
+  previewLink: (token: string) => Promise<LinkPreview>;
+  joinLink: (token: string) => Promise<ReceivedShare>;
+
   registerDevice: (device: DeviceToken) => Promise<void>;
-  /** With `wait`, the server holds the request until there is a push, or 25 s pass. */
+  /** With `wait`, the server holds the request until there is a push, the inbox's cursor is another, or 25 s pass. */
   pushes: (
     wait: boolean,
-    signal?: AbortSignal
-  ) => Promise<{ pushes: SharePush[] }>;
+    signal?: AbortSignal,
+    inbox?: string
+  ) => Promise<PushList>;
   acknowledgePush: (id: string) => Promise<void>;
 }
 
@@ -73,6 +88,8 @@ export function createApi(connection: Connection): Api {
   const get = <T>(url: string): Promise<T> => send<T>({ url });
   const post = <T>(url: string, data?: object): Promise<T> =>
     send<T>({ method: 'POST', url, data: data ?? {} });
+  const put = <T>(url: string, data: object): Promise<T> =>
+    send<T>({ method: 'PUT', url, data });
   const remove = (url: string): Promise<void> =>
     send({ method: 'DELETE', url });
   const timeout = SLOW_TIMEOUT_MS;
@@ -81,7 +98,7 @@ export function createApi(connection: Connection): Api {
   return {
     getList,
     post,
-    put: (url, data) => send({ method: 'PUT', url, data }),
+    put,
     remove,
 
     requestMagicLink: (email, language) =>
@@ -104,17 +121,25 @@ export function createApi(connection: Connection): Api {
     }),
 
     flowShares: (flowId) => get(`/flows/${flowId}/shares`),
-    shareFlow: (flowId, email) =>
-      post(`/flows/${flowId}/shares`, { recipient_email: email }),
+    shareFlow: (flowId, recipient_emails, message) =>
+      post(`/flows/${flowId}/shares/batch`, { recipient_emails, message }),
     endShare: (id) => remove(`/shares/${id}`),
     inbox: () => getList('/inbox'),
     reportShare: (id) => post(`/shares/${id}/report`),
+    flowReplies: (flowId) => get(`/flows/${flowId}/replies`),
+    reportReply: (id) => post(`/replies/${id}/report`),
     blocks: () => get('/blocks'),
     unblock: (id) => remove(`/blocks/${id}`),
 
+    flowLink: (flowId) => get(`/flows/${flowId}/link`),
+    turnLinkOn: (flowId) => put(`/flows/${flowId}/link`, {}),
+    turnLinkOff: (flowId) => remove(`/flows/${flowId}/link`),
+    previewLink: (token) => get(`/links/${token}`),
+    joinLink: (token) => post(`/links/${token}/join`),
+
     registerDevice: (device) => post('/device-token', device),
-    pushes: (wait, signal) =>
-      send({ url: '/pushes', params: { wait }, signal, timeout }),
+    pushes: (wait, signal, inbox) =>
+      send({ url: '/pushes', params: { wait, inbox }, signal, timeout }),
     acknowledgePush: (id) => remove(`/pushes/${id}`),
   };
 }

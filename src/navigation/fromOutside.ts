@@ -2,6 +2,7 @@ import { router, useNavigationContainerRef } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { Linking } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
+import type { PushTarget } from '@/services/push/message';
 
 type Navigation = ReturnType<typeof useNavigationContainerRef>;
 
@@ -17,13 +18,21 @@ function closeSheets(navigation: Navigation): void {
   if (navigation.getCurrentRoute() !== sheet) closeSheets(navigation);
 }
 
-/** Opens a share from wherever the user happens to be. */
-export function useOpenShare(): (shareId: string) => void {
+export function routeOf(
+  target: PushTarget
+): `/shared/${string}` | `/flow/${string}/replies` {
+  return 'shareId' in target
+    ? `/shared/${target.shareId}`
+    : `/flow/${target.repliesTo}/replies`;
+}
+
+/** Opens what a push is about, from wherever the user happens to be. */
+export function useOpenPush(): (target: PushTarget) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(
-    (shareId) => {
+    (target) => {
       closeSheets(navigation);
-      router.navigate(`/shared/${shareId}`);
+      router.navigate(routeOf(target));
     },
     [navigation]
   );
@@ -33,10 +42,10 @@ export function useOpenShare(): (shareId: string) => void {
 export function useLinksFromOutside(): void {
   const { push } = useServices();
   const navigation = useNavigationContainerRef();
-  const openShare = useOpenShare();
+  const open = useOpenPush();
 
   // A tap made while signed out is heard here too, once the user has signed in.
-  useEffect(() => push.onOpen(openShare), [push, openShare]);
+  useEffect(() => push.onOpen(open), [push, open]);
 
   useEffect(() => {
     const links = Linking.addEventListener('url', () =>

@@ -25,7 +25,7 @@ export default function InboxScreen(): ReactElement {
   const { actions } = useAccount();
   const now = useNow();
   const address = useProfile().email;
-  const shares = useInbox();
+  const { shares } = useInbox();
   const refreshControl = usePullToRefresh();
   const unreadIds = shares
     .filter((share) => !share.seen_at)

@@ -2,13 +2,11 @@ import type { VideoSource } from 'expo-video';
 import type { Language } from '@/rules/languages';
 import type { WantedPicture } from '@/rules/offlinePictures';
 import type { Plan } from '@/rules/schemas/account';
-import type {
-  DeviceToken,
-  PhonePlatform,
-  SharePush,
-} from '@/rules/schemas/device';
+import type { DeviceToken, PhonePlatform } from '@/rules/schemas/device';
 import type { ProviderName, ProviderSignIn } from '@/rules/schemas/signIn';
+import type { Paper } from '@/rules/sharing/sheet/styles';
 import type { SecretStore } from '@/storage/types';
+import type { AnyPush, PushTarget } from './push/message';
 
 /** Everything the app needs from the phone that an entry point chooses. */
 export interface Services {
@@ -24,6 +22,7 @@ export interface Services {
   photoFolderOf: (userId: string) => PhotoFolder;
   links: Links;
   shareSheet: ShareSheet;
+  printer: Printer;
   pictures: Pictures;
   /** A provider that is not configured is absent, and shows no button. */
   identityProviders: Partial<Record<ProviderName, IdentityProvider>>;
@@ -71,10 +70,12 @@ export interface Push {
   register: () => Promise<DeviceToken | null>;
   /** Forgets the token, and takes the account's notifications off the phone. */
   unregister: () => Promise<void>;
-  /** Hears pushes while the app is in front. Subscribe once the server has the token. */
-  onReceive: (callback: (push: SharePush) => void) => Unsubscribe;
+  /** Hears pushes while the app is in front. */
+  onReceive: (callback: (push: AnyPush) => void) => Unsubscribe;
+  /** Hears that the inbox has changed, also without permission. It is called again if it rejects. */
+  onInboxChange: (fetchInbox: () => Promise<void>) => Unsubscribe;
   /** Hears each tap on a system notification once, the one that launched the app too. */
-  onOpen: (callback: (shareId: string) => void) => Unsubscribe;
+  onOpen: (callback: (target: PushTarget) => void) => Unsubscribe;
   setBadge: (count: number) => Promise<void>;
 }
 
@@ -118,6 +119,24 @@ export interface ShareSheet {
     mimeType: string;
     text: string;
   }) => Promise<void>;
+}
+
+export interface Printout {
+  html: string;
+  paper: Paper;
+  /** For its file, with no extension. */
+  name: string;
+}
+
+/** Works offline. Neither `print` nor `savePdf` tells whether the user went through with it. */
+export interface Printer {
+  /** What a printout must call this kept picture. */
+  pictureAddress: (fileUri: string) => Promise<string>;
+  /** The same for a bundled font. */
+  fontAddress: (font: number) => Promise<string>;
+  print: (printout: Printout) => Promise<void>;
+  /** Offers the PDF in the share sheet. */
+  savePdf: (printout: Printout) => Promise<void>;
 }
 
 export interface Identity {

@@ -11,10 +11,8 @@ export function needsPremium(code: RefusalCode): boolean {
   return REFUSAL_STATUS[code] === 403;
 }
 
-/** For a request's `catch`, where it is no failure that the flow or share is gone. */
+/** For a request's `catch`, where it is no failure that the flow, share or class is gone. */
 export function passOverGone(error: unknown): void {
-  const isGone =
-    error instanceof Refusal &&
-    (error.code === 'flow_gone' || error.code === 'share_gone');
+  const isGone = error instanceof Refusal && error.code.endsWith('_gone');
   if (!isGone) throw error;
 }

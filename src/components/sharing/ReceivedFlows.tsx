@@ -16,7 +16,7 @@ function textOf({ flow, sender_name }: ReceivedShare): string {
 
 export function ReceivedFlows(): ReactElement {
   const { t } = useTranslation();
-  const shares = useInbox();
+  const { shares } = useInbox();
 
   return (
     <FlowList

@@ -1,15 +1,14 @@
-import type { ReceivedShare } from '@/rules/schemas/share';
+import type { Inbox } from '@/rules/schemas/share';
+import { unreadCount } from '@/rules/sharing/inbox';
 import { useFreshTopic } from '../useFreshTopic';
 import { useShown } from '../useShown';
 
-/** Fetched anew each time the list comes into view, since no push tells of an edit or a revoke. */
-export function useInbox(): ReceivedShare[] {
+/** Fetched anew each time the list comes into view, in case the live request is between tries. */
+export function useInbox(): Inbox {
   useFreshTopic('inbox');
-  return useShown(({ inbox }) => inbox.shares);
+  return useShown(({ inbox }) => inbox);
 }
 
 export function useUnreadCount(): number {
-  return useShown(
-    ({ inbox }) => inbox.shares.filter((share) => !share.seen_at).length
-  );
+  return useShown(({ inbox }) => unreadCount(inbox));
 }

@@ -1,45 +1,69 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/session/toast';
 import { i18n } from '@/i18n';
-import { useLinksFromOutside, useOpenShare } from '@/navigation/fromOutside';
+import {
+  routeOf,
+  useLinksFromOutside,
+  useOpenPush,
+} from '@/navigation/fromOutside';
+import { messageOf, type AnyPush } from '@/services/push/message';
+import { showToast } from '@/session/toast';
+import type { Account } from '@/sync/account';
+import { useOnline } from '../useOnline';
 import { usePushSetting } from './usePushSetting';
 
-/** While signed in: registers this phone, shows a banner for each push, and follows taps. */
+/** While signed in: registers this phone, keeps the inbox live, shows a banner for each push, and follows taps. */
 export function usePushDelivery(): void {
   const { push } = useServices();
-  const { api, refetch } = useAccount();
+  const account = useAccount();
   const { on } = usePushSetting();
-  const openShare = useOpenShare();
+  const online = useOnline();
+  const route = usePathname();
+  const open = useOpenPush();
 
-  const { data: registered } = useQuery({
+  useQuery({
     queryKey: ['push-registration'],
     enabled: on,
     retry: true,
     async queryFn() {
       const device = await push.register();
-      if (device) await api.registerDevice(device);
+      if (device) await account.api.registerDevice(device);
       return device !== null;
     },
   });
 
-  useEffect(() => {
-    if (!on || !registered) return undefined;
-    return push.onReceive(({ share_id, sender_name, flow_title }) => {
-      refetch('inbox');
-      showToast({
-        kind: 'share',
-        message: i18n.t('push.title', { name: sender_name }),
-        detail: flow_title,
-        action: {
-          label: i18n.t('common.open'),
-          run: () => openShare(share_id),
-        },
-      });
+  const showBanner = useEffectEvent((received: AnyPush) => {
+    if (!on) return;
+    const { title, body, target } = messageOf(received);
+    // There the banner would cover the very row that it tells of.
+    if (route === '/inbox' || route === routeOf(target))
+      return AccessibilityInfo.announceForAccessibility(`${title}\n${body}`);
+    showToast({
+      kind: 'share',
+      message: title,
+      detail: body,
+      action: { label: i18n.t('common.open'), run: () => open(target) },
     });
-  }, [push, refetch, openShare, on, registered]);
+  });
+
+  useEffect(() => {
+    if (!online) return undefined;
+    const stops = [
+      push.onReceive((received) => showBanner(received)),
+      push.onInboxChange(() => fetchInbox(account)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [push, account, online]);
 
   useLinksFromOutside();
+}
+
+async function fetchInbox({ loads, refresh }: Account): Promise<void> {
+  // A first fetch is joined, not restarted, and may have begun before the change.
+  if (!loads.getState().inbox.isKnown) await refresh(['inbox']);
+  await refresh(['inbox']);
 }

@@ -77,10 +77,12 @@ export function useSharing(flowId: string): Sharing {
   });
 
   function shareWith(address: string): Promise<ShareResult> {
-    return api.shareFlow(flowId, address).then(
-      () => ({ address }),
-      (failure: unknown) => ({ address, failure })
-    );
+    return api
+      .post(`/flows/${flowId}/shares`, { recipient_email: address })
+      .then(
+        () => ({ address }),
+        (failure: unknown) => ({ address, failure })
+      );
   }
 
   const revoking = useMutation({

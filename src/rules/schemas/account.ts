@@ -16,7 +16,7 @@ export const settingsSchema = z.object({
   theme: z.enum(THEMES),
   push_enabled: z.boolean(),
   /** Mail about shares. It is sent only while `push_enabled` is on too. */
-  mail_enabled: z.boolean().optional(),
+  mail_enabled: z.boolean(),
 });
 
 export const profileChangeSchema = settingsSchema

@@ -91,7 +91,7 @@ export const inboxSchema = z.object({
   /** Newest first. */
   shares: z.array(receivedShareSchema),
   /** The latest replies to the user's own flows, newest first. */
-  replies: z.array(replySchema).optional(),
+  replies: z.array(replySchema),
   /** How many older shares did not fit. Absent when all did. */
   left_out: z.int().positive().optional(),
 });

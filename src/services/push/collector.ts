@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import type { SharePush } from '@/rules/schemas/device';
+import type { PushList } from '@/rules/schemas/answers';
 import { format } from '@/storage/format';
 import type { Shelf } from '@/storage/shelf';
 import { takeTurns } from '@/storage/turns';
+import type { AnyPush } from './message';
 
 const SHOWN = 'shown-pushes';
 const FORMAT = format(z.array(z.string()));
@@ -11,24 +12,33 @@ const REMEMBERED_PUSHES = 500;
 export interface PushApi {
   pushes: (
     wait: boolean,
-    signal: AbortSignal
-  ) => Promise<{ pushes: SharePush[] }>;
+    signal: AbortSignal,
+    inbox?: string
+  ) => Promise<PushList>;
   acknowledgePush: (id: string) => Promise<void>;
 }
 
-export type ShowPush = (push: SharePush) => void | Promise<void>;
+export type ShowPush = (push: AnyPush) => void | Promise<void>;
 
 interface Collection {
   /** Has the server hold the request until there is a push. */
   wait: boolean;
+  /** The inbox's cursor as the phone has it. Any other ends the wait too. */
+  inbox?: string;
   show: ShowPush;
   /** Once aborted, nothing more is shown, and the rest stays on the server. */
   signal: AbortSignal;
 }
 
+interface Collected {
+  count: number;
+  /** The inbox's cursor now. */
+  inbox?: string;
+}
+
 export interface Collector {
-  /** Shows and acknowledges the waiting pushes, and tells how many there were. */
-  collect: (collection: Collection) => Promise<number>;
+  /** Shows and acknowledges the waiting pushes. */
+  collect: (collection: Collection) => Promise<Collected>;
   /** Resolves once no push is midway through being shown. */
   settled: () => Promise<void>;
 }
@@ -47,7 +57,7 @@ export function createCollector(
 
   /** Whether the push has been shown, now or before. */
   async function showOnce(
-    push: SharePush,
+    push: AnyPush,
     { show, signal }: Collection
   ): Promise<boolean> {
     const earlier = (await shelf.read(SHOWN, FORMAT)) ?? [];
@@ -73,14 +83,16 @@ export function createCollector(
   return {
     async collect(collection) {
       const api = await connect();
-      if (!api) return 0;
+      if (!api) return { count: 0 };
 
-      const { pushes } = await api.pushes(collection.wait, collection.signal);
+      const { wait, signal, inbox } = collection;
+      const answer = await api.pushes(wait, signal, inbox);
+      const pushes = [...answer.pushes, ...(answer.replies ?? [])];
       for (const push of pushes) {
         if (!(await inTurn(() => showOnce(push, collection)))) break;
         await api.acknowledgePush(push.id);
       }
-      return pushes.length;
+      return { count: pushes.length, inbox: answer.inbox };
     },
     settled: () => inTurn(async () => {}),
   };

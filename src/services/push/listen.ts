@@ -5,10 +5,15 @@ import type { Collector, ShowPush } from './collector';
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
 
+interface Listener {
+  show: ShowPush;
+  fetchInbox: () => Promise<unknown>;
+}
+
 /** Keeps a request open while the app is in front, until the signal aborts. */
 export function listenInFront(
   collector: Collector,
-  show: ShowPush,
+  listener: Listener,
   signal: AbortSignal
 ): void {
   let visit: AbortController | undefined;
@@ -19,7 +24,7 @@ export function listenInFront(
       visit = undefined;
     } else if (!visit) {
       visit = new AbortController();
-      void keepCollecting(collector, show, visit.signal);
+      void keepCollecting(collector, listener, visit.signal);
     }
   }
 
@@ -33,20 +38,32 @@ export function listenInFront(
 
 async function keepCollecting(
   collector: Collector,
-  show: ShowPush,
+  { show, fetchInbox }: Listener,
   signal: AbortSignal
 ): Promise<void> {
   let pauseMs = FIRST_PAUSE_MS;
+  let cursor = '';
+
+  /** Whether there was any news. The cursor moves only once the phone has the inbox that it stands for. */
+  async function hearNews(): Promise<boolean> {
+    const collection = { wait: true, inbox: cursor, show, signal };
+    const { count, inbox = cursor } = await collector.collect(collection);
+    if (inbox === cursor) return count > 0;
+    await fetchInbox();
+    cursor = inbox;
+    return true;
+  }
+
   while (!signal.aborted) {
     const askedAt = Date.now();
     // Being offline is ordinary here: the push waits on the server for the next try.
-    const count = await collector
-      .collect({ wait: true, show, signal })
-      .catch((error: unknown) => reportError(error, 'collecting pushes'));
+    const hadNews = await hearNews().catch((error: unknown) =>
+      reportError(error, 'collecting pushes')
+    );
     const wasHeld = Date.now() - askedAt >= FIRST_PAUSE_MS;
 
     // A server that is stopping answers at once, with nothing.
-    if (count === undefined || (count === 0 && !wasHeld)) {
+    if (hadNews === undefined || (!hadNews && !wasHeld)) {
       await pause(pauseMs, signal);
       pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
     } else {

@@ -1,7 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/i18n';
-import type { SharePush } from '@/rules/schemas/device';
 import type { PushPermission } from '../types';
+import {
+  messageOf,
+  pushTargetSchema,
+  type AnyPush,
+  type PushTarget,
+} from './message';
 
 const CHANNEL = 'shares';
 
@@ -48,31 +53,27 @@ export function showEvenInFront(): void {
   });
 }
 
-export async function show(push: SharePush): Promise<void> {
+export async function show(push: AnyPush): Promise<void> {
+  const { title, body, target } = messageOf(push);
   await nameChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: push.id,
-    content: {
-      title: i18n.t('push.title', { name: push.sender_name }),
-      body: push.flow_title,
-      data: { shareId: push.share_id },
-      sound: true,
-    },
+    content: { title, body, data: target, sound: true },
     trigger: { channelId: CHANNEL },
   });
 }
 
-export function onOpen(callback: (shareId: string) => void): () => void {
+export function onOpen(callback: (target: PushTarget) => void): () => void {
   let lastHeard: string | undefined;
 
   function hear(response: Notifications.NotificationResponse | null): void {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
     const { identifier, content } = response.notification.request;
-    const shareId = content.data?.shareId;
-    if (identifier === lastHeard || typeof shareId !== 'string') return;
+    const target = pushTargetSchema.safeParse(content.data).data;
+    if (identifier === lastHeard || !target) return;
     lastHeard = identifier;
-    callback(shareId);
+    callback(target);
   }
 
   // The tap that launched the app may come by either way, or by both.

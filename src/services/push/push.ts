@@ -3,7 +3,8 @@ import { defineTask } from 'expo-task-manager';
 import { speak } from '@/i18n';
 import { languageFor } from '@/i18n/phoneLanguage';
 import type { PhonePlatform } from '@/rules/schemas/device';
-import type { ReceivedShare } from '@/rules/schemas/share';
+import type { Inbox } from '@/rules/schemas/share';
+import { unreadCount } from '@/rules/sharing/inbox';
 import { readAppearance } from '@/storage/appearance';
 import type { Shelf } from '@/storage/shelf';
 import { reportError } from '../reportError';
@@ -18,7 +19,7 @@ const TASK = 'lyrid-check-for-pushes';
 const CHECK_EVERY_MINUTES = 15;
 
 interface InboxApi {
-  inbox: () => Promise<{ shares: ReceivedShare[] }>;
+  inbox: () => Promise<Inbox>;
 }
 
 interface PushOptions {
@@ -46,8 +47,7 @@ export function createPush({ platform, shelf, connect }: PushOptions): Push {
     // Counted afresh: Android forgets the badge's number along with the process.
     const inbox = await (await connect())?.inbox();
     if (!inbox || signOuts !== signOutsBefore) return;
-    const unread = inbox.shares.filter((share) => !share.seen_at);
-    await notifications.setBadge(unread.length);
+    await notifications.setBadge(unreadCount(inbox));
   }
 
   notifications.showEvenInFront();
@@ -67,6 +67,7 @@ export function createPush({ platform, shelf, connect }: PushOptions): Push {
     onOpen: notifications.onOpen,
     setBadge: notifications.setBadge,
     onReceive: receiver.onReceive,
+    onInboxChange: receiver.onInboxChange,
     async register() {
       if ((await notifications.permission()) !== 'granted') return null;
       await BackgroundTask.registerTaskAsync(TASK, {

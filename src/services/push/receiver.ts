@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
-import type { SharePush } from '@/rules/schemas/device';
 import { format } from '@/storage/format';
 import type { Shelf } from '@/storage/shelf';
 import type { Push } from '../types';
 import { createCollector, type PushApi, type ShowPush } from './collector';
 import { listenInFront } from './listen';
+import type { AnyPush } from './message';
 
 const TOKEN = 'push-token';
 const FORMAT = format(z.string());
@@ -15,6 +15,7 @@ export interface Receiver {
   /** The install's random token, made on first use. */
   token: () => Promise<string>;
   onReceive: Push['onReceive'];
+  onInboxChange: Push['onInboxChange'];
   /** Shows what is waiting right now, and tells how many there were. */
   check: (show: ShowPush) => Promise<number>;
   /** Drops the token and the subscribers. A push already on its way is not shown. */
@@ -26,13 +27,32 @@ export function createReceiver(
   connect: () => Promise<PushApi | null>
 ): Receiver {
   const collector = createCollector(shelf, connect);
-  const subscribers = new Set<(push: SharePush) => void>();
+  const subscribers = new Set<(push: AnyPush) => void>();
+  const inboxFetchers = new Set<() => Promise<void>>();
   let listening = new AbortController();
   let checking = new AbortController();
   let newToken: string | undefined;
 
-  function tellSubscribers(push: SharePush): void {
-    for (const subscriber of subscribers) subscriber(push);
+  const listener = {
+    show: (push: AnyPush) => subscribers.forEach((hear) => hear(push)),
+    fetchInbox: () => Promise.all([...inboxFetchers].map((fetch) => fetch())),
+  };
+
+  /** One held request serves everyone who listens. */
+  function subscribe<Callback>(
+    callbacks: Set<Callback>,
+    callback: Callback
+  ): () => void {
+    const isIdle = (): boolean => subscribers.size + inboxFetchers.size === 0;
+    if (isIdle()) {
+      listening = new AbortController();
+      listenInFront(collector, listener, listening.signal);
+    }
+    callbacks.add(callback);
+    return () => {
+      callbacks.delete(callback);
+      if (isIdle()) listening.abort();
+    };
   }
 
   return {
@@ -44,24 +64,16 @@ export function createReceiver(
       await shelf.write(TOKEN, token, FORMAT);
       return token;
     },
-    onReceive(subscriber) {
-      if (subscribers.size === 0) {
-        listening = new AbortController();
-        listenInFront(collector, tellSubscribers, listening.signal);
-      }
-      subscribers.add(subscriber);
-      return () => {
-        subscribers.delete(subscriber);
-        if (subscribers.size === 0) listening.abort();
-      };
-    },
+    onReceive: (callback) => subscribe(subscribers, callback),
+    onInboxChange: (fetchInbox) => subscribe(inboxFetchers, fetchInbox),
     async check(show) {
       const { signal } = checking;
       if (!(await shelf.read(TOKEN, FORMAT))) return 0;
-      return collector.collect({ wait: false, show, signal });
+      return (await collector.collect({ wait: false, show, signal })).count;
     },
     async forget() {
       subscribers.clear();
+      inboxFetchers.clear();
       listening.abort();
       checking.abort();
       checking = new AbortController();

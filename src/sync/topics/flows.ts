@@ -85,7 +85,8 @@ function actions({
   function newFlow(id: string, content: FlowContent): Flow {
     const now = clock.stampAfter(undefined);
     const times = { created_at: now, updated_at: now };
-    return withMusicKind({ ...content, ...times, id, share_count: 0 });
+    const unshared = { share_count: 0, link_token: null };
+    return withMusicKind({ ...content, ...times, ...unshared, id });
   }
 
   function addChange(opened: Flow, content: FlowContent): void {

@@ -1,4 +1,5 @@
 import type { Topic } from '../topic';
+import { classes } from './classes';
 import { flows } from './flows';
 import { inbox } from './inbox';
 import { poses } from './poses';
@@ -6,7 +7,7 @@ import { profile } from './profile';
 import { progress } from './progress';
 
 /** Every kind of synced data. A name is also that of its cache on disk. */
-const TOPICS = { me: profile, catalog: poses, progress, flows, inbox };
+const TOPICS = { me: profile, catalog: poses, progress, flows, inbox, classes };
 
 type Topics = typeof TOPICS;
 

@@ -30,6 +30,11 @@ interface ProfileActions {
   reportPurchase: (receipt: string) => void;
 }
 
+/** Version 2 has the switch for mail. */
+function addMailSwitch(me: { profile: object }): object {
+  return { ...me, profile: { mail_enabled: true, ...me.profile } };
+}
+
 const edits: EditRules<Me, ProfileEdit> = {
   formats: { profile: format(settingsEdit), receipt: format(receiptEdit) },
   // Premium starts when the server says so, never on the phone's word.
@@ -74,6 +79,7 @@ export const profile: Topic<Me, ProfileEdit, ProfileActions> = {
       language: 'system',
       theme: 'system',
       push_enabled: false,
+      mail_enabled: false,
       created_at: '',
       updated_at: '',
     },
@@ -83,7 +89,8 @@ export const profile: Topic<Me, ProfileEdit, ProfileActions> = {
     z.object({
       profile: cachedRow<Profile>(),
       entitlement: cachedRow<Entitlement>(),
-    })
+    }),
+    [addMailSwitch]
   ),
   fetch: (api) => api.getList('/me'),
   edits,

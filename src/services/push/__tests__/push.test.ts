@@ -76,7 +76,7 @@ function launchApp() {
 
 async function share(title, email = student.email) {
   const flow = await coach.post('/flows', newFlow({ title }));
-  return coach.shareFlow(flow.id, email);
+  return (await coach.shareFlow(flow.id, [email])).verdicts[0].share;
 }
 
 const shownTitles = () => phone.shown.map(({ content }) => content.body);
@@ -205,7 +205,27 @@ test('the tap that launched the app opens its share once', async () => {
   unsubscribe();
   push.onOpen(opened);
 
-  expect(opened.mock.calls).toEqual([[id]]);
+  expect(opened.mock.calls).toEqual([[{ shareId: id }]]);
+});
+
+test("a reply's notification holds its words, counts on the badge and leads to the flow's replies", async () => {
+  const { id } = await share('Showcase');
+  const [{ flow }] = (await student.inbox()).shares;
+  const writer = student;
+  // From here on, this is the owner's phone.
+  student = coach;
+  await coach.registerDevice(await push.register());
+  await writer.post(`/shares/${id}/replies`, {
+    id: crypto.randomUUID(),
+    text: 'Hard on the left',
+  });
+
+  await runBackgroundTasks();
+
+  expect(phone.badge).toBe(1);
+  expect(phone.shown.map(({ content }) => content)).toMatchObject([
+    { body: 'Hard on the left', data: { repliesTo: flow.id } },
+  ]);
 });
 
 test('signing out empties the tray and the badge', async () => {

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { NoAnswer } from '@/rules/refusals';
 import { phoneShelf } from '@/storage/shelf';
 import { createReceiver } from '../receiver';
 import { disk, moveApp, resetPhone } from './fakePhone';
@@ -154,6 +155,20 @@ test.each([
 
   expect(api.pushes.mock.calls.length).toBeGreaterThan(4);
   expect(api.pushes.mock.calls.length).toBeLessThan(10);
+});
+
+test('a change to the inbox is told again until it has been fetched', async () => {
+  api.pushes.mockImplementation((_wait, _signal, cursor) =>
+    cursor === 'new'
+      ? new Promise(() => {})
+      : Promise.resolve({ pushes: [], inbox: 'new' })
+  );
+  const fetchInbox = vi.fn().mockRejectedValueOnce(new NoAnswer());
+
+  receiver.onInboxChange(fetchInbox);
+  await vi.runAllTimersAsync();
+
+  expect(fetchInbox).toHaveBeenCalledTimes(2);
 });
 
 test('pushes arrive within half a minute of a long outage ending', async () => {

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createClass } from '../../../../server/test/sharing';
+import { openStudio } from '../../__tests__/studio';
+import { describeEdit } from '../../edits';
+
+const { api, member, phoneOf } = await openStudio();
+
+const MONDAY = { name: 'Monday', emails: ['pia@example.org'] };
+
+async function twoPhonesWithClass() {
+  const user = await api.signIn('premium');
+  const monday = await createClass(user, MONDAY);
+  return { monday, one: await phoneOf(user), other: await phoneOf(user) };
+}
+
+test('a class made offline survives a restart and reaches the other phone', async () => {
+  const { user, phone } = await member();
+  phone.goOffline();
+  phone.actions.classes.create(randomUUID(), MONDAY);
+  await phone.restart();
+  expect(phone.shown.classes).toMatchObject([MONDAY]);
+
+  await phone.sync();
+
+  expect((await phoneOf(user)).shown.classes).toMatchObject([MONDAY]);
+});
+
+test('a rename on one phone and a new student on another both stay', async () => {
+  const { monday, one, other } = await twoPhonesWithClass();
+  const emails = [...MONDAY.emails, 'bo@example.org'];
+  one.actions.classes.change(monday, { name: 'Tuesday' });
+  other.actions.classes.change(monday, { emails });
+
+  await one.sync();
+  await other.sync();
+
+  expect(other.shown.classes).toMatchObject([{ name: 'Tuesday', emails }]);
+});
+
+test('a change to a class that was deleted meanwhile keeps its addresses under Not saved', async () => {
+  const { monday, one, other } = await twoPhonesWithClass();
+  one.actions.classes.remove(monday);
+  await one.sync();
+
+  other.actions.classes.change(monday, { emails: ['bo@example.org'] });
+  await other.sync();
+
+  expect(other.shown.classes).toEqual([]);
+  expect(other.notSaved[0].edits.map(describeEdit)).toEqual([
+    { title: 'Class: Monday', lines: ['bo@example.org'] },
+  ]);
+});

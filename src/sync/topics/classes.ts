@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import { i18n } from '@/i18n';
+import type { ClassList } from '@/rules/schemas/answers';
+import { classSchema, type Class } from '@/rules/schemas/class';
+import { format } from '@/storage/format';
+import { cachedRow } from '../cachedRow';
+import { laterStamp, without, withRow } from '../rows';
+import type { EditRules, Topic } from '../topic';
+import { passOverGone } from '../verdicts';
+
+const contentSchema = classSchema.pick({ name: true, emails: true });
+
+const createEdit = z.object({
+  kind: z.literal('createClass'),
+  saved: classSchema,
+});
+const changeEdit = z.object({
+  kind: z.literal('changeClass'),
+  saved: classSchema,
+  /** Only this is sent, so another phone's change to the other field stays. */
+  change: contentSchema.partial(),
+});
+const deleteEdit = z.object({
+  kind: z.literal('deleteClass'),
+  saved: classSchema,
+});
+
+type ClassContent = z.output<typeof contentSchema>;
+type ClassEdit = z.output<
+  typeof createEdit | typeof changeEdit | typeof deleteEdit
+>;
+
+interface ClassActions {
+  create: (id: string, content: ClassContent) => void;
+  change: (opened: Class, change: Partial<ClassContent>) => void;
+  remove: (saved: Class) => void;
+}
+
+/** A new class goes last, as the server lists them. */
+function withClass(rows: Class[], row: Class): Class[] {
+  const isListed = rows.some(({ id }) => id === row.id);
+  return isListed ? withRow(rows, row) : [...rows, row];
+}
+
+function withEdit(rows: Class[], edit: ClassEdit): Class[] {
+  const { saved } = edit;
+  if (edit.kind === 'deleteClass') return without(rows, saved.id);
+  const row = rows.find(({ id }) => id === saved.id);
+  if (edit.kind === 'createClass') return withClass(rows, row ?? saved);
+  if (!row) return rows;
+  const updated_at = laterStamp(row.updated_at, saved.updated_at);
+  return withRow(rows, { ...row, ...edit.change, updated_at });
+}
+
+const edits: EditRules<Class[], ClassEdit> = {
+  formats: {
+    createClass: format(createEdit),
+    changeClass: format(changeEdit),
+    deleteClass: format(deleteEdit),
+  },
+  show: (rows, waiting) => waiting.reduce(withEdit, rows),
+  send(edit, { api, keep }) {
+    const { id, name, emails, updated_at } = edit.saved;
+    const url = `/classes/${id}`;
+    if (edit.kind === 'deleteClass') {
+      const deleting = api.remove(url).catch(passOverGone);
+      return keep(deleting, (rows) => without(rows, id));
+    }
+    const fields = edit.kind === 'changeClass' ? edit.change : { name, emails };
+    return keep(api.put<Class>(url, { ...fields, updated_at }), withClass);
+  },
+  subjectOf: ({ saved }) => saved.id,
+  describe: ({ saved }) => ({
+    title: i18n.t('classes.named', { name: saved.name }),
+    lines: saved.emails,
+  }),
+  buildsOn: (later, earlier) =>
+    later.kind === 'changeClass' &&
+    earlier.kind === 'createClass' &&
+    later.saved.id === earlier.saved.id,
+};
+
+export const classes: Topic<Class[], ClassEdit, ClassActions> = {
+  empty: [],
+  format: format(z.array(cachedRow<Class>())),
+  fetch: async (api) => (await api.getList<ClassList>('/classes')).classes,
+  edits,
+  actions: ({ add, clock }) => ({
+    create(id, { name, emails }) {
+      const now = clock.stampAfter(undefined);
+      const saved = { id, name, emails, created_at: now, updated_at: now };
+      add({ kind: 'createClass', saved });
+    },
+    change(opened, change) {
+      const updated_at = clock.stampAfter(opened.updated_at);
+      const saved = { ...opened, ...change, updated_at };
+      add({ kind: 'changeClass', saved, change });
+    },
+    remove: (saved) => add({ kind: 'deleteClass', saved }),
+  }),
+};
