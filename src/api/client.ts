@@ -48,6 +48,7 @@ export interface Api {
 
   reportReceipt: (receipt: string) => Promise<Entitlement>;
   deleteAccount: () => Promise<void>;
+  exportData: () => Promise<object>;
 
   poses: (since: string | undefined) => Promise<CatalogChanges>;
   uploadPhoto: (form: FormData) => Promise<{ key: string }>;
@@ -111,6 +112,7 @@ export function createApi(connection: Connection): Api {
 
     reportReceipt: (receipt) => post('/entitlement', { receipt }),
     deleteAccount: () => remove('/account'),
+    exportData: () => send({ url: '/account/export', timeout }),
 
     poses: (since) => send({ url: '/poses', params: { since }, timeout }),
     uploadPhoto: (data) =>
@@ -134,8 +136,8 @@ export function createApi(connection: Connection): Api {
     flowLink: (flowId) => get(`/flows/${flowId}/link`),
     turnLinkOn: (flowId) => put(`/flows/${flowId}/link`, {}),
     turnLinkOff: (flowId) => remove(`/flows/${flowId}/link`),
-    previewLink: (token) => get(`/links/${token}`),
-    joinLink: (token) => post(`/links/${token}/join`),
+    previewLink: (token) => get(`/links/${encodeURIComponent(token)}`),
+    joinLink: (token) => post(`/links/${encodeURIComponent(token)}/join`),
 
     registerDevice: (device) => post('/device-token', device),
     pushes: (wait, signal, inbox) =>
