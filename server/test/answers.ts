@@ -21,6 +21,7 @@ import {
 import { classSchema } from '@/rules/schemas/class';
 import { appVersionSchema } from '@/rules/schemas/device';
 import { flowLinkSchema, linkPreviewSchema } from '@/rules/schemas/link';
+import { logEntrySchema, logListSchema } from '@/rules/schemas/log';
 import { catalogChangesSchema } from '@/rules/schemas/pose';
 import { progressSchema } from '@/rules/schemas/progress';
 import { sentReplySchema } from '@/rules/schemas/reply';
@@ -67,6 +68,12 @@ export const ANSWERS: Record<string, z.ZodType> = {
   'GET /poses': catalogChangesSchema,
   'GET /progress': progressListSchema,
   'PUT /progress': progressSchema,
+  'GET /log': logListSchema,
+  'PUT /log/:id': logEntrySchema,
+  'DELETE /log/:id': nothing,
+  'GET /account/export': meSchema
+    .extend({ exported_at: z.string() })
+    .catchall(z.array(z.looseObject({}))),
   'GET /flows': flowListSchema,
   'POST /flows': flowAnswerSchema,
   'PUT /flows/:id': flowAnswerSchema,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFlow, shareFlow, uploadCover } from '../../test/flows';
+import { createEntry } from '../../test/log';
 import { atOnce } from '../../test/races';
 import { createClass, sendReply, turnLinkOn } from '../../test/sharing';
 
@@ -22,6 +23,8 @@ export async function memberOn(api, tier) {
   const link = await turnLinkOn(user, flow);
   const joinable = await turnLinkOn(coach, (await createFlow(coach)).id);
   const classId = (await createClass(user)).id;
+  const snapshot = await uploadCover(user);
+  const entry = (await createEntry(user, { photo_key: snapshot })).id;
 
   await api.setTier(user.id, tier);
   return {
@@ -37,6 +40,8 @@ export async function memberOn(api, tier) {
       link,
       joinable,
       class: classId,
+      entry,
+      snapshot,
     },
   };
 }

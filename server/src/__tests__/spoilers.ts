@@ -5,6 +5,8 @@ import { SERVER_LIMITS } from '../limits';
 const NULLABLE = [
   'status',
   'own_name',
+  'weak_side',
+  'photo_key',
   'message',
   'item_id',
   'cover_key',

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import { SERVER_LIMITS } from '../limits';
+import { IS_IN_USE } from '../media/inUse';
 import { query } from './query';
 
 const PICTURES_AT_ONCE = 200;
@@ -9,7 +10,7 @@ const SWEEP_PICTURES = `
   DELETE FROM media WHERE key IN (
     SELECT key FROM media
     WHERE owner_id IS NOT NULL AND used_at < now() - make_interval(days => $1)
-      AND NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key)
+      AND NOT ${IS_IN_USE}
     LIMIT $2 FOR UPDATE SKIP LOCKED
   ) RETURNING key`;
 

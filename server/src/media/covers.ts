@@ -4,6 +4,7 @@ import { Refusal } from '@/rules/refusals';
 import { lockUser } from '../database/locks';
 import { query, queryOne, transaction } from '../database/query';
 import { SERVER_LIMITS } from '../limits';
+import { IS_IN_USE } from './inUse';
 
 /** Gives the key of the stored JPEG. */
 export function storeCover(
@@ -34,7 +35,7 @@ export async function copyCover(
   const [copy] = await query<{ key: string }>(
     db,
     `INSERT INTO media (key, content_type, data, owner_id)
-     SELECT $1, content_type, data, $2 FROM media WHERE key = $3 RETURNING key`,
+     SELECT $1, content_type, data, $2 FROM media WHERE key = $3 AND NOT is_private RETURNING key`,
     [newCoverKey(), userId, originalKey]
   );
   await requireWithinLimits(db, userId);
@@ -81,7 +82,7 @@ async function requireWithinLimits(
   const { bytes, unused } = await queryOne<{ bytes: number; unused: number }>(
     db,
     `SELECT coalesce(sum(octet_length(data)), 0)::float AS bytes,
-       count(*) FILTER (WHERE NOT EXISTS (SELECT FROM flows WHERE cover_key = media.key))::int AS unused
+       count(*) FILTER (WHERE NOT ${IS_IN_USE})::int AS unused
      FROM media WHERE owner_id = $1`,
     [userId]
   );

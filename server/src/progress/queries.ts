@@ -13,18 +13,23 @@ const PROGRESS_COLUMNS = progressChangeSchema
   .keyof().options;
 
 const PROGRESS_FIELDS = `
-  pose_id, ${PROGRESS_COLUMNS.join()},
+  pose_id, ${PROGRESS_COLUMNS.join()}, history,
   iso(status_changed_at) AS status_changed_at, iso(updated_at) AS updated_at`;
 
-// In a fixed order, so that the same rows have the same ETag.
-const LIST_PROGRESS = asJson(`
-  SELECT ${jsonList(`
-    SELECT ${PROGRESS_FIELDS} FROM pose_progress WHERE user_id = $1 ORDER BY pose_id`)} AS progress`);
+/** User $1's rows. In a fixed order, so that the same rows have the same ETag. */
+export const OWN_PROGRESS = `
+  SELECT ${PROGRESS_FIELDS} FROM pose_progress WHERE user_id = $1 ORDER BY pose_id`;
+
+const LIST_PROGRESS = asJson(`SELECT ${jsonList(OWN_PROGRESS)} AS progress`);
 
 const DATE_NEW_STATUS = `
   status_changed_at = CASE
     WHEN $3 >= stored.status_stamp AND excluded.status IS DISTINCT FROM stored.status THEN $3
     ELSE stored.status_changed_at END`;
+
+// Also one that loses: it has its place in the history.
+const KEEP_STATUS_EDIT = `
+  status_edits = trim_status_edits(stored.status_edits || excluded.status_edits)`;
 
 /**
  * The statement for an edit of these columns. It takes the user, the pose, the
@@ -39,7 +44,12 @@ export function changeStatement(columns: typeof PROGRESS_COLUMNS): string {
     values.push(`$${5 + index}`, '$3');
     assignments.push(setIfNewer(column, `excluded.${column}`, '$3'));
   }
-  if (columns.includes('status')) assignments.push(DATE_NEW_STATUS);
+  if (columns.includes('status')) {
+    const status = `$${5 + columns.indexOf('status')}::pose_status`;
+    names.push('status_edits');
+    values.push(`jsonb_build_object(iso($3), ${status})`);
+    assignments.push(DATE_NEW_STATUS, KEEP_STATUS_EDIT);
+  }
 
   return `
     WITH changed AS (

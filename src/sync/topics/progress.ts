@@ -6,6 +6,7 @@ import {
   type ProgressByPose,
   type ProgressChange,
 } from '@/rules/schemas/progress';
+import { historyOf } from '@/rules/training/history';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { hasFieldsOf, laterStamp } from '../rows';
@@ -30,6 +31,8 @@ const UNSTARTED: Omit<Progress, 'pose_id'> = {
   is_favorite: false,
   note: '',
   own_name: null,
+  weak_side: null,
+  history: [],
   status_changed_at: null,
   updated_at: '',
 };
@@ -39,6 +42,21 @@ function addOwnNames(rows: Record<string, object>): Record<string, object> {
   return Object.fromEntries(
     Object.entries(rows).map(([id, row]) => [id, { own_name: null, ...row }])
   );
+}
+
+interface RowOfVersion2 {
+  status: string | null;
+  status_changed_at: string | null;
+}
+
+/** Version 3 has a weaker side, and a history that starts with the one change known. */
+function addHistories(rows: Record<string, RowOfVersion2>): object {
+  const upgraded = Object.entries(rows).map(([id, row]) => {
+    const { status, status_changed_at: at } = row;
+    const history = status && at ? [{ status, at }] : [];
+    return [id, { ...row, weak_side: null, history }];
+  });
+  return Object.fromEntries(upgraded);
 }
 
 const edits: EditRules<ProgressByPose, ProgressEdit> = {
@@ -59,7 +77,9 @@ const edits: EditRules<ProgressByPose, ProgressEdit> = {
     poseId: change.pose_id,
     lines: linesOf(change),
   }),
+  // Every status goes to the server, for the history.
   supersede: (newer, older) =>
+    older.change.status === undefined &&
     newer.change.pose_id === older.change.pose_id &&
     hasFieldsOf(newer.change, older.change)
       ? newer
@@ -68,7 +88,10 @@ const edits: EditRules<ProgressByPose, ProgressEdit> = {
 
 export const progress: Topic<ProgressByPose, ProgressEdit, ProgressActions> = {
   empty: {},
-  format: format(z.record(z.string(), cachedRow<Progress>()), [addOwnNames]),
+  format: format(z.record(z.string(), cachedRow<Progress>()), [
+    addOwnNames,
+    addHistories,
+  ]),
   async fetch(api) {
     const answer = await api.getList<{ progress: Progress[] }>('/progress');
     return Object.fromEntries(answer.progress.map((row) => [row.pose_id, row]));
@@ -87,20 +110,22 @@ function changedRow(
   change: ProgressChange
 ): Progress {
   const before = row ?? UNSTARTED;
-  const statusMoves =
-    change.status !== undefined && change.status !== before.status;
+  const { status, updated_at: at } = change;
+  const statusMoves = status !== undefined && status !== before.status;
   return {
     ...before,
     ...change,
-    status_changed_at: statusMoves
-      ? change.updated_at
-      : before.status_changed_at,
-    updated_at: laterStamp(before.updated_at, change.updated_at),
+    history:
+      status === undefined
+        ? before.history
+        : historyOf([...before.history, { status, at }]),
+    status_changed_at: statusMoves ? at : before.status_changed_at,
+    updated_at: laterStamp(before.updated_at, at),
   };
 }
 
 function linesOf(change: ProgressChange): string[] {
-  const { status, is_favorite, note, own_name } = change;
+  const { status, is_favorite, note, own_name, weak_side } = change;
   const { t } = i18n;
   const lines: string[] = [];
   if (status !== undefined)
@@ -111,6 +136,8 @@ function linesOf(change: ProgressChange): string[] {
     lines.push(t(is_favorite ? 'notSaved.favorite' : 'notSaved.noFavorite'));
   if (own_name !== undefined)
     lines.push(t('notSaved.ownName', { name: own_name || t('status.none') }));
+  if (weak_side !== undefined)
+    lines.push(t(`log.weaker.${weak_side ?? 'none'}`));
   if (note !== undefined)
     lines.push(note ? t('notSaved.note', { note }) : t('notSaved.noNote'));
   return lines;

@@ -38,6 +38,8 @@ it('answers with the whole row, which only its owner can list', async () => {
     is_favorite: false,
     note: '',
     own_name: null,
+    weak_side: null,
+    history: [{ status: 'learning', at: FIRST }],
     status_changed_at: FIRST,
     updated_at: FIRST,
   });

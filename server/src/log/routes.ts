@@ -1,0 +1,35 @@
+import type { FastifyInstance } from 'fastify';
+import { entryChangeSchema } from '@/rules/schemas/log';
+import { requirePremiumAt } from '../billing/entitlements';
+import type { Context } from '../context';
+import { editStamp } from '../database/lastWriteWins';
+import { getWithEtag, sendJson, sendNothing } from '../http/answers';
+import { pathId } from '../http/pathId';
+import { listEntries } from './read';
+import { deleteEntry, saveEntry } from './write';
+
+const deletionSchema = entryChangeSchema.pick({ updated_at: true }).partial();
+
+export async function logRoutes(
+  app: FastifyInstance,
+  { pool }: Context
+): Promise<void> {
+  await getWithEtag(app, '/log', async ({ caller }, reply) =>
+    sendJson(reply, await listEntries(pool, caller.userId))
+  );
+
+  app.put('/log/:id', async (request) => {
+    const { caller } = request;
+    const change = entryChangeSchema.parse(request.body);
+    await requirePremiumAt(pool, caller, change.updated_at);
+    return saveEntry(pool, caller.userId, pathId(request), change);
+  });
+
+  app.delete('/log/:id', async (request, reply) => {
+    const { caller } = request;
+    const { updated_at } = deletionSchema.parse(request.query);
+    await requirePremiumAt(pool, caller, editStamp(updated_at));
+    await deleteEntry(pool, caller.userId, pathId(request));
+    return sendNothing(reply);
+  });
+}
