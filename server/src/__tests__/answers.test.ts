@@ -65,6 +65,7 @@ describe.each([
     const { headers } = await user.get(path, await known());
     expect([...headers.keys()]).toEqual([
       'connection',
+      'content-length',
       'etag',
       'keep-alive',
       'lyrid-time',

@@ -94,7 +94,7 @@ async function flowPage(
         { name, picture: pictureUrl(thumb_key) },
       ])
     ),
-    cover: flow.cover_key && pictureUrl(flow.cover_key),
+    cover: flow.shown_cover_key && pictureUrl(flow.shown_cover_key),
     language,
     t,
     colors,

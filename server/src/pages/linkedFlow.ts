@@ -9,6 +9,8 @@ import type { MediaFile } from '../media/access';
 /** All that a link shows to whoever has it. */
 export interface LinkedFlow extends SharedFlow {
   owner_name: string;
+  /** Null too when the cover is a picture that only its owner may see. */
+  shown_cover_key: string | null;
   poses: { id: string; name: string; thumb_key: string }[];
 }
 
@@ -19,7 +21,8 @@ const NAMED_POSES = jsonList(`
   SELECT id, coalesce(nullif(names ->> $2, ''), names ->> 'en') AS name, thumb_key FROM ${ITS_POSES}`);
 
 const READ_FLOW = `
-  SELECT ${SHARED_FLOW_FIELDS}, owner.display_name AS owner_name, ${NAMED_POSES} AS poses
+  SELECT ${SHARED_FLOW_FIELDS}, owner.display_name AS owner_name, ${NAMED_POSES} AS poses,
+    (SELECT key FROM media WHERE key = f.cover_key AND NOT is_private) AS shown_cover_key
   FROM flow_links link
   JOIN flows f ON f.id = link.flow_id
   JOIN profiles owner ON owner.id = f.owner_id
@@ -28,7 +31,7 @@ const READ_FLOW = `
 const FIND_PICTURE = `
   SELECT key, content_type, octet_length(data) AS size
   FROM flow_links link JOIN flows f ON f.id = link.flow_id, media
-  WHERE link.token = $1 AND key = $2
+  WHERE link.token = $1 AND key = $2 AND NOT is_private
     AND (key = f.cover_key OR key IN (SELECT thumb_key FROM ${ITS_POSES}))`;
 
 export async function readLinkedFlow(

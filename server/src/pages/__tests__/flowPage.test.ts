@@ -80,6 +80,16 @@ it('serves no other file under its token', async () => {
     expect(await openPicture(key), key).toMatchObject(refusal('not_found'));
 });
 
+it('shows no cover that is a private picture', async () => {
+  const cover_key = await uploadCover(coach);
+  await edit({ cover_key });
+  await api.pool.query('UPDATE media SET is_private = true WHERE key = $1', [
+    cover_key,
+  ]);
+  expect((await openPage()).body).not.toContain(cover_key);
+  expect(await openPicture(cover_key)).toMatchObject(refusal('not_found'));
+});
+
 it('shows nothing of a withdrawn pose', async () => {
   const { id, names, thumb_key } = api.poses.gazelle;
   const publish = (value) =>
