@@ -43,6 +43,7 @@ const STATED = {
     SERVER_LIMITS.unusedCoverDays,
     SERVER_LIMITS.sessionDays,
   ],
+  'privacy.sections.5.text': [SERVER_LIMITS.daysBetweenInvitations],
 };
 
 /** The numbers in each text that has any, however their thousands are set off. */
