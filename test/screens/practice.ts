@@ -1,5 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Picture } from '@/components/Picture';
 import * as oneTap from '@/hooks/useOneTap';
 import { addFlow, api, poses } from './support/data';
@@ -14,15 +15,7 @@ import {
 import { posesRenderedDuring } from './support/renders';
 import { openRoutine, SONG, stopTheClock } from './support/routine';
 import { system } from './support/system';
-import {
-  find,
-  gone,
-  hear,
-  pressAndroidBack,
-  see,
-  tap,
-  until,
-} from './support/user';
+import { find, gone, hear, see, tap, until } from './support/user';
 
 const step = (name: string) => find(name, 'heading');
 const countdown = (seconds: number) => find(String(seconds), 'timer');
@@ -101,11 +94,11 @@ describe('Practice', () => {
     await until(() => expect(system.getState().wakeLocks).toEqual([]));
   });
 
-  test("goes on where it was after Android's back button", async () => {
+  test('goes on where it was after a stray Back', async () => {
     await start();
     pass(10 + 20);
     await countdown(5);
-    await pressAndroidBack();
+    await act(async () => router.back());
     await see('Practice so far');
 
     pass(100);
