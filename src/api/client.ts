@@ -46,7 +46,8 @@ export interface Api {
   signOut: () => Promise<void>;
   version: (platform: PhonePlatform) => Promise<AppVersion>;
 
-  reportReceipt: (receipt: string) => Promise<Entitlement>;
+  /** With `move`, it takes the purchase from the account that has it. */
+  reportReceipt: (receipt: string, move?: boolean) => Promise<Entitlement>;
   deleteAccount: () => Promise<void>;
   exportData: () => Promise<object>;
 
@@ -110,7 +111,7 @@ export function createApi(connection: Connection): Api {
     signOut: () => post('/auth/sign-out'),
     version: (platform) => get(`/version?platform=${platform}`),
 
-    reportReceipt: (receipt) => post('/entitlement', { receipt }),
+    reportReceipt: (receipt, move) => post('/entitlement', { receipt, move }),
     deleteAccount: () => remove('/account'),
     exportData: () => send({ url: '/account/export', timeout }),
 
