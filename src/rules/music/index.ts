@@ -4,7 +4,7 @@ import { findLinks, laterLinkStarts } from './paste';
 import { fromSpotifyUri, readSpotifyLink } from './spotify';
 import { readYouTubeLink } from './youtube';
 
-export type { MusicKind, MusicLink } from './link';
+export type { MusicLink } from './link';
 
 /** Room for share text and tracking parameters around the longest link. */
 const LONGEST_PASTE = 4 * LIMITS.musicLink;

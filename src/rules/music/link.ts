@@ -1,12 +1,10 @@
 // `URL` reads hosts differently in Node and on a phone, so it is not used here.
 import { withoutInvisibles } from '../text';
 
-export type MusicKind = 'spotify' | 'youtube';
-
 export interface MusicLink {
   /** Plain ASCII, rebuilt from the parts that select the music. */
   url: string;
-  kind: MusicKind;
+  kind: 'spotify' | 'youtube';
   /** `link` when the address does not tell, as a short link doesn't. */
   content:
     'track' | 'album' | 'playlist' | 'artist' | 'podcast' | 'video' | 'link';
