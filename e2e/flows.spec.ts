@@ -26,19 +26,7 @@ test('a drag to the edge scrolls a long flow along', async ({
   const phone = await newPhone(member);
   await phone.editFlow('Marathon');
 
-  await phone.button('Move or remove: Gazelle').hover();
-  await phone.page.mouse.down();
-  // The list takes its direction from the pointer's speed. Moves that carry their own times have one on a busy computer too.
-  const input = await phone.page.context().newCDPSession(phone.page);
-  const start = Date.now() / 1000;
-  for (let move = 1; move <= 30; move++)
-    await input.send('Input.dispatchMouseEvent', {
-      type: 'mouseMoved',
-      button: 'left',
-      x: 350,
-      y: 455 + move * 10,
-      timestamp: start + move / 100,
-    });
+  await phone.dragDownAndHold('Move or remove: Gazelle', 760);
   await expect(phone.button(/^12 Delilah/)).toBeInViewport();
   await phone.page.mouse.up();
   await expect(phone.button(/^\d\d+ Gazelle/)).toBeAttached();

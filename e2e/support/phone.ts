@@ -140,6 +140,24 @@ export class Phone {
     await this.page.mouse.up();
   }
 
+  /** A list takes a drag's direction from its speed, so each move carries a time of its own: a busy computer's would be too far apart. */
+  async dragDownAndHold(name: Name, toY: number) {
+    const control = this.button(name);
+    await control.hover();
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const input = await this.page.context().newCDPSession(this.page);
+    await this.page.mouse.down();
+    const start = Date.now();
+    for (let moved = 0; y + height / 2 + moved <= toY; moved += 10)
+      await input.send('Input.dispatchMouseEvent', {
+        type: 'mouseMoved',
+        button: 'left',
+        x: x + width / 2,
+        y: y + height / 2 + moved,
+        timestamp: (start + moved) / 1000,
+      });
+  }
+
   /** Scrolls a recycling list until it has drawn the target. */
   async scrollTo(target: Locator) {
     await this.page.mouse.move(195, 500);
