@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useOpenPose, usePose, useStatus } from '@/hooks/poses/usePoses';
+import { useOneTap } from '@/hooks/useOneTap';
 import type { Status } from '@/rules/schemas/progress';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -18,24 +19,27 @@ export const StepRow = memo(function StepRow({
   const pose = usePose(step.item.pose_id);
   const status = useStatus(pose?.id ?? '');
   const openPose = useOpenPose();
+  const press = useOneTap(pose && (() => openPose(pose)));
   // The times take the room of the status's word.
   const Badge = step.start === undefined ? StatusTag : StatusMark;
 
   return (
-    <View className="mb-2 flex-row items-center">
-      <Card
-        onPress={pose && (() => openPose(pose))}
-        className="flex-1 flex-row pr-3"
+    <Card className="mb-2 flex-row items-center">
+      <Pressable
+        role={pose && 'button'}
+        tabIndex={pose ? 0 : -1}
+        onPress={pose && press}
+        className="flex-1 flex-row pr-2.5 active:opacity-70"
       >
         <StepLine {...step}>{status && <Badge status={status} />}</StepLine>
-      </Card>
+      </Pressable>
       <PlayFromHere
         iconOnly
         musicUrl={musicUrl}
         item={step.item}
         start={step.start}
       />
-    </View>
+    </Card>
   );
 });
 
