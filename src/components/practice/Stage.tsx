@@ -96,5 +96,5 @@ export function Stage({
 /** In letters. Sooner than break that word, the countdown takes a line of its own. */
 function longestWord(name: string): number {
   const lengths = name.split(/[\s-]/).map((word) => word.length);
-  return Math.max(...lengths, 7) * LETTER_WIDTH;
+  return Math.max(...lengths, 7);
 }
