@@ -79,8 +79,13 @@ const isSplit: Rule = ({ rig: { body, values } }) => {
 /** By the written arch, since balance alone can bend a straight pose. */
 const isBackbend: Rule = ({ goals }) => goals.spine.arch >= BACKBEND_ARCH;
 
-const hasNoHands: Rule = ({ goals }) =>
-  contactsAt(goals.contacts, 'hand').length === 0;
+const handsOn = ({ goals }: Position) =>
+  contactsAt(goals.contacts, 'hand').length;
+
+const hasNoHands: Rule = (position) => handsOn(position) === 0;
+
+const isHandsOnly: Rule = (position) =>
+  holdsOf(position).every(({ hand }) => hand);
 
 const isHigh = (contact: Contact) =>
   contact.kind === 'strap' ||
@@ -116,7 +121,9 @@ const needsSpotter: Rule = (position) => {
   if (hasNoHands(position)) {
     return place === 'on-top' || headAboveHips(position) < UPRIGHT_HEAD_HEIGHT;
   }
-  return isInverted(position) && (place === 'on-top' || place === 'inside');
+  const isAloft = place === 'on-top' || place === 'inside';
+  const reliesOnGrip = isHandsOnly(position) || handsOn(position) === 1;
+  return isInverted(position) && (isAloft || reliesOnGrip);
 };
 
 /** A move has each of these when any of its positions has. */
@@ -144,9 +151,9 @@ export function tagsOf(kind: string, positions: Position[]): PoseTag[] {
     placeOf(positions[Math.floor(positions.length / 2)]),
     ...RULED_TAGS.filter((tag) => positions.some(RULES[tag])),
   ]);
-  const isHandsOnly = positions.flatMap(holdsOf).every(({ hand }) => hand);
-  if (isHandsOnly) tags.add('hands-only');
-  // The risk in a roll lies between its key positions.
-  if (kind === 'roll') tags.add('spotter');
+  if (positions.every(isHandsOnly)) tags.add('hands-only');
+  // The risk in a move that turns over lies between its key positions.
+  const inverts = positions.length > 1 && tags.has('inverted');
+  if (kind === 'roll' || inverts) tags.add('spotter');
   return [...tags];
 }

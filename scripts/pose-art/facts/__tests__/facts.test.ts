@@ -52,6 +52,14 @@ test.each([
   expect(facts[slug].tags).toEqual(tags);
 });
 
+test.each([
+  ['an inversion on the grip alone', 'inverted-tuck'],
+  ['an inversion with one hand on', 'gazelle'],
+  ['a head-first dismount', 'forward-roll-out'],
+])('%s needs a spotter', (_risk, slug) => {
+  expect(facts[slug].tags).toContain('spotter');
+});
+
 test('markers leave out what only touches, and put the hands last', () => {
   expect(facts.gazelle.contacts.map(({ part }) => part)).toEqual([
     'pelvis',
