@@ -19,9 +19,9 @@ textarea {
 }
 
 /* Tailwind's reset paints empty fields a grey of its own. */
-#root :placeholder-shown,
-#root ::placeholder {
-  color: var(--placeholderTextColor);
+:placeholder-shown,
+::placeholder {
+  color: var(--placeholderTextColor) !important;
 }
 
 /* A browser would scroll the page instead of letting a finger drag a step. */
