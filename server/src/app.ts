@@ -2,7 +2,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/routes';
 import { requireSession } from './auth/authenticate';
 import { signInRoutes } from './auth/routes';
-import { billingRoutes } from './billing/routes';
+import { billingRoutes, storeRoutes } from './billing/routes';
 import { catalogRoutes } from './catalog/routes';
 import { classRoutes } from './classes/routes';
 import type { Config } from './config';
@@ -71,6 +71,7 @@ export async function buildApp({
   await app.register(statusRoutes, context);
   await app.register(pageRoutes, context);
   await app.register(signInRoutes, context);
+  await app.register(storeRoutes, context);
   await app.register(async (signedIn) => {
     requireSession(signedIn, pool);
     await signedIn.register(accountRoutes, context);

@@ -1,4 +1,10 @@
 import * as z from 'zod';
+import {
+  STORE_FIELDS,
+  STORE_SETTINGS,
+  storeSettingsFrom,
+  type StoreSettings,
+} from './billing/settings';
 
 export interface AppleSettings {
   clientId: string;
@@ -23,6 +29,7 @@ export interface Config {
   logLevel: string;
   apple: AppleSettings | undefined;
   googleClientIds: string[] | undefined;
+  stores: StoreSettings;
   /** The builds of the app that may open our links. */
   iosAppIds: string[];
   androidFingerprints: string[];
@@ -115,6 +122,7 @@ const settingsSchema = z.object({
     .transform((key) => key.replaceAll('\\n', '\n'))
     .default(''),
   GOOGLE_CLIENT_IDS: commaList.optional(),
+  ...STORE_FIELDS,
   IOS_APP_IDS: listOf(
     /^[A-Z\d]{10}\.[\w.-]+$/,
     'must look like A1B2C3D4E5.app.lyrid'
@@ -130,7 +138,7 @@ type Environment = Record<string, string | undefined>;
 /** Throws one error that names every setting that is missing or wrong. */
 export function readConfig(env: Environment): Config {
   const settings = parseSettings(
-    settingsSchema.superRefine(requireAllOfApple),
+    settingsSchema.superRefine(requireWholeGroups),
     env
   );
   return {
@@ -154,6 +162,7 @@ export function readConfig(env: Environment): Config {
         }
       : undefined,
     googleClientIds: settings.GOOGLE_CLIENT_IDS,
+    stores: storeSettingsFrom(settings),
     iosAppIds: settings.IOS_APP_IDS,
     androidFingerprints: settings.ANDROID_FINGERPRINTS,
   };
@@ -185,14 +194,16 @@ function parseSettings<Settings>(
   throw new Error(problems.join('\n'));
 }
 
-function requireAllOfApple(
-  settings: z.output<typeof settingsSchema>,
+function requireWholeGroups(
+  settings: Record<string, unknown>,
   context: z.RefinementCtx
 ): void {
-  const missing = APPLE_SETTINGS.filter((name) => !settings[name]);
-  if (missing.length === APPLE_SETTINGS.length) return;
-  for (const name of missing)
-    context.addIssue({ code: 'custom', path: [name] });
+  for (const group of [APPLE_SETTINGS, ...STORE_SETTINGS]) {
+    const missing = group.filter((name) => !settings[name]);
+    if (missing.length === group.length) continue;
+    for (const name of missing)
+      context.addIssue({ code: 'custom', path: [name] });
+  }
 }
 
 function addressIn(sender: string): string {

@@ -38,6 +38,8 @@ export const RATES = {
   uploadsPerUser: { times: 60, minutes: 15 },
   newEntriesPerUser: { times: 25_000, minutes: 24 * 60 },
   exportsPerUser: { times: 30, minutes: 15 },
+  /** Each may use up some of Google's quota. */
+  receiptsPerUser: { times: 60, minutes: 15 },
   newFlowsPerUser: { times: 600, minutes: 15 },
   newClassesPerUser: { times: 600, minutes: 15 },
 } as const;

@@ -2,7 +2,8 @@ import type { ProviderName } from '@/rules/schemas/signIn';
 import { createAppleVerifier } from './auth/apple';
 import { createGoogleVerifier } from './auth/google';
 import type { IdentityVerifier } from './auth/identityToken';
-import { noStore, type ReceiptVerifier } from './billing/receipts';
+import type { ReceiptVerifier } from './billing/receipts';
+import { createStores, REAL_STORES } from './billing/stores';
 import type { Config } from './config';
 import { storedPushSender, type PushSender } from './push/sender';
 
@@ -14,9 +15,10 @@ export interface Services {
   push: PushSender;
 }
 
-export function releaseServices({ apple, googleClientIds }: Config): Services {
+export function releaseServices(config: Config): Services {
+  const { apple, googleClientIds, stores } = config;
   return {
-    receipts: noStore,
+    receipts: createStores(stores, REAL_STORES),
     identities: {
       apple: apple && createAppleVerifier(apple),
       google: googleClientIds && createGoogleVerifier(googleClientIds),

@@ -64,6 +64,7 @@ export const ANSWERS: Record<string, z.ZodType> = {
   'GET /me': meSchema,
   'PUT /me': meSchema,
   'POST /entitlement': entitlementSchema,
+  'POST /app-store/notifications': nothing,
   'DELETE /account': nothing,
   'GET /poses': catalogChangesSchema,
   'GET /progress': progressListSchema,

@@ -48,6 +48,7 @@ export const REFUSAL_STATUS = {
   link_gone: 404,
   entry_gone: 404,
   owner_blocked: 409,
+  purchase_of_other_account: 409,
   too_many_classes: 409,
   too_many_replies: 409,
   too_many_recipients: 409,
@@ -63,6 +64,7 @@ export const REFUSAL_STATUS = {
   too_many_shares_to_address: 429,
   server_error: 500,
   mail_unavailable: 503,
+  store_unavailable: 503,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

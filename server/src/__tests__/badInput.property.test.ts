@@ -46,6 +46,7 @@ const provider = {
   }),
 };
 const receipts = {
+  readNotification: async () => [],
   verify: async () => ({
     purchaseId: 'first',
     plan: 'monthly',

@@ -92,7 +92,11 @@ export const GOOD_REQUESTS = {
       updated_at,
     },
   }),
-  'POST /entitlement': () => ({ body: { receipt: 'genuine' } }),
+  'POST /entitlement': () => ({ body: { receipt: 'genuine', move: true } }),
+  'POST /app-store/notifications': () => ({
+    open: true,
+    body: { signedPayload: 'genuine' },
+  }),
   'GET /poses': () => ({ query: { since: '10' } }),
   'GET /progress': () => ({}),
   'PUT /progress': ({ pose }) => ({

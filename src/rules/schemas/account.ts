@@ -25,6 +25,8 @@ export const profileChangeSchema = settingsSchema
 
 export const receiptSchema = z.object({
   receipt: storableText.min(1).max(100_000),
+  /** Takes the purchase from the account that has it. */
+  move: z.boolean().optional(),
 });
 
 const profileSchema = settingsSchema.extend({

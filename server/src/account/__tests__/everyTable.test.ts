@@ -18,6 +18,7 @@ const OUTLASTING_ACCOUNTS = [
   'rate_limits',
   'share_mails',
   'unsubscribes',
+  'withdrawals',
 ];
 
 let api: TestApi;
@@ -51,6 +52,11 @@ async function useEverything() {
   await api.guest.post('/auth/magic-link', { email: user.email });
   await api.pool.query(
     `INSERT INTO identities VALUES ('google', 'subject', $1)`,
+    [user.id]
+  );
+  await api.pool.query(
+    `WITH waiting AS (INSERT INTO unconfirmed_receipts VALUES ($1, 'receipt'))
+     INSERT INTO purchases (id, plan, paid_at, user_id) VALUES ('bought', 'yearly', now(), $1)`,
     [user.id]
   );
   await runWaitingJobs(api.pool);

@@ -42,7 +42,9 @@ const NOT_EXPORTED = {
   'summed up in the profile and the entitlement': [
     'entitlements',
     'purchases',
+    'unconfirmed_receipts',
     'unsubscribes',
+    'withdrawals',
   ],
   'derived from flows': ['flow_cover_history', 'flow_pose_history'],
   'pictures, which the export names by key': ['media'],
