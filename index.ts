@@ -1,10 +1,10 @@
 import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, requireOptionalNativeModule } from 'expo';
 import { createElement } from 'react';
 import { apiOfStoredSession } from '@/api/storedSession';
 import { App } from '@/App';
-import { billingWithoutStore } from '@/services/billing';
+import { createBilling } from '@/services/billing';
 import { configuredProviders } from '@/services/identity/providers';
 import { appVersion, platform } from '@/services/install';
 import { keepAwake } from '@/services/keepAwake';
@@ -42,7 +42,11 @@ const services: Services = {
   videoSource,
   voice,
   keepAwake,
-  billing: billingWithoutStore,
+  billing: createBilling(requireOptionalNativeModule('LyridStore'), {
+    platform,
+    sessions,
+    disk: AsyncStorage,
+  }),
   photos,
   photoFolderOf,
   push: createPush({

@@ -6,13 +6,15 @@ import type { Plan } from '@/rules/schemas/account';
 import type { Billing, Offer, StoreReceipt } from '@/services/types';
 import type { SessionStore } from '@/storage/sessionStore';
 import { format } from '@/storage/format';
-import { userShelf } from '@/storage/shelf';
+import { phoneShelf } from '@/storage/shelf';
 import type { Disk } from '@/storage/types';
 import type { FakeSubscription } from './fakeProofs';
 import type { Switches } from './switches';
 
+type Order = FakeSubscription & { pending: boolean };
+
 const HELD = 'fake-subscription';
-const FORMAT = format(z.custom<FakeSubscription>());
+const FORMAT = format(z.custom<Order>());
 
 const IN_EUROS = { currency: 'EUR', monthly: 4.99, yearly: 39.99 };
 
@@ -34,29 +36,45 @@ interface FakeBillingOptions {
   disk: Disk;
 }
 
-/** A store in which each Lyrid account is its own customer, and nobody pays. */
+/** A store in which nobody pays. Like a real one, it holds one subscription for the phone. */
 export function createFakeBilling({
   switches,
   sessions,
   disk,
 }: FakeBillingOptions): Billing {
-  async function held(): Promise<FakeSubscription | undefined> {
-    const session = await sessions.read();
-    return session
-      ? userShelf(disk, session.userId).read(HELD, FORMAT)
-      : undefined;
+  const shelf = phoneShelf(disk);
+
+  async function held(): Promise<Order | undefined> {
+    const order = await shelf.read(HELD, FORMAT);
+    if (!order || dayjs().isAfter(order.expiresAt)) return undefined;
+    const { purchase } = switches.getState();
+    if (!order.pending || purchase === 'pending') return order;
+
+    if (purchase === 'succeeds')
+      await shelf.write(HELD, { ...order, pending: false }, FORMAT);
+    else await shelf.remove(HELD);
+    return held();
   }
 
-  async function subscribe(plan: Plan): Promise<StoreReceipt> {
+  async function getEntitlement(): Promise<StoreReceipt | null> {
+    const order = await held();
+    if (!order) return null;
+    const { pending, ...subscription } = order;
+    const own = order.buyerId === (await sessions.read())?.userId;
+    if (pending) return own ? { pending, own } : null;
+    return { receipt: JSON.stringify(subscription), own };
+  }
+
+  async function subscribe(
+    plan: Plan,
+    pending = false
+  ): Promise<StoreReceipt | null> {
     const session = await sessions.read();
     if (!session) throw new Error('Nobody is signed in');
-    const subscription: FakeSubscription = {
-      buyerId: session.userId,
-      plan,
-      expiresAt: dayjs().add(1, PERIOD[plan]).toISOString(),
-    };
-    await userShelf(disk, session.userId).write(HELD, subscription, FORMAT);
-    return receiptFor(subscription);
+    const expiresAt = dayjs().add(1, PERIOD[plan]).toISOString();
+    const order = { buyerId: session.userId, plan, expiresAt, pending };
+    await shelf.write(HELD, order, FORMAT);
+    return getEntitlement();
   }
 
   return {
@@ -65,19 +83,19 @@ export function createFakeBilling({
       const { purchase } = switches.getState();
       await requireConnection();
       if (purchase === 'fails') throw new Error('The purchase is set to fail');
-      return purchase === 'cancels' ? null : subscribe(plan);
+      if (purchase === 'cancels') return null;
+      return subscribe(plan, purchase === 'pending');
     },
     async restore() {
       const { restore } = switches.getState();
       await requireConnection();
       if (restore === 'fails') throw new Error('Restoring is set to fail');
       if (restore === 'nothing') return null;
-      return subscribe((await held())?.plan ?? 'yearly');
+      // A fresh install makes up the shorter plan, which leaves a yearly one on the server as it is.
+      return (await getEntitlement()) ?? subscribe('monthly');
     },
-    async getEntitlement() {
-      const subscription = await held();
-      return subscription ? receiptFor(subscription) : null;
-    },
+    getEntitlement,
+    onChange: (callback) => switches.subscribe(callback),
   };
 }
 
@@ -89,10 +107,6 @@ function localOffers(): Offer[] {
     { plan: 'monthly', price: monthly, currency },
     { plan: 'yearly', price: yearly, currency },
   ];
-}
-
-function receiptFor(subscription: FakeSubscription): StoreReceipt {
-  return { receipt: JSON.stringify(subscription) };
 }
 
 async function requireConnection(): Promise<void> {

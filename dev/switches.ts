@@ -5,7 +5,8 @@ type Outcome = 'succeeds' | 'fails' | 'cancels';
 
 /** How the stand-ins behave. The overlay and tests set these. */
 export interface SwitchPositions {
-  purchase: Outcome;
+  /** A pending purchase is approved by switching to `succeeds`, and declined by any other position. */
+  purchase: Outcome | 'pending';
   restore: 'premium' | 'nothing' | 'fails';
   /** A code is needed once, for an address that the provider does not vouch for. */
   providerSignIn: Outcome | 'needs a code';

@@ -54,22 +54,28 @@ test('the fake store prices both plans in the local currency', async () => {
   ]);
 });
 
-test('one account restoring does not take the purchase of another', async () => {
-  const buyer = await newUser('free');
-  const restorer = await newUser('free');
+test('the fake store has one receipt for the phone, whoever is signed in', async () => {
+  const { receipt } = await (await newUser('free')).billing.purchase('monthly');
+  const { billing } = await newUser('free');
 
-  await buyer.api.reportReceipt(
-    (await buyer.billing.purchase('monthly')).receipt
-  );
-  expect(await restorer.billing.getEntitlement()).toBeNull();
-  await restorer.api.reportReceipt((await restorer.billing.restore()).receipt);
-
-  expect((await buyer.api.getList('/me')).entitlement).toMatchObject({
-    tier: 'premium',
-    plan: 'monthly',
-  });
-  expect((await restorer.api.me()).entitlement.tier).toBe('premium');
+  expect(await billing.restore()).toEqual({ receipt, own: false });
 });
+
+test.each(['monthly', 'yearly'])(
+  'Restore on a fresh install keeps the %s plan',
+  async (plan) => {
+    const { api, billing } = await newUser('free');
+    await api.reportReceipt((await billing.purchase(plan)).receipt);
+    await phoneShelf(disk).removeFolder('');
+
+    const { receipt } = await billing.restore();
+
+    expect(await api.reportReceipt(receipt)).toMatchObject({
+      tier: 'premium',
+      plan,
+    });
+  }
+);
 
 test.each([
   ['purchase', 'cancels'],

@@ -13,7 +13,7 @@ type SwitchRow = {
 }[SwitchName];
 
 const EVERYWHERE: SwitchRow[] = [
-  ['purchase', 'Purchase', ['succeeds', 'fails', 'cancels']],
+  ['purchase', 'Purchase', ['succeeds', 'fails', 'cancels', 'pending']],
   ['restore', 'Restore', ['premium', 'nothing', 'fails']],
   [
     'providerSignIn',

@@ -14,6 +14,7 @@ export const fakeReceiptVerifier: ReceiptVerifier = {
         // Hashed, because purchases outlive a deleted account and its id must not.
         purchaseId: hash('sha256', buyerId),
         plan,
+        buyerId,
         expiresAt: new Date(expiresAt),
       };
     } catch {

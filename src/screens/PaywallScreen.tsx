@@ -50,32 +50,28 @@ export default function PaywallScreen(): ReactElement {
 
   return (
     <Screen onStage placement="modal">
-      <ScrollBody
-        hero={
-          <Themed scheme="dark" className="flex-row bg-stage px-4 pb-2">
-            <View className="absolute right-1 top-1 z-10">
-              <IconButton
-                bare
-                tone="ink"
-                icon={X}
-                label={t('common.close')}
-                onPress={goBack}
-              />
-            </View>
-            {ART.map((source, index) => (
-              <Image
-                key={index}
-                source={source}
-                accessibilityLabel=""
-                style={{ flex: 1, aspectRatio: POSE_ASPECT }}
-              />
-            ))}
-          </Themed>
-        }
-      >
-        <Pitch locked={locked} />
-        <Checkout />
-      </ScrollBody>
+      <View className="flex-1">
+        <Themed scheme="dark" className="absolute right-2 top-2 z-10">
+          <IconButton icon={X} label={t('common.close')} onPress={goBack} />
+        </Themed>
+        <ScrollBody
+          hero={
+            <Themed scheme="dark" className="flex-row bg-stage px-12 pb-2">
+              {ART.map((source, index) => (
+                <Image
+                  key={index}
+                  source={source}
+                  accessibilityLabel=""
+                  style={{ flex: 1, aspectRatio: POSE_ASPECT }}
+                />
+              ))}
+            </Themed>
+          }
+        >
+          <Pitch locked={locked} />
+          <Checkout />
+        </ScrollBody>
+      </View>
     </Screen>
   );
 }

@@ -5,9 +5,11 @@ import { Crown, ExternalLink, Settings } from '@/components/icons';
 import { Notice } from '@/components/Notice';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
+import { WaitingNotice } from '@/components/paywall/WaitingNotice';
 import { Row, Rows } from '@/components/Rows';
 import { Text } from '@/components/Text';
 import { usePaywall } from '@/navigation/paywall';
+import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
@@ -22,6 +24,7 @@ export default function SubscriptionScreen(): ReactElement {
   const { openSubscriptions } = useLinks();
   const { tier, plan, expires_at } = useShown(({ me }) => me.entitlement);
   const missing = useMissingTopic(['me']);
+  const waiting = useWaitingPurchase();
 
   function describe(): string {
     if (tier === 'free') return t('paywall.why.general');
@@ -33,21 +36,25 @@ export default function SubscriptionScreen(): ReactElement {
     });
   }
 
+  function renderPlan(): ReactElement {
+    if (missing) return <NotLoaded query={missing} skeleton="rows" />;
+    if (waiting) return <WaitingNotice waiting={waiting} />;
+    return (
+      <Notice
+        icon={Crown}
+        title={t(`subscription.tier.${tier}`)}
+        body={describe()}
+      >
+        {tier !== 'premium' && (
+          <Button label={t(`upgrade.${tier}.action`)} onPress={openPaywall} />
+        )}
+      </Notice>
+    );
+  }
+
   return (
     <Page title={t('subscription.title')}>
-      {missing ? (
-        <NotLoaded query={missing} skeleton="rows" />
-      ) : (
-        <Notice
-          icon={Crown}
-          title={t(`subscription.tier.${tier}`)}
-          body={describe()}
-        >
-          {tier !== 'premium' && (
-            <Button label={t(`upgrade.${tier}.action`)} onPress={openPaywall} />
-          )}
-        </Notice>
-      )}
+      {renderPlan()}
       <Rows>
         <Row
           icon={Settings}

@@ -43,7 +43,12 @@ export interface Offer {
 
 /** The store's proof of a subscription. Only the server can turn it into Premium. */
 export interface StoreReceipt {
-  receipt: string;
+  /** Apple gives none for a pending purchase. */
+  receipt?: string;
+  /** It waits for a parent's approval, or for a slow payment. */
+  pending?: boolean;
+  /** It was bought for the account that is signed in. */
+  own?: boolean;
 }
 
 /** The phone's store. A method rejects when the store fails. */
@@ -56,6 +61,8 @@ export interface Billing {
   restore: () => Promise<StoreReceipt | null>;
   /** What this install already holds, such as a renewal. It shows no store dialog. */
   getEntitlement: () => Promise<StoreReceipt | null>;
+  /** Hears when `getEntitlement` may have a new answer. */
+  onChange?: (callback: () => void) => Unsubscribe;
 }
 
 export type PushPermission = 'granted' | 'askable' | 'denied';

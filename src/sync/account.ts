@@ -100,7 +100,6 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         cache,
         storeReceipt,
         forgetRefused,
-        tier: shown.getState().me.entitlement.tier,
         upload,
       }),
     onRefused(refusal) {

@@ -1,4 +1,3 @@
-import type { Tier } from '@/rules/schemas/account';
 import { reportError } from '@/services/reportError';
 import type { Billing } from '@/services/types';
 import type { Cache } from './cache';
@@ -8,7 +7,6 @@ import { isFinal, needsPremium } from './verdicts';
 
 interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
   cache: Cache;
-  tier: Tier;
   storeReceipt: Billing['getEntitlement'];
 }
 
@@ -20,7 +18,7 @@ interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
  */
 export async function deliver(
   edit: Edit,
-  { cache, tier, storeReceipt, ...tools }: DeliveryOptions
+  { cache, storeReceipt, ...tools }: DeliveryOptions
 ): Promise<Edit | void> {
   const { topic, rules } = kindOf(edit);
   const send = (): Promise<Edit | void> =>
@@ -32,7 +30,7 @@ export async function deliver(
   async function wasRenewed(): Promise<boolean> {
     try {
       const proof = await storeReceipt();
-      if (!proof) return false;
+      if (!proof?.receipt) return false;
       const { premium } = await tools.api.reportReceipt(proof.receipt);
       cache.refetch('me');
       return premium;
@@ -46,9 +44,7 @@ export async function deliver(
   try {
     return await send();
   } catch (error) {
-    // If this account never subscribed, the phone's receipt is someone else's.
-    const mayBeRenewed =
-      isFinal(error) && needsPremium(error.code) && tier !== 'free';
+    const mayBeRenewed = isFinal(error) && needsPremium(error.code);
     if (mayBeRenewed && (await wasRenewed())) return send();
     throw error;
   }

@@ -6,6 +6,7 @@ import './androidLinks';
 import './cover';
 import './editor';
 import './music';
+import './paywall';
 import './pictures';
 import './sharing';
 import './signIn';

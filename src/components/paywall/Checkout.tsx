@@ -2,27 +2,38 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePurchase } from '@/hooks/paywall/usePurchase';
+import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
 import type { Plan } from '@/rules/schemas/account';
 import { Button } from '../Button';
-import { CloudUpload, Crown } from '../icons';
+import { Crown } from '../icons';
 import { LegalLinks } from '../LegalLinks';
 import { Notice } from '../Notice';
 import { NotLoaded } from '../NotLoaded';
+import { TextButton } from '../TextButton';
 import { Offers } from './Offers';
+import { RestoreLink } from './RestoreLink';
+import { WaitingNotice } from './WaitingNotice';
 
 export function Checkout(): ReactElement {
   const { t } = useTranslation();
-  const { offers, buy, buying, restore, restoring, unconfirmed } =
-    usePurchase();
+  const { offers, buy, buying } = usePurchase();
+  const waiting = useWaitingPurchase();
   const [choice, setChoice] = useState<Plan>();
+  // Apple does not tell when a parent says no.
+  const [declined, setDeclined] = useState(false);
 
-  if (unconfirmed)
+  if (waiting === 'unconfirmed') return <WaitingNotice waiting={waiting} />;
+  if (waiting === 'pending' && !declined && !buying)
     return (
-      <Notice
-        icon={CloudUpload}
-        title={t('paywall.unconfirmedTitle')}
-        body={t('paywall.unconfirmedBody')}
-      />
+      <View className="gap-1">
+        <WaitingNotice waiting={waiting} />
+        <View className="items-center">
+          <TextButton
+            label={t('paywall.declined')}
+            onPress={() => setDeclined(true)}
+          />
+        </View>
+      </View>
     );
   if (!offers.data) return <NotLoaded query={offers} skeleton="rows" />;
 
@@ -43,17 +54,15 @@ export function Checkout(): ReactElement {
       <Button
         label={t('paywall.buy')}
         busy={buying}
-        disabled={restoring}
-        onPress={() => buy(plan)}
+        onPress={() => {
+          setDeclined(false);
+          buy(plan);
+        }}
       />
-      <Button
-        variant="secondary"
-        label={t('paywall.restore')}
-        busy={restoring}
-        disabled={buying}
-        onPress={restore}
+      <RestoreLink />
+      <LegalLinks
+        note={`${t(`paywall.renewal.${plan}`)} ${t('paywall.alwaysFree')}`}
       />
-      <LegalLinks note={t(`paywall.renewal.${plan}`)} />
     </View>
   );
 }

@@ -5,14 +5,15 @@ import { LOCKS, type Locked } from '@/navigation/paywall';
 import { usePose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
 import { canUsePose } from '@/rules/plans';
 import { Icon } from '../Icon';
-import { LayoutGrid, ListOrdered, Send, Star } from '../icons';
+import { History, LayoutGrid, ListOrdered, Send, Star } from '../icons';
 import { Text } from '../Text';
 
 const BENEFITS = [
   { name: 'catalog', icon: LayoutGrid },
   { name: 'flows', icon: ListOrdered },
-  { name: 'sharing', icon: Send },
   { name: 'progress', icon: Star },
+  { name: 'log', icon: History },
+  { name: 'sharing', icon: Send },
 ] as const;
 
 /** Why the thing that was tapped is locked, and what else Premium brings. */

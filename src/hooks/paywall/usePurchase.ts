@@ -5,69 +5,45 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/session/toast';
-import { i18n } from '@/i18n';
 import type { Plan } from '@/rules/schemas/account';
-import type { Offer, StoreReceipt } from '@/services/types';
-import type { Edit } from '@/sync/topic';
-import { useOutbox } from '../shell/useOutbox';
+import type { Offer } from '@/services/types';
 import { whenOnline } from '../useOnline';
+import { redeem, showProblem } from './redeem';
+import { HELD_RECEIPT_KEY } from './useHeldReceipt';
 
 interface Purchase {
   offers: UseQueryResult<Offer[]>;
   buy: (plan: Plan) => void;
   buying: boolean;
-  restore: () => void;
-  restoring: boolean;
-  /** The store has been paid, and the server could not be told yet. The queue keeps trying. */
-  unconfirmed: boolean;
 }
-
-const isPurchase = ({ kind }: Edit): boolean => kind === 'receipt';
 
 export function usePurchase(): Purchase {
   const { billing } = useServices();
-  const { actions, outbox, send, shown } = useAccount();
+  const account = useAccount();
   const offers = useQuery({
     queryKey: ['offers'],
     queryFn: () => billing.getOffers(),
     networkMode: 'offlineFirst',
   });
-  const unconfirmed = useOutbox(({ stalled }) => stalled.some(isPurchase));
-
-  function say(problem: 'failed' | 'restoreFailed' | 'nothingToRestore'): void {
-    showToast({ kind: 'problem', message: i18n.t(`paywall.${problem}`) });
-  }
-
-  async function report(proof: StoreReceipt | null): Promise<void> {
-    if (!proof) return;
-    actions.me.reportPurchase(proof.receipt);
-    await send('receipts');
-  }
 
   const buying = useMutation({
-    mutationFn: async (plan: Plan) => report(await billing.purchase(plan)),
-    onError: () => say('failed'),
-  });
+    async mutationFn(plan: Plan) {
+      // A store account has one subscription. Buying over another user's would change theirs.
+      const held = await billing.getEntitlement();
+      if (held?.receipt && (await redeem(account, held.receipt))) return;
 
-  const restoring = useMutation({
-    async mutationFn() {
-      const proof = await billing.restore();
-      await report(proof);
-      const hasExpired =
-        !outbox.state.getState().waiting.some(isPurchase) &&
-        !shown.getState().me.entitlement.premium;
-      if (!proof || hasExpired) say('nothingToRestore');
+      const bought = await billing.purchase(plan);
+      if (bought?.pending)
+        await account.queries.invalidateQueries({ queryKey: HELD_RECEIPT_KEY });
+      else if (bought?.receipt)
+        account.actions.me.reportPurchase(bought.receipt);
     },
-    onError: () => say('restoreFailed'),
+    onError: (error) => showProblem('failed', error),
   });
 
   return {
     offers,
     buy: (plan) => whenOnline(() => buying.mutate(plan)),
     buying: buying.isPending,
-    restore: () => whenOnline(() => restoring.mutate()),
-    restoring: restoring.isPending,
-    unconfirmed,
   };
 }

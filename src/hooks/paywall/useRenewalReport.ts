@@ -1,30 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { useTier } from '../useShown';
-
-const REPORT_EVERY_MS = 60 * 60_000;
+import { HELD_RECEIPT_KEY, useHeldReceipt } from './useHeldReceipt';
 
 /**
- * Tells the server of renewals, which the store makes while the app is closed.
- * The store keeps the receipt, so a report that fails just waits for the next.
- * An account that never subscribed is passed over: the receipt on this phone
- * may be someone else's, and only Restore should move it.
+ * Tells the server what the store does by itself, such as a renewal or a late
+ * approval. The store keeps the receipt, so these reports need no queue.
  */
 export function useRenewalReport(): void {
   const { billing } = useServices();
-  const { api, refetch } = useAccount();
+  const { queries } = useAccount();
+  useHeldReceipt();
 
-  useQuery({
-    queryKey: ['renewal-report'],
-    enabled: useTier() !== 'free',
-    staleTime: REPORT_EVERY_MS,
-    async queryFn() {
-      const proof = await billing.getEntitlement();
-      if (!proof) return null;
-      const entitlement = await api.reportReceipt(proof.receipt);
-      refetch('me');
-      return entitlement;
-    },
-  });
+  useEffect(
+    () =>
+      billing.onChange?.(
+        () => void queries.invalidateQueries({ queryKey: HELD_RECEIPT_KEY })
+      ),
+    [billing, queries]
+  );
 }

@@ -1,4 +1,6 @@
 import type { Billing } from '../types';
+import type { NativeStore } from './nativeStore';
+import { createStoreBilling, type BillingOptions } from './storeBilling';
 
 /** With no offers, the Paywall says that purchases are not available. */
 export const billingWithoutStore: Billing = {
@@ -7,3 +9,11 @@ export const billingWithoutStore: Billing = {
   restore: async () => null,
   getEntitlement: async () => null,
 };
+
+/** A build without the store settings has no `store`. */
+export function createBilling(
+  store: NativeStore | null,
+  options: BillingOptions
+): Billing {
+  return store ? createStoreBilling(store, options) : billingWithoutStore;
+}

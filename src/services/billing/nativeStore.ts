@@ -30,7 +30,7 @@ export interface NativeStore {
   offers(productIds: string[]): Promise<NativeOffer[]>;
   buy(offerKey: string, accountId: string): Promise<NativeOutcome>;
   owned(): Promise<NativePurchase[]>;
-  /** Only Apple has it. It asks for the store's password, and fetches what is owned anew. */
+  /** Only Apple has it. It asks for the store's password, and fetches what is owned anew unless that is cancelled. */
   sync?(): Promise<void>;
   addListener(event: 'onChange', listener: () => void): { remove(): void };
 }
