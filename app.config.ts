@@ -31,6 +31,12 @@ const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 const appStore = process.env.EXPO_PUBLIC_APP_STORE === 'true';
 const playStore = process.env.EXPO_PUBLIC_PLAY_STORE === 'true';
 
+/** A flow's link opens the app. Both systems verify that only over HTTPS. */
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
+const flowLinks = apiUrl?.startsWith('https://')
+  ? new URL(`${apiUrl}/f/`)
+  : undefined;
+
 /** The iOS permission prompts of each language, in English where it has none. */
 function permissionPrompts(): ExpoConfig['locales'] {
   const files = readdirSync(LOCALES).filter((file) => file.endsWith('.json'));
@@ -97,12 +103,25 @@ const app: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(buildNumber),
+    associatedDomains: flowLinks && [`applinks:${flowLinks.hostname}`],
     usesAppleSignIn: appleSignIn,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     versionCode: buildNumber,
+    intentFilters: flowLinks && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: {
+          scheme: 'https',
+          host: flowLinks.hostname,
+          pathPrefix: flowLinks.pathname,
+        },
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: ground,

@@ -95,3 +95,23 @@ describe("with Google's button and not Apple's", () => {
     expect(await app.read('android/app/build.gradle')).toContain('app.lyrid');
   });
 });
+
+describe("a flow's link on the API's host", () => {
+  const API = 'EXPO_PUBLIC_API_URL=https://api.example.com/';
+
+  test('opens the iOS app', async () => {
+    const app = await appWith(API);
+    await app.prebuild('ios');
+    expect(await app.read('ios/Lyrid/Lyrid.entitlements')).toContain(
+      'applinks:api.example.com'
+    );
+  });
+
+  test('opens the Android app', async () => {
+    const app = await appWith(API);
+    await app.prebuild('android');
+    expect(
+      await app.read('android/app/src/main/AndroidManifest.xml')
+    ).toContain('android:host="api.example.com" android:pathPrefix="/f/"');
+  });
+});
