@@ -5,6 +5,14 @@ import type { TestLogin } from '../../testLogins';
 /** Without a slug, it is a text step. */
 export type SampleStep = Partial<FlowItem> & { slug?: string };
 
+interface SampleShare {
+  to: TestLogin;
+  hoursAgo: number;
+  seen: boolean;
+  /** Empty text is "Got it". `step` counts from 0. */
+  replies?: { text: string; hoursAgo: number; step?: number }[];
+}
+
 export interface SampleFlow {
   title: string;
   type: FlowContent['type'];
@@ -14,13 +22,24 @@ export interface SampleFlow {
   musicSeconds?: number;
   daysAgo: number;
   items: ([slug: string, cue?: string] | SampleStep)[];
-  shares?: { to: TestLogin; hoursAgo: number; seen: boolean }[];
+  /** Goes with each of its shares. */
+  message?: string;
+  shares?: SampleShare[];
 }
 
 const PIANO_PLAYLIST =
   'https://open.spotify.com/playlist/37i9dQZF1DX4sWSpwq3LiO';
 const CLAIR_DE_LUNE = 'https://www.youtube.com/watch?v=CvFH_6DNRCY&t=42';
 const GYMNOPEDIE = 'https://youtu.be/S-Xm7s9eGxU';
+
+export const SAMPLE_CLASSES: Partial<
+  Record<TestLogin, Record<string, TestLogin[]>>
+> = {
+  coach: {
+    'Monday L1': ['free', 'empty-free', 'lapsed'],
+    'Thursday L2': ['premium', 'empty-premium'],
+  },
+};
 
 export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
   free: [
@@ -108,9 +127,18 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
         { slug: 'back-balance', seconds: 25, cue: 'Only with a spotter' },
         { slug: 'single-knee-hang', seconds: 20, cue: 'Or keep both knees on' },
       ],
+      message: 'Both sides this week, please',
       shares: [
         { to: 'premium', hoursAgo: 3, seen: false },
         { to: 'free', hoursAgo: 3, seen: false },
+        {
+          to: 'lapsed',
+          hoursAgo: 3,
+          seen: true,
+          replies: [
+            { text: 'This one is hard on the left', hoursAgo: 1, step: 2 },
+          ],
+        },
       ],
     },
     {
@@ -127,7 +155,12 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
         ['birds-nest'],
       ],
       shares: [
-        { to: 'free', hoursAgo: 150, seen: true },
+        {
+          to: 'free',
+          hoursAgo: 150,
+          seen: true,
+          replies: [{ text: '', hoursAgo: 20 }],
+        },
         { to: 'premium', hoursAgo: 27, seen: false },
       ],
     },

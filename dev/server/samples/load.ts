@@ -14,7 +14,12 @@ import {
   testEmail,
   type TestLogin,
 } from '../../testLogins';
-import { SAMPLE_FLOWS, type SampleFlow, type SampleStep } from './flows';
+import {
+  SAMPLE_CLASSES,
+  SAMPLE_FLOWS,
+  type SampleFlow,
+  type SampleStep,
+} from './flows';
 import { SAMPLE_PROGRESS, type SampleProgress } from './progress';
 
 const PREMIUM_DAYS_LEFT: Partial<Record<TestLogin, number>> = {
@@ -45,6 +50,13 @@ export function loadSamples(pool: Pool): Promise<void> {
       if (progress) await addProgress(db, userId, progress);
       for (const flow of SAMPLE_FLOWS[login] ?? [])
         await addFlow(db, userId, flow);
+      for (const [name, members] of Object.entries(SAMPLE_CLASSES[login] ?? {}))
+        await query(
+          db,
+          `INSERT INTO classes (id, owner_id, name, emails)
+           VALUES (gen_random_uuid(), $1, $2, $3)`,
+          [userId, name, members.map(testEmail)]
+        );
     }
   });
 }
@@ -145,15 +157,23 @@ async function addFlow(
     [id, JSON.stringify(steps.map((step, place) => ({ ...step, place })))]
   );
 
-  for (const { to, hoursAgo, seen } of flow.shares ?? []) {
+  for (const { to, hoursAgo, seen, replies = [] } of flow.shares ?? []) {
     const at = ago(hoursAgo, 'hour');
-    await query(
+    const [share] = await query<{ id: string }>(
       db,
       `INSERT INTO flow_shares
-         (flow_id, sender_id, recipient_email, recipient_id, created_at, seen_at)
-       SELECT $1, $2, email, id, $4, $5 FROM profiles WHERE email = $3`,
-      [id, ownerId, testEmail(to), at, seen ? at : null]
+         (flow_id, sender_id, recipient_email, recipient_id, created_at, seen_at, message)
+       SELECT $1, $2, email, id, $4, $5, $6 FROM profiles WHERE email = $3 RETURNING id`,
+      [id, ownerId, testEmail(to), at, seen ? at : null, flow.message]
     );
+    for (const { text, step, hoursAgo: repliedAgo } of replies)
+      await query(
+        db,
+        `INSERT INTO replies (id, share_id, reader_id, text, created_at, item_id)
+         VALUES (gen_random_uuid(), $1, $2, $3, $4,
+           (SELECT id FROM flow_items WHERE flow_id = $5 AND position = $6))`,
+        [share?.id, ownerId, text, ago(repliedAgo, 'hour'), id, step]
+      );
   }
 }
 
