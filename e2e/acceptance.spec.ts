@@ -160,14 +160,14 @@ test('8. a share brings a push, an inbox item and a read-only view, until it is 
   await coachPhone.openFlow('Week 3');
   await coachPhone.tap('Share');
   await coachPhone.field('One or more email addresses').fill(student.email);
-  await coachPhone.tap('Share');
+  await coachPhone.tap('Share with 1 person');
 
   await expect(
     studentPhone.button('Coach shared a flow Week 3 Open')
   ).toBeVisible();
   await studentPhone.tap('Dismiss: Coach shared a flow');
   await studentPhone.find('tab', 'Inbox, 1 unread').click();
-  await studentPhone.tap(/^Coach shared a flow Week 3 Warm-up/);
+  await studentPhone.tap(/^Coach shared Week 3/);
   await studentPhone.expectPoses('Delilah', 'Amazon Premium');
   await expect(studentPhone.button('Save a copy')).toBeVisible();
   await expect(studentPhone.button('Edit')).toBeHidden();

@@ -1,30 +1,6 @@
 import { flowsOf, inboxOf, shareFlow } from '../server/test/flows';
+import { turnLinkOn } from '../server/test/sharing';
 import { expect, test, type Fixtures } from './support/test';
-
-test('a pasted list is shared address by address, and what failed stays in the field', async ({
-  newMember,
-  newPhone,
-}) => {
-  const coach = await newMember('premium');
-  await coach.addFlow('Week 3', ['delilah']);
-  const phone = await newPhone(coach);
-  await phone.openFlow('Week 3');
-  await phone.tap('Share');
-  const addresses = phone.field('One or more email addresses');
-  await addresses.fill(
-    `student.example.com\nDuo Partner <Duo@Example.com>; ${coach.email}`
-  );
-  await phone.tap('Share');
-
-  await expect(phone.text('Shared with duo@example.com')).toBeVisible();
-  await expect(
-    phone.text(/^student.example.com: Enter an address/)
-  ).toBeVisible();
-  await expect(
-    phone.text(`${coach.email}: That is your own address.`)
-  ).toBeVisible();
-  await expect(addresses).toHaveValue(`student.example.com, ${coach.email}`);
-});
 
 test('a saved copy keeps its premium poses, locked, and outlives the original', async ({
   newMember,
@@ -109,17 +85,60 @@ test("an unblocked sender's next share arrives", async ({
   expect(await inboxOf(student)).toMatchObject([{ flow: { title: 'Second' } }]);
 });
 
-test("last week's class is one tap away", async ({ newMember, newPhone }) => {
-  const coach = await newMember('premium');
-  const lastWeek = await coach.addFlow('Week 3', []);
-  for (let student = 1; student <= 12; student++)
-    await shareFlow(coach, lastWeek.id, `student${student}@example.com`);
-  await coach.addFlow('Week 4', []);
+test("a pasted list becomes a class, which gets next week's flow in three taps and answers", async ({
+  newMember,
+  newPhone,
+}) => {
+  const coach = await newMember('premium', { name: 'Coach' });
+  const student = await newMember('free', { name: 'Student' });
+  await coach.addFlow('Week 3', ['delilah']);
+  await coach.addFlow('Week 4', ['gazelle']);
   const phone = await newPhone(coach);
+  await phone.openFlow('Week 3');
+  await phone.tap('Share');
+  await phone
+    .field('One or more email addresses')
+    .fill(`Name,Email\nStudent,${student.email}\nPia,pia@example.org`);
+  await phone.tap('New class');
+  await phone.field('Name of the class').fill('Monday');
+  await phone.confirm('Save');
+  await phone.tap('Share with 2 people');
+  await expect(phone.text('Shared with 2 of 50')).toBeVisible();
+
+  await phone.relaunch();
   await phone.openFlow('Week 4');
   await phone.tap('Share');
-  await phone.tap('Add all');
-  await phone.tap('Share');
+  await phone.find('checkbox', 'Monday · 2').click();
+  await phone.tap('Share with 2 people');
 
-  await expect(phone.text('Shared with · 12 of 50')).toBeVisible();
+  const studentPhone = await newPhone(student);
+  await studentPhone.tap(/^Coach shared Week 4/);
+  await studentPhone.tap('Got it');
+  await expect(phone.text('1 of 2 answered')).toBeVisible();
+});
+
+test('a link that starts the app is joined, and its flow prints offline with its pictures', async ({
+  newMember,
+  newPhone,
+}) => {
+  const coach = await newMember('premium', { name: 'Coach' });
+  const flow = await coach.addFlow('Week 3', ['delilah', 'amazon']);
+  const phone = await newPhone(await newMember('free'));
+  await phone.relaunch(`/f/${await turnLinkOn(coach, flow.id)}`);
+  await phone.tap('Add to my shared flows');
+  await phone.tap('More');
+  await phone.tap('Print or save as PDF');
+  const pictures = phone.page.frameLocator('#printout').locator('img');
+  await phone.confirm('Print');
+  await expect(pictures).toHaveCount(2);
+
+  await phone.setOnline(false);
+  await phone.find('radio', 'A4').click();
+  await phone.confirm('Print');
+
+  await expect(phone.page.locator('#printout')).toHaveAttribute(
+    'srcdoc',
+    /size: A4/
+  );
+  await expect(pictures).toHaveCount(2);
 });

@@ -170,9 +170,13 @@ export class Phone {
 
   /** Resolves once the server knows this phone's token. */
   async turnOnNotifications() {
-    const listening = this.page.waitForRequest(/\/pushes/);
+    const registered = this.page.waitForResponse(
+      (response) =>
+        response.url().endsWith('/device-token') &&
+        response.request().method() === 'POST'
+    );
     await this.tap('Turn on notifications');
-    await listening;
+    await registered;
   }
 
   /** Waits until a screen is up and no skeleton stands in for its data. */

@@ -15,6 +15,7 @@ interface TextDialogProps extends DialogProps {
   limit: number;
   /** Lets a long line wrap in its field. */
   multiline?: boolean;
+  inputMode?: 'email';
   onSave: (text: string) => void;
 }
 
@@ -26,6 +27,7 @@ export function TextDialog({
   schema,
   limit,
   multiline,
+  inputMode,
   onSave,
   ...dialog
 }: TextDialogProps): ReactElement {
@@ -75,6 +77,7 @@ export function TextDialog({
         placeholder={placeholder}
         limit={limit}
         multiline={multiline}
+        inputMode={inputMode}
         submitBehavior="submit"
         enterKeyHint="done"
         onSubmitEditing={submit}

@@ -13,6 +13,7 @@ import { useRecoveredCover } from '@/hooks/editor/useCoverPicker';
 import { useIconBadge } from '@/hooks/sharing/useIconBadge';
 import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
 import { usePushDelivery } from '@/hooks/sharing/usePushDelivery';
+import { useWaitingLink } from '@/hooks/sharing/useWaitingLink';
 import { useRenewalReport } from '@/hooks/paywall/useRenewalReport';
 
 const MODAL: NativeStackNavigationOptions = { presentation: 'modal' };
@@ -59,7 +60,7 @@ function AccountStack(): ReactNode {
           options={{ animation: 'fade', gestureEnabled: false }}
         />
         <Stack.Screen name="pose/[id]/add" options={SHEET} />
-        <Stack.Screen name="flow/[id]/share" options={SHEET} />
+        <Stack.Screen name="flow/[id]/share" options={MODAL} />
       </Stack>
     </PaywallReturnContext>
   );
@@ -70,6 +71,7 @@ function BackgroundWork(): null {
   const account = useAccount();
   useEffect(() => account.connect(), [account]);
   usePushDelivery();
+  useWaitingLink();
   useIconBadge();
   usePicturesAhead();
   useRenewalReport();

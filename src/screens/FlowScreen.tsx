@@ -6,19 +6,15 @@ import { Button } from '@/components/Button';
 import { DangerDialog } from '@/components/DangerDialog';
 import { DraftNotice } from '@/components/flows/FlowDrafts';
 import { FlowView } from '@/components/flows/FlowView';
-import { GoneScreen } from '@/components/GoneScreen';
-import {
-  Copy,
-  ListOrdered,
-  Lock,
-  Pencil,
-  Send,
-  Trash,
-} from '@/components/icons';
+import { OwnFlowGone } from '@/components/flows/OwnFlowGone';
+import { Copy, Lock, Pencil, Printer, Send, Trash } from '@/components/icons';
 import { MoreMenu } from '@/components/MoreMenu';
 import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
+import { Answered, StepReplies } from '@/components/sharing/FlowReplies';
+import { PrintSheet } from '@/components/sharing/PrintSheet';
 import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
 import { usePaywall } from '@/navigation/paywall';
@@ -27,40 +23,38 @@ import {
   useIsEditable,
   useWithRoomForFlow,
 } from '@/hooks/flows/useFlows';
+import { useReplies } from '@/hooks/sharing/useReplies';
 import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { whenOnline } from '@/hooks/useOnline';
-import { useTier } from '@/hooks/useShown';
+import { useProfile, useTier } from '@/hooks/useShown';
 import { useIsCramped } from '@/hooks/useTextScale';
 import { titleOfCopy } from '@/rules/flows/edits';
 import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
+import { linkUrl } from '@/rules/schemas/link';
 
 export default function FlowScreen(): ReactElement {
-  const { t } = useTranslation();
   const flow = useFlow(useLocalSearchParams<{ id: string }>().id);
   useFreshTopic('flows');
-  if (!flow)
-    return (
-      <GoneScreen
-        topics={['flows']}
-        icon={ListOrdered}
-        title={t('flows.gone')}
-        body={t('flows.goneBody')}
-      />
-    );
-  return <OwnFlow flow={flow} />;
+  return flow ? <OwnFlow flow={flow} /> : <OwnFlowGone />;
 }
 
 function OwnFlow({ flow }: { flow: Flow }): ReactElement {
   const { t } = useTranslation();
   const { whenAllowed } = usePaywall();
   const { actions } = useAccount();
+  const { apiUrl } = useServices();
+  const ownerName = useProfile().display_name;
+  const replies = useReplies(flow);
   const editable = useIsEditable(flow.id);
   const withRoomForFlow = useWithRoomForFlow();
   const [deleting, setDeleting] = useState(false);
+  const [printing, setPrinting] = useState(false);
+  const link = flow.link_token && linkUrl(apiUrl, flow.link_token);
   const count = flow.share_count;
-  // A lapsed member still opens the sheet, to revoke earlier shares.
-  const opensSharing = canShare(useTier()) || count > 0;
+  const isShared = count > 0 || Boolean(link);
+  // A lapsed member still opens the sheet, to revoke or to turn the link off.
+  const opensSharing = canShare(useTier()) || isShared;
 
   function edit(): void {
     whenAllowed(editable, { lock: 'editing' }, () =>
@@ -109,6 +103,12 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
       <FlowView
         flow={flow}
         remark={count > 0 ? t('flows.sharedWith', { count }) : undefined}
+        underStep={(itemId) => (
+          <StepReplies
+            flow={flow}
+            replies={replies.filter(({ item_id }) => item_id === itemId)}
+          />
+        )}
         actions={
           <>
             <EditButton editable={editable} onPress={edit} />
@@ -119,6 +119,11 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
                   icon: Copy,
                   label: t('flows.duplicate'),
                   run: () => withRoomForFlow(duplicate),
+                },
+                {
+                  icon: Printer,
+                  label: t('print.title'),
+                  run: () => setPrinting(true),
                 },
                 {
                   icon: Trash,
@@ -132,11 +137,20 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         }
       >
         <DraftNotice flowId={flow.id} />
+        <Answered flow={flow} replies={replies} />
       </FlowView>
+      {printing && (
+        <PrintSheet
+          flow={flow}
+          ownerName={ownerName}
+          qrUrl={link}
+          onClose={() => setPrinting(false)}
+        />
+      )}
       {deleting && (
         <DangerDialog
           title={t('flows.deleteTitle')}
-          body={t(count > 0 ? 'flows.deleteSharedBody' : 'flows.deleteBody', {
+          body={t(isShared ? 'flows.deleteSharedBody' : 'flows.deleteBody', {
             title: flow.title,
           })}
           confirmLabel={t('common.delete')}

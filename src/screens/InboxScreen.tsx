@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,7 +10,7 @@ import { List } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { InboxRow } from '@/components/sharing/InboxRow';
+import { ReplyRow, ShareRow } from '@/components/sharing/InboxRow';
 import { LeftOutShares } from '@/components/sharing/LeftOutShares';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
 import { TextButton } from '@/components/TextButton';
@@ -18,36 +19,52 @@ import { useNow } from '@/hooks/useNow';
 import { useInbox } from '@/hooks/sharing/useInbox';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useProfile } from '@/hooks/useShown';
-import type { ReceivedShare } from '@/rules/schemas/share';
+import {
+  inboxEntries,
+  unreadCount,
+  unreadIds,
+  type InboxEntry,
+} from '@/rules/sharing/inbox';
+import { hideToastOfKind } from '@/session/toast';
+
+/** A banner from another screen would cover its own row here. */
+function hideBanner(): void {
+  hideToastOfKind('share');
+}
 
 export default function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { actions } = useAccount();
   const now = useNow();
   const address = useProfile().email;
-  const { shares } = useInbox();
+  const inbox = useInbox();
+  const entries = useMemo(() => inboxEntries(inbox), [inbox]);
   const refreshControl = usePullToRefresh();
-  const unreadIds = shares
-    .filter((share) => !share.seen_at)
-    .map(({ id }) => id);
+  useFocusEffect(hideBanner);
 
-  function groupOf(share: ReceivedShare): 'today' | 'earlier' {
-    return dayjs(share.created_at).isBefore(now, 'day') ? 'earlier' : 'today';
+  function groupOf(entry: InboxEntry): 'today' | 'earlier' {
+    return dayjs(entry.created_at).isBefore(now, 'day') ? 'earlier' : 'today';
   }
 
-  function renderShare(
-    share: ReceivedShare,
-    previous: ReceivedShare | undefined
+  function renderEntry(
+    entry: InboxEntry,
+    previous: InboxEntry | undefined
   ): ReactElement {
-    const startsGroup = !previous || groupOf(previous) !== groupOf(share);
+    const startsGroup = !previous || groupOf(previous) !== groupOf(entry);
     return (
       <>
         {startsGroup && (
           <View className="py-2">
-            <Section title={t(`inbox.${groupOf(share)}`)} />
+            <Section title={t(`inbox.${groupOf(entry)}`)} />
           </View>
         )}
-        <InboxRow share={share} />
+        <View className="mb-2">
+          {'flow' in entry ? (
+            <ShareRow share={entry} />
+          ) : (
+            <ReplyRow reply={entry} />
+          )}
+        </View>
       </>
     );
   }
@@ -55,19 +72,27 @@ export default function InboxScreen(): ReactElement {
   return (
     <Screen placement="tab">
       <TabHeader title={t('tabs.inbox')}>
-        {unreadIds.length > 0 && (
+        {unreadCount(inbox) > 0 && (
           <TextButton
             label={t('inbox.markAllRead')}
-            onPress={() => actions.inbox.see(unreadIds)}
+            onPress={() =>
+              actions.inbox.see(
+                unreadIds(inbox.shares),
+                unreadIds(inbox.replies)
+              )
+            }
           />
         )}
       </TabHeader>
       <Loaded topics={['inbox']} skeleton="rows">
         <List
-          data={shares}
+          data={entries}
           keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => renderShare(item, shares[index - 1])}
+          renderItem={({ item, index }) =>
+            renderEntry(item, entries[index - 1])
+          }
           refreshControl={refreshControl}
+          ListHeaderComponent={PushPrompt}
           ListEmptyComponent={
             <EmptyState
               icon={Bell}
@@ -75,12 +100,7 @@ export default function InboxScreen(): ReactElement {
               body={t('inbox.emptyBody', { address })}
             />
           }
-          ListFooterComponent={
-            <>
-              <LeftOutShares />
-              <PushPrompt />
-            </>
-          }
+          ListFooterComponent={LeftOutShares}
           ListFooterComponentStyle={{ paddingTop: 8 }}
         />
       </Loaded>

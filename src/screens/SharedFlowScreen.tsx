@@ -6,22 +6,21 @@ import { Button } from '@/components/Button';
 import { DangerDialog } from '@/components/DangerDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FlowView } from '@/components/flows/FlowView';
-import { Copy, Flag, Trash, Users } from '@/components/icons';
+import { Copy, Flag, Printer, Trash, Users } from '@/components/icons';
 import { MoreMenu } from '@/components/MoreMenu';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
-import { PersonRow } from '@/components/PersonRow';
 import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
+import { PrintSheet } from '@/components/sharing/PrintSheet';
+import { SenderCard } from '@/components/sharing/SenderCard';
 import { useAccount } from '@/context/AccountContext';
-import { useNow } from '@/hooks/useNow';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
-import { useReportShare } from '@/hooks/sharing/useBlocks';
+import { useReport } from '@/hooks/sharing/useBlocks';
 import { useWithRoomForFlow } from '@/hooks/flows/useFlows';
 import { whenOnline } from '@/hooks/useOnline';
 import { useReceivedShare } from '@/hooks/sharing/useReceivedShare';
-import { formatAgo } from '@/i18n/format';
 import type { ReceivedShare } from '@/rules/schemas/share';
 
 export default function SharedFlowScreen(): ReactElement {
@@ -48,11 +47,11 @@ export default function SharedFlowScreen(): ReactElement {
 
 function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
   const { t } = useTranslation();
-  const { actions } = useAccount();
-  const now = useNow();
+  const { actions, api } = useAccount();
   const withRoomForFlow = useWithRoomForFlow();
-  const report = useReportShare();
+  const report = useReport(api.reportShare);
   const [asking, setAsking] = useState<'remove' | 'report'>();
+  const [printing, setPrinting] = useState(false);
   const name = share.sender_name;
 
   function saveCopy(): void {
@@ -90,6 +89,11 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
             title={share.flow.title}
             actions={[
               {
+                icon: Printer,
+                label: t('print.title'),
+                run: () => setPrinting(true),
+              },
+              {
                 icon: Flag,
                 label: t('shared.report.action'),
                 run: () => whenOnline(() => setAsking('report')),
@@ -104,13 +108,15 @@ function SharedFlow({ share }: { share: ReceivedShare }): ReactElement {
           />
         }
       >
-        <PersonRow
-          name={name}
-          detail={t('share.when', {
-            ago: formatAgo(share.created_at, now),
-          })}
-        />
+        <SenderCard share={share} />
       </FlowView>
+      {printing && (
+        <PrintSheet
+          flow={share.flow}
+          ownerName={name}
+          onClose={() => setPrinting(false)}
+        />
+      )}
       {asking && (
         <DangerDialog
           title={t(`shared.${asking}.title`)}

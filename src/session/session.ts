@@ -18,6 +18,7 @@ import { storeErrorLog } from './diagnostics';
 import { createEndedSessions } from './endedSessions';
 import { openPreferences, type Preferences } from './preferences';
 import { clearToast, showFailure, showStorageFault, showToast } from './toast';
+import { openWaitingLink, type WaitingLink } from './waitingLink';
 
 interface SignedInUser extends StoredSession {
   account: Account;
@@ -27,6 +28,7 @@ interface SignedInUser extends StoredSession {
 export interface Session {
   state: StoreApi<{ user: SignedInUser | null }>;
   preferences: Preferences;
+  waitingLink: WaitingLink;
   /** For the routes that need no token. */
   publicApi: Api;
   /** Holds what those routes answer. Each account has a client of its own. */
@@ -47,6 +49,7 @@ export async function openSession(
   const phone = phoneShelf(disk);
   const stopStoringErrors = await storeErrorLog(phone);
   const preferences = await openPreferences(phone);
+  const waitingLink = await openWaitingLink(phone);
   const clock = await openClock(phone, showStorageFault);
   const connection = { apiUrl: services.apiUrl, onServerTime: clock.hear };
   const ended = createEndedSessions(services.secrets, (token) =>
@@ -159,6 +162,7 @@ export async function openSession(
   return {
     state,
     preferences,
+    waitingLink,
     publicApi: createApi(connection),
     publicQueries: createQueryClient(),
     signIn: (signedIn) => inTurn(() => signIn(signedIn)),

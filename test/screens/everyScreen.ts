@@ -26,6 +26,9 @@ const SCREENS = {
   '/flow/[id]': () => t('share.action'),
   '/flow/[id]/edit': () => t('editor.gestures'),
   '/flow/[id]/share': () => t('share.revoke'),
+  '/flow/[id]/replies': () => t('replies.empty'),
+  '/join/[token]': () => t('link.cannotJoin'),
+  '/classes': () => t('classes.empty'),
   '/flow/[id]/poses': () => t('editor.pickPoses'),
   '/flow/[id]/practice': () => t('practice.countIn'),
   '/shared/[id]': () => t('shared.saveCopy'),
@@ -60,6 +63,7 @@ async function accountInUse(tier: 'premium' | 'lapsed', language: string) {
     flow: flow.id,
     shared: share.id,
     status: 'learning',
+    join: 'gone',
   };
   return { user, ids };
 }
@@ -70,7 +74,13 @@ describe('every screen', () => {
       .filter((file) => /(?<!_layout)\.tsx$/.test(file))
       .map((file) => `/${file}`.replace(/\/\(\w+\)|\/index|\.tsx/g, '') || '/');
     expect(routes.sort()).toEqual(
-      [...Object.keys(SCREENS), '/welcome', '/sign-in', '/+not-found'].sort()
+      [
+        ...Object.keys(SCREENS),
+        '/welcome',
+        '/sign-in',
+        '/f/[token]',
+        '/+not-found',
+      ].sort()
     );
   });
 

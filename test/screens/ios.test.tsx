@@ -11,3 +11,5 @@ import './notSaved';
 import './flows';
 import './practice';
 import './practiceTiming';
+import './sharingLinks';
+import './sharingReplies';

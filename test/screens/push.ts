@@ -87,7 +87,7 @@ describe('denied notifications', () => {
   test('leave shares in the inbox', async () => {
     await deny();
     await visit('/inbox');
-    await see('Coach shared a flow');
+    await see('Coach shared Week 3');
   });
 });
 

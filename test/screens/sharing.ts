@@ -1,54 +1,103 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import type { TestUser } from '../../server/test/api';
 import { addFlow, api, poseRoute } from './support/data';
-import { answerWith, openAs, setSystem } from './support/phone';
-import { field, hear, see, tap, type, visit } from './support/user';
+import { layoutFaults } from './support/layoutFaults';
+import {
+  answerWith,
+  network,
+  openAs,
+  setDisplay,
+  setSystem,
+  synced,
+} from './support/phone';
+import { field, find, hear, see, tap, type, visit } from './support/user';
 
 const ADDRESSES = 'One or more email addresses';
-const OFFLINE = 'You are offline. This needs a connection.';
+const STUDENT = 'student@example.com';
+const MONDAY = {
+  name: 'Monday',
+  emails: ['pia@example.org', 'bo@example.org'],
+};
 
-async function typeInShareSheet(addresses: string) {
-  const coach = await api.signIn('premium');
-  const flow = await addFlow(coach, []);
-  await openAs(coach, `/flow/${flow.id}`);
+const newCoach = () => api.signIn('premium', { name: 'Coach' });
+
+/** Gives the route of the flow's shares. */
+async function openShareSheet(coach: TestUser) {
+  const { id } = await addFlow(coach, []);
+  await openAs(coach, `/flow/${id}`);
   await tap('Share');
-  await type(ADDRESSES, addresses);
+  return `/flows/${id}/shares`;
 }
 
 describe('the Share sheet', () => {
-  test('offline, says so and keeps the addresses', async () => {
-    await typeInShareSheet('student@example.com');
+  test('offline, says so until the connection is back, and keeps the addresses', async () => {
+    const offline = 'You are offline. This needs a connection.';
+    await openShareSheet(await newCoach());
+    await type(ADDRESSES, STUDENT);
     await setSystem({ online: false });
-    await tap('Share');
-    await see(OFFLINE);
-    expect(await field(ADDRESSES)).toHaveDisplayValue('student@example.com');
-  });
-
-  test('still has the addresses after being closed', async () => {
-    await typeInShareSheet('student@example.com');
-    await tap('Close');
-    await tap('Share');
-    expect(await field(ADDRESSES)).toHaveDisplayValue('student@example.com');
-  });
-
-  test('reads all results out as one', async () => {
-    await typeInShareSheet('student@example.com, duo@');
-    await tap('Share');
-    await hear('Shared with student@example.com\nduo@: Enter an address');
-  });
-
-  test('takes its offline toast away once the connection is back', async () => {
-    await typeInShareSheet('student@example.com');
-    await setSystem({ online: false });
-    await tap('Share');
-    await see(OFFLINE);
+    await tap('Share with 1 person');
+    await see(offline);
     await setSystem({ online: true });
-    expect(screen.queryByText(OFFLINE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(offline)).not.toBeOnTheScreen();
+    await find(`Edit: ${STUDENT}`);
+  });
+
+  test('goes on sending once closed, and keeps what failed', async () => {
+    const coach = await newCoach();
+    const shares = await openShareSheet(coach);
+    const usual = network.getMockImplementation()!;
+    let letThrough = () => {};
+    const held = new Promise<void>((resolve) => (letThrough = resolve));
+    answerWith(`POST ${shares}/batch`, (request) =>
+      held.then(() => usual(request))
+    );
+    await type(ADDRESSES, `${STUDENT}, ${coach.email}`);
+    await tap('Share with 2 people');
+    await find('Sharing with 2 people…');
+
+    await tap('Close');
+    letThrough();
+
+    await hear('Shared with 1 of 2');
+    await tap('Share');
+    await see(`${coach.email}: That is your own address.`);
+  });
+
+  test('sends to a bad address only once it is mended', async () => {
+    await openShareSheet(await newCoach());
+    await type(ADDRESSES, `${STUDENT}, dan@school`);
+    await find('Share with 1 person');
+    await tap('Edit: dan@school');
+    await type('Email address', 'dan@example.org');
+    await tap('Done');
+    await find('Share with 2 people');
+  });
+
+  test('offers to correct a likely typo', async () => {
+    await openShareSheet(await newCoach());
+    await type(ADDRESSES, 'ada@gmial.com');
+    await tap('Did you mean ada@gmail.com?');
+    await find('Edit: ada@gmail.com');
+  });
+
+  test('asks for a name first, which the recipient gets with the message', async () => {
+    const student = await api.signIn('free');
+    await openShareSheet(await api.signIn('premium'));
+    await type(ADDRESSES, student.email);
+    await type('Add a message (optional)', 'Both sides');
+    await tap('Share with 1 person');
+    await type('Display name', 'Coach');
+    await tap('Done');
+    await see('Shared with 1 person');
+    expect(await world.inboxOf(student)).toMatchObject([
+      { sender_name: 'Coach', message: 'Both sides' },
+    ]);
   });
 
   test('shares no old version of a flow whose edit cannot be sent', async () => {
-    const coach = await api.signIn('premium');
+    const coach = await newCoach();
     const { id } = await addFlow(coach, []);
     answerWith(`PUT /flows/${id}`, () =>
       Promise.reject(new AxiosError('No signal'))
@@ -57,9 +106,55 @@ describe('the Share sheet', () => {
     await tap(/Week 3/);
 
     await visit(`/flow/${id}/share`);
-    await type(ADDRESSES, 'student@example.com');
-    await tap('Share');
+    await type(ADDRESSES, STUDENT);
+    await tap('Share with 1 person');
     await hear('This flow is not synced yet');
     expect((await coach.get(`/flows/${id}/shares`)).body.shares).toEqual([]);
   });
+
+  test('fits a small phone at 200% text, with a class and long chips', async () => {
+    setDisplay({ width: 320, height: 568, fontScale: 2 });
+    const coach = await newCoach();
+    await world.createClass(coach, MONDAY);
+    await openShareSheet(coach);
+    await tap('Monday · 2', 'checkbox');
+    await type(ADDRESSES, `Email\n${STUDENT}\ndan@school\nada@gmial.com`);
+    expect(layoutFaults()).toEqual([]);
+  });
+});
+
+describe('a class', () => {
+  const classesOf = async (coach: TestUser) => {
+    await synced();
+    return (await coach.get('/classes')).body.classes;
+  };
+
+  test('is saved straight from a pasted list', async () => {
+    const coach = await newCoach();
+    await openShareSheet(coach);
+    await type(ADDRESSES, 'Name,Email\nPia,pia@example.org\nBo,bo@example.org');
+    await tap('New class');
+    await type('Name of the class', 'Monday');
+    await tap('Save');
+    expect(await find('Monday · 2', 'checkbox')).toBeChecked();
+    expect(await classesOf(coach)).toMatchObject([MONDAY]);
+  });
+
+  test('comes back with Undo', async () => {
+    const coach = await newCoach();
+    await world.createClass(coach, MONDAY);
+    await openAs(coach, '/classes');
+    await tap('Edit: Monday · 2');
+    await tap('Delete');
+    await tap(/Undo/);
+    expect(await classesOf(coach)).toMatchObject([MONDAY]);
+  });
+});
+
+test("Settings' mail switch reaches the server", async () => {
+  const user = await openAs('free', '/settings');
+  const mail = await field('Email about flows I miss');
+  await act(async () => fireEvent(mail, 'valueChange', false));
+  await synced();
+  expect((await user.get('/me')).body.profile.mail_enabled).toBe(false);
 });

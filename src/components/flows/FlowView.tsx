@@ -27,6 +27,8 @@ interface FlowViewProps {
   remark?: string;
   /** The header's buttons. */
   actions: ReactNode;
+  /** What follows a step's row. */
+  underStep?: (itemId: string) => ReactNode;
   /** Shown first. */
   children?: ReactNode;
 }
@@ -36,6 +38,7 @@ export function FlowView({
   flow,
   remark,
   actions,
+  underStep,
   children,
 }: FlowViewProps): ReactElement {
   const { t } = useTranslation();
@@ -86,12 +89,15 @@ export function FlowView({
           data={flow.items}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
-            <StepRow
-              item={item}
-              index={index}
-              start={starts[index]}
-              musicUrl={flow.music_url}
-            />
+            <>
+              <StepRow
+                item={item}
+                index={index}
+                start={starts[index]}
+                musicUrl={flow.music_url}
+              />
+              {underStep?.(item.id)}
+            </>
           )}
           refreshControl={refreshControl}
           ListHeaderComponent={top}

@@ -7,11 +7,19 @@ import { useProfile, useTier } from '@/hooks/useShown';
 import { LANGUAGE_NAMES } from '@/rules/languages';
 import { THEMES } from '@/rules/schemas/account';
 import { Choices } from '../Choices';
-import { Crown, Languages, Moon, Smartphone, Sun, UserX } from '../icons';
+import {
+  Crown,
+  Languages,
+  Moon,
+  Smartphone,
+  Sun,
+  Users,
+  UserX,
+} from '../icons';
 import { NotLoaded } from '../NotLoaded';
 import { Row, Rows } from '../Rows';
 import { Section } from '../Section';
-import { NotificationsRow } from './NotificationsRow';
+import { MailRow, NotificationsRow } from './NotificationsRow';
 import { OwnName } from './OwnName';
 
 const THEME_ICONS = { light: Sun, dark: Moon, system: Smartphone };
@@ -52,11 +60,17 @@ export function AccountSettings(): ReactElement {
           onPress={() => router.navigate('/language')}
         />
         <NotificationsRow />
+        <MailRow />
         <Row
           icon={Crown}
           label={t('subscription.title')}
           value={t(`subscription.tier.${tier}`)}
           onPress={() => router.navigate('/subscription')}
+        />
+        <Row
+          icon={Users}
+          label={t('classes.title')}
+          onPress={() => router.navigate('/classes')}
         />
         <Row
           icon={UserX}

@@ -1,39 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
-import { usePalette } from '@/context/SchemeContext';
+import { useAccount } from '@/context/AccountContext';
 import { useLinks } from '@/hooks/useLinks';
 import { usePushSetting } from '@/hooks/sharing/usePushSetting';
-import { Icon } from '../Icon';
-import { Bell } from '../icons';
+import { useProfile } from '@/hooks/useShown';
+import { Bell, Mail } from '../icons';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { SwitchRow } from './SwitchRow';
 
 export function NotificationsRow(): ReactElement {
   const { t } = useTranslation();
-  const { fill, line, white } = usePalette();
   const { openSystemSettings } = useLinks();
   const { permission, on, turn } = usePushSetting();
 
   return (
-    <View>
-      <View className="min-h-[52px] flex-row items-center gap-3 py-2">
-        <Icon of={Bell} />
-        <Text aria-hidden className="flex-1">
-          {t('settings.notifications')}
-        </Text>
-        <Switch
-          // The native switch ignores aria-label.
-          accessibilityLabel={t('settings.notifications')}
-          value={on}
-          onValueChange={turn}
-          hitSlop={12}
-          trackColor={{ true: fill, false: line }}
-          thumbColor={white}
-        />
-      </View>
+    <SwitchRow
+      icon={Bell}
+      label={t('settings.notifications')}
+      on={on}
+      onChange={turn}
+    >
       {permission === 'denied' && (
-        <View className="items-start pl-8">
+        <>
           <Text variant="small" tone="muted">
             {t('settings.notificationsDenied')}
           </Text>
@@ -41,8 +30,29 @@ export function NotificationsRow(): ReactElement {
             label={t('common.openSettings')}
             onPress={openSystemSettings}
           />
-        </View>
+        </>
       )}
-    </View>
+    </SwitchRow>
+  );
+}
+
+export function MailRow(): ReactElement {
+  const { t } = useTranslation();
+  const { actions } = useAccount();
+  const { mail_enabled, push_enabled } = useProfile();
+
+  return (
+    <SwitchRow
+      icon={Mail}
+      label={t('settings.mail')}
+      on={mail_enabled}
+      onChange={(on) => actions.me.changeSettings({ mail_enabled: on })}
+    >
+      {mail_enabled && !push_enabled && (
+        <Text variant="small" tone="muted" className="pb-3">
+          {t('settings.mailPaused')}
+        </Text>
+      )}
+    </SwitchRow>
   );
 }

@@ -1,56 +1,86 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFlowLink } from '@/hooks/sharing/useFlowLink';
+import type { FlowRecipients } from '@/hooks/sharing/useRecipients';
+import { useReplies } from '@/hooks/sharing/useReplies';
 import { useNow } from '@/hooks/useNow';
-import type { Sharing } from '@/hooks/sharing/useSharing';
+import { useTier } from '@/hooks/useShown';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
+import { canShare } from '@/rules/plans';
+import type { Flow } from '@/rules/schemas/flow';
+import type { Reply } from '@/rules/schemas/reply';
 import type { SentShare } from '@/rules/schemas/share';
+import { Button } from '../Button';
 import { DangerDialog } from '../DangerDialog';
 import { NotLoaded } from '../NotLoaded';
-import { PersonRow } from '../PersonRow';
-import { Section } from '../Section';
+import { PersonLine } from '../PersonRow';
+import { Rows } from '../Rows';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { describeReply } from './describeReply';
 
+/** Who has the flow, what each last answered, and the way to revoke. */
 export function Recipients({
-  sharing: { current, revoke },
-}: {
-  sharing: Sharing;
-}): ReactElement {
+  flow,
+  current,
+  revoke,
+}: FlowRecipients & { flow: Flow }): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
+  const replies = useReplies(flow);
+  const link = useFlowLink(flow.id);
+  const allowed = canShare(useTier());
   const [revoking, setRevoking] = useState<SentShare>();
-  if (!current.data) return <NotLoaded query={current} skeleton="rows" />;
+  if (!current.data)
+    return current.isEnabled && <NotLoaded query={current} skeleton="rows" />;
+
   const { shares } = current.data;
+  const lastReplyTo = ({ id }: SentShare): Reply | undefined =>
+    replies.find(({ share_id }) => share_id === id);
+  const answered = shares.filter(lastReplyTo).length;
+
+  function revokeAndRenew({ id }: SentShare): void {
+    setRevoking(undefined);
+    revoke(id, () => link.change('renew'));
+  }
 
   return (
-    <Section
-      title={t('share.recipients', {
-        used: shares.length,
-        limit: LIMITS.recipientsPerFlow,
-      })}
-    >
-      {shares.length === 0 && (
-        <Text tone="muted">{t('share.noRecipients')}</Text>
-      )}
-      {shares.map((share) => (
-        <PersonRow
-          key={share.id}
-          name={share.recipient_email}
-          detail={t('share.when', {
-            ago: formatAgo(share.created_at, now),
-          })}
+    <View className="gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text
+          role="heading"
+          variant="label"
+          tone="muted"
+          className="max-w-full"
         >
-          <TextButton
-            tone="danger"
-            label={t('share.revoke')}
-            spokenLabel={t('share.revokeFor', {
-              address: share.recipient_email,
-            })}
-            onPress={() => setRevoking(share)}
-          />
-        </PersonRow>
-      ))}
+          {t('share.recipients', {
+            used: shares.length,
+            limit: LIMITS.recipientsPerFlow,
+          })}
+        </Text>
+        {answered > 0 && (
+          <Text variant="label" tone="muted" className="max-w-full">
+            {t('replies.answered', { number: answered, total: shares.length })}
+          </Text>
+        )}
+      </View>
+      {shares.length > 0 ? (
+        <Rows>
+          {shares.map((share) => (
+            <Recipient
+              key={share.id}
+              share={share}
+              reply={lastReplyTo(share)}
+              onRevoke={() => setRevoking(share)}
+            />
+          ))}
+        </Rows>
+      ) : (
+        <Text tone="muted">
+          {t(flow.link_token ? 'link.audience' : 'share.noRecipients')}
+        </Text>
+      )}
       {revoking && (
         <DangerDialog
           title={t('share.revokeTitle')}
@@ -58,8 +88,46 @@ export function Recipients({
           confirmLabel={t('share.revoke')}
           onConfirm={() => revoke(revoking.id)}
           onClose={() => setRevoking(undefined)}
-        />
+        >
+          {link.url ? <Text>{t('link.stillOn')}</Text> : null}
+          {link.url && allowed ? (
+            <Button
+              variant="danger"
+              label={t('link.revokeAndRenew')}
+              onPress={() => revokeAndRenew(revoking)}
+            />
+          ) : null}
+        </DangerDialog>
       )}
-    </Section>
+    </View>
+  );
+}
+
+interface RecipientProps {
+  share: SentShare;
+  reply: Reply | undefined;
+  onRevoke: () => void;
+}
+
+function Recipient({ share, reply, onRevoke }: RecipientProps): ReactElement {
+  const { t } = useTranslation();
+  const ago = formatAgo(share.created_at, useNow());
+  const address = share.recipient_email;
+
+  return (
+    <View className="py-2">
+      <PersonLine
+        name={address}
+        detail={reply ? describeReply(reply, t) : t('share.when', { ago })}
+        tone={reply && 'competent'}
+      >
+        <TextButton
+          tone="danger"
+          label={t('share.revoke')}
+          spokenLabel={t('share.revokeFor', { address })}
+          onPress={onRevoke}
+        />
+      </PersonLine>
+    </View>
   );
 }

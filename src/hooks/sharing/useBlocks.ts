@@ -39,14 +39,18 @@ export function useBlocks(): {
   return { blocks, unblock: (id) => whenOnline(() => unblocking.mutate(id)) };
 }
 
-/** Reports a share to staff and blocks its sender. */
-export function useReportShare(): (shareId: string) => void {
-  const { api, refetch } = useAccount();
+/** Reports a share or a reply to staff, and blocks its sender. */
+export function useReport(
+  send: (id: string) => Promise<void>
+): (id: string) => void {
+  const { refetch } = useAccount();
+  const queries = useQueryClient();
   return useMutation({
-    mutationFn: api.reportShare,
+    mutationFn: send,
     onSuccess() {
       showToast({ kind: 'done', message: i18n.t('shared.reported') });
       refetch('inbox');
+      void queries.refetchQueries({ queryKey: ['replies'] });
     },
     onError: showFailure,
   }).mutate;

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import type { ReceivedShare } from '@/rules/schemas/share';
+import { isUpdated } from '@/rules/sharing/inbox';
 import { useShown } from '../useShown';
 
 interface OpenedShare {
@@ -27,6 +29,12 @@ export function useReceivedShare(id: string): OpenedShare {
   useEffect(() => {
     if (unread) actions.inbox.see([id]);
   }, [actions, id, unread]);
+
+  const isInView = useIsFocused();
+  const newRevision = share && isUpdated(share) ? share.revision : undefined;
+  useEffect(() => {
+    if (isInView && newRevision) actions.inbox.open(id, newRevision);
+  }, [actions, id, isInView, newRevision]);
 
   return { share, check };
 }

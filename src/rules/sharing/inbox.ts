@@ -1,3 +1,4 @@
+import type { Flow } from '../schemas/flow';
 import type { Reply } from '../schemas/reply';
 import type { Inbox, ReceivedShare } from '../schemas/share';
 
@@ -23,7 +24,12 @@ export function isUpdated(share: ReceivedShare): boolean {
   return share.revision > share.opened_revision;
 }
 
-/** How many recipients wrote these replies. */
-export function answeredCount(replies: readonly Reply[]): number {
-  return new Set(replies.map(({ share_id }) => share_id)).size;
+/** How many of the flow's recipients have answered. */
+export function answered(
+  { share_count }: Flow,
+  replies: readonly Reply[]
+): { number: number; total: number } {
+  const number = new Set(replies.map(({ share_id }) => share_id)).size;
+  // Someone may have joined by the link and answered since the flow was fetched.
+  return { number, total: Math.max(share_count, number) };
 }

@@ -4,6 +4,7 @@ import {
 } from '../../../dev/server/verifiers';
 import { startTestApi } from '../../../server/test/api';
 import * as flows from '../../../server/test/flows';
+import * as sharing from '../../../server/test/sharing';
 
 declare global {
   /** What needs plain Node: the real API, its test helpers, and the phone's layout engine. */
@@ -13,6 +14,7 @@ declare global {
 export async function startWorld() {
   return {
     ...flows,
+    ...sharing,
     yoga: await import('yoga-layout'),
     api: await startTestApi({
       services: {

@@ -1,0 +1,3 @@
+import ClassesScreen from '@/screens/ClassesScreen';
+
+export default ClassesScreen;

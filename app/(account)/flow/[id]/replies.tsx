@@ -1,0 +1,3 @@
+import RepliesScreen from '@/screens/RepliesScreen';
+
+export default RepliesScreen;

@@ -1,0 +1,3 @@
+import JoinScreen from '@/screens/JoinScreen';
+
+export default JoinScreen;

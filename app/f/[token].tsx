@@ -1,0 +1,3 @@
+import FlowLinkScreen from '@/screens/FlowLinkScreen';
+
+export default FlowLinkScreen;

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useRecipients } from '@/hooks/sharing/useRecipients';
+import { useShareForm } from '@/hooks/sharing/useShareForm';
+import { whenOnline } from '@/hooks/useOnline';
+import { useTier } from '@/hooks/useShown';
+import { explainField } from '@/i18n/explain';
+import { usePaywall } from '@/navigation/paywall';
+import { LIMITS } from '@/rules/limits';
+import { canShare } from '@/rules/plans';
+import type { Flow } from '@/rules/schemas/flow';
+import { shareMessageSchema } from '@/rules/schemas/share';
+import { finishTyping } from '@/rules/sharing/chips';
+import { whyNotSendable } from '@/rules/sharing/shareForm';
+import { Button } from '../Button';
+import { GROWING_FIELD } from '../editor/growingField';
+import { Field } from '../Field';
+import { Lock, Send } from '../icons';
+import { Addressees } from './Addressees';
+import { Recipients } from './Recipients';
+import { ShareTab } from './ShareTab';
+import { useWithName } from './useWithName';
+
+export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
+  const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
+  const { withName, nameDialog } = useWithName();
+  const { recipients, send, busy, ...draft } = useShareForm(flow.id);
+  const sharedWith = useRecipients(flow.id);
+  const allowed = canShare(useTier());
+  const [tried, setTried] = useState(false);
+
+  const count = recipients.length;
+  const problem = whyNotSendable(
+    recipients,
+    sharedWith.current.data?.shares ?? []
+  );
+  const message = shareMessageSchema.safeParse(draft.form.message);
+
+  function submit(): void {
+    draft.change(finishTyping);
+    setTried(problem !== undefined);
+    if (problem || !message.success) return;
+    Keyboard.dismiss();
+    whenOnline(() => withName(send));
+  }
+
+  // A lapsed member can still revoke.
+  if (!allowed)
+    return (
+      <ShareTab
+        flowId={flow.id}
+        action={
+          <Button
+            icon={Lock}
+            label={t('upgrade.lapsed.action')}
+            onPress={() => openPaywall({ lock: 'sharing' })}
+          />
+        }
+      >
+        <Recipients flow={flow} {...sharedWith} />
+      </ShareTab>
+    );
+
+  return (
+    <ShareTab
+      flowId={flow.id}
+      action={
+        <Button
+          icon={Send}
+          label={
+            count === 0
+              ? t('share.action')
+              : t(busy ? 'share.sending' : 'share.sendTo', { count })
+          }
+          busy={busy}
+          onPress={submit}
+        />
+      }
+    >
+      <Addressees
+        draft={draft}
+        error={tried || count > 0 ? problem : undefined}
+      />
+      <Field
+        {...GROWING_FIELD}
+        labelHidden
+        label={t('share.message')}
+        placeholder={t('share.message')}
+        value={draft.form.message}
+        readOnly={busy}
+        onChangeText={(text) => draft.change(() => ({ message: text }))}
+        limit={LIMITS.shareMessage}
+        error={explainField(message.error?.issues[0])}
+      />
+      <Recipients flow={flow} {...sharedWith} />
+      {nameDialog}
+    </ShareTab>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAccount } from '@/context/AccountContext';
+import type { FlowShares } from '@/rules/schemas/share';
+import { showFailure } from '@/session/toast';
+import { isSent } from '@/sync/outbox';
+import { without } from '@/sync/rows';
+import { useOutbox } from '../shell/useOutbox';
+import { whenOnline } from '../useOnline';
+
+export interface FlowRecipients {
+  current: UseQueryResult<FlowShares>;
+  /** `next` runs once the share has ended, also if the sheet was closed meanwhile. */
+  revoke: (shareId: string, next?: () => void) => void;
+}
+
+export function useRecipients(flowId: string): FlowRecipients {
+  const { api, refetch } = useAccount();
+  const queries = useQueryClient();
+  const queryKey = ['shares', flowId];
+  const current = useQuery({
+    queryKey,
+    queryFn: () => api.flowShares(flowId),
+    // Until then the server may not know the flow, and would call it deleted.
+    enabled: useOutbox((outbox) => isSent(outbox, flowId)),
+  });
+
+  const revoking = useMutation({
+    mutationFn: ({ shareId }: { shareId: string; next?: () => void }) =>
+      api.endShare(shareId),
+    onSuccess: (_, { next }) => next?.(),
+    onMutate({ shareId }) {
+      const before = current.data;
+      queries.setQueryData(
+        queryKey,
+        before && { ...before, shares: without(before.shares, shareId) }
+      );
+      return before;
+    },
+    onError(error, _, before) {
+      queries.setQueryData(queryKey, before);
+      showFailure(error);
+    },
+    onSettled() {
+      void queries.refetchQueries({ queryKey });
+      refetch('flows');
+    },
+  });
+
+  return {
+    current,
+    revoke: (shareId, next) =>
+      whenOnline(() => revoking.mutate({ shareId, next })),
+  };
+}

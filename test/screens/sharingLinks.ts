@@ -1,0 +1,106 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { setStringAsync } from 'expo-clipboard';
+import type { Printer } from '@/services/types';
+import { addFlow, api } from './support/data';
+import { launch, openAs, quit, setSystem } from './support/phone';
+import { field, find, see, tap, type, until, visit } from './support/user';
+
+async function linkedFlow() {
+  const coach = await api.signIn('premium', { name: 'Coach' });
+  const { id } = await addFlow(coach, ['gazelle']);
+  const token = await world.turnLinkOn(coach, id);
+  const url = async () => (await coach.get(`/flows/${id}/link`)).body.url;
+  return { coach, id, token, url };
+}
+
+describe("a flow's link", () => {
+  test('is a new one after being turned off and on', async () => {
+    const { coach, id, token, url } = await linkedFlow();
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Link and print', 'radio');
+    await tap('Turn the link off');
+    await tap('Turn the link off');
+    await tap('Turn the link on');
+    await tap('Copy the link');
+    expect(await url()).not.toContain(token);
+    expect(setStringAsync).toHaveBeenCalledWith(await url());
+  });
+
+  test('is offered anew on revoking', async () => {
+    const { coach, id, token, url } = await linkedFlow();
+    await world.shareFlow(coach, id, 'pia@example.org');
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Revoke: pia@example.org');
+    await tap('Revoke and make a new link');
+    await see('The flow has a new link');
+    expect(await url()).not.toContain(token);
+  });
+
+  test('says who will see the address, and then joins', async () => {
+    const { token } = await linkedFlow();
+    const student = await openAs('free', `/f/${token}`);
+    await see(`If you add it, Coach will see your address, ${student.email}.`);
+    expect(await world.inboxOf(student)).toEqual([]);
+    await tap('Add to my shared flows');
+    await find('Save a copy');
+  });
+
+  test('waits through a restart and a sign-in', async () => {
+    const { token } = await linkedFlow();
+    const { email } = await api.signIn('free');
+    await launch();
+    await visit(`/f/${token}`);
+    await type('Email address', email);
+    await tap('Email me a sign-in link');
+    await field('Code from the email');
+    await quit();
+
+    await launch();
+    await visit(`/sign-in?code=${api.mailbox.codeFor(email)}`);
+
+    await find('Add to my shared flows');
+  });
+
+  test('says so when it is dead', async () => {
+    await openAs('free', `/f/${'0'.repeat(32)}`);
+    await see('This link does not work any more. Ask for a new one.');
+  });
+});
+
+describe('a print made offline', () => {
+  async function printAs(...[user, route]: Parameters<typeof openAs>) {
+    const print = jest.fn<Printer['print']>(async () => {});
+    const address = async () => 'data:,';
+    const printer = {
+      print,
+      savePdf: print,
+      pictureAddress: address,
+      fontAddress: address,
+    };
+    await openAs(user, route, { printer });
+    await setSystem({ online: false });
+    await tap('More');
+    await tap('Print or save as PDF');
+    await tap('Letter', 'radio');
+    await tap('Print');
+    await until(() => expect(print).toHaveBeenCalled());
+    return print.mock.calls[0][0];
+  }
+
+  test("has the link's QR code for the owner", async () => {
+    const { coach, id } = await linkedFlow();
+    expect(await printAs(coach, `/flow/${id}`)).toMatchObject({
+      html: expect.stringContaining('class="qr"'),
+      paper: 'letter',
+    });
+  });
+
+  test('has the steps and no QR code for a free recipient', async () => {
+    const { coach, id } = await linkedFlow();
+    const student = await api.signIn('free');
+    const share = await world.shareFlow(coach, id, student.email);
+    const { html } = await printAs(student, `/shared/${share.id}`);
+    expect(html).toContain('Gazelle');
+    expect(html).not.toContain('class="qr"');
+  });
+});
