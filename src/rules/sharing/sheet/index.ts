@@ -53,7 +53,7 @@ export function flowSheet(sheet: Sheet): string {
 <meta name="robots" content="noindex, nofollow">
 <meta name="referrer" content="no-referrer">
 <title>${escapeHtml(flow.title)}</title>
-<style>${sheetStyles(fonts, colors, paper)}</style>
+<style>${sheetStyles(fonts, colors, steps.length, paper)}</style>
 </head>
 <body>
 <main>

@@ -18,6 +18,10 @@ export const PAPER_MARGIN = 32;
 
 export type Paper = keyof typeof PAPERS;
 
+// A longer flow is printed smaller, so that it takes fewer pages.
+const LARGE_PRINT = { steps: 8, columns: 4, textPoints: 14 };
+const SMALL_PRINT = { columns: 5, textPoints: 10.5 };
+
 // Room for a footer of two lines.
 const FOOTER_POINTS = 52;
 
@@ -34,8 +38,8 @@ h1 { font-size: 1.85rem; line-height: 1.15 }
 .music { display: flex; gap: .55rem; align-items: center; color: inherit }
 .description { white-space: pre-line }
 .icon { flex: none; width: 1.15rem; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
-.qr { flex: none; width: 5.4rem; fill: var(--ink) }
-ol { margin: 1.4rem -.4rem 0; list-style: none }
+.qr { flex: none; width: 78pt; margin-bottom: 5pt; fill: var(--ink) }
+ol { margin: 1.4rem -.4rem 0; list-style: none; orphans: 1; widows: 1 }
 li { display: inline-block; width: calc(99.99% / var(--columns)); padding: 0 .4rem 1.4rem; vertical-align: top; break-inside: avoid }
 .when { display: flex; justify-content: space-between; font-size: .82rem; white-space: nowrap }
 .time { color: var(--muted) }
@@ -63,6 +67,7 @@ nav a:first-child { flex-basis: 100%; border: 0; border-bottom: 4px solid var(--
 export function sheetStyles(
   fonts: SheetFonts,
   colors: SheetColors,
+  steps: number,
   paper?: Paper
 ): string {
   const dark = `@media screen and (prefers-color-scheme: dark) { ${theme(colors.dark)} }`;
@@ -72,17 +77,19 @@ export function sheetStyles(
     fontFace('Tektur', 700, fonts.display),
     theme(colors.light),
     LAYOUT,
-    paper ? onPaper(paper) : ON_SCREEN + dark,
+    paper ? onPaper(paper, steps) : ON_SCREEN + dark,
   ].join('\n');
 }
 
 // A ratio puts a short flow's footer at the foot of the page, however a phone scales its print.
-function onPaper(paper: Paper): string {
+function onPaper(paper: Paper, steps: number): string {
+  const { columns, textPoints } =
+    steps > LARGE_PRINT.steps ? SMALL_PRINT : LARGE_PRINT;
   const width = PAPERS[paper].width - 2 * PAPER_MARGIN;
   const height = PAPERS[paper].height - 2 * PAPER_MARGIN - FOOTER_POINTS;
   return `
 @page { size: ${paper}; margin: ${PAPER_MARGIN}pt }
-html { --columns: 4; font-size: 14pt }
+html { --columns: ${columns}; font-size: ${textPoints}pt }
 a { text-decoration: none }
 main { aspect-ratio: ${width}/${height} }`;
 }
