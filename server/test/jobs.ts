@@ -1,15 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Pool } from 'pg';
-import { vi } from 'vitest';
 import { PATIENCE } from './races';
 
 /** Resolves once no job is running or due. */
 export async function untilJobsDone(pool: Pool): Promise<void> {
   const due =
     'SELECT FROM graphile_worker.jobs WHERE run_at <= now() AND (locked_at IS NOT NULL OR attempts < max_attempts)';
-  await vi.waitUntil(async () => !(await pool.query(due)).rowCount, {
-    ...PATIENCE,
-    interval: 10,
-  });
+  const signal = AbortSignal.timeout(PATIENCE.timeout);
+  while ((await pool.query(due)).rowCount) await sleep(10, null, { signal });
 }
 
 /** Lets the time pass that the queued jobs are waiting for. */
