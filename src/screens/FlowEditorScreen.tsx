@@ -49,7 +49,7 @@ function Editor({ flowId, isFresh }: EditorProps): ReactElement {
   const cramped = useIsCramped();
   const draft = useFlowDraft(flowId);
   const { isNew, notice } = useDraftNotice(flowId, isFresh);
-  const { actions, openId, lastRemoved, undoRemoval } = useSteps(draft);
+  const { actions, sheet, lastRemoved, undoRemoval } = useSteps(draft);
   const isPickingCover = useIsPickingCover();
   const [problems, setProblems] = useState<Problem[]>([]);
 
@@ -97,16 +97,17 @@ function Editor({ flowId, isFresh }: EditorProps): ReactElement {
       <EditorBody
         draft={draft}
         actions={actions}
+        coveredItems={sheet?.coveredItems}
         autoFocus={isFresh}
         notice={notice}
         problems={problems}
       />
       {lastRemoved && <UndoBar removed={lastRemoved} onUndo={undoRemoval} />}
-      {openId !== undefined && (
+      {sheet && (
         <StepSheet
-          key={openId}
+          key={sheet.itemId}
           draft={draft}
-          itemId={openId}
+          itemId={sheet.itemId}
           actions={actions}
         />
       )}

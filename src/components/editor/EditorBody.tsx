@@ -17,6 +17,7 @@ import { StepList } from './StepList';
 interface EditorBodyProps {
   draft: OpenDraft;
   actions: StepActions;
+  coveredItems: FlowItem[] | undefined;
   /** Opens with the keyboard on the title. */
   autoFocus: boolean;
   /** Something to know about the draft. */
@@ -29,6 +30,7 @@ interface EditorBodyProps {
 export function EditorBody({
   draft,
   actions,
+  coveredItems,
   autoFocus,
   notice,
   problems,
@@ -44,7 +46,12 @@ export function EditorBody({
   }, [problem]);
 
   return (
-    <StepList draft={draft} actions={actions} list={list}>
+    <StepList
+      draft={draft}
+      actions={actions}
+      coveredItems={coveredItems}
+      list={list}
+    >
       {notice !== undefined && (
         <Card highlighted className="flex-row items-center gap-2 px-3 py-2">
           <Icon of={FilePenLine} tone="accent" size={18} />

@@ -13,7 +13,6 @@ import ReorderableList, {
   type ReorderableListRenderItem,
 } from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
 import { useScrollToAdded } from '@/hooks/editor/useScrollToAdded';
 import type { StepActions } from '@/hooks/editor/useSteps';
@@ -32,6 +31,8 @@ const idOf = ({ id }: FlowItem): string => id;
 interface StepListProps {
   draft: OpenDraft;
   actions: StepActions;
+  /** Shown while a step's sheet covers the list, so that a key there re-renders no row. */
+  coveredItems: FlowItem[] | undefined;
   list: RefObject<FlatList<FlowItem> | null>;
   /** The flow's other fields, which scroll with the steps. */
   children: ReactNode;
@@ -40,17 +41,15 @@ interface StepListProps {
 export function StepList({
   draft,
   actions,
+  coveredItems,
   list,
   children,
 }: StepListProps): ReactElement {
   const { t } = useTranslation();
-  const items = useStore(draft.content, (flow) => flow.items);
+  const items = useStore(draft.content, (flow) => coveredItems ?? flow.items);
   const musicSeconds = useStore(draft.content, (flow) => flow.music_seconds);
-  const starts = useStore(
-    draft.content,
-    useShallow((flow) => shownStarts(flow.items))
-  );
-  const scrollCloser = useScrollToAdded(list, draft);
+  const starts = useMemo(() => shownStarts(items), [items]);
+  const scrollCloser = useScrollToAdded(list, items, draft);
 
   // Vertical only, so that a row's swipe and the system's swipe back still work.
   const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);

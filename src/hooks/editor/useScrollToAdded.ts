@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
-import { useStore } from 'zustand';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { OpenDraft } from './useFlowDraft';
 
@@ -14,18 +13,18 @@ const LAYOUT_MS = 100;
  */
 export function useScrollToAdded(
   list: RefObject<FlatList<FlowItem> | null>,
-  { content, saved }: OpenDraft
+  items: FlowItem[],
+  { saved }: OpenDraft
 ): FlatListProps<FlowItem>['onScrollToIndexFailed'] {
-  const items = useStore(content, (flow) => flow.items);
   const seen = useRef(items);
 
   const scrollSoon = useCallback(
     (index: number) =>
       setTimeout(() => {
-        if (index < content.getState().items.length)
+        if (index < (list.current?.props.data?.length ?? 0))
           list.current?.scrollToIndex({ index, viewPosition: 0.8 });
       }, LAYOUT_MS),
-    [list, content]
+    [list]
   );
 
   useFocusEffect(

@@ -38,18 +38,23 @@ interface Removal {
   place: number;
 }
 
+interface OpenSheet {
+  itemId: string;
+  /** The steps as they were when it opened. */
+  coveredItems: FlowItem[];
+}
+
 interface Steps {
   /** They never change identity, so rows can skip renders. */
   actions: StepActions;
-  /** The step whose sheet is open. */
-  openId: string | undefined;
+  sheet: OpenSheet | undefined;
   /** The step that Undo brings back. After that, it is the one removed before. */
   lastRemoved: FlowItem | undefined;
   undoRemoval: () => void;
 }
 
 export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
-  const [openId, setOpenId] = useState<string>();
+  const [sheet, setSheet] = useState<OpenSheet>();
   const [removals, setRemovals] = useState<Removal[]>([]);
   const last = removals.at(-1);
 
@@ -62,14 +67,14 @@ export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
 
     function openSheet(itemId: string): void {
       Keyboard.dismiss();
-      setOpenId(itemId);
+      setSheet({ itemId, coveredItems: content.getState().items });
     }
 
     return {
       move,
       openSheet,
       closeSheet(item) {
-        setOpenId(undefined);
+        setSheet(undefined);
         if (isBlankStep(item))
           changeSteps((items) => removeStep(items, item.id));
       },
@@ -117,5 +122,5 @@ export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
     if (changeSteps(restore)) setRemovals(removals.slice(0, -1));
   }
 
-  return { actions, openId, lastRemoved: last?.item, undoRemoval };
+  return { actions, sheet, lastRemoved: last?.item, undoRemoval };
 }
