@@ -6,11 +6,13 @@ import { EDIT_FORMAT, supersede } from './edits';
 import type { Edit } from './topic';
 
 /** One value an edit, numbered in order, so that damage to one spares the rest. */
-const FOLDER = 'edits/';
+export const EDITS_FOLDER = 'edits/';
 
 export interface Entry {
   name: string;
   edit: Edit;
+  /** What the user did, if another edit has taken its place on the way to the server. */
+  original?: Edit;
   /** Why the server said no. A refused edit is kept, but neither shown nor sent. */
   refusal?: RefusalCode;
 }
@@ -27,8 +29,13 @@ export interface StorageOptions {
 export interface EditList {
   entries: StoreApi<Entry[]>;
   add: (edit: Edit) => void;
-  /** Does nothing once the entry has left the list. */
-  change: (name: string, change: Partial<Entry>) => void;
+  /**
+   * Sends another edit in a waiting one's place. The disk keeps the original, and a
+   * refusal goes back to it: the server soon drops an uploaded photo that nothing uses.
+   */
+  replace: (name: string, edit: Edit) => void;
+  /** With no refusal, the edit waits again. */
+  setRefusal: (name: string, refusal: RefusalCode | undefined) => void;
   remove: (name: string) => Promise<void>;
   /** Resolves once all changes so far are on disk, or the disk has failed. */
   stored: () => Promise<void>;
@@ -39,10 +46,11 @@ export async function openEditList({
   onStorageFault,
   onUnreadable,
 }: StorageOptions): Promise<EditList> {
-  const numberOf = (name: string): number => Number(name.slice(FOLDER.length));
+  const numberOf = (name: string): number =>
+    Number(name.slice(EDITS_FOLDER.length));
   const onDisk = await readFolder<StoredEdit>(
     shelf,
-    FOLDER,
+    EDITS_FOLDER,
     EDIT_FORMAT,
     onUnreadable
   );
@@ -52,7 +60,10 @@ export async function openEditList({
       .sort((a, b) => numberOf(a.name) - numberOf(b.name))
   );
   // Counts unreadable edits too, so that none is written over.
-  let lastNumber = Math.max(0, ...(await shelf.list(FOLDER)).map(numberOf));
+  let lastNumber = Math.max(
+    0,
+    ...(await shelf.list(EDITS_FOLDER)).map(numberOf)
+  );
   /** By entry, the names of those it supersedes. They stay on disk until it is safe. */
   const superseded = new Map<string, string[]>();
   let lastWrite = Promise.resolve();
@@ -70,11 +81,22 @@ export async function openEditList({
     superseded.delete(name);
   }
 
+  function named(name: string): Entry | undefined {
+    return entries.getState().find((entry) => entry.name === name);
+  }
+
+  function put(entry: Entry): void {
+    entries.setState(
+      (list) => list.map((old) => (old.name === entry.name ? entry : old)),
+      true
+    );
+  }
+
   return {
     entries,
     stored: () => lastWrite,
     add(edit) {
-      const entry: Entry = { name: FOLDER + ++lastNumber, edit };
+      const entry: Entry = { name: EDITS_FOLDER + ++lastNumber, edit };
       const outdated: string[] = [];
       for (const older of entries.getState().toReversed()) {
         const both = !older.refusal && supersede(entry.edit, older.edit);
@@ -89,16 +111,17 @@ export async function openEditList({
         .filter(({ name }) => !outdated.includes(name));
       entries.setState([...kept, entry], true);
     },
-    change(name, change) {
-      const list = entries.getState();
-      const before = list.find((entry) => entry.name === name);
+    replace(name, edit) {
+      const entry = named(name);
+      if (!entry || entry.refusal) return;
+      put({ name, edit, original: entry.original ?? entry.edit });
+    },
+    setRefusal(name, refusal) {
+      const before = named(name);
       if (!before) return;
-      const after = { ...before, ...change };
-      store(after);
-      entries.setState(
-        list.map((entry) => (entry === before ? after : entry)),
-        true
-      );
+      const entry = { name, edit: before.original ?? before.edit, refusal };
+      store(entry);
+      put(entry);
     },
     async remove(name) {
       entries.setState(

@@ -78,7 +78,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
   return {
     state,
     retry({ names }) {
-      for (const name of names) list.change(name, { refusal: undefined });
+      for (const name of names) list.setRefusal(name, undefined);
       void queue.flush();
     },
     discard({ names }) {

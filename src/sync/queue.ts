@@ -48,7 +48,7 @@ export function createQueue({ list, deliver, onRefused }: QueueOptions): Queue {
       const next = await deliver(entry.edit);
       if (closed) return;
       if (!next) return await list.remove(entry.name);
-      list.change(entry.name, { edit: next });
+      list.replace(entry.name, next);
       void flush();
     } catch (error) {
       if (closed || !isFinal(error)) throw error;
@@ -65,7 +65,7 @@ export function createQueue({ list, deliver, onRefused }: QueueOptions): Queue {
       .slice(entries.indexOf(entry) + 1)
       .filter((later) => !later.refusal && buildsOn(later.edit, entry.edit));
     for (const { name } of [entry, ...dependents])
-      list.change(name, { refusal: refusal.code });
+      list.setRefusal(name, refusal.code);
     onRefused(refusal);
   }
 

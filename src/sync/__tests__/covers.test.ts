@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
+import { sweep } from '../../../server/src/database/sweep';
 import { blankPicture, flowsOf, uploadCover } from '../../../server/test/flows';
 import { hang } from './network';
 import { flowContent, type Phone } from './phone';
 import { openStudio } from './studio';
 
-const { member } = await openStudio();
+const { api, member } = await openStudio();
 const JPEG = await blankPicture(160, 90).jpeg().toBuffer();
 
 function pickPhoto(phone: Phone, bytes = JPEG) {
@@ -80,4 +81,24 @@ test('a refused photo leaves the old cover, and the rest of the edit is saved', 
   await phone.settled();
   expect(phone.shown.flows).toMatchObject([{ title: 'Showcase', cover_key }]);
   expect(phone.notSaved).toMatchObject([{ reason: 'invalid_image' }]);
+});
+
+test('a cover that needed Premium arrives with a renewal months later', async () => {
+  const { user, phone } = await member();
+  phone.createFlow();
+  await phone.settled();
+  await api.setTier(user.id, 'lapsed');
+  phone.createFlow({ cover_key: await pickPhoto(phone) });
+  await phone.settled();
+  await phone.restart();
+  await api.pool.query(
+    "UPDATE media SET used_at = now() - interval '3 months' WHERE owner_id = $1",
+    [user.id]
+  );
+  await sweep(api.pool);
+
+  await api.setTier(user.id, 'premium');
+  await phone.sync();
+  const [flow] = await flowsOf(user);
+  expect((await user.get(`/media/${flow.cover_key}`)).status).toBe(200);
 });
