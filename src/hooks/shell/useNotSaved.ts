@@ -4,6 +4,7 @@ import { useAccount } from '@/context/AccountContext';
 import { usePaywall } from '@/navigation/paywall';
 import type { Flow } from '@/rules/schemas/flow';
 import type { NotSaved } from '@/sync/outbox';
+import { flowAfter } from '@/sync/topics/flows';
 import { useWithRoomForFlow } from '../flows/useFlows';
 import { whenOnline } from '../useOnline';
 import { useTier } from '../useShown';
@@ -21,8 +22,8 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
   const withRoomForFlow = useWithRoomForFlow();
   // The other refusals of a plan can pass without it, as when a flow is deleted.
   const mayPass = useTier() === 'premium' || row.reason !== 'premium_required';
-  const lastEdit = row.edits.at(-1) as { flow?: Flow } | undefined;
-  const deletedFlow = row.reason === 'flow_gone' ? lastEdit?.flow : undefined;
+  const deletedFlow =
+    row.reason === 'flow_gone' ? flowAfter(row.edits) : undefined;
 
   function saveAsNew(flow: Flow): void {
     const id = randomUUID();

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { flowsOf, itemsOf, minutesFromNow } from '../../../server/test/flows';
 import { describeEdit } from '../edits';
+import { flowAfter } from '../topics/flows';
 import { refuseWith } from './network';
 import { flowContent } from './phone';
 import { MINUTE_MS, openStudio, progressOf } from './studio';
@@ -158,4 +159,19 @@ test('a refused flow that was already deleted is not listed', async () => {
   await phone.sync();
   expect(phone.refusals).toEqual(['flow_limit']);
   expect(phone.notSaved).toEqual([]);
+});
+
+test("a deleted flow's row holds a step that was refused before its last edit", async () => {
+  const { user, phone, flowId } = await lapsedOffline();
+  const items = itemsOf(api.poses.gazelle);
+  phone.changeFlow(flowId, { items });
+  await phone.sync();
+  await user.delete(`/flows/${flowId}`);
+  phone.changeFlow(flowId, { title: 'Showcase' });
+  await api.setTier(user.id, 'premium');
+  await phone.sync();
+
+  expect(phone.notSaved.map(({ edits }) => flowAfter(edits))).toMatchObject([
+    { title: 'Showcase', items },
+  ]);
 });

@@ -16,7 +16,13 @@ import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { CACHED_FLOWS_UPGRADES, FLOW_EDIT_UPGRADES } from '../flowUpgrades';
 import { laterStamp, without, withRow } from '../rows';
-import type { ActionTools, Description, SendTools, Topic } from '../topic';
+import type {
+  ActionTools,
+  Description,
+  Edit,
+  SendTools,
+  Topic,
+} from '../topic';
 import { passOverGone } from '../verdicts';
 
 // Each edit carries the whole flow, so that a refused one can still become a new flow.
@@ -117,6 +123,17 @@ function actions({
     copyShare: ({ id, flow }, flowId) =>
       add({ kind: 'copyShare', shareId: id, flow: newFlow(flowId, flow) }),
   };
+}
+
+/** One flow with all of these edits. One that was made after a refusal does not carry the refused one. */
+export function flowAfter(edits: Edit[]): Flow | undefined {
+  const own = edits.filter(carriesFlow);
+  const last = own.at(-1);
+  return last && own.reduce(withEdit, [last.flow])[0];
+}
+
+function carriesFlow(edit: Edit): edit is Extract<FlowEdit, { flow: Flow }> {
+  return ['createFlow', 'copyShare', 'changeFlow'].includes(edit.kind);
 }
 
 function withEdit(rows: Flow[], edit: FlowEdit): Flow[] {
