@@ -5,9 +5,9 @@ import type { Switches } from './switches';
 export function withFakeAccess(photos: Photos, switches: Switches): Photos {
   return {
     ...photos,
-    pickCover: async (source) =>
+    pick: async (source, shape) =>
       switches.getState().photoAccess === 'denied'
         ? { outcome: 'denied' }
-        : photos.pickCover(source),
+        : photos.pick(source, shape),
   };
 }

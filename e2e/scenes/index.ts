@@ -1,6 +1,7 @@
 import { scenes as catalog } from './catalog';
 import { scenes as flows } from './flows';
 import { scenes as home } from './home';
+import { scenes as log } from './log';
 import { scenes as music } from './music';
 import { scenes as paywall } from './paywall';
 import { scenes as poses } from './poses';
@@ -18,6 +19,7 @@ export const SCENES = {
   ...flows,
   ...music,
   ...practice,
+  ...log,
   ...sharing,
   ...paywall,
   ...settings,

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useAccount } from '@/context/AccountContext';
+import { dayOf } from '@/rules/training/days';
 
 const MINUTE_MS = 60_000;
 
@@ -21,4 +22,9 @@ export function useNow(): number {
     subscribe,
     () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS
   );
+}
+
+/** The day on the phone's calendar. It re-renders at midnight. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribe, () => dayOf(Date.now()));
 }

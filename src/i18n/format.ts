@@ -17,6 +17,22 @@ export function formatDate(time: string, language: Language): string {
   }).format(new Date(time));
 }
 
+/** A calendar day, such as 2027-01-08, with these of its parts. No time zone shifts it. */
+export function formatDay(
+  day: string,
+  language: string,
+  parts: Intl.DateTimeFormatOptions = {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  }
+): string {
+  return new Intl.DateTimeFormat(language, {
+    ...parts,
+    timeZone: 'UTC',
+  }).format(new Date(day));
+}
+
 export function formatPercent(percent: number, language: Language): string {
   return new Intl.NumberFormat(language, { style: 'percent' }).format(
     percent / 100

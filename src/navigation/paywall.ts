@@ -2,7 +2,13 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { usePaywallReturn } from '@/context/PaywallReturnContext';
 
-export const LOCKS = ['progress', 'flows', 'editing', 'sharing'] as const;
+export const LOCKS = [
+  'progress',
+  'log',
+  'flows',
+  'editing',
+  'sharing',
+] as const;
 
 /** What was tapped, a feature or the id of a pose, so that the Paywall can say why it is locked. */
 export type Locked = { lock?: (typeof LOCKS)[number]; pose?: string };

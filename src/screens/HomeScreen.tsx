@@ -8,6 +8,8 @@ import { StatusCounts } from '@/components/home/StatusCounts';
 import { UpdateBanner } from '@/components/home/UpdateBanner';
 import { UpgradeCard } from '@/components/home/UpgradeCard';
 import { Loaded } from '@/components/Loaded';
+import { LastPracticed } from '@/components/log/LastPracticed';
+import { LogCard } from '@/components/log/LogCard';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
@@ -30,6 +32,8 @@ export default function HomeScreen(): ReactElement {
           <UpdateBanner />
           {tier !== 'premium' && <UpgradeCard tier={tier} />}
           {canSeeProgress(tier) && <StatusCounts />}
+          <LogCard />
+          <LastPracticed />
           <PracticeNext />
           {canSeeProgress(tier) && <LevelBars />}
           <PushPrompt />

@@ -5,6 +5,8 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { ListPlus, Lock, ShieldAlert } from '@/components/icons';
+import { LogButton } from '@/components/log/LogButton';
+import { PoseRecord } from '@/components/log/PoseRecord';
 import { HeldBy } from '@/components/poses/HeldBy';
 import { LinkedPoses } from '@/components/poses/LinkedPoses';
 import { OwnName } from '@/components/poses/OwnName';
@@ -21,6 +23,7 @@ import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOneTap } from '@/hooks/useOneTap';
 import { useShown } from '@/hooks/useShown';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { usePaywall } from '@/navigation/paywall';
 import { leadsTo, learnFirst, otherNames } from '@/rules/catalog';
 
@@ -33,6 +36,7 @@ export default function PoseScreen(): ReactElement {
   const poses = useShown(({ catalog }) => catalog.poses);
   const pose = usePose(id);
   const locked = useIsLocked(pose);
+  const cramped = useIsCramped();
   if (!pose) return <PoseGone />;
 
   const names = otherNames(pose, language).join(', ');
@@ -44,12 +48,19 @@ export default function PoseScreen(): ReactElement {
       className="flex-1"
     />
   ) : (
-    <Button
-      icon={ListPlus}
-      label={t('pose.addToFlow')}
-      onPress={() => router.navigate(`/pose/${id}/add`)}
-      className="flex-1"
-    />
+    <>
+      <LogButton
+        iconOnly={cramped}
+        label={t('log.logIt')}
+        subjects={[{ pose_id: id }]}
+      />
+      <Button
+        icon={ListPlus}
+        label={t('pose.addToFlow')}
+        onPress={() => router.navigate(`/pose/${id}/add`)}
+        className="flex-1"
+      />
+    </>
   );
 
   return (
@@ -66,6 +77,7 @@ export default function PoseScreen(): ReactElement {
           poses={learnFirst(pose, poses)}
         />
         {!locked && <PoseDescription pose={pose} />}
+        <PoseRecord poseId={id} />
         <LinkedPoses title={t('pose.leadsTo')} poses={leadsTo(pose, poses)} />
         <View className="gap-2">
           {names !== '' && (

@@ -14,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { AccountSettings } from '@/components/settings/AccountSettings';
 import { DiagnosticsRow } from '@/components/settings/DiagnosticsRow';
+import { ExportRow } from '@/components/settings/ExportRow';
 import { LeaveRows } from '@/components/settings/LeaveRows';
 import { SyncStatus } from '@/components/settings/SyncStatus';
 import { useNotSavedCount } from '@/hooks/shell/useOutbox';
@@ -58,6 +59,7 @@ export default function SettingsScreen(): ReactElement {
             label={t('legal.privacy')}
             onPress={() => openPage('privacy')}
           />
+          <ExportRow />
           <DiagnosticsRow />
         </Rows>
         <LeaveRows />

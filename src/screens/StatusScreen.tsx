@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { List } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
+import { Reminder } from '@/components/log/Reminder';
 import { PoseRow } from '@/components/poses/PoseRow';
 import { STATUS_ICONS } from '@/components/poses/statusIcons';
 import { Screen } from '@/components/Screen';
@@ -50,7 +51,9 @@ export default function StatusScreen(): ReactElement {
             <PoseRow
               poseId={item.id}
               detail={t(`difficulty.${item.difficulty}`)}
-            />
+            >
+              <Reminder poseId={item.id} />
+            </PoseRow>
           )}
           refreshControl={usePullToRefresh()}
           ListEmptyComponent={

@@ -88,16 +88,19 @@ export interface Push {
 
 export type PhotoSource = 'library' | 'camera';
 
-export type CoverPick =
-  /** An upright 16:9 JPEG within the size limit, in a place that the system may empty. */
+/** A cover is cropped to 16:9. */
+export type PhotoShape = 'cover' | 'whole';
+
+export type PhotoPick =
+  /** An upright JPEG within the size limit, in a place that the system may empty. */
   | { outcome: 'picked'; uri: string }
   | { outcome: 'cancelled' }
   | { outcome: 'denied' };
 
 export interface Photos {
-  pickCover: (source: PhotoSource) => Promise<CoverPick>;
+  pick: (source: PhotoSource, shape: PhotoShape) => Promise<PhotoPick>;
   /** The photo that was being taken when the system killed the app, if any. */
-  recoverCover: () => Promise<CoverPick>;
+  recover: (shape: PhotoShape) => Promise<PhotoPick>;
 }
 
 /** One user's picked photos, until the server has them. */

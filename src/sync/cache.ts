@@ -1,13 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { reportError } from '@/services/reportError';
 import type { Api } from '@/api/client';
 import type { Shelf } from '@/storage/shelf';
 import { keepIdentity } from './identity';
 import { createQueryClient } from './queryClient';
+import { openStoredTopics } from './storedTopics';
 import { byTopic, TOPIC_NAMES, topicNamed, type TopicName } from './topics';
-
-const FOLDER = 'cache/';
 
 const REFRESH_MS = 5 * 60_000;
 const REFRESH_AFTER_FAILURE_MS = 20_000;
@@ -48,7 +46,7 @@ export interface Cache {
   /** The same in the background, where a failure shows only in `loads`. */
   refetch: (topic: TopicName) => void;
   onChange: (listener: () => void) => void;
-  /** Fetches each topic now, and again on reconnecting or returning to the app. */
+  /** Reads the large topics. Fetches each topic now, and again on reconnecting or returning to the app. */
   keepFresh: () => void;
   close: () => void;
   /** Takes it all off the disk, so that the next sign-in starts from the server's state. */
@@ -63,11 +61,13 @@ export async function openCache({
 }: CacheOptions): Promise<Cache> {
   const client = createQueryClient(retries);
   client.setQueryDefaults([], { structuralSharing: keepIdentity });
-  const onDisk = new Map<
-    TopicName,
-    { data: unknown; written?: Promise<void> }
-  >();
-  const listeners = [(): void => TOPIC_NAMES.forEach(persist)];
+  const stored = openStoredTopics(shelf, onStorageFault);
+  const listeners = [
+    (): void => TOPIC_NAMES.forEach((topic) => void persist(topic)),
+  ];
+  /** The large topics that are still being read from the disk. */
+  const lateReads = new Map<TopicName, Promise<void>>();
+  let closed = false;
 
   function get(topic: TopicName): unknown {
     return client.getQueryData([topic]) ?? topicNamed(topic).empty;
@@ -78,41 +78,56 @@ export async function openCache({
     return {
       isKnown: state?.data !== undefined,
       isFresh: Boolean(state?.dataUpdatedAt),
-      isFetching: state?.fetchStatus === 'fetching',
+      isFetching: state?.fetchStatus === 'fetching' || lateReads.has(topic),
       error: state?.error ?? null,
     };
   }
 
-  /** An unreadable topic counts as not loaded, and so is fetched whole. */
   async function restore(topic: TopicName): Promise<void> {
-    const data = await shelf
-      .read(FOLDER + topic, topicNamed(topic).format)
-      .catch((error: unknown) => reportError(error, 'reading the cache'));
-    client.setQueryData([topic], data, { updatedAt: 0 });
-    onDisk.set(topic, { data });
+    client.setQueryData([topic], await stored.read(topic), { updatedAt: 0 });
+  }
+
+  async function restoreLate(topic: TopicName): Promise<void> {
+    await restore(topic);
+    lateReads.delete(topic);
+    if (closed) return;
+    watch(topic);
+    showLoad(topic);
   }
 
   // A refetch that changes nothing keeps the same object, and so writes nothing.
-  function persist(topic: TopicName): void {
-    const data = client.getQueryData([topic]);
-    if (data === onDisk.get(topic)?.data) return;
-    const written = shelf
-      .write(FOLDER + topic, data, topicNamed(topic).format)
-      .catch(onStorageFault);
-    onDisk.set(topic, { data, written });
+  function persist(topic: TopicName): Promise<void> {
+    return stored.write(topic, client.getQueryData([topic]));
   }
 
-  function fetch(topic: TopicName, throwOnError: boolean): Promise<void> {
+  function watch(topic: TopicName): void {
+    const observer = new QueryObserver(client, {
+      queryKey: [topic],
+      queryFn: () => topicNamed(topic).fetch(api, get(topic)),
+      refetchInterval: ({ state }) =>
+        state.status === 'error' ? REFRESH_AFTER_FAILURE_MS : REFRESH_MS,
+    });
+    stops.push(observer.subscribe(() => {}));
+  }
+
+  async function fetch(topic: TopicName, throwOnError: boolean): Promise<void> {
+    if (lateReads.has(topic)) await lateReads.get(topic);
     const filter = { queryKey: [topic], type: 'active' } as const;
     return client.refetchQueries(filter, { throwOnError });
   }
 
   async function put(topic: TopicName, data: unknown): Promise<void> {
     client.setQueryData([topic], data);
-    await onDisk.get(topic)?.written;
+    // A late answer must not put back what signing out has removed.
+    if (!closed) await persist(topic);
   }
 
-  await Promise.all(TOPIC_NAMES.map(restore));
+  function showLoad(topic: TopicName): void {
+    loads.setState({ [topic]: loadOf(topic) });
+  }
+
+  const smallTopics = TOPIC_NAMES.filter((name) => !topicNamed(name).isLarge);
+  await Promise.all(smallTopics.map(restore));
   const loads = createStore(() => byTopic(loadOf));
   const stops = [
     client.getQueryCache().subscribe((event) => {
@@ -120,8 +135,7 @@ export async function openCache({
       // The data goes first, so that no screen takes a topic's stand-in for loaded.
       if (event.action.type === 'success')
         for (const listener of listeners) listener();
-      const topic: TopicName = event.query.queryKey[0];
-      loads.setState({ [topic]: loadOf(topic) });
+      showLoad(event.query.queryKey[0]);
     }),
   ];
 
@@ -136,6 +150,7 @@ export async function openCache({
       const queryKey = [topic];
       const before = get(topic);
       const answer = await request;
+      if (lateReads.has(topic)) await lateReads.get(topic);
 
       const state = client.getQueryState(queryKey);
       // What was fetched while the answer was on its way may be newer than it.
@@ -154,22 +169,23 @@ export async function openCache({
       client.mount();
       stops.push(() => client.unmount());
       for (const topic of TOPIC_NAMES) {
-        const observer = new QueryObserver(client, {
-          queryKey: [topic],
-          queryFn: () => topicNamed(topic).fetch(api, get(topic)),
-          refetchInterval: ({ state }) =>
-            state.status === 'error' ? REFRESH_AFTER_FAILURE_MS : REFRESH_MS,
-        });
-        stops.push(observer.subscribe(() => {}));
+        if (smallTopics.includes(topic)) watch(topic);
+        else lateReads.set(topic, restoreLate(topic));
+        showLoad(topic);
       }
     },
     close() {
+      closed = true;
       for (const stop of stops.splice(0)) stop();
       void client.cancelQueries();
       loads.setState(
         byTopic((topic) => ({ ...loadOf(topic), isFetching: false }))
       );
     },
-    forget: () => shelf.removeFolder(FOLDER),
+    async forget() {
+      // A read that is under way would take its removed parts for damage.
+      await Promise.all(lateReads.values());
+      await stored.forget();
+    },
   };
 }

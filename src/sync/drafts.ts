@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { flowDraftSchema, type FlowDraft } from '@/rules/flows/edits';
+import { logDraftSchema, type LogDraft } from '@/rules/training/logDraft';
 import { format, type Format } from '@/storage/format';
 import { readFolder } from '@/storage/readFolder';
 import type { StorageOptions } from './editList';
@@ -17,6 +18,8 @@ export interface Drafts<Draft> {
 
 export interface AllDrafts {
   flows: Drafts<FlowDraft>;
+  /** A class that is being logged, and entries that are being edited. */
+  log: Drafts<LogDraft>;
   /** Notes that cannot be saved as they are, by pose. */
   notes: Drafts<string>;
   /** What was typed in a sheet, which a stray swipe closes. */
@@ -30,6 +33,7 @@ export async function openAllDrafts(
   const flow = format(flowDraftSchema, FLOW_DRAFT_UPGRADES);
   return {
     flows: await openDrafts('flow-drafts/', flow, storage),
+    log: await openDrafts('log-drafts/', format(logDraftSchema), storage),
     notes: await openDrafts('note-drafts/', text, storage),
     fields: await openDrafts('field-drafts/', text, storage),
   };

@@ -15,13 +15,21 @@ import type { AccountData, TopicName } from './topics';
 /** A burst of edits is looked at once, and after the tap has been drawn. */
 const SETTLE_MS = 300;
 const RETRY_MS = 60_000;
-const TOPICS: TopicName[] = ['me', 'catalog', 'progress', 'flows', 'inbox'];
+const TOPICS: TopicName[] = [
+  'me',
+  'catalog',
+  'progress',
+  'flows',
+  'inbox',
+  'log',
+];
 
 function wantedBy(data: AccountData): WantedPicture[] {
   return picturesToKeep({
     poses: inCatalogOrder(Object.values(data.catalog.poses)),
     flows: [...data.flows, ...data.inbox.shares.map(({ flow }) => flow)],
     progress: data.progress,
+    log: data.log,
     tier: data.me.entitlement.tier,
   });
 }

@@ -47,6 +47,11 @@ export interface ActionTools<Data, Own extends Edit> {
 export interface Topic<Data, Own extends Edit = Edit, Actions = object> {
   /** Stands in until the data has loaded. */
   empty: Data;
+  /**
+   * For a record that may grow to megabytes. Each of its fields is stored by itself,
+   * and the disk is read only once the first screen is up.
+   */
+  isLarge?: boolean;
   format: Format<Data>;
   fetch(api: Api, known: Data): Promise<Data>;
   /** Absent where the app only reads. */

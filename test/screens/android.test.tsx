@@ -14,3 +14,4 @@ import './settings';
 import './home';
 import './drafts';
 import './picker';
+import './log';

@@ -1,43 +1,13 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
-import type { CoverPick } from '@/services/types';
-import { createMemoryPhotos } from '@/sync/__tests__/memoryPhotos';
+import type { PhotoPick } from '@/services/types';
 import { editFlow, openFlow } from './support/flow';
 import { openAs, quit, setSystem, synced } from './support/phone';
+import { phoneWith, photoOf, seePicture } from './support/photos';
 import { find, see, tap, type, until, visit } from './support/user';
-
-async function photoOf(bytes?: Buffer) {
-  const jpeg = bytes ?? (await world.blankPicture(320, 180).jpeg().toBuffer());
-  const uri = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-  return { outcome: 'picked', uri } as const;
-}
-
-/** A phone with this picker, which held `pending` while the app was dead. */
-function phoneWith(
-  pickCover: () => Promise<CoverPick>,
-  pending: CoverPick = { outcome: 'cancelled' }
-) {
-  const folder = createMemoryPhotos();
-  const formOf = async (key: string) =>
-    world.fileForm(Buffer.from(folder.uriOf(key).split(',')[1], 'base64'));
-  return {
-    photos: {
-      pickCover,
-      recoverCover: async () => pending,
-    },
-    photoFolderOf: () => ({ ...folder, formOf }),
-  };
-}
 
 async function changeCover() {
   await tap('Change cover');
   await tap('Choose another photo');
-}
-
-function seePicture(source: string) {
-  return until(() =>
-    expect(screen.UNSAFE_queryAllByProps({ source })).not.toHaveLength(0)
-  );
 }
 
 describe('a cover', () => {
@@ -80,7 +50,7 @@ describe('a cover', () => {
 
   test('picked while the system killed the app returns to its own flow, not to another draft', async () => {
     const photo = await photoOf();
-    const staysOpen = () => new Promise<CoverPick>(() => {});
+    const staysOpen = () => new Promise<PhotoPick>(() => {});
     const { user, flow, save } = await openFlow([], phoneWith(staysOpen));
     await visit('/flow/new/edit');
     await type('Title', 'Another draft');

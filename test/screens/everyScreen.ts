@@ -32,6 +32,11 @@ const SCREENS = {
   '/flow/[id]/poses': () => t('editor.pickPoses'),
   '/flow/[id]/practice': () => t('practice.countIn'),
   '/shared/[id]': () => t('shared.saveCopy'),
+  '/log': () => t('log.thisWeek'),
+  '/log/[id]': () => t('log.entry'),
+  '/log/new': () => t('log.typeLine'),
+  '/log/poses': () => t('editor.pickPoses'),
+  '/log/flows': () => t('log.fromFlow'),
   '/paywall': () => t('paywall.buy'),
   '/subscription': () => t('subscription.manageHint'),
   '/language': () => 'Polski',
@@ -56,12 +61,18 @@ async function accountInUse(tier: 'premium' | 'lapsed', language: string) {
     status: 'learning',
     note: 'Left side',
   });
+  const entry = await world.createEntry(user, {
+    pose_id: poses['knee-hang'].id,
+    side: 'left',
+    note: 'Slips when I reach back',
+  });
   await user.put('/me', { language, updated_at: new Date().toISOString() });
   await api.setTier(user.id, tier);
   const ids = {
     pose: poses['knee-hang'].id,
     flow: flow.id,
     shared: share.id,
+    log: entry.id,
     status: 'learning',
     join: 'gone',
   };

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { usePalette } from '@/context/SchemeContext';
-import { useCoverPicker } from '@/hooks/editor/useCoverPicker';
+import { COVER_PHOTO } from '@/hooks/editor/coverPhoto';
 import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
-import { useLinks } from '@/hooks/useLinks';
 import { useOneTap } from '@/hooks/useOneTap';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useIsCramped, useTextScale } from '@/hooks/useTextScale';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Camera, ImagePlus } from '../icons';
+import { PhotoDenied } from '../PhotoDenied';
 import { Picture } from '../Picture';
 import { Text } from '../Text';
 import { CoverSheet } from './CoverSheet';
@@ -23,11 +22,9 @@ const TILE_WIDTH = 82;
 /** Without a cover, the library and the camera are each one tap away. With one, a tap shows it large. */
 export function CoverField({ draft }: { draft: OpenDraft }): ReactElement {
   const { t } = useTranslation();
-  const { openSystemSettings } = useLinks();
   const coverKey = useStore(draft.content, (flow) => flow.cover_key);
-  const { pick, busy, denied, acknowledgeDenial } = useCoverPicker(
-    draft.flowId
-  );
+  const picker = usePhotoPicker(COVER_PHOTO, draft.flowId);
+  const { pick, busy } = picker;
   const [viewing, setViewing] = useState(false);
 
   return (
@@ -53,21 +50,10 @@ export function CoverField({ draft }: { draft: OpenDraft }): ReactElement {
           onClose={() => setViewing(false)}
         />
       )}
-      {denied && (
-        <Dialog
-          title={t(`cover.denied.${denied}.title`)}
-          body={t(`cover.denied.${denied}.body`)}
-          onClose={acknowledgeDenial}
-        >
-          <Button
-            label={t('common.openSettings')}
-            onPress={() => {
-              acknowledgeDenial();
-              openSystemSettings();
-            }}
-          />
-        </Dialog>
-      )}
+      <PhotoDenied
+        picker={picker}
+        reason={(source) => t(`cover.denied.${source}.body`)}
+      />
     </View>
   );
 }

@@ -14,13 +14,20 @@ import { Icon } from '../Icon';
 import { Check, X } from '../icons';
 import { Text } from '../Text';
 
+type Picked = Pick<FlowItem, 'id' | 'pose_id' | 'label'>;
+
 interface PickTrayProps {
-  picks: FlowItem[];
+  picks: Picked[];
+  onDone?: () => void;
   onRemove: (itemId: string) => void;
 }
 
 /** The picks in order. It rides on the keyboard, where that leaves room for the poses. */
-export function PickTray({ picks, onRemove }: PickTrayProps): ReactElement {
+export function PickTray({
+  picks,
+  onRemove,
+  onDone = goBack,
+}: PickTrayProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const cramped = useIsCramped();
@@ -57,7 +64,7 @@ export function PickTray({ picks, onRemove }: PickTrayProps): ReactElement {
           icon={Check}
           iconOnly={cramped}
           label={t('common.done')}
-          onPress={goBack}
+          onPress={onDone}
         />
       </View>
     </KeyboardStickyView>
@@ -65,7 +72,7 @@ export function PickTray({ picks, onRemove }: PickTrayProps): ReactElement {
 }
 
 interface PickProps {
-  item: FlowItem;
+  item: Picked;
   number: number;
   onPress: () => void;
 }

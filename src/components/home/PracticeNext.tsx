@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useReminder } from '@/hooks/log/useReminder';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useNow } from '@/hooks/useNow';
 import { useOpenPose, usePoseName, usePoses } from '@/hooks/poses/usePoses';
@@ -17,6 +18,7 @@ import {
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
+import { Reminder } from '../log/Reminder';
 import { NotLoaded } from '../NotLoaded';
 import { Picture } from '../Picture';
 import { Section } from '../Section';
@@ -75,12 +77,13 @@ const SuggestionCard = memo(function SuggestionCard({
 }): ReactElement {
   const name = usePoseName(pose);
   const openPose = useOpenPose();
+  const { side, note } = useReminder(pose.id);
   const width = CARD_WIDTH * useTextScale();
 
   return (
     <View style={{ width }}>
       <Card
-        label={`${name}, ${reason}`}
+        label={[name, reason, side, note].filter(Boolean).join(', ')}
         onPress={() => openPose(pose)}
         className="grow"
       >
@@ -92,6 +95,7 @@ const SuggestionCard = memo(function SuggestionCard({
           <Text variant="small" tone="muted">
             {reason}
           </Text>
+          <Reminder poseId={pose.id} />
         </View>
       </Card>
     </View>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMissingProgress } from '@/hooks/poses/usePoses';
+import { WeakerSide } from '../log/WeakerSide';
 import { NotLoaded } from '../NotLoaded';
 import { Section } from '../Section';
 import { NoteEditor } from './NoteEditor';
 import { StatusPicker } from './StatusPicker';
 
-/** The user's status and note. Neither shows until the phone has them, lest typing replace a real note. */
+/** The user's status, weaker side and note. None shows until the phone has them, lest typing replace a real note. */
 export function PoseProgress({ poseId }: { poseId: string }): ReactElement {
   const { t } = useTranslation();
   const missing = useMissingProgress();
@@ -19,6 +20,7 @@ export function PoseProgress({ poseId }: { poseId: string }): ReactElement {
   return (
     <>
       <StatusPicker poseId={poseId} />
+      <WeakerSide poseId={poseId} />
       <NoteEditor poseId={poseId} />
     </>
   );

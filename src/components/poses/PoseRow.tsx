@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -20,12 +20,15 @@ interface PoseRowProps {
   poseId: string;
   /** A second line, such as when something happened. */
   detail?: string | null;
+  /** Further lines. */
+  children?: ReactNode;
 }
 
 /** A pose in a list, with the viewer's own status. It opens the pose. */
 export const PoseRow = memo(function PoseRow({
   poseId,
   detail,
+  children,
 }: PoseRowProps): ReactElement {
   const { t } = useTranslation();
   const pose = usePose(poseId);
@@ -50,6 +53,7 @@ export const PoseRow = memo(function PoseRow({
               {detail}
             </Text>
           ) : null}
+          {children}
         </TextColumn>
         {pose && status && <StatusTag status={status} />}
         {locked && (

@@ -6,12 +6,14 @@ import type { Player } from '@/hooks/practice/player';
 import { goBack } from '@/navigation/routes';
 import { formatTime } from '@/rules/flows/times';
 import { summarize } from '@/rules/practice/readings';
+import { posesOfSteps } from '@/rules/training/logDraft';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { StepLine } from '../flows/StepLine';
 import { Icon } from '../Icon';
 import { Check, Play, RotateCcw } from '../icons';
 import { List } from '../List';
+import { LogButton } from '../log/LogButton';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 
@@ -32,6 +34,7 @@ export function RunSummary({
   const { t } = useTranslation();
   const { run, now } = useStore(player.moment);
   const { seconds, done, rounds } = summarize(run, now);
+  const poses = posesOfSteps(done);
 
   const top = (
     <View className="gap-4 pb-4 pt-8">
@@ -61,6 +64,14 @@ export function RunSummary({
     <Screen
       footer={
         <>
+          {poses.length > 0 && (
+            <LogButton
+              replacesScreen
+              label={t('log.logRun')}
+              subjects={poses}
+              className="w-full"
+            />
+          )}
           <Button
             variant="secondary"
             icon={onResume ? Play : RotateCcw}

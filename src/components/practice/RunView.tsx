@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
+import { useRememberPractice } from '@/hooks/log/useLastPracticed';
 import type { Player } from '@/hooks/practice/player';
 import { raiseTapShield } from '@/navigation/tapShield';
 import { recordedHolds } from '@/rules/practice/recording';
@@ -47,6 +48,7 @@ export function RunView({
   const [isClosed, setIsClosed] = useState(false);
   const step = run.steps[run.index];
   useEffect(() => player.follow(), [player]);
+  useRememberPractice(flowId, !isRecording);
 
   function close(): void {
     const hasNothingToShow = isRecording

@@ -58,6 +58,7 @@ export function useOpenPose(): (pose: Pose) => void {
         progress[id]?.status ||
         progress[id]?.note ||
         progress[id]?.own_name ||
+        progress[id]?.weak_side ||
         drafts.notes.state.getState()[id]
       );
       const opens = hasOwnData || canUsePose(me.entitlement.tier, difficulty);

@@ -16,7 +16,9 @@ function flowOf(poseIds, cover_key = null) {
 }
 
 function keysFor(poses, flows, tier, progress = {}) {
-  return picturesToKeep({ poses, flows, tier, progress }).map(({ key }) => key);
+  return picturesToKeep({ poses, flows, tier, progress, log: {} }).map(
+    ({ key }) => key
+  );
 }
 
 test('a pose in no flow keeps only its thumbnail', () => {

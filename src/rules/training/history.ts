@@ -15,7 +15,7 @@ export function historyOf(edits: readonly HistoryItem[]): HistoryItem[] {
     .reduce(withEdit, []);
 }
 
-export function isWithinAMinute(a: string, b: string): boolean {
+function isWithinAMinute(a: string, b: string): boolean {
   return Math.abs(Date.parse(a) - Date.parse(b)) < CORRECTION_MS;
 }
 

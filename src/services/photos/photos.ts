@@ -2,17 +2,22 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { COVER_SIDES } from '@/theme';
-import type { CoverPick, Photos } from '../types';
-import { coverCrop } from './coverCrop';
+import type { PhotoPick, Photos, PhotoShape } from '../types';
+import { coverCrop, noCrop } from './coverCrop';
 
 const JPEG_QUALITY = 0.85;
 
-const PICKER_OPTIONS: Picker.ImagePickerOptions = {
-  mediaTypes: 'images',
-  // The iOS editor ignores `aspect` and only crops squares.
-  allowsEditing: Platform.OS === 'android',
-  aspect: COVER_SIDES,
+const PICKER_OPTIONS: Record<PhotoShape, Picker.ImagePickerOptions> = {
+  cover: {
+    mediaTypes: 'images',
+    // The iOS editor ignores `aspect` and only crops squares.
+    allowsEditing: Platform.OS === 'android',
+    aspect: COVER_SIDES,
+  },
+  whole: { mediaTypes: 'images' },
 };
+
+const CROPS = { cover: coverCrop, whole: noCrop };
 
 const SOURCES = {
   library: {
@@ -25,36 +30,39 @@ const SOURCES = {
   },
 };
 
-async function toCover(photoUri: string | undefined): Promise<CoverPick> {
+async function toPick(
+  photoUri: string | undefined,
+  shape: PhotoShape
+): Promise<PhotoPick> {
   if (!photoUri) return { outcome: 'cancelled' };
-  return { outcome: 'picked', uri: await saveCover(photoUri) };
+  return { outcome: 'picked', uri: await saveJpeg(photoUri, shape) };
 }
 
 export const photos: Photos = {
-  async pickCover(source) {
+  async pick(source, shape) {
     const { ask, open } = SOURCES[source];
     if (!(await ask()).granted) return { outcome: 'denied' };
-    const { assets } = await open(PICKER_OPTIONS);
-    return toCover(assets?.[0]?.uri);
+    const { assets } = await open(PICKER_OPTIONS[shape]);
+    return toPick(assets?.[0]?.uri, shape);
   },
-  async recoverCover() {
+  async recover(shape) {
     const pending = await Picker.getPendingResultAsync();
     if (pending && 'code' in pending) throw new Error(pending.message);
-    return toCover(pending?.assets?.[0]?.uri);
+    return toPick(pending?.assets?.[0]?.uri, shape);
   },
 };
 
-async function saveCover(photoUri: string): Promise<string> {
+async function saveJpeg(photoUri: string, shape: PhotoShape): Promise<string> {
   const editor = ImageManipulator.manipulate(photoUri);
   // Decoding turns a sideways photo upright, so only then is its size known.
   const photo = await editor.renderAsync();
-  const { area, size } = coverCrop(photo);
-  const cover = await editor.crop(area).resize(size).renderAsync();
-  const { uri } = await cover.saveAsync({
+  const { area, size } = CROPS[shape](photo);
+  const scaled = await editor.crop(area).resize(size).renderAsync();
+  const { uri } = await scaled.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
   // A decoded photo holds tens of megabytes until it is collected.
-  for (const bitmap of [editor, photo, cover]) bitmap.release();
+  for (const bitmap of [editor, photo, scaled]) bitmap.release();
   return uri;
 }

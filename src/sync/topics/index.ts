@@ -2,12 +2,21 @@ import type { Topic } from '../topic';
 import { classes } from './classes';
 import { flows } from './flows';
 import { inbox } from './inbox';
+import { log } from './log';
 import { poses } from './poses';
 import { profile } from './profile';
 import { progress } from './progress';
 
 /** Every kind of synced data. A name is also that of its cache on disk. */
-const TOPICS = { me: profile, catalog: poses, progress, flows, inbox, classes };
+const TOPICS = {
+  me: profile,
+  catalog: poses,
+  progress,
+  flows,
+  inbox,
+  classes,
+  log,
+};
 
 type Topics = typeof TOPICS;
 

@@ -128,7 +128,7 @@ export async function openAs(
   await launch(services);
   await until(async () => {
     const keys = await AsyncStorage.getAllKeys();
-    expect(keys.filter((key) => key.includes('/cache/'))).toHaveLength(
+    expect(keys.filter((key) => /\/cache\/\w+$/.test(key))).toHaveLength(
       TOPIC_NAMES.length
     );
   });

@@ -45,7 +45,7 @@ beforeEach(() => {
 test('a HEIC photo becomes a JPEG', async () => {
   Picker.launchImageLibraryAsync.mockResolvedValue(sidewaysHeic);
 
-  expect(await photos.pickCover('library')).toEqual({
+  expect(await photos.pick('library', 'cover')).toEqual({
     outcome: 'picked',
     uri: 'file:///cover.jpeg',
   });
@@ -54,9 +54,17 @@ test('a HEIC photo becomes a JPEG', async () => {
 test('a sideways photo is cropped by its upright size', async () => {
   Picker.launchCameraAsync.mockResolvedValue(sidewaysHeic);
 
-  await photos.pickCover('camera');
+  await photos.pick('camera', 'cover');
 
   expect(crop.mock.lastCall[0]).toMatchObject({ width: 3024, height: 1701 });
+});
+
+test('a photo for the log is not cropped', async () => {
+  Picker.launchCameraAsync.mockResolvedValue(sidewaysHeic);
+
+  await photos.pick('camera', 'whole');
+
+  expect(crop.mock.lastCall[0]).toMatchObject({ width: 3024, height: 4032 });
 });
 
 test.each([
@@ -65,18 +73,20 @@ test.each([
 ])('denied access to the %s is reported', async (source, ask) => {
   ask.mockResolvedValue({ granted: false });
 
-  expect(await photos.pickCover(source)).toEqual({ outcome: 'denied' });
+  expect(await photos.pick(source, 'cover')).toEqual({ outcome: 'denied' });
 });
 
 test('closing the picker is a cancellation', async () => {
   Picker.launchImageLibraryAsync.mockResolvedValue({ assets: null });
 
-  expect(await photos.pickCover('library')).toEqual({ outcome: 'cancelled' });
+  expect(await photos.pick('library', 'cover')).toEqual({
+    outcome: 'cancelled',
+  });
 });
 
 test('a photo taken while the system killed the app is recovered once', async () => {
   Picker.getPendingResultAsync.mockResolvedValueOnce(sidewaysHeic);
 
-  expect((await photos.recoverCover()).outcome).toBe('picked');
-  expect((await photos.recoverCover()).outcome).toBe('cancelled');
+  expect((await photos.recover('cover')).outcome).toBe('picked');
+  expect((await photos.recover('cover')).outcome).toBe('cancelled');
 });

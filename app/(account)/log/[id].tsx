@@ -1,0 +1,3 @@
+import LogEntryScreen from '@/screens/LogEntryScreen';
+
+export default LogEntryScreen;

@@ -1,0 +1,3 @@
+import LogFlowScreen from '@/screens/LogFlowScreen';
+
+export default LogFlowScreen;

@@ -1,0 +1,3 @@
+import LogScreen from '@/screens/LogScreen';
+
+export default LogScreen;

@@ -1,0 +1,3 @@
+import LogClassScreen from '@/screens/LogClassScreen';
+
+export default LogClassScreen;

@@ -1,0 +1,3 @@
+import LogPosesScreen from '@/screens/LogPosesScreen';
+
+export default LogPosesScreen;

@@ -1,0 +1,96 @@
+import type { LogEntry } from '../schemas/log';
+import { monthOf } from './days';
+
+const RECENT_PHOTOS = 30;
+
+/** Entries by month, so that a change touches one month. Each month is in the log's order. */
+export type Log = Record<string, LogEntry[]>;
+
+export type PhotoEntry = LogEntry & { photo_key: string };
+
+/** The latest day first, and each day's entries as they were logged. */
+function inLogOrder(a: LogEntry, b: LogEntry): number {
+  if (a.day !== b.day) return a.day > b.day ? -1 : 1;
+  return a.created_at + a.id < b.created_at + b.id ? -1 : 1;
+}
+
+export function byMonth(entries: readonly LogEntry[]): Log {
+  const log: Log = {};
+  for (const entry of entries) (log[monthOf(entry.day)] ??= []).push(entry);
+  return log;
+}
+
+/** In the log's order. */
+export function entriesWhere(
+  log: Log,
+  isWanted: (entry: LogEntry) => boolean
+): LogEntry[] {
+  return Object.entries(log)
+    .sort(([a], [b]) => (a > b ? -1 : 1))
+    .flatMap(([, entries]) => entries.filter(isWanted));
+}
+
+export function findEntry(log: Log, id: string): LogEntry | undefined {
+  return entriesWhere(log, (entry) => entry.id === id)[0];
+}
+
+export function countEntries(log: Log): number {
+  return Object.values(log).reduce((sum, { length }) => sum + length, 0);
+}
+
+/** The log with the `added` entries in place of the `removed`. Other months stay the very same. */
+export function replaceEntries(
+  log: Log,
+  removed: readonly LogEntry[],
+  added: readonly LogEntry[]
+): Log {
+  const leaving = new Set(removed);
+  const arriving = byMonth(added);
+  const changed = { ...log };
+  for (const month of Object.keys({ ...byMonth(removed), ...arriving })) {
+    const kept = (log[month] ?? []).filter((entry) => !leaving.has(entry));
+    const entries = [...kept, ...(arriving[month] ?? [])].sort(inLogOrder);
+    if (entries.length > 0) changed[month] = entries;
+    else delete changed[month];
+  }
+  return changed;
+}
+
+/** Each day, followed by its entries. */
+export function underDays(entries: readonly LogEntry[]): (string | LogEntry)[] {
+  const rows: (string | LogEntry)[] = [];
+  let day: string | undefined;
+  for (const entry of entries) {
+    if (entry.day !== day) rows.push(entry.day);
+    rows.push(entry);
+    day = entry.day;
+  }
+  return rows;
+}
+
+function hasPhoto(entry: LogEntry): entry is PhotoEntry {
+  return entry.photo_key !== null;
+}
+
+/** Of entries in the log's order, the first with a photo, and the latest if that is another. */
+export function firstAndLatestPhoto(
+  entries: readonly LogEntry[]
+): PhotoEntry[] {
+  const photos = entries.filter(hasPhoto);
+  const first = photos.find(({ day }) => day === photos.at(-1)?.day);
+  const latest = photos.findLast(({ day }) => day === photos[0]?.day);
+  if (!first || !latest) return [];
+  return first === latest ? [first] : [first, latest];
+}
+
+/** The keys of the photos that show without a connection: the most recent, and each pose's first and latest. */
+export function photosForOffline(log: Log): string[] {
+  const photos = entriesWhere(log, hasPhoto).filter(hasPhoto);
+  const byPose: Record<string, PhotoEntry[]> = {};
+  for (const entry of photos)
+    if (entry.pose_id) (byPose[entry.pose_id] ??= []).push(entry);
+  return [
+    ...photos.slice(0, RECENT_PHOTOS),
+    ...Object.values(byPose).flatMap(firstAndLatestPhoto),
+  ].map((entry) => entry.photo_key);
+}

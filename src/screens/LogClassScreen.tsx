@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { Plus, Trash } from '@/components/icons';
+import { Loaded } from '@/components/Loaded';
+import { DayField } from '@/components/log/DayField';
+import { EntryCard } from '@/components/log/EntryCard';
+import { OtherSources } from '@/components/log/OtherSources';
+import { SaveButton } from '@/components/log/SaveButton';
+import { MoreMenu } from '@/components/MoreMenu';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useAccount } from '@/context/AccountContext';
+import { discardWithUndo } from '@/hooks/discardWithUndo';
+import {
+  changeClass,
+  classDraft,
+  removeFromClass,
+} from '@/hooks/log/logDrafts';
+import { useLogDraft } from '@/hooks/log/useLog';
+import {
+  NEW_CLASS,
+  withChange,
+  type DraftEntry,
+} from '@/rules/training/logDraft';
+
+/** Every change is in the draft at once, so leaving asks nothing and loses nothing. */
+export default function LogClassScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const drafts = account.drafts.log;
+  const draft = useLogDraft(NEW_CLASS) ?? classDraft(account);
+
+  const change = useCallback(
+    (id: string, fields: Partial<DraftEntry>) =>
+      changeClass(account, (entries) => withChange(entries, id, fields)),
+    [account]
+  );
+  const remove = useCallback(
+    (id: string) => removeFromClass(account, id),
+    [account]
+  );
+  const discard = (): void => discardWithUndo(drafts, NEW_CLASS, draft);
+
+  return (
+    <Screen footer={<SaveButton draft={draft} />}>
+      <Header title={t('log.logClass')}>
+        {draft.entries.length > 0 && (
+          <MoreMenu
+            title={t('log.logClass')}
+            actions={[
+              {
+                icon: Trash,
+                tone: 'danger',
+                label: t('common.discard'),
+                run: discard,
+              },
+            ]}
+          />
+        )}
+      </Header>
+      <Loaded topics={['catalog', 'progress']} skeleton="rows">
+        <ScrollBody>
+          <DayField
+            day={draft.day}
+            onChange={(day) => void drafts.keep(NEW_CLASS, { ...draft, day })}
+          />
+          <View className="gap-2">
+            {draft.entries.map((entry) => (
+              <EntryCard
+                key={entry.id}
+                entry={entry}
+                onChange={change}
+                onRemove={remove}
+              />
+            ))}
+            <OtherSources>
+              <Button
+                compact
+                variant="secondary"
+                icon={Plus}
+                label={t('editor.addPoses')}
+                onPress={() => router.navigate('/log/poses')}
+                className="w-full"
+              />
+            </OtherSources>
+          </View>
+        </ScrollBody>
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { entriesWhere } from '@/rules/training/log';
+import { blankPicture } from '../../../server/test/flows';
+import { entriesOf, insertEntries } from '../../../server/test/log';
+import { hang, loseReply } from './network';
+import type { Phone } from './phone';
+import { MINUTE_MS, openStudio, progressOf } from './studio';
+
+const { api, pose, member, phoneOf } = await openStudio();
+const JPEG = await blankPicture(90, 160).jpeg().toBuffer();
+
+const shownOn = (phone: Phone) => entriesWhere(phone.shown.log, () => true);
+const pickPhoto = (phone: Phone) =>
+  phone.photos.add(`data:image/jpeg;base64,${JPEG.toString('base64')}`);
+
+function log(phone: Phone, fields = {}) {
+  const id = randomUUID();
+  phone.actions.log.add([
+    {
+      id,
+      day: '2026-03-09',
+      pose_id: pose,
+      label: null,
+      side: null,
+      note: '',
+      photo_key: null,
+      ...fields,
+    },
+  ]);
+  return shownOn(phone).find((entry) => entry.id === id);
+}
+
+function change(phone: Phone, fields) {
+  const [opened] = shownOn(phone);
+  phone.actions.log.change(opened, { ...opened, ...fields });
+}
+
+async function twoPhonesWithAnEntry() {
+  const { user, phone } = await member();
+  log(phone);
+  await phone.settled();
+  return { user, phone, other: await phoneOf(user) };
+}
+
+test('an entry made offline arrives after a restart, on its day and with its photo', async () => {
+  const { user, phone } = await member();
+  phone.goOffline();
+  log(phone, { note: 'Slips', photo_key: await pickPhoto(phone) });
+  await phone.restart();
+  await phone.sync();
+
+  const [entry] = await entriesOf(user);
+  expect(entry).toMatchObject({ day: '2026-03-09', note: 'Slips' });
+  expect(shownOn(phone)).toEqual([entry]);
+  expect((await user.get(`/media/${entry.photo_key}`)).status).toBe(200);
+});
+
+test('a stalled upload holds up no entry', async () => {
+  const { user, phone } = await member();
+  phone.network.next('POST /media', hang);
+  log(phone, { photo_key: await pickPhoto(phone) });
+  log(phone);
+  await phone.account.send();
+  expect(await entriesOf(user)).toHaveLength(2);
+});
+
+test('two phones that change different fields both keep their change', async () => {
+  const { phone, other } = await twoPhonesWithAnEntry();
+  other.goOffline();
+  change(other, { day: '2026-02-27' });
+  change(phone, { note: 'Slips' });
+  await phone.settled();
+  await other.sync();
+  expect(shownOn(other)).toMatchObject([{ day: '2026-02-27', note: 'Slips' }]);
+});
+
+test('a note for an entry that another phone deleted is kept under Not saved', async () => {
+  const { phone, other } = await twoPhonesWithAnEntry();
+  other.goOffline();
+  change(other, { note: 'Slips' });
+  phone.actions.log.remove(shownOn(phone)[0]);
+  await phone.settled();
+  await other.sync();
+  expect(shownOn(other)).toEqual([]);
+  expect(other.notSaved).toMatchObject([
+    { reason: 'entry_gone', edits: [{ entry: { note: 'Slips' } }] },
+  ]);
+});
+
+test('a repeat does not bring back an entry that was deleted meanwhile', async () => {
+  const { user, phone } = await member();
+  phone.network.always(loseReply);
+  const { id } = log(phone);
+  await phone.settled();
+  await user.delete(`/log/${id}`);
+  await phone.sync();
+  expect([await entriesOf(user), shownOn(phone), phone.notSaved]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test.each(['online', 'offline'])(
+  'Undo puts an entry back in its place, with its photo, %s',
+  async (state) => {
+    const { user, phone } = await member();
+    if (state === 'offline') phone.goOffline();
+    log(phone, { note: 'First', photo_key: await pickPhoto(phone) });
+    await phone.settled();
+    log(phone, { note: 'Second' });
+    const [first] = shownOn(phone);
+    phone.actions.log.remove(first);
+    await phone.settled();
+    phone.actions.log.restore(first, randomUUID());
+    await phone.sync();
+
+    expect(await entriesOf(user)).toMatchObject([
+      { note: 'First', photo_key: expect.any(String) },
+      { note: 'Second' },
+    ]);
+  }
+);
+
+test('waiting statuses show the history that the server then gives', async () => {
+  const { user, phone } = await member();
+  phone.goOffline();
+  for (const [status, minutesAgo] of [
+    ['learning', 30],
+    ['mastered', 20],
+    ['competent', 19.5],
+    ['mastered', 10],
+    ['competent', 9.9],
+  ]) {
+    phone.setSkew(minutesAgo * -MINUTE_MS);
+    phone.actions.progress.change(pose, { status });
+  }
+  const { history } = phone.shown.progress[pose];
+  await phone.sync();
+
+  expect(history).toMatchObject([
+    { status: 'learning' },
+    { status: 'competent' },
+  ]);
+  expect((await progressOf(user))[pose].history).toEqual(history);
+});
+
+describe('five years of entries', () => {
+  async function veteran() {
+    const user = await api.signIn('premium');
+    await insertEntries(api.pool, user.id, 300);
+    return phoneOf(user);
+  }
+
+  test('get one more by rewriting one month', async () => {
+    const phone = await veteran();
+    phone.disk.writes.length = 0;
+    log(phone);
+    await phone.sync();
+    expect(
+      phone.disk.writes.filter((key) => key.includes('/cache/log/'))
+    ).toEqual([expect.stringMatching(/2026-03$/)]);
+  });
+
+  test('do not hold up opening, and are there offline', async () => {
+    const phone = await veteran();
+    phone.goOffline();
+    await phone.restart();
+    expect(phone.account.loads.getState().log.isKnown).toBe(false);
+    await phone.settled();
+    expect(shownOn(phone)).toHaveLength(300);
+  });
+
+  test('keep an entry that is accepted while they are still being read', async () => {
+    const phone = await veteran();
+    phone.network.next('GET /log', hang);
+    await phone.restart();
+    log(phone);
+    await phone.account.send();
+    expect([phone.waiting.length, shownOn(phone).length]).toEqual([0, 301]);
+  });
+
+  test('count as unknown, not as fewer, when a month is lost from the disk', async () => {
+    const phone = await veteran();
+    phone.disk.entries.delete(phone.disk.keysWith('/cache/log/')[3]);
+    phone.goOffline();
+    await phone.restart();
+    await phone.settled();
+    expect(phone.account.loads.getState().log.isKnown).toBe(false);
+    await phone.sync();
+    expect(shownOn(phone)).toHaveLength(300);
+  });
+});

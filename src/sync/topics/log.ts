@@ -1,0 +1,211 @@
+import * as z from 'zod';
+import type { Api } from '@/api/client';
+import { i18n } from '@/i18n';
+import { formatDay } from '@/i18n/format';
+import {
+  ENTRY_FIELDS,
+  logEntrySchema,
+  type EntryContent,
+  type LogEntry,
+  type LogList,
+} from '@/rules/schemas/log';
+import {
+  byMonth,
+  entriesWhere,
+  findEntry,
+  replaceEntries,
+  type Log,
+} from '@/rules/training/log';
+import { isUnsentPhoto } from '@/rules/unsentPhotos';
+import { format } from '@/storage/format';
+import { pace } from '@/storage/pace';
+import { cachedRow } from '../cachedRow';
+import { keepIdentity } from '../identity';
+import { laterStamp, without, withRow } from '../rows';
+import type { ActionTools, Description, SendTools, Topic } from '../topic';
+import { passOverGone } from '../verdicts';
+
+// Each edit carries the whole entry, with the edit's stamp, so that a refused one can be read.
+const logEdit = z.object({
+  kind: z.enum(['addEntry', 'changeEntry', 'deleteEntry']),
+  entry: logEntrySchema,
+  /** What it sends, besides its stamp. */
+  fields: z.array(logEntrySchema.keyof()),
+});
+
+type LogEdit = z.output<typeof logEdit>;
+
+interface LogActions {
+  /** They keep this order within their day. */
+  add: (entries: (EntryContent & { id: string })[]) => void;
+  /** Sends only what differs from `opened`, so another phone's changes to the rest stay. */
+  change: (opened: LogEntry, content: EntryContent) => void;
+  remove: (entry: LogEntry) => void;
+  /** Puts a removed entry back in its place. Its old id is gone for good. */
+  restore: (entry: LogEntry, newId: string) => void;
+}
+
+export const log: Topic<Log, LogEdit, LogActions> = {
+  empty: {},
+  isLarge: true,
+  format: format(z.record(z.string(), cachedRow<LogEntry[]>())),
+  fetch,
+  edits: {
+    formats: {
+      addEntry: format(logEdit),
+      changeEntry: format(logEdit),
+      deleteEntry: format(logEdit),
+    },
+    show,
+    send,
+    subjectOf: ({ entry }) => entry.id,
+    describe,
+    supersede: (newer, older) =>
+      makesUploadPointless(newer, older) ? newer : undefined,
+    buildsOn: (later, earlier) =>
+      later.entry.id === earlier.entry.id &&
+      later.kind === 'changeEntry' &&
+      earlier.kind === 'addEntry',
+    laneOf: (edit) => (unsentPhotoOf(edit) ? 'photos' : 'edits'),
+  },
+  actions,
+};
+
+/** Compared here a month at a time, since the cache would compare it all in one long step. */
+async function fetch(api: Api, known: Log): Promise<Log> {
+  const { entries } = await api.getList<LogList>('/log');
+  const giveWay = pace();
+  const fetched = byMonth(entries);
+  for (const [month, rows] of Object.entries(fetched)) {
+    await giveWay();
+    fetched[month] = keepIdentity(known[month], rows);
+  }
+  return fetched;
+}
+
+function actions({
+  add,
+  shown,
+  clock,
+  drafts,
+}: ActionTools<Log, LogEdit>): LogActions {
+  function restamped(entry: LogEntry): LogEntry {
+    const current = findEntry(shown(), entry.id) ?? entry;
+    return { ...entry, updated_at: clock.stampAfter(current.updated_at) };
+  }
+
+  // The photo is an edit of its own, so that a slow or refused one costs nothing else.
+  function addPhoto(entry: LogEntry): void {
+    add({ kind: 'changeEntry', entry, fields: ['photo_key'] });
+  }
+
+  const written = ENTRY_FIELDS.filter((field) => field !== 'photo_key');
+
+  function addEntry(entry: LogEntry): void {
+    add({
+      kind: 'addEntry',
+      entry: { ...entry, photo_key: null },
+      fields: [...written, 'created_at'],
+    });
+    if (entry.photo_key) addPhoto(entry);
+  }
+
+  return {
+    add(entries) {
+      let stamp: string | undefined;
+      for (const entry of entries) {
+        stamp = clock.stampAfter(stamp);
+        addEntry({ ...entry, created_at: stamp, updated_at: stamp });
+      }
+    },
+    change(opened, content) {
+      const entry = restamped({ ...opened, ...content });
+      const fields = written.filter((field) => entry[field] !== opened[field]);
+      if (fields.length > 0) add({ kind: 'changeEntry', entry, fields });
+      if (entry.photo_key !== opened.photo_key) addPhoto(entry);
+    },
+    remove(entry) {
+      drafts.log.discard(entry.id);
+      add({ kind: 'deleteEntry', entry: restamped(entry), fields: [] });
+    },
+    restore: (entry, id) => addEntry(restamped({ ...entry, id })),
+  };
+}
+
+function show(cached: Log, waiting: LogEdit[]): Log {
+  if (waiting.length === 0) return cached;
+  const ids = new Set(waiting.map(({ entry }) => entry.id));
+  const touched = entriesWhere(cached, ({ id }) => ids.has(id));
+  return replaceEntries(cached, touched, waiting.reduce(withEdit, touched));
+}
+
+function withEdit(entries: LogEntry[], edit: LogEdit): LogEntry[] {
+  const { kind, entry } = edit;
+  if (kind === 'deleteEntry') return without(entries, entry.id);
+  const before = entries.find(({ id }) => id === entry.id);
+  if (!before) return kind === 'addEntry' ? [...entries, entry] : entries;
+  const updated_at = laterStamp(before.updated_at, entry.updated_at);
+  return withRow(entries, { ...before, ...sentBy(edit), updated_at });
+}
+
+async function send(
+  edit: LogEdit,
+  { api, keep, upload, forgetRefused }: SendTools<Log>
+): Promise<LogEdit | void> {
+  const { kind, entry } = edit;
+  const { id, updated_at } = entry;
+  const photo = unsentPhotoOf(edit);
+  if (photo)
+    return { ...edit, entry: { ...entry, photo_key: await upload(photo) } };
+
+  const withAnswer = (cached: Log, saved: LogEntry | void): Log =>
+    replaceEntries(
+      cached,
+      entriesWhere(cached, (old) => old.id === id),
+      saved ? [saved] : []
+    );
+
+  if (kind === 'deleteEntry') {
+    const deleting = api.remove(`/log/${id}?updated_at=${updated_at}`);
+    await keep(deleting.catch(passOverGone), (cached) => withAnswer(cached));
+    return forgetRefused(id);
+  }
+  const saving = api.put<LogEntry>(`/log/${id}`, {
+    ...sentBy(edit),
+    updated_at,
+  });
+  // A new entry is gone only if its first reply was lost, and another phone has deleted it since.
+  return keep(
+    kind === 'addEntry' ? saving.catch(passOverGone) : saving,
+    withAnswer
+  );
+}
+
+function describe({ kind, entry, fields }: LogEdit): Description {
+  const { t } = i18n;
+  const day = formatDay(entry.day, i18n.language);
+  const lines: string[] = [t(`log.notSaved.${kind}`, { day })];
+  if (fields.includes('note') && entry.note)
+    lines.push(t('notSaved.note', { note: entry.note }));
+  if (fields.includes('photo_key')) lines.push(t('log.photo.title'));
+  return entry.pose_id
+    ? { poseId: entry.pose_id, lines }
+    : { title: entry.label ?? '', lines };
+}
+
+function makesUploadPointless(newer: LogEdit, older: LogEdit): boolean {
+  return (
+    newer.entry.id === older.entry.id &&
+    older.fields.includes('photo_key') &&
+    (newer.kind === 'deleteEntry' || newer.fields.includes('photo_key'))
+  );
+}
+
+function sentBy({ entry, fields }: LogEdit): Partial<LogEntry> {
+  return Object.fromEntries(fields.map((field) => [field, entry[field]]));
+}
+
+function unsentPhotoOf({ entry, fields }: LogEdit): string | undefined {
+  const key = fields.includes('photo_key') && entry.photo_key;
+  return key && isUnsentPhoto(key) ? key : undefined;
+}
