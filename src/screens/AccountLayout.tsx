@@ -9,7 +9,10 @@ import {
   type PaywallReturn,
 } from '@/context/PaywallReturnContext';
 import { useSession } from '@/context/SessionContext';
-import { useRecoveredCover } from '@/hooks/editor/useCoverPicker';
+import { COVER_PHOTO } from '@/hooks/editor/coverPhoto';
+import { ENTRY_PHOTO } from '@/hooks/log/entryPhoto';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
+import { useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useIconBadge } from '@/hooks/sharing/useIconBadge';
 import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
 import { usePushDelivery } from '@/hooks/sharing/usePushDelivery';
@@ -75,6 +78,7 @@ function BackgroundWork(): null {
   useIconBadge();
   usePicturesAhead();
   useRenewalReport();
-  useRecoveredCover();
+  useRecoveredPhoto(COVER_PHOTO, !useMissingTopic(['flows']));
+  useRecoveredPhoto(ENTRY_PHOTO);
   return null;
 }

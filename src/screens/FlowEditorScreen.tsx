@@ -11,7 +11,7 @@ import { Check, Plus, Type } from '@/components/icons';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { useIsPickingCover } from '@/hooks/editor/useCoverPicker';
+import { useIsPickingPhoto } from '@/hooks/usePhotoPicker';
 import { useDraftNotice } from '@/hooks/editor/useDraftNotice';
 import { useFlowDraft } from '@/hooks/editor/useFlowDraft';
 import { useSaveFlow } from '@/hooks/editor/useSaveFlow';
@@ -50,7 +50,7 @@ function Editor({ flowId, isFresh }: EditorProps): ReactElement {
   const draft = useFlowDraft(flowId);
   const { isNew, notice } = useDraftNotice(flowId, isFresh);
   const { actions, sheet, lastRemoved, undoRemoval } = useSteps(draft);
-  const isPickingCover = useIsPickingCover();
+  const isPickingCover = useIsPickingPhoto();
   const [problems, setProblems] = useState<Problem[]>([]);
 
   const save = useSaveFlow(draft, (problem) => {

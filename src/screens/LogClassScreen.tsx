@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { Plus, Trash } from '@/components/icons';
+import { CalendarDays, Plus, Trash } from '@/components/icons';
 import { Loaded } from '@/components/Loaded';
 import { DayField } from '@/components/log/DayField';
+import { describeDay } from '@/components/log/describeDay';
 import { EntryCard } from '@/components/log/EntryCard';
 import { OtherSources } from '@/components/log/OtherSources';
 import { SaveButton } from '@/components/log/SaveButton';
 import { MoreMenu } from '@/components/MoreMenu';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useAccount } from '@/context/AccountContext';
@@ -21,6 +23,7 @@ import {
   removeFromClass,
 } from '@/hooks/log/logDrafts';
 import { useLogDraft } from '@/hooks/log/useLog';
+import { useToday } from '@/hooks/useNow';
 import {
   NEW_CLASS,
   withChange,
@@ -33,6 +36,9 @@ export default function LogClassScreen(): ReactElement {
   const account = useAccount();
   const drafts = account.drafts.log;
   const draft = useLogDraft(NEW_CLASS) ?? classDraft(account);
+  const today = useToday();
+  // What is added today to a class that was left half done gets that class's day.
+  const [leftOverDay] = useState(draft.day === today ? undefined : draft.day);
 
   const change = useCallback(
     (id: string, fields: Partial<DraftEntry>) =>
@@ -64,6 +70,13 @@ export default function LogClassScreen(): ReactElement {
       </Header>
       <Loaded topics={['catalog', 'progress']} skeleton="rows">
         <ScrollBody>
+          {draft.day === leftOverDay && (
+            <Notice
+              icon={CalendarDays}
+              title={describeDay(draft.day, today)}
+              body={t('editor.resumed')}
+            />
+          )}
           <DayField
             day={draft.day}
             onChange={(day) => void drafts.keep(NEW_CLASS, { ...draft, day })}

@@ -94,6 +94,7 @@ describe('logging a class', () => {
     daysPassed = 1;
     await openAs(user);
     await tap('Finish logging');
+    await see('This is your draft from earlier. It is not saved yet.');
     expect(await find('Yesterday', 'radio')).toBeChecked();
     expect(await save(user)).toMatchObject([
       { day, pose_id: poses.gazelle.id, note: 'Slips', side: 'left' },

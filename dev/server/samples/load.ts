@@ -20,6 +20,7 @@ import {
   type SampleFlow,
   type SampleStep,
 } from './flows';
+import { addLog } from './log';
 import { SAMPLE_PROGRESS, type SampleProgress } from './progress';
 
 const PREMIUM_DAYS_LEFT: Partial<Record<TestLogin, number>> = {
@@ -48,6 +49,7 @@ export function loadSamples(pool: Pool): Promise<void> {
       const progress = SAMPLE_PROGRESS[login];
       if (daysLeft) await addSubscription(db, userId, daysLeft);
       if (progress) await addProgress(db, userId, progress);
+      if (login === 'premium' || login === 'lapsed') await addLog(db, userId);
       for (const flow of SAMPLE_FLOWS[login] ?? [])
         await addFlow(db, userId, flow);
       for (const [name, members] of Object.entries(SAMPLE_CLASSES[login] ?? {}))
@@ -90,21 +92,34 @@ async function addProgress(
       const { status, daysEarlier = 0 } = history[index] ?? {};
       const favorite = sample.favorites.includes(slug);
       const note = sample.notes[slug] ?? '';
+      const weakSide =
+        status === 'learning' || /\bleft\b/.test(note) ? 'left' : null;
       if (!status && !favorite && !note) continue;
 
       const at = ago(sample.lastTrainedDaysAgo + daysEarlier, 'day');
       await query(
         db,
         `INSERT INTO pose_progress
-           (user_id, pose_id, status, is_favorite, note, status_changed_at, updated_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-        [userId, id, status, favorite, note, status && at, at]
+           (user_id, pose_id, status, is_favorite, note, status_changed_at, updated_at,
+            weak_side, status_edits)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+        [
+          userId,
+          id,
+          status,
+          favorite,
+          note,
+          status && at,
+          at,
+          weakSide,
+          editsUpTo(status, at),
+        ]
       );
     }
   }
 }
 
-/** In teaching order: the first poses are the best known, and got there over six weeks. */
+/** In teaching order: the first poses are the best known, and got there over six weeks of two classes. */
 function statusHistory(
   parts: Record<Status, number> | undefined,
   poseCount: number
@@ -113,9 +128,24 @@ function statusHistory(
     const length = Math.ceil((parts?.[status] ?? 0) * poseCount);
     return Array.from({ length }, (_, index) => ({
       status,
-      daysEarlier: rank + Math.round(42 * (1 - (index + 1) / length)),
+      daysEarlier:
+        3 * ((rank + index) % 2) +
+        7 * Math.round(6 * (1 - (index + 1) / length)),
     }));
   });
+}
+
+/** Each status was reached three weeks after the one below it. */
+function editsUpTo(status: Status | undefined, at: Date): object {
+  const reached = status ? STATUSES.slice(0, STATUSES.indexOf(status) + 1) : [];
+  return Object.fromEntries(
+    reached.reverse().map((step, stepsBack) => [
+      dayjs(at)
+        .subtract(3 * stepsBack, 'week')
+        .toISOString(),
+      step,
+    ])
+  );
 }
 
 async function addFlow(
