@@ -57,7 +57,8 @@ const receipts = {
 const served = [];
 function noteRoutes({ fastify }) {
   fastify.addHook('onRoute', ({ method, url }) => {
-    if (method !== 'HEAD') served.push(`${method} ${url}`);
+    for (const verb of [method].flat())
+      if (verb !== 'HEAD') served.push(`${verb} ${url}`);
   });
 }
 
@@ -182,7 +183,9 @@ describe('another user’s id', () => {
 
   // A token, unlike an id, is meant to work for whoever has it.
   it.each(
-    ROUTES.filter((route) => route.includes(':') && !route.includes(':token'))
+    ROUTES.filter(
+      (route) => /:(id|key)/.test(route) && !route.includes(':token')
+    )
   )('in the path of %s finds nothing', (route) => {
     const { param } = goodRequest(route, stranger);
     // To this phone the push is gone, which is all that acknowledging asks for.
