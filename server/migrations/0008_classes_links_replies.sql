@@ -50,6 +50,7 @@ UPDATE flows SET revision = 0;
 ALTER TABLE flow_shares
   ADD message text CHECK (char_length(message) BETWEEN 1 AND 200),
   ADD opened_revision integer NOT NULL DEFAULT 1;
+ALTER TABLE flow_shares ALTER opened_revision SET DEFAULT 0;
 
 CREATE OR REPLACE VIEW received_shares AS
   SELECT s.id, s.flow_id, s.sender_id, s.recipient_id, s.seen_at,

@@ -11,6 +11,13 @@ import { announceReply } from '../push/announce';
 const SENT_REPLY_FIELDS =
   'id, share_id, item_id, text, iso(created_at) AS created_at';
 
+// Makes a share's replies take turns with each other, and with its ending.
+const LOCK_SHARE =
+  'SELECT FROM flow_shares WHERE recipient_id = $1 AND id = $2 FOR NO KEY UPDATE';
+
+const FIND_UNLESS_ENDED =
+  'SELECT FROM received_shares WHERE recipient_id = $1 AND id = $2';
+
 // A blocked writer's reply is hidden from the start, and they cannot tell.
 const ADD_REPLY = `
   INSERT INTO replies (id, share_id, reader_id, text, item_id, hidden_at)
@@ -44,7 +51,7 @@ export function sendReply(
   { id, text, item_id }: NewReply
 ): Promise<SentReply> {
   return transaction(pool, async (db) => {
-    await lockReceivedShare(db, userId, shareId);
+    await requireShare(db, LOCK_SHARE, [userId, shareId]);
     const [repeated] = await query<SentReply>(
       db,
       `SELECT ${SENT_REPLY_FIELDS} FROM replies WHERE share_id = $1 AND id = $2`,
@@ -52,6 +59,7 @@ export function sendReply(
     );
     if (repeated) return repeated;
 
+    await requireShare(db, FIND_UNLESS_ENDED, [userId, shareId]);
     await requireRoomForReply(db, shareId);
     const [added] = await query<SentReply>(db, ADD_REPLY, [
       shareId,
@@ -87,24 +95,13 @@ function selectReplies(rows: string): string {
     ORDER BY r.created_at DESC, r.id`;
 }
 
-/** Makes a share's replies take turns with each other, and with its ending. */
-async function lockReceivedShare(
+async function requireShare(
   db: ClientBase,
-  userId: string,
-  shareId: string
+  select: string,
+  values: string[]
 ): Promise<void> {
-  const share = [userId, shareId];
-  await query(
-    db,
-    'SELECT FROM flow_shares WHERE recipient_id = $1 AND id = $2 FOR NO KEY UPDATE',
-    share
-  );
-  const [received] = await query(
-    db,
-    'SELECT FROM received_shares WHERE recipient_id = $1 AND id = $2',
-    share
-  );
-  if (!received) throw new Refusal('share_gone');
+  const [share] = await query(db, select, values);
+  if (!share) throw new Refusal('share_gone');
 }
 
 async function requireRoomForReply(

@@ -58,7 +58,11 @@ function numbersIn(language: string) {
 }
 
 test('every number written in English is the limit that applies', () => {
-  const { 'editor.cuePlaceholder': _example, ...numbers } = numbersIn('en');
+  const {
+    'editor.cuePlaceholder': _cue,
+    'editor.unreadableTime': _time,
+    ...numbers
+  } = numbersIn('en');
   expect(numbers).toEqual(STATED);
 });
 

@@ -78,6 +78,12 @@ describe('a reply', () => {
     expect(await repliesOf(coach)).toHaveLength(1);
   });
 
+  it('is confirmed to a phone that lost the answer, even after the share ended', async () => {
+    const sent = await reply();
+    await student.delete(`/shares/${share.id}`);
+    expect(await reply({ id: sent.id })).toEqual(sent);
+  });
+
   it('goes to the whole flow once its step is removed', async () => {
     const item_id = flow.items[0].id;
     await reply({ item_id });
