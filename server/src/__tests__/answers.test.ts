@@ -63,13 +63,7 @@ describe.each([
 
   it('says no more in a 304 than the phone needs', async () => {
     const { headers } = await user.get(path, await known());
-    expect([...headers.keys()]).toEqual([
-      'connection',
-      'content-length',
-      'etag',
-      'keep-alive',
-      'lyrid-time',
-    ]);
+    expect([...headers.keys()]).toEqual(['etag', 'lyrid-time']);
   });
 
   it('answers in full after a change', async () => {

@@ -7,7 +7,7 @@ import { newFlow } from '../../test/flows';
 import { createHttpClient, refusal } from '../../test/http';
 import { newAddress } from '../../test/users';
 import { SERVER_LIMITS } from '../limits';
-import { signInStrings } from '../pages/signInStrings';
+import { wordsIn } from '../pages/words';
 
 let api: TestApi;
 let user: TestUser;
@@ -171,7 +171,7 @@ describe('the pages', () => {
     await api.guest.post('/auth/magic-link', { email, language });
     expect(api.mailbox.mailsTo(email)).toMatchObject([
       {
-        subject: signInStrings(language).subject,
+        subject: wordsIn(language)('mail.subject'),
         text: expect.stringContaining(`&lang=${language}`),
       },
     ]);

@@ -10,10 +10,14 @@ import type { JsonRow } from '../database/json';
 
 const WORTH_COMPRESSING_BYTES = 1400;
 const NOT_MODIFIED = 304;
-const ABOUT_THE_BODY = [
+
+// A 304 has no body to describe or protect, and HTTP keeps a connection open unasked.
+const NEEDLESS_IN_304 = [
   'content-type',
+  'content-length',
   'cache-control',
   'x-content-type-options',
+  'connection',
 ];
 
 export function addCommonHeaders(app: FastifyInstance): void {
@@ -38,8 +42,8 @@ export async function getWithEtag(
   handler: RouteHandlerMethod
 ): Promise<void> {
   await app.register(async (route) => {
-    // Weak, since the gzipped and the plain answer share it.
-    await route.register(etag, { weak: true });
+    // Weak, since the gzipped and the plain answer share it. MD5 keeps it short.
+    await route.register(etag, { weak: true, algorithm: 'md5' });
     route.addHook('onSend', (_request, reply, _payload, done) => {
       if (reply.statusCode === NOT_MODIFIED) trimHeaders(reply);
       done();
@@ -63,7 +67,7 @@ export function sendNothing(reply: FastifyReply): FastifyReply {
 
 /** An idle phone's refresh is nothing but headers. */
 function trimHeaders(reply: FastifyReply): void {
-  for (const name of ABOUT_THE_BODY) reply.removeHeader(name);
+  for (const name of NEEDLESS_IN_304) reply.removeHeader(name);
   // Our own time header says the same.
   reply.raw.sendDate = false;
 }

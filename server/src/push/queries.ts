@@ -17,20 +17,19 @@ const COLLECT_PUSHES = `
   WITH stored AS (
     SELECT p.* FROM pushes p JOIN device_tokens d ON d.token = p.device_token
     WHERE d.session_id = $1
-  ), news AS (
-    SELECT p.*, s.flow_id, s.sender_id, s.recipient_id, NULL AS text
-    FROM stored p JOIN received_shares s ON s.id = p.share_id
-    WHERE p.reply_id IS NULL AND s.seen_at IS NULL
-    UNION ALL
-    SELECT p.*, r.flow_id, r.writer_id, r.reader_id, r.text
-    FROM stored p JOIN received_replies r ON r.id = p.reply_id
-    WHERE r.seen_at IS NULL
   ), due AS (
-    SELECT news.*, sender.display_name AS sender_name, f.title AS flow_title
-    FROM news
-    JOIN profiles recipient ON recipient.id = news.recipient_id AND recipient.push_enabled
-    JOIN profiles sender ON sender.id = news.sender_id
-    JOIN flows f ON f.id = news.flow_id
+    SELECT p.*, news.flow_id, news.text,
+      (SELECT display_name FROM profiles WHERE id = news.sender_id) AS sender_name,
+      (SELECT title FROM flows WHERE id = news.flow_id) AS flow_title
+    FROM stored p, LATERAL (
+      SELECT flow_id, sender_id, recipient_id, NULL AS text FROM received_shares
+      WHERE id = p.share_id AND p.reply_id IS NULL AND seen_at IS NULL
+      UNION ALL
+      SELECT flow_id, writer_id, reader_id, text FROM received_replies
+      WHERE id = p.reply_id AND seen_at IS NULL
+      LIMIT 1
+    ) news
+    WHERE (SELECT push_enabled FROM profiles WHERE id = news.recipient_id)
   ), dropped AS (
     DELETE FROM pushes WHERE id IN (SELECT id FROM stored EXCEPT SELECT id FROM due)
   )
