@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import type {
@@ -10,14 +11,11 @@ import type { JsonRow } from '../database/json';
 
 const WORTH_COMPRESSING_BYTES = 1400;
 const NOT_MODIFIED = 304;
-
-// A 304 has no body to describe or protect, and HTTP keeps a connection open unasked.
-const NEEDLESS_IN_304 = [
+const ETAG_CHARACTERS = 16;
+const ABOUT_THE_BODY = [
   'content-type',
-  'content-length',
   'cache-control',
   'x-content-type-options',
-  'connection',
 ];
 
 export function addCommonHeaders(app: FastifyInstance): void {
@@ -42,11 +40,13 @@ export async function getWithEtag(
   handler: RouteHandlerMethod
 ): Promise<void> {
   await app.register(async (route) => {
-    // Weak, since the gzipped and the plain answer share it. MD5 keeps it short.
-    await route.register(etag, { weak: true, algorithm: 'md5' });
+    // Weak, since the gzipped and the plain answer share it.
+    await route.register(etag, { weak: true, hashFn: shortHash });
     route.addHook('onSend', (_request, reply, _payload, done) => {
-      if (reply.statusCode === NOT_MODIFIED) trimHeaders(reply);
-      done();
+      if (reply.statusCode !== NOT_MODIFIED) return done();
+      trimHeaders(reply);
+      // The plugin's empty body would get a Content-Length.
+      done(null, null);
     });
     await route.register(compress, {
       encodings: ['gzip'],
@@ -67,7 +67,13 @@ export function sendNothing(reply: FastifyReply): FastifyReply {
 
 /** An idle phone's refresh is nothing but headers. */
 function trimHeaders(reply: FastifyReply): void {
-  for (const name of NEEDLESS_IN_304) reply.removeHeader(name);
+  for (const name of ABOUT_THE_BODY) reply.removeHeader(name);
   // Our own time header says the same.
   reply.raw.sendDate = false;
+  // This stops Node from saying "keep-alive", which is the default.
+  if (!reply.hasHeader('connection')) reply.removeHeader('connection');
+}
+
+function shortHash(body: string | Buffer): string {
+  return hash('sha256', body, 'base64url').slice(0, ETAG_CHARACTERS);
 }
