@@ -82,7 +82,6 @@ export { default as Trash } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-alert';
 export { default as Type } from 'lucide-react-native/icons/type';
 export { default as Unlink } from 'lucide-react-native/icons/unlink';
-export { default as UserMinus } from 'lucide-react-native/icons/user-minus';
 export { default as UserX } from 'lucide-react-native/icons/user-x';
 export { default as Users } from 'lucide-react-native/icons/users';
 export { default as Volume2 } from 'lucide-react-native/icons/volume-2';

@@ -13,6 +13,7 @@ import { LogCard } from '@/components/log/LogCard';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { PushPrompt } from '@/components/sharing/PushPrompt';
+import { UnreadShare } from '@/components/sharing/UnreadShare';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useProfile, useTier } from '@/hooks/useShown';
 import { canSeeProgress } from '@/rules/plans';
@@ -30,13 +31,14 @@ export default function HomeScreen(): ReactElement {
       <Loaded topics={['me', 'catalog', 'progress']} skeleton="grid">
         <ScrollBody refreshControl={refreshControl}>
           <UpdateBanner />
+          <UnreadShare />
           {tier !== 'premium' && <UpgradeCard tier={tier} />}
           {canSeeProgress(tier) && <StatusCounts />}
+          <PushPrompt />
           <LogCard />
           <LastPracticed />
           <PracticeNext />
           {canSeeProgress(tier) && <LevelBars />}
-          <PushPrompt />
           {canSeeProgress(tier) && <RecentChanges />}
         </ScrollBody>
       </Loaded>
