@@ -27,6 +27,8 @@ export interface Shelf {
   removeFolder: (folder: string) => Promise<void>;
   /** Tries again each write that failed and is still the latest. It never rejects. */
   retryWrites: () => Promise<void>;
+  /** Resolves once each write so far under `folder` has succeeded, or its value was removed. */
+  whenWritten: (folder: string) => Promise<void>;
   /** Removes everything for good: later writes to this shelf are dropped. */
   destroy: () => Promise<void>;
 }
@@ -44,6 +46,7 @@ function createShelf(disk: Disk, prefix: string): Shelf {
   // An older write must never land on a newer one.
   const inTurn = takeTurns();
   const failedWrites = new Map<string, () => Promise<void>>();
+  const waitingForRetry: (() => void)[] = [];
   let destroyed = false;
 
   async function write(
@@ -60,6 +63,10 @@ function createShelf(disk: Disk, prefix: string): Shelf {
   async function keysIn(folder: string): Promise<string[]> {
     const keys = await disk.getAllKeys();
     return keys.filter((key) => key.startsWith(prefix + folder));
+  }
+
+  function failedIn(folder: string): string[] {
+    return [...failedWrites.keys()].filter((name) => name.startsWith(folder));
   }
 
   return {
@@ -83,8 +90,7 @@ function createShelf(disk: Disk, prefix: string): Shelf {
       ),
     removeFolder: (folder) =>
       inTurn(async () => {
-        for (const name of failedWrites.keys())
-          if (name.startsWith(folder)) failedWrites.delete(name);
+        for (const name of failedIn(folder)) failedWrites.delete(name);
         await removeKeys(disk, await keysIn(folder));
       }),
     retryWrites: () =>
@@ -93,7 +99,12 @@ function createShelf(disk: Disk, prefix: string): Shelf {
         await Promise.allSettled(
           [...failedWrites.values()].map((run) => run())
         );
+        for (const wake of waitingForRetry.splice(0)) wake();
       }),
+    async whenWritten(folder) {
+      while (await inTurn(async () => failedIn(folder).length > 0))
+        await new Promise<void>((wake) => waitingForRetry.push(wake));
+    },
     destroy: () =>
       inTurn(async () => {
         destroyed = true;

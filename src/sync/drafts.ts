@@ -4,7 +4,7 @@ import { flowDraftSchema, type FlowDraft } from '@/rules/flows/edits';
 import { logDraftSchema, type LogDraft } from '@/rules/training/logDraft';
 import { format, type Format } from '@/storage/format';
 import { readFolder } from '@/storage/readFolder';
-import type { StorageOptions } from './editList';
+import { EDITS_FOLDER, type StorageOptions } from './editList';
 import { FLOW_DRAFT_UPGRADES } from './flowUpgrades';
 
 /** Half-done work of one kind. Only this phone has it. */
@@ -51,6 +51,13 @@ async function openDrafts<Draft>(
     )
   );
 
+  /** Saving turns a draft into an edit. Until a full disk takes that, the draft is the only copy. */
+  async function removeFromDisk(id: string): Promise<void> {
+    await shelf.whenWritten(EDITS_FOLDER);
+    const hasNewDraft = id in state.getState();
+    if (!hasNewDraft) await shelf.remove(folder + id);
+  }
+
   return {
     state,
     async keep(id, draft) {
@@ -61,7 +68,7 @@ async function openDrafts<Draft>(
       const { [id]: discarded, ...others } = state.getState();
       if (discarded === undefined) return;
       state.setState(others, true);
-      shelf.remove(folder + id).catch(onStorageFault);
+      removeFromDisk(id).catch(onStorageFault);
     },
   };
 }

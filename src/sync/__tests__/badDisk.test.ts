@@ -68,6 +68,46 @@ test('on a full disk, a refused note is still kept', async () => {
   ]);
 });
 
+describe('a draft that is saved on a full disk', () => {
+  async function savedOffline() {
+    const { phone } = await member();
+    const { notes } = phone.account.drafts;
+    await notes.keep(pose, 'Hips up');
+    phone.goOffline();
+    phone.disk.fill();
+    phone.actions.progress.change(pose, { note: 'Hips up' });
+    notes.discard(pose);
+    await phone.settled();
+    return phone;
+  }
+
+  test('outlasts a restart while its edit is nowhere else', async () => {
+    const phone = await savedOffline();
+    await phone.restart();
+    expect(phone.account.drafts.notes.state.getState()).toEqual({
+      [pose]: 'Hips up',
+    });
+  });
+
+  test('goes once the server has its edit', async () => {
+    const phone = await savedOffline();
+    await phone.sync();
+    await phone.restart();
+    expect(phone.account.drafts.notes.state.getState()).toEqual({});
+  });
+
+  test('does not take the next draft with it', async () => {
+    const phone = await savedOffline();
+    phone.disk.makeRoom();
+    await phone.account.drafts.notes.keep(pose, 'Hips up, toes');
+    await phone.sync();
+    await phone.restart();
+    expect(phone.account.drafts.notes.state.getState()).toEqual({
+      [pose]: 'Hips up, toes',
+    });
+  });
+});
+
 test('a damaged cache is reported', async () => {
   const { phone } = await member();
   phone.disk.garble('/cache/flows');
