@@ -101,6 +101,15 @@ describe('a note', () => {
     await until(() => expect(input).toHaveDisplayValue('From the other phone'));
   });
 
+  test("that was left as a draft does not hide another phone's newer one", async () => {
+    const user = await openAs('premium', MERMAID);
+    await write('a'.repeat(LIMITS.note + 1));
+    await see(DRAFT);
+    await setProgress(user, 'mermaid', { note: 'From the other phone' });
+    await leaveAndReturn();
+    await see('Saved note: From the other phone');
+  });
+
   test('is not changed by a sync while it is being typed', async () => {
     const user = await openAs('premium', MERMAID);
     await setSystem({ online: false });

@@ -70,6 +70,11 @@ export function NoteEditor({ poseId }: { poseId: string }): ReactElement {
           />
         </View>
       )}
+      {note.covered !== undefined && (
+        <Text selectable tone="muted">
+          {t('drafts.savedNote', { note: note.covered })}
+        </Text>
+      )}
     </View>
   );
 }

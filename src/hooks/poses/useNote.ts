@@ -13,6 +13,8 @@ interface Note {
   text: string;
   /** `draft` is text that only this phone holds: it is too long, or the app was killed mid-word. */
   state: 'untouched' | 'typing' | 'saved' | 'draft';
+  /** The saved note, where a draft stands in front of it. Another phone may have written it since. */
+  covered: string | undefined;
   error: string | undefined;
   type: (text: string) => void;
   save: () => void;
@@ -64,6 +66,8 @@ export function useNote(poseId: string): Note {
   return {
     text,
     state: stateOf(),
+    covered:
+      stateOf() === 'draft' && !text.includes(stored) ? stored : undefined,
     error: explainField(noteSchema.safeParse(text).error?.issues[0]),
     type(typed) {
       void drafts.notes.keep(poseId, typed);
