@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { i18n } from '@/i18n';
 import english from '@/i18n/locales/en.json';
+import { FIRST_CHOICES } from '@/rules/practice/choices';
 import { loseReply, pass } from '@/sync/__tests__/network';
 import { openStudio } from '@/sync/__tests__/studio';
 import { installApp } from './app';
@@ -19,11 +20,13 @@ test("signing out leaves none of the user's language, theme and closed cards", a
   const { app } = await signedIn();
   app.account.actions.me.changeSettings({ theme: 'dark', language: 'el' });
   app.session.preferences.dismiss('push-prompt');
+  app.session.preferences.choosePractice({ isMuted: true });
   await app.session.signOut();
   expect(app.session.preferences.state.getState()).toEqual({
     language: 'system',
     theme: 'system',
     dismissed: [],
+    practice: FIRST_CHOICES,
   });
   expect(i18n.language).toBe('en');
 });
