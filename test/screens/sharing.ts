@@ -75,6 +75,17 @@ describe('the Share sheet', () => {
     await find('Share with 2 people');
   });
 
+  test('with no answer, says that it did not finish and keeps the form', async () => {
+    const shares = await openShareSheet(await newCoach());
+    answerWith(`POST ${shares}/batch`, () =>
+      Promise.reject(new AxiosError('No signal'))
+    );
+    await type(ADDRESSES, STUDENT);
+    await tap('Share with 1 person');
+    await see('Sharing did not finish');
+    await find(`Edit: ${STUDENT}`);
+  });
+
   test('offers to correct a likely typo', async () => {
     await openShareSheet(await newCoach());
     await type(ADDRESSES, 'ada@gmial.com');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useOneTap } from '@/hooks/useOneTap';
+import { likelyMeant } from '@/rules/sharing/typos';
 import { Icon } from '../Icon';
 import { CircleAlert, X } from '../icons';
 import { Text } from '../Text';
@@ -16,7 +17,7 @@ interface AddressChipProps {
   onRemove: () => void;
 }
 
-/** A low chip with two full-size targets. */
+/** A low chip with two full-size targets. A likely typo is marked in gold. */
 export function AddressChip({
   name,
   problem,
@@ -24,12 +25,14 @@ export function AddressChip({
   onRemove,
 }: AddressChipProps): ReactElement {
   const { t } = useTranslation();
+  const doubt = likelyMeant(name) ? 'accent' : undefined;
+  const alert = problem ? 'danger' : doubt;
   return (
     <View className="max-w-full flex-row">
       <View
         className={clsx(
           'absolute inset-x-0 inset-y-1 rounded border bg-ground',
-          problem ? 'border-danger' : 'border-line'
+          `border-${alert ?? 'line'}`
         )}
       />
       <Pressable
@@ -39,9 +42,7 @@ export function AddressChip({
         onPress={useOneTap(onEdit)}
         className="min-h-11 min-w-[52px] shrink flex-row items-center gap-1.5 py-2 pl-2.5 active:opacity-60"
       >
-        {problem !== undefined && (
-          <Icon of={CircleAlert} tone="danger" size={14} />
-        )}
+        {alert && <Icon of={CircleAlert} tone={alert} size={14} />}
         <Text
           variant="small"
           tone={problem ? 'danger' : 'ink'}

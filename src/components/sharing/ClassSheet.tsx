@@ -13,11 +13,14 @@ import {
   NO_CHIPS,
   type Chips,
 } from '@/rules/sharing/chips';
+import { showToast } from '@/session/toast';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Field } from '../Field';
 import { TextButton } from '../TextButton';
 import { AddressField } from './AddressField';
+
+const FEW_CHIPS = 4;
 
 interface ClassSheetProps {
   /** Without it, the class is new. */
@@ -57,12 +60,18 @@ export function ClassSheet({
     emails.length === 0 ||
     emails.length < entered.chips.length ||
     entered.typed !== '';
-  const mistake = tried && hasMistake ? 'invalid_email' : undefined;
+  const mistake = hasMistake ? 'invalid_email' : undefined;
+  const problem = isTooLarge ? 'class_too_large' : mistake;
+  const nameError = explainField(name.error?.issues[0]);
 
   function save(): void {
     list.change(finishTyping);
     setTried(true);
-    if (!name.success || isTooLarge || hasMistake) return;
+    // Among many chips, a field's own error may be out of view.
+    const reason = nameError ?? (problem && t(`refusals.${problem}`));
+    if (reason && emails.length > FEW_CHIPS)
+      showToast({ kind: 'problem', message: reason });
+    if (!name.success || problem) return;
     if (saved) {
       actions.classes.change(saved, {
         ...(name.data !== saved.name && { name: name.data }),
@@ -106,7 +115,7 @@ export function ClassSheet({
         value={form.name}
         onChangeText={(text) => change(() => ({ name: text }))}
         limit={LIMITS.className}
-        error={tried ? explainField(name.error?.issues[0]) : undefined}
+        error={tried ? nameError : undefined}
       />
       <AddressField
         label={t('classes.addresses', {
@@ -115,7 +124,7 @@ export function ClassSheet({
         })}
         field={list.form}
         onChange={list.change}
-        error={isTooLarge ? 'class_too_large' : mistake}
+        error={tried || isTooLarge ? problem : undefined}
       />
     </BottomSheet>
   );

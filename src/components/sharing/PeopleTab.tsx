@@ -13,6 +13,7 @@ import type { Flow } from '@/rules/schemas/flow';
 import { shareMessageSchema } from '@/rules/schemas/share';
 import { finishTyping } from '@/rules/sharing/chips';
 import { whyNotSendable } from '@/rules/sharing/shareForm';
+import { showToast } from '@/session/toast';
 import { Button } from '../Button';
 import { GROWING_FIELD } from '../editor/growingField';
 import { Field } from '../Field';
@@ -36,12 +37,17 @@ export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
     recipients,
     sharedWith.current.data?.shares ?? []
   );
-  const message = shareMessageSchema.safeParse(draft.form.message);
+  const messageError = explainField(
+    shareMessageSchema.safeParse(draft.form.message).error?.issues[0]
+  );
 
   function submit(): void {
     draft.change(finishTyping);
     setTried(problem !== undefined);
-    if (problem || !message.success) return;
+    const reason = problem ? t(`refusals.${problem}`) : messageError;
+    // Under many chips, the field's own error is out of view.
+    if (reason && count > 0) showToast({ kind: 'problem', message: reason });
+    if (reason) return;
     Keyboard.dismiss();
     whenOnline(() => withName(send));
   }
@@ -92,7 +98,7 @@ export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
         readOnly={busy}
         onChangeText={(text) => draft.change(() => ({ message: text }))}
         limit={LIMITS.shareMessage}
-        error={explainField(message.error?.issues[0])}
+        error={messageError}
       />
       <Recipients flow={flow} {...sharedWith} />
       {nameDialog}

@@ -54,6 +54,6 @@ export function mistypedAddresses(chips: readonly string[]): string[] {
   );
 }
 
-export function withoutRepeats(chips: readonly string[]): string[] {
+function withoutRepeats(chips: readonly string[]): string[] {
   return judgeAddresses(chips).map(({ text }) => text);
 }

@@ -6,6 +6,8 @@ const TOKEN = new RegExp(`${ENCLOSED}|[^,;\t"<([]+|.`, 'g');
 const STRAY_COMMA =
   /(?:^|[\s;])\p{Ll}[^\s@;,]*,[^\s@"<([]+@|@[^\s@">)\]]+,\p{Ll}{2,3}\s*$/u;
 
+const LONE_ADDRESS = /^[^@<>()[\]]*@[^@<>()[\]]*$/;
+
 interface Row {
   delimiter: string;
   cells: string[];
@@ -18,11 +20,11 @@ interface Row {
 export function splitIntoCells(lines: readonly string[]): string[][] {
   const rows = lines.map(readRow);
   const columns = tableWidth(rows);
-  return rows.map(({ delimiter, cells }) =>
-    delimiter === ',' && cells.length !== columns
-      ? rejoinStrayCommas(cells)
-      : cells
-  );
+  return rows.map(({ delimiter, cells }) => {
+    if (delimiter === '\t') return bracketAddresses(cells);
+    const mayHaveStrays = delimiter === ',' && cells.length !== columns;
+    return mayHaveStrays ? rejoinStrayCommas(cells) : cells;
+  });
 }
 
 function readRow(line: string): Row {
@@ -51,6 +53,12 @@ function tableWidth(rows: readonly Row[]): number | undefined {
       counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
   const most = Math.max(1, rows.length / 2);
   return [...counts].find(([, count]) => count > most)?.[0];
+}
+
+/** A spreadsheet's cell marks one address, as brackets do. The tab after a list's bullet makes no such cell. */
+function bracketAddresses(cells: string[]): string[] {
+  if (cells.filter((cell) => /\p{L}/u.test(cell)).length < 2) return cells;
+  return cells.map((cell) => (LONE_ADDRESS.test(cell) ? `<${cell}>` : cell));
 }
 
 function rejoinStrayCommas(cells: readonly string[]): string[] {

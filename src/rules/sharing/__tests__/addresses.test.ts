@@ -62,6 +62,7 @@ test.each([
   ['Pia Roe pia@example.org\nBo Li hoop7@example.org', ['pia', 'hoop7']],
   ['pia roe pia.roe@example.org', ['pia.roe']],
   ['Zoë zoe@example.org\nАнна a@example.org', ['zoe', 'a']],
+  ['1.\tPia Roe hoop@example.org', ['hoop']],
   ['Pia - hoop@example.org - paid', ['hoop']],
   ['| Pia | hoop@example.org |', ['hoop']],
   ['"Pia"hoop@example.org', ['hoop']],
@@ -75,6 +76,7 @@ test.each([
 
 test.each([
   ['Anna\tanna,novak@example.org', 'anna,novak@example.org'],
+  ['Anna\tMary Ann smith@example.org', 'Mary Ann smith@example.org'],
   ['Anna;anna,novak@example.org', 'anna,novak@example.org'],
   ['Anna,"anna,novak@example.org"', 'anna,novak@example.org'],
   ['Anna,anna,novak@example.org', 'anna,novak@example.org'],
