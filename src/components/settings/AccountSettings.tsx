@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountContext';
+import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useProfile, useTier } from '@/hooks/useShown';
 import { LANGUAGE_NAMES } from '@/rules/languages';
@@ -30,6 +31,7 @@ export function AccountSettings(): ReactElement {
   const { actions } = useAccount();
   const { email, language, theme } = useProfile();
   const tier = useTier();
+  const waiting = useWaitingPurchase();
   const missing = useMissingTopic(['me']);
   if (missing) return <NotLoaded query={missing} skeleton="rows" />;
 
@@ -64,7 +66,9 @@ export function AccountSettings(): ReactElement {
         <Row
           icon={Crown}
           label={t('subscription.title')}
-          value={t(`subscription.tier.${tier}`)}
+          value={t(
+            waiting ? `paywall.${waiting}Title` : `subscription.tier.${tier}`
+          )}
           onPress={() => router.navigate('/subscription')}
         />
         <Row
