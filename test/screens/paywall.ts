@@ -5,10 +5,12 @@ import type { TestUser } from '../../server/test/api';
 import { api } from './support/data';
 import {
   answerWith,
+  launch,
   leaveAndReturn,
   network,
   openAs,
   quit,
+  remember,
   switches,
 } from './support/phone';
 import { find, see, tap, visit } from './support/user';
@@ -94,7 +96,10 @@ describe('on a buyer’s phone, a lapsed member', () => {
     await tap('Buy');
     await see(WELCOME);
     await quit();
-    const guest = await openAs(await api.signIn('lapsed'), '/paywall');
+    const guest = await api.signIn('lapsed');
+    await remember(guest);
+    await launch();
+    await visit('/paywall');
     return { buyer, guest };
   }
 
