@@ -20,6 +20,8 @@ EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID=1-web.apps.googleusercontent.com
 EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID=1-ios.apps.googleusercontent.com
 `;
 const APPLE = 'EXPO_PUBLIC_APPLE_SIGN_IN=true';
+const APP_STORE = 'EXPO_PUBLIC_APP_STORE=true';
+const PLAY_STORE = 'EXPO_PUBLIC_PLAY_STORE=true';
 const GOOGLE_POD = 'react-native-nitro-google-signin';
 
 const copies = await mkdtemp(path.join(tmpdir(), 'lyrid-native-'));
@@ -42,7 +44,7 @@ async function appWith(dotEnv: string) {
     });
 
   return {
-    prebuild: (platform: 'ios' | 'android') =>
+    prebuild: (platform: 'ios' | 'android' | 'all') =>
       node(`node_modules/expo/bin/cli prebuild --no-install -p ${platform}`),
     read: (name: string) => readFile(inCopy(name), 'utf8'),
     /** Asks as the Podfile does. */
@@ -115,3 +117,20 @@ describe("a flow's link on the API's host", () => {
     ).toContain('android:host="api.example.com" android:pathPrefix="/f/"');
   });
 });
+
+test.each([
+  [APP_STORE, '[]', "['store']"],
+  [PLAY_STORE, "['store']", '[]'],
+])(
+  '%s links the store module on that platform alone',
+  async (setting, leftOutOfIos, leftOutOfAndroid) => {
+    const app = await appWith(setting);
+    await app.prebuild('all');
+    expect(await app.read('ios/Podfile')).toContain(
+      `use_expo_modules!(exclude: ${leftOutOfIos})`
+    );
+    expect(await app.read('android/settings.gradle')).toContain(
+      `expoAutolinking.exclude = ${leftOutOfAndroid}\nexpoAutolinking.useExpoModules()`
+    );
+  }
+);

@@ -16,6 +16,7 @@ import {
   switches,
   synced,
 } from './support/phone';
+import { takeNextReport } from './support/reports';
 import { field, find, gone, see, tap, visit } from './support/user';
 
 const WHY_PROGRESS = 'Statuses, favorites and notes need Premium.';
@@ -84,11 +85,13 @@ describe('the Paywall', () => {
 
   test('says that a purchase failed', async () => {
     switches.setState({ purchase: 'fails' });
+    const report = takeNextReport();
     await openAs('free', '/paywall');
 
     await tap('Buy');
 
     await see('The purchase did not go through. Try again.');
+    expect(report()).toMatchObject({ during: 'an action' });
   });
 
   test('says that there is nothing to restore', async () => {

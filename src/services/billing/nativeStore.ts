@@ -1,4 +1,4 @@
-export interface NativeOffer {
+interface NativeOffer {
   /** What `buy` takes: Apple's product id, or Google's offer token. */
   key: string;
   /** Apple's product id, or Google's base plan id. */
@@ -18,7 +18,7 @@ export interface NativePurchase {
   accountId?: string | null;
 }
 
-export type NativeOutcome =
+type NativeOutcome =
   | { outcome: 'ordered'; purchases: NativePurchase[] }
   /** Apple waits for a parent or a bank. */
   | { outcome: 'asked' }
