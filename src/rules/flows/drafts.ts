@@ -41,6 +41,11 @@ export function redraft(
   const content = { ...editedContent(saved, draft), ...change };
   const next = draftOf(saved ?? BLANK_FLOW, content);
   if (next.changed.length === 0) return undefined;
+  // A refused flow comes back on renewal, and the draft must still fit it then.
+  if (draft && !saved) {
+    const changed = [...draft.changed, ...changedFlowFields(draft, content)];
+    return { ...draft, ...change, changed: [...new Set(changed)] };
+  }
   const keepsSteps = draft && !change.items && next.changed.includes('items');
   return keepsSteps
     ? { ...next, items: draft.items, base_items: draft.base_items }

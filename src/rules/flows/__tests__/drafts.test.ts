@@ -48,6 +48,15 @@ describe('a draft', () => {
     expect(editedContent(undefined, draft).items).toEqual([A, B]);
   });
 
+  test('keeps its changes when its flow was away for a while, as a refused one is', () => {
+    const flow = { ...FLOW, description: 'Slow' };
+    const items = [{ ...A, cue: 'Hold' }];
+    const begun = redraft(flow, undefined, { description: '' });
+    const draft = redraft(undefined, begun, { items });
+
+    expect(editedContent(flow, draft)).toEqual({ ...FLOW, items });
+  });
+
   test('holds every step that was added here or elsewhere and not removed', () => {
     const turns = fc.array(
       fc.record({
