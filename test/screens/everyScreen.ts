@@ -82,7 +82,7 @@ async function accountInUse(tier: 'premium' | 'lapsed', language: string) {
 describe('every screen', () => {
   test('no route is left out of these tests', () => {
     const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
-      .filter((file) => /(?<!_layout)\.tsx$/.test(file))
+      .filter((file) => /(?<!_layout|native-intent)\.tsx$/.test(file))
       .map((file) => `/${file}`.replace(/\/\(\w+\)|\/index|\.tsx/g, '') || '/');
     expect(routes.sort()).toEqual(
       [

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { addToClass } from '@/hooks/log/logDrafts';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { Button } from '../Button';
 import { ListOrdered, PenLine } from '../icons';
 
@@ -21,6 +22,7 @@ export function OtherSources({
 }: OtherSourcesProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
+  const cramped = useIsCramped();
 
   function addLine(): void {
     addToClass(account, [{ label: null }]);
@@ -33,7 +35,7 @@ export function OtherSources({
       <Button
         compact
         variant="secondary"
-        icon={ListOrdered}
+        icon={cramped ? undefined : ListOrdered}
         label={t('log.fromFlow')}
         onPress={() => router[inPicker ? 'replace' : 'navigate']('/log/flows')}
         className="max-w-full grow"
@@ -41,7 +43,7 @@ export function OtherSources({
       <Button
         compact
         variant="secondary"
-        icon={PenLine}
+        icon={cramped ? undefined : PenLine}
         label={t('log.typeLine')}
         onPress={addLine}
         className="max-w-full grow"
