@@ -7,6 +7,9 @@ import { readFolder } from '@/storage/readFolder';
 import { EDITS_FOLDER, type StorageOptions } from './editList';
 import { FLOW_DRAFT_UPGRADES } from './flowUpgrades';
 
+/** Ends the stored name of a draft whose usual name is taken. */
+const BESIDE = '+';
+
 /** Half-done work of one kind. Only this phone has it. */
 export interface Drafts<Draft> {
   /** By the id of what each is for. */
@@ -44,25 +47,37 @@ async function openDrafts<Draft>(
   draftFormat: Format<Draft>,
   { shelf, onStorageFault, onUnreadable }: StorageOptions
 ): Promise<Drafts<Draft>> {
-  const stored = await readFolder(shelf, folder, draftFormat, onUnreadable);
+  const unreadable = new Set<string>();
+  const stored = await readFolder(shelf, folder, draftFormat, (name, error) => {
+    unreadable.add(name);
+    onUnreadable(name, error);
+  });
+  const idOf = (name: string): string =>
+    name.slice(folder.length).replaceAll(BESIDE, '');
   const state = createStore<Record<string, Draft>>(() =>
-    Object.fromEntries(
-      [...stored].map(([name, draft]) => [name.slice(folder.length), draft])
-    )
+    Object.fromEntries([...stored].map(([name, draft]) => [idOf(name), draft]))
   );
+
+  /** A new draft goes beside an unreadable one, and not over it. */
+  function nameOf(id: string): string {
+    let name =
+      [...stored.keys()].findLast((each) => idOf(each) === id) ?? folder + id;
+    while (unreadable.has(name)) name += BESIDE;
+    return name;
+  }
 
   /** Saving turns a draft into an edit. Until a full disk takes that, the draft is the only copy. */
   async function removeFromDisk(id: string): Promise<void> {
     await shelf.whenWritten(EDITS_FOLDER);
     const hasNewDraft = id in state.getState();
-    if (!hasNewDraft) await shelf.remove(folder + id);
+    if (!hasNewDraft) await shelf.remove(nameOf(id));
   }
 
   return {
     state,
     async keep(id, draft) {
       state.setState({ [id]: draft });
-      await shelf.write(folder + id, draft, draftFormat).catch(onStorageFault);
+      await shelf.write(nameOf(id), draft, draftFormat).catch(onStorageFault);
     },
     discard(id) {
       const { [id]: discarded, ...others } = state.getState();

@@ -208,3 +208,17 @@ test('an unreadable edit is there once the disk reads it again', async () => {
     'createFlow',
   ]);
 });
+
+test('a new draft and an unreadable one for the same pose are both kept', async () => {
+  const { phone } = await member();
+  await phone.account.drafts.notes.keep(pose, 'First');
+  phone.disk.garble('/note-drafts/');
+  await phone.restart();
+  await phone.account.drafts.notes.keep(pose, 'Second');
+
+  await phone.restart();
+  expect(phone.account.drafts.notes.state.getState()).toEqual({
+    [pose]: 'Second',
+  });
+  expect(phone.notSaved).toMatchObject([{ reason: 'unreadable' }]);
+});
