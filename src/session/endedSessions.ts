@@ -1,49 +1,54 @@
-import type { Api } from '@/api/client';
 import { Refusal } from '@/rules/refusals';
 import { reportError } from '@/services/reportError';
+import type { StoredSession } from '@/storage/sessionStore';
 import { takeTurns } from '@/storage/turns';
 import type { SecretStore } from '@/storage/types';
 
-const KEY = 'lyrid.ended-tokens';
+const KEY = 'lyrid.ended-sessions';
 
 /** A keychain value should stay under 2 KB. */
-const KEPT_TOKENS = 20;
+const KEPT_SESSIONS = 15;
 
 /** Sessions that the user has left and the server still counts. Neither method rejects. */
 interface EndedSessions {
-  /** Resolves once the token is stored, without waiting for the server. */
-  add: (token: string) => Promise<void>;
+  /** Resolves once the session is stored, without waiting for the server. */
+  add: (session: StoredSession) => Promise<void>;
   tellServer: () => Promise<void>;
 }
 
 export function createEndedSessions(
   secrets: SecretStore,
-  apiOf: (token: string) => Api
+  endOnServer: (session: StoredSession) => Promise<void>
 ): EndedSessions {
   const inTurn = takeTurns();
   const report = (error: unknown): void => reportError(error, 'signing out');
 
-  async function read(): Promise<string[]> {
-    return (await secrets.get(KEY))?.split(' ') ?? [];
+  async function read(): Promise<StoredSession[]> {
+    return JSON.parse((await secrets.get(KEY)) ?? '[]');
   }
 
-  function change(next: (tokens: string[]) => string[]): Promise<void> {
+  function change(
+    next: (ended: StoredSession[]) => StoredSession[]
+  ): Promise<void> {
     return inTurn(async () => {
-      const tokens = next(await read()).slice(-KEPT_TOKENS);
-      if (tokens.length > 0) await secrets.set(KEY, tokens.join(' '));
+      const ended = next(await read()).slice(-KEPT_SESSIONS);
+      if (ended.length > 0) await secrets.set(KEY, JSON.stringify(ended));
       else await secrets.remove(KEY);
     });
   }
 
   async function endAll(): Promise<void> {
-    for (const token of await read()) {
-      await apiOf(token).signOut().catch(passOverEnded);
-      await change((tokens) => tokens.filter((other) => other !== token));
+    for (const session of await read()) {
+      await endOnServer(session).catch(passOverEnded);
+      await change((ended) =>
+        ended.filter(({ token }) => token !== session.token)
+      );
     }
   }
 
   return {
-    add: (token) => change((tokens) => [...tokens, token]).catch(report),
+    add: ({ userId, token }) =>
+      change((ended) => [...ended, { userId, token }]).catch(report),
     tellServer: () => endAll().catch(report),
   };
 }

@@ -52,9 +52,7 @@ export async function openSession(
   const waitingLink = await openWaitingLink(phone);
   const clock = await openClock(phone, showStorageFault);
   const connection = { apiUrl: services.apiUrl, onServerTime: clock.hear };
-  const ended = createEndedSessions(services.secrets, (token) =>
-    createApi({ ...connection, token })
-  );
+  const ended = createEndedSessions(services.secrets, endOnServer);
   const state = createStore<{ user: SignedInUser | null }>(() => ({
     user: null,
   }));
@@ -119,6 +117,16 @@ export async function openSession(
       await leave(account, account.forgetCache);
       showFailure(new Refusal('signed_out'));
     }
+  }
+
+  function endOnServer({ userId, token }: StoredSession): Promise<void> {
+    function onSignedOut(why: 'expired' | 'deleted'): void {
+      if (why !== 'deleted') return;
+      // Nobody can come back for the edits and drafts that signing out left.
+      userShelf(disk, userId).destroy().catch(showStorageFault);
+      services.photoFolderOf(userId).keepOnly([]).catch(showStorageFault);
+    }
+    return createApi({ ...connection, token, onSignedOut }).signOut();
   }
 
   async function signOut(): Promise<void> {

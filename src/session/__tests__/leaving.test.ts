@@ -65,3 +65,14 @@ test('an account that was deleted on another phone leaves no photo on this one',
   app.account.refetch('me');
   await vi.waitFor(() => expect(app.photos.files.size).toBe(0), 20_000);
 });
+
+test('the drafts of an account that turns out to be deleted go, even after a sign-out', async () => {
+  const { user, app } = await signedIn();
+  await app.account.drafts.notes.keep(pose, 'Draft');
+  await user.delete('/account');
+  await app.session.signOut();
+  await vi.waitFor(
+    () => expect(app.disk.keysWith(user.id)).toEqual([]),
+    20_000
+  );
+});
