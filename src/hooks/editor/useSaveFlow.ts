@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useAccount } from '@/context/AccountContext';
 import { usePaywall, type Locked } from '@/navigation/paywall';
 import { checkEdit, type Problem } from '@/rules/flows/drafts';
+import { withNewIds } from '@/rules/flows/merge';
 import {
   addedPoseIds,
   canAddFlow,
@@ -29,7 +30,8 @@ export function useSaveFlow(
     if (locked) return openPaywall(locked, save);
 
     if (saved) {
-      actions.flows.change(saved, checked.content);
+      const items = withNewIds(checked.content.items, saved.items, randomUUID);
+      actions.flows.change(saved, { ...checked.content, items });
       router.dismissTo(`/flow/${saved.id}`);
     } else {
       // Never the draft's own id: it may be a deleted flow's, and that stays deleted.

@@ -60,6 +60,21 @@ export function mergeItems(
     : weave(remaining(current), remaining(edited));
 }
 
+/**
+ * Gives each item that `saved` lacks a new id. It may be one that the user brought
+ * back after another phone removed it, and the server never takes a removed id back.
+ */
+export function withNewIds(
+  items: Items,
+  saved: Items,
+  newId: () => string
+): FlowItem[] {
+  const known = byId(saved);
+  return items.map((item) =>
+    known.has(item.id) ? item : { ...item, id: newId() }
+  );
+}
+
 interface ListEdit {
   base: Items;
   items: Items;

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { BLANK_ITEM } from '../../schemas/flowItem';
-import { changesBetween, mergeItems, rewritesAll } from '../merge';
+import { changesBetween, mergeItems, rewritesAll, withNewIds } from '../merge';
 
 /** "a b:Hold" is two items, the second with a cue. */
 function list(text) {
@@ -90,3 +90,9 @@ test.each([
     );
   }
 );
+
+test('a step that is brought back is saved under a new id', () => {
+  expect(withNewIds(list('a b:Hold'), list('a'), () => 'new')).toEqual(
+    list('a new:Hold')
+  );
+});
