@@ -61,8 +61,8 @@ test.each([
     const sizes = (flows) =>
       new Map(flows.map(({ title, items }) => [title, items.length]));
 
-    expect((await api.me()).entitlement.tier).toBe(tier);
-    expect(sizes((await api.flows()).flows)).toEqual(
+    expect((await api.getList('/me')).entitlement.tier).toBe(tier);
+    expect(sizes((await api.getList('/flows')).flows)).toEqual(
       sizes(SAMPLE_FLOWS[login] ?? [])
     );
   }
@@ -70,8 +70,8 @@ test.each([
 
 test('the premium trainee has every status, notes, favorites, music and a half-read inbox', async () => {
   const api = await signIn('premium');
-  const { progress } = await api.progress();
-  const { flows } = await api.flows();
+  const { progress } = await api.getList('/progress');
+  const { flows } = await api.getList('/flows');
   const { shares } = await api.inbox();
 
   expect(progress.map((row) => row.status)).toEqual(
@@ -93,8 +93,8 @@ test.each(['empty-free', 'empty-premium'])(
   async (login) => {
     const api = await signIn(login);
 
-    expect(await api.progress()).toEqual({ progress: [] });
-    expect(await api.inbox()).toEqual({ shares: [] });
+    expect(await api.getList('/progress')).toEqual({ progress: [] });
+    expect(await api.inbox()).toEqual({ shares: [], replies: [] });
   }
 );
 
@@ -141,11 +141,11 @@ test.each(['apple', 'google'])(
 
     const first = await apiAs().signInWithProvider(
       name,
-      await provider.signIn()
+      (await provider.signIn()).proof
     );
     const second = await apiAs().signInWithProvider(
       name,
-      await provider.signIn()
+      (await provider.signIn()).proof
     );
 
     expect(second.profile).toEqual(first.profile);
