@@ -45,7 +45,7 @@ export function LogCard(): ReactElement {
             <Text variant="heading">{t('log.title')}</Text>
             {hasFigures && (
               <Text variant="small" tone="muted">
-                {`${count} ${t('log.days', { count })}`}
+                {t('log.days', { count })}
               </Text>
             )}
             {!canRead && (

@@ -14,6 +14,9 @@ import { Text } from '../Text';
 import { TextColumn } from '../TextColumn';
 import { WeekBars } from './WeekBars';
 
+/** Of "6 days this month", the number is drawn large, above the words. */
+const LEADING_NUMBER = /^[\d\s.,]+/;
+
 /** The month in three figures, and the last weeks as bars. */
 export const MonthSummary = memo(function MonthSummary(): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +68,7 @@ function Figure({
       <View accessible>
         <Text variant="title">{value}</Text>
         <Text variant="small" tone="muted">
-          {label}
+          {label.replace(LEADING_NUMBER, '')}
         </Text>
       </View>
     </TextColumn>
