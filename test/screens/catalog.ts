@@ -280,6 +280,16 @@ describe("the catalog's Find by shape", () => {
     await find('Lyrid Premium', 'heading');
   });
 
+  test('stays closed after the Paywall', async () => {
+    await openAs('free', '/catalog');
+    await tap('Find by shape');
+    await tap('Learning', 'checkbox');
+    await find('Lyrid Premium', 'heading');
+    await tap('Close');
+    await find('Find by shape');
+    expect(screen.queryByText('Upside down')).toBeNull();
+  });
+
   test('fits a small phone at 200% text', async () => {
     setDisplay({ width: 320, height: 568, fontScale: 2 });
     await openAs('free', '/catalog');

@@ -36,8 +36,15 @@ export function ShapeSheet({
   onClose,
 }: ShapeFilterProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { whenAllowed } = usePaywall();
+  const { openPaywall } = usePaywall();
   const hasStatuses = canSeeProgress(useTier());
+
+  function chooseStatus(next: PoseFilter): void {
+    if (hasStatuses) return onChange(next);
+    // iOS could not bring the sheet back while the Paywall is leaving.
+    onClose();
+    openPaywall({ lock: 'progress' }, () => onChange(next));
+  }
 
   return (
     <BottomSheet
@@ -77,9 +84,7 @@ export function ShapeSheet({
           options={(['none', ...STATUSES] as const).map((status) =>
             statusOption(filter, status)
           )}
-          onChange={(next) =>
-            whenAllowed(hasStatuses, { lock: 'progress' }, () => onChange(next))
-          }
+          onChange={chooseStatus}
         />
       </Section>
     </BottomSheet>
