@@ -29,7 +29,6 @@ export { default as ExternalLink } from 'lucide-react-native/icons/external-link
 export { default as FilePenLine } from 'lucide-react-native/icons/file-pen-line';
 export { default as FileText } from 'lucide-react-native/icons/file-text';
 export { default as Flag } from 'lucide-react-native/icons/flag';
-export { default as FlipHorizontal2 } from 'lucide-react-native/icons/flip-horizontal-2';
 export { default as Footprints } from 'lucide-react-native/icons/footprints';
 export { default as GraduationCap } from 'lucide-react-native/icons/graduation-cap';
 export { default as GripVertical } from 'lucide-react-native/icons/grip-vertical';
@@ -44,7 +43,6 @@ export { default as Languages } from 'lucide-react-native/icons/languages';
 export { default as Layers } from 'lucide-react-native/icons/layers';
 export { default as LayoutGrid } from 'lucide-react-native/icons/layout-grid';
 export { default as Link } from 'lucide-react-native/icons/link';
-export { default as ListEnd } from 'lucide-react-native/icons/list-end';
 export { default as ListOrdered } from 'lucide-react-native/icons/list-ordered';
 export { default as ListPlus } from 'lucide-react-native/icons/list-plus';
 export { default as Lock } from 'lucide-react-native/icons/lock';

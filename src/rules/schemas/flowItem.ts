@@ -28,13 +28,11 @@ export const BLANK_ITEM: Omit<FlowItem, 'id'> = {
   cue: null,
 };
 
-export const cueSchema = line(LIMITS.cue, 'cue_too_long');
-
 /** An item that is within the limits. A draft's may not be. */
 export const checkedItemSchema = flowItemSchema.extend({
   label: textOrNull(line(LIMITS.stepLabel, 'label_too_long')),
   seconds: secondsUpTo(LIMITS.holdSeconds, 'invalid_hold').nullable(),
-  cue: textOrNull(cueSchema),
+  cue: textOrNull(line(LIMITS.cue, 'cue_too_long')),
 });
 
 /** In a request, a field that an item leaves out stays as it is. */
