@@ -1,4 +1,4 @@
-import { showToast } from '@/session/toast';
+import { offerUndo } from '@/session/toast';
 import { i18n } from '@/i18n';
 import type { Drafts } from '@/sync/drafts';
 
@@ -9,10 +9,5 @@ export function discardWithUndo<Draft>(
   draft: Draft
 ): void {
   drafts.discard(id);
-  const run = (): void => void drafts.keep(id, draft);
-  showToast({
-    kind: 'done',
-    message: i18n.t('drafts.discarded'),
-    action: { label: i18n.t('common.undo'), run },
-  });
+  offerUndo(i18n.t('drafts.discarded'), () => void drafts.keep(id, draft));
 }

@@ -33,6 +33,11 @@ export function hideToastOfKind(kind: Toast['kind']): void {
   if (toastStore.getState().toast?.kind === kind) clearToast();
 }
 
+export function offerUndo(message: string, undo: () => void): void {
+  const action = { label: i18n.t('common.undo'), run: undo };
+  showToast({ kind: 'done', message, action });
+}
+
 export function showFailure(error: unknown): void {
   reportError(error, 'an action');
   showToast({ kind: 'problem', message: explainFailure(error) });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseMusicLink } from '@/rules/music';
 import { NO_MUSIC, withLink, type Music } from '@/rules/music/song';
-import { showToast } from '@/session/toast';
+import { offerUndo } from '@/session/toast';
 import { LinkField } from './LinkField';
 import { MusicCard } from './MusicCard';
 
@@ -49,11 +49,7 @@ export function MusicField({
 
   function remove(): void {
     onChange(NO_MUSIC);
-    showToast({
-      kind: 'done',
-      message: t('music.removed'),
-      action: { label: t('common.undo'), run: () => onChange(music) },
-    });
+    offerUndo(t('music.removed'), () => onChange(music));
   }
 
   if (link && !isWriting && !old)

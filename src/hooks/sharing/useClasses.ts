@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 import type { Class } from '@/rules/schemas/class';
-import { showFailure, showToast } from '@/session/toast';
+import { offerUndo, showFailure } from '@/session/toast';
 import { useShown } from '../useShown';
 
 interface Classes {
@@ -26,15 +26,10 @@ export function useClasses(): Classes {
         : showFailure(new Refusal('too_many_classes')),
     removeWithUndo(saved) {
       actions.classes.remove(saved);
-      showToast({
-        kind: 'done',
-        message: i18n.t('classes.deleted'),
-        action: {
-          label: i18n.t('common.undo'),
-          // A deleted id stays deleted.
-          run: () => actions.classes.create(randomUUID(), saved),
-        },
-      });
+      // A deleted id stays deleted.
+      offerUndo(i18n.t('classes.deleted'), () =>
+        actions.classes.create(randomUUID(), saved)
+      );
     },
   };
 }
