@@ -83,5 +83,9 @@ export class Refusal extends Error {
   }
 }
 
+export function wasRefused(error: unknown, code: RefusalCode): boolean {
+  return error instanceof Refusal && error.code === code;
+}
+
 /** Thrown by the app's API client when the API gave no verdict at all, as with no signal. */
 export class NoAnswer extends Error {}

@@ -10,8 +10,9 @@ import { ScrollBody } from '@/components/ScrollBody';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { SwitchAccount } from '@/components/welcome/SwitchAccount';
 import { useSession } from '@/context/SessionContext';
-import { useCodeSignIn, wasRefused } from '@/hooks/welcome/useSignIn';
+import { useCodeSignIn } from '@/hooks/welcome/useSignIn';
 import { explainFailure } from '@/i18n/explain';
+import { wasRefused } from '@/rules/refusals';
 import { askForCode } from '@/session/signInAttempt';
 import { showToast } from '@/session/toast';
 

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { NoAnswer, Refusal } from '@/rules/refusals';
+import { NoAnswer, Refusal, wasRefused } from '@/rules/refusals';
 import { showFailure, showToast } from '@/session/toast';
 import type { Account } from '@/sync/account';
 
@@ -14,8 +14,7 @@ export async function redeem(
     await refresh(['me']);
     return premium;
   } catch (error) {
-    if (error instanceof Refusal && error.code === 'invalid_receipt')
-      return false;
+    if (wasRefused(error, 'invalid_receipt')) return false;
     throw error;
   }
 }

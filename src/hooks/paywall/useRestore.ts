@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
-import { Refusal } from '@/rules/refusals';
+import { wasRefused } from '@/rules/refusals';
 import { whenOnline } from '../useOnline';
 import { redeem, showProblem } from './redeem';
 
@@ -15,7 +15,7 @@ interface Restore {
 }
 
 function isOtherAccounts(error: unknown): boolean {
-  return error instanceof Refusal && error.code === 'purchase_of_other_account';
+  return wasRefused(error, 'purchase_of_other_account');
 }
 
 export function useRestore(): Restore {

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { languageFor } from '@/i18n/phoneLanguage';
-import { Refusal, type RefusalCode } from '@/rules/refusals';
+import { Refusal, wasRefused } from '@/rules/refusals';
 import type { ProviderName, SignedIn } from '@/rules/schemas/signIn';
 import { reportError } from '@/services/reportError';
 import type { Identity, IdentityProvider } from '@/services/types';
@@ -13,10 +13,6 @@ import {
 } from '@/session/signInAttempt';
 import { showFailure } from '@/session/toast';
 import type { Api } from '@/api/client';
-
-export function wasRefused(error: unknown, code: RefusalCode): boolean {
-  return error instanceof Refusal && error.code === code;
-}
 
 /** Nothing, when the user cancels. */
 async function showSheet(
