@@ -9,6 +9,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { usePoseSearch } from '@/hooks/catalog/usePoseSearch';
 import { useRememberSearch } from '@/hooks/catalog/useRecentSearches';
@@ -21,12 +22,12 @@ import {
   type PoseFilter,
 } from '@/rules/search/filter';
 import { NotLoaded } from '../NotLoaded';
+import { SearchField } from '../SearchField';
 import { LevelChips } from './LevelChips';
 import { NoMatches } from './NoMatches';
 import { PoseGrid } from './PoseGrid';
 import { RecentSearches } from './RecentSearches';
 import { ResultsHeader } from './ResultsHeader';
-import { SearchField } from './SearchField';
 import { ShapeButton } from './ShapeButton';
 
 export interface PoseBrowserHandle {
@@ -56,6 +57,7 @@ export function PoseBrowser({
   noMatchAction,
   ref,
 }: PoseBrowserProps): ReactElement {
+  const { t } = useTranslation();
   // Never deferred: FlashList drops layouts as it renders, and throws if that render is paused.
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
@@ -117,6 +119,8 @@ export function PoseBrowser({
         <View className="flex-row gap-2">
           <SearchField
             ref={field}
+            label={t('catalog.search')}
+            placeholder={t('catalog.searchHint')}
             value={text}
             onChangeText={setText}
             onClear={emptyField}
@@ -126,6 +130,7 @@ export function PoseBrowser({
             }}
             onSubmitEditing={submit}
             submitBehavior={picked ? 'submit' : 'blurAndSubmit'}
+            className="flex-1"
           />
           <ShapeButton
             filter={filter}

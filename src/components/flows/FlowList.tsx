@@ -5,10 +5,9 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { matcherFor } from '@/rules/flows/search';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { Field } from '../Field';
-import { IconButton } from '../IconButton';
-import { Search, SearchX, X } from '../icons';
+import { SearchX } from '../icons';
 import { List } from '../List';
+import { SearchField } from '../SearchField';
 
 /** Fewer flows than this are found by eye. */
 const SEARCH_FROM = 10;
@@ -45,26 +44,12 @@ export function FlowList<Row extends { id: string }>({
   return (
     <>
       {(data.length >= SEARCH_FROM || isSearching) && (
-        <Field
-          labelHidden
-          role="searchbox"
-          icon={Search}
+        <SearchField
           label={t('flows.search')}
           placeholder={t('flows.search')}
           value={query}
           onChangeText={setQuery}
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            isSearching && (
-              <IconButton
-                bare
-                icon={X}
-                label={t('common.clear')}
-                onPress={clear}
-              />
-            )
-          }
+          onClear={clear}
           className="px-4 pb-3"
         />
       )}

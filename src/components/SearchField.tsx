@@ -1,14 +1,11 @@
-import type { ReactElement, Ref } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
-import { Field } from '../Field';
-import { IconButton } from '../IconButton';
-import { Search, X } from '../icons';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { Search, X } from './icons';
 
-interface SearchFieldProps extends TextInputProps {
-  value: string;
+interface SearchFieldProps extends ComponentProps<typeof Field> {
   onClear: () => void;
-  ref: Ref<TextInput>;
 }
 
 export function SearchField({
@@ -20,8 +17,6 @@ export function SearchField({
     <Field
       labelHidden
       role="searchbox"
-      label={t('catalog.search')}
-      placeholder={t('catalog.searchHint')}
       icon={Search}
       autoCorrect={false}
       spellCheck={false}
@@ -39,7 +34,6 @@ export function SearchField({
           />
         )
       }
-      className="flex-1"
       {...input}
     />
   );
