@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime, readTime } from '@/rules/flows/times';
+import { explainField } from '@/i18n/explain';
+import { formatTime, readTime, readTimeUpTo } from '@/rules/flows/times';
 import { LIMITS } from '@/rules/limits';
 import type { MusicLink } from '@/rules/music';
 import { startingAt, type Music } from '@/rules/music/song';
 import { LATEST_START } from '@/rules/music/startTime';
-import { isRefusalCode } from '@/rules/refusals';
 import { checkedContentSchema } from '@/rules/schemas/flow';
 
 /** Stands in a draft for a typed length that makes no sense. It cannot be saved. */
@@ -37,13 +37,12 @@ export function useMusicFields(
   // "1:3" is on its way to "1:30".
   const [typingIn, setTypingIn] = useState<'length' | 'start'>();
   const isLengthBad = music.music_seconds === BAD_LENGTH;
-  const isStartBad = readUpTo(LATEST_START, start?.text ?? '') === null;
+  const isStartBad = readTimeUpTo(LATEST_START, start?.text ?? '') === null;
 
   function nameError(): string | undefined {
     const { shape } = checkedContentSchema;
     const { error } = shape.music_title.safeParse(music.music_title);
-    const code = error?.issues[0]?.message;
-    return isRefusalCode(code) ? t(`refusals.${code}`) : undefined;
+    return explainField(error?.issues[0]);
   }
 
   function lengthError(): string | undefined {
@@ -62,7 +61,7 @@ export function useMusicFields(
       value: length ?? showTime(music.music_seconds),
       error: lengthError(),
       onChangeText(text) {
-        const seconds = readUpTo(LIMITS.musicSeconds, text);
+        const seconds = readTimeUpTo(LIMITS.musicSeconds, text);
         setLength(text);
         setTypingIn('length');
         onChange({
@@ -75,7 +74,7 @@ export function useMusicFields(
       error:
         isStartBad && typingIn !== 'start' ? t('music.unreadStart') : undefined,
       onChangeText(text) {
-        const seconds = readUpTo(LATEST_START, text);
+        const seconds = readTimeUpTo(LATEST_START, text);
         const urlBefore = start?.urlBefore ?? link.url;
         setStart({ text, urlBefore });
         setTypingIn('start');
@@ -90,12 +89,6 @@ export function useMusicFields(
       if (!isStartBad) setStart(undefined);
     },
   };
-}
-
-/** An empty field is 0. Null for what cannot be read, or is too much. */
-function readUpTo(most: number, typed: string): number | null {
-  const seconds = typed.trim() === '' ? 0 : readTime(typed);
-  return seconds !== null && seconds <= most ? seconds : null;
 }
 
 function showTime(seconds: number | null): string {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import type { FlowItem } from '../schemas/flowItem';
-import { readTime } from './times';
+import { readTimeUpTo } from './times';
 
 type Items = readonly FlowItem[];
 
@@ -53,8 +53,8 @@ export function isBlankStep(item: FlowItem): boolean {
 
 /** A typed hold's seconds. Nothing, or zero, is no hold. */
 export function readHold(typed: string): number | null {
-  const seconds = typed.trim() === '' ? 0 : readTime(typed);
-  if (seconds === null || seconds > LIMITS.holdSeconds) return BAD_HOLD;
+  const seconds = readTimeUpTo(LIMITS.holdSeconds, typed);
+  if (seconds === null) return BAD_HOLD;
   return seconds === 0 ? null : seconds;
 }
 

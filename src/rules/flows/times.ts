@@ -33,6 +33,12 @@ export function readTime(typed: string): number | null {
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 
+/** For a field: an empty one is 0. Null for what cannot be read, or is too much. */
+export function readTimeUpTo(most: number, typed: string): number | null {
+  const seconds = typed.trim() === '' ? 0 : readTime(typed);
+  return seconds !== null && seconds <= most ? seconds : null;
+}
+
 /** As a player shows it: "0:42" or "1:02:03". */
 export function formatTime(seconds: number): string {
   const hours = Math.floor(seconds / 3600);
