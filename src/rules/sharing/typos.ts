@@ -1,4 +1,4 @@
-import { distance } from 'fastest-levenshtein';
+import { isWithinSlips } from '../slips';
 
 /** The most used come first. Some are here only because they are one letter from another. */
 const COMMON_DOMAINS = `
@@ -18,16 +18,8 @@ export function likelyMeant(address: string): string | undefined {
   const [local, typed, ...more] = address.toLowerCase().split('@');
   if (!local || !typed || more.length > 0 || COMMON_DOMAINS.includes(typed))
     return undefined;
-  const meant = COMMON_DOMAINS.find((domain) => isOneSlipFrom(typed, domain));
+  const meant = COMMON_DOMAINS.find((domain) =>
+    isWithinSlips(1, typed, domain)
+  );
   return meant && `${local}@${meant}`;
-}
-
-/** A wrong, missing or extra letter, or two letters swapped. */
-function isOneSlipFrom(typed: string, domain: string): boolean {
-  const edits = distance(typed, domain);
-  return edits === 1 || (edits === 2 && letters(typed) === letters(domain));
-}
-
-function letters(text: string): string {
-  return text.split('').sort().join('');
 }

@@ -1,10 +1,11 @@
 import slugify from 'slugify';
 import type { Pose } from '../../schemas/pose';
+import { isWithinSlips } from '../../slips';
 import { bareWords, fold } from '../fold';
 import { oncePerPose, type PoseMatch } from '../match';
 import { remember } from '../remember';
 import { WORDS } from '../words';
-import { differsInEnding, isWithinSlips } from './typos';
+import { differsInEnding } from './typos';
 import { indexByWord } from './wordIndex';
 
 /** Among the words of 13 languages, any shorter one is a slip away from some other. */

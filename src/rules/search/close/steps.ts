@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '../../languages';
 import type { Pose } from '../../schemas/pose';
+import { isWithinSlips } from '../../slips';
 import { findByName } from '../byName';
 import { NO_FILTER, passesFilter, withShape, type Shape } from '../filter';
 import { agreeingOnHands, handsIn } from '../hands';
@@ -10,7 +11,7 @@ import { isFiller, meaningOf, singularAndPlural } from '../words';
 import type { Meanings } from './meanings';
 import { toLatin } from './otherLanguages';
 import { readShape } from './shapes';
-import { isWithinSlips, similarWords } from './typos';
+import { similarWords } from './typos';
 import type { Readings } from './wordIndex';
 
 /** What is searched. The two indexes are built by the first query that needs them. */

@@ -1,10 +1,9 @@
-import { distance } from 'fastest-levenshtein';
+import { isWithinSlips } from '../../slips';
 import { sharedStart } from '../fold';
 
 const SHORTEST_UNFINISHED = 3;
 const SHORTEST_STEM = 4;
 const LONGEST_ENDING = 3;
-const SHORTEST_WITH_ONE_SLIP = 4;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 /** In a shorter word, another first letter makes another word: "test" is not "nest". */
 const SHORTEST_WITH_WRONG_START = 6;
@@ -44,22 +43,4 @@ export function differsInEnding(typed: string, word: string): boolean {
   const longer = Math.max(typed.length, word.length);
   const stem = sharedStart(typed, word).length;
   return stem >= SHORTEST_STEM && longer - stem <= LONGEST_ENDING;
-}
-
-/** A slip is a wrong, missing or extra letter, or one in the wrong place. */
-export function isWithinSlips(
-  most: number,
-  typed: string,
-  word: string
-): boolean {
-  if (Math.abs(typed.length - word.length) > most) return false;
-  if (word.length < SHORTEST_WITH_ONE_SLIP) return false;
-  const edits = distance(typed, word);
-  return (
-    edits <= most || (edits === 2 && sortLetters(typed) === sortLetters(word))
-  );
-}
-
-function sortLetters(word: string): string {
-  return word.split('').sort().join('');
 }
