@@ -21,7 +21,7 @@ import { NotLoaded } from '../NotLoaded';
 import { Row, Rows } from '../Rows';
 import { Section } from '../Section';
 import { MailRow, NotificationsRow } from './NotificationsRow';
-import { OwnName } from './OwnName';
+import { DisplayName } from './DisplayName';
 
 const THEME_ICONS = { light: Sun, dark: Moon, system: Smartphone };
 
@@ -37,7 +37,7 @@ export function AccountSettings(): ReactElement {
 
   return (
     <>
-      <OwnName detail={email} />
+      <DisplayName detail={email} />
       <Section title={t('settings.appearance')}>
         <Choices
           label={t('settings.appearance')}

@@ -3,7 +3,7 @@ import * as Picker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { COVER_SIDES } from '@/theme';
 import type { PhotoPick, Photos, PhotoShape } from '../types';
-import { coverCrop, noCrop } from './coverCrop';
+import { coverCrop, noCrop } from './crops';
 
 const JPEG_QUALITY = 0.85;
 

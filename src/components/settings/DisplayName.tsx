@@ -10,7 +10,7 @@ import { PersonRow } from '../PersonRow';
 import { TextDialog } from '../TextDialog';
 
 /** The user's display name, and the way to change it. */
-export function OwnName({ detail }: { detail: string }): ReactElement {
+export function DisplayName({ detail }: { detail: string }): ReactElement {
   const { t } = useTranslation();
   const { actions } = useAccount();
   const name = useProfile().display_name;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LIMITS } from '@/rules/limits';
-import { coverCrop } from '../coverCrop';
+import { coverCrop } from '../crops';
 
 const side = fc.integer({ min: 1, max: 20_000 });
 
