@@ -133,7 +133,7 @@ export async function openSession(
     const { user } = state.getState();
     if (!user) return;
     await Promise.all([
-      ended.add(user.token),
+      ended.add(user),
       leave(user.account, user.account.forgetCache),
     ]);
     void ended.tellServer();
