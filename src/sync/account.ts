@@ -174,7 +174,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         onResume(() => void send()),
         shown.subscribe(({ me }, before) => {
           // What the server sends depends on the plan.
-          if (me.entitlement.tier !== before.me.entitlement.tier)
+          const wasKnown = before.me.profile.id !== '';
+          if (wasKnown && me.entitlement.tier !== before.me.entitlement.tier)
             TOPIC_NAMES.forEach(cache.refetch);
           if (me.entitlement !== before.me.entitlement)
             retryWhatNeededPremium();
