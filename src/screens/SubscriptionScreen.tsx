@@ -9,7 +9,9 @@ import { WaitingNotice } from '@/components/paywall/WaitingNotice';
 import { Row, Rows } from '@/components/Rows';
 import { Text } from '@/components/Text';
 import { usePaywall } from '@/navigation/paywall';
+import { useHeldReceipt } from '@/hooks/paywall/useHeldReceipt';
 import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLinks } from '@/hooks/useLinks';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
@@ -22,18 +24,24 @@ export default function SubscriptionScreen(): ReactElement {
   const { openPaywall } = usePaywall();
   const language = useLanguage();
   const { openSubscriptions } = useLinks();
-  const { tier, plan, expires_at } = useShown(({ me }) => me.entitlement);
+  const { tier, plan, expires_at, renewal } = useShown(
+    ({ me }) => me.entitlement
+  );
   const missing = useMissingTopic(['me']);
   const waiting = useWaitingPurchase();
+  useFreshTopic('me');
+  // The user may be back from cancelling, which Google tells only when asked.
+  useHeldReceipt(0);
 
   function describe(): string {
     if (tier === 'free') return t('paywall.why.general');
     if (tier === 'lapsed') return t('upgrade.lapsed.body');
     if (!expires_at) return t('subscription.noEnd');
+    const date = formatDate(expires_at, language);
     // Premium that staff granted has no plan, and does not renew.
-    return t(plan ? `subscription.renews.${plan}` : 'subscription.until', {
-      date: formatDate(expires_at, language),
-    });
+    if (!plan) return t('subscription.until', { date });
+    if (renewal) return t(`subscription.renewal.${renewal}`, { date });
+    return t(`subscription.renews.${plan}`, { date });
   }
 
   function renderPlan(): ReactElement {

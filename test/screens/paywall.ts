@@ -89,6 +89,20 @@ test('a paid purchase says so until our server confirms it', async () => {
   await see(/^Yearly plan. Renews on/);
 });
 
+test('a subscription that was cancelled in the store no longer says that it renews', async () => {
+  const user = await openAs('free', '/paywall');
+  await tap('Buy');
+  await see(WELCOME);
+  await visit('/subscription');
+  await see(/^Yearly plan. Renews on/);
+  await api.pool.query(
+    'UPDATE purchases SET renews = false, renewal_stated_at = now() WHERE user_id = $1',
+    [user.id]
+  );
+  await leaveAndReturn();
+  await see(/It will not renew.$/);
+});
+
 describe('on a buyer’s phone, a lapsed member', () => {
   async function borrowPhone() {
     const buyer = await openAs('free', '/paywall');

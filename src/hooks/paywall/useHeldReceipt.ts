@@ -15,8 +15,13 @@ interface HeldReceipt {
   judged: boolean;
 }
 
-/** What the phone's store holds. It is reported to the server, which knows whose it is. */
-export function useHeldReceipt(): HeldReceipt {
+/**
+ * What the phone's store holds. It is reported to the server, which knows whose
+ * it is, and again on coming to the front once `reportEveryMs` have passed.
+ */
+export function useHeldReceipt(
+  reportEveryMs: number = REPORT_EVERY_MS
+): HeldReceipt {
   const { billing } = useServices();
   const { api, refresh } = useAccount();
   const { data: held } = useQuery({
@@ -39,7 +44,7 @@ export function useHeldReceipt(): HeldReceipt {
   const { data: judged = false } = useQuery({
     queryKey: ['renewal-report', receipt, pending],
     queryFn: receipt ? () => report(receipt) : skipToken,
-    staleTime: REPORT_EVERY_MS,
+    staleTime: reportEveryMs,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
   });
   return { held, judged };

@@ -46,6 +46,8 @@ export const entitlementSchema = z.object({
   premium: z.boolean(),
   plan: z.enum(['monthly', 'yearly']).nullable(),
   expires_at: time.nullable(),
+  /** Present only when a running subscription will not simply renew at `expires_at`. */
+  renewal: z.enum(['off', 'failed', 'unconfirmed']).optional(),
 });
 
 export const meSchema = z.object({

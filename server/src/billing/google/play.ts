@@ -57,6 +57,8 @@ export function createPlay(
       replaces: linkedPurchaseToken && purchaseIdOf(linkedPurchaseToken),
       renewal: {
         expected: running && autoRenewingPlan?.autoRenewEnabled === true,
+        // Google moves the expiry to the end of the grace period.
+        graceUntil: state === 'IN_GRACE_PERIOD' ? expiryTime : undefined,
       },
     };
     if (running && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING')
