@@ -1,9 +1,8 @@
 import type { ClientBase } from 'pg';
 import { parseMusicLink } from '@/rules/music';
-import { isSameSong, NO_MUSIC } from '@/rules/music/song';
 import type { FlowChange } from '@/rules/schemas/flow';
 import { sentFields, setIfNewer } from '../database/lastWriteWins';
-import { query, queryOne } from '../database/query';
+import { query } from '../database/query';
 import { claimCover, releaseCover } from '../media/covers';
 import { FLOW_COLUMNS } from './columns';
 
@@ -19,23 +18,6 @@ const WRITE_FIELDS = `
     updated_at = greatest(stored.updated_at, edit.updated_at)
   FROM json_populate_record(NULL::flows, $2) edit
   WHERE stored.id = $1`;
-
-/** A change of song that leaves out the name or the length must not keep the old song's. */
-export async function withoutOldSong(
-  db: ClientBase,
-  flowId: string,
-  change: FlowChange
-): Promise<FlowChange> {
-  if (change.music_url === undefined) return change;
-  const stored = await queryOne<{ music_url: string | null }>(
-    db,
-    'SELECT music_url FROM flows WHERE id = $1',
-    [flowId]
-  );
-  return isSameSong(stored.music_url, change.music_url)
-    ? change
-    : { ...NO_MUSIC, ...change };
-}
 
 /** Writes all but the items. The last write wins, field by field. */
 export async function writeFields(

@@ -11,7 +11,7 @@ import { createRateLimit } from '../http/rateLimit';
 import { releaseCover } from '../media/covers';
 import { requireRoomForFlow } from './accountLimits';
 import { FLOW_COLUMNS } from './columns';
-import { withoutOldSong, writeFields } from './fields';
+import { writeFields } from './fields';
 import { wholeItems } from './itemList';
 import { changeItems, storeList } from './items';
 import {
@@ -112,8 +112,7 @@ export function changeFlow(
     await requireEditable(db, caller, flowId);
 
     const stamp = editStamp(change.updated_at);
-    const fields = await withoutOldSong(db, flowId, change);
-    await writeFields(db, userId, flowId, fields, stamp);
+    await writeFields(db, userId, flowId, change, stamp);
     await changeItems(db, caller, flowId, change, stamp);
     return readFlow(db, userId, flowId);
   });
