@@ -4,6 +4,7 @@ import { startTestApi, type TestApi } from '../../test/api';
 import { itemsOf, minutesFromNow, newFlow } from '../../test/flows';
 import { createHttpClient, refusal } from '../../test/http';
 import { newAddress } from '../../test/users';
+import { GOOD_REQUESTS } from './goodRequests';
 import { memberOn } from './member';
 
 let api: TestApi;
@@ -100,6 +101,16 @@ async function outcomes(newClient, ids) {
   return seen;
 }
 
+it('covers every route that takes a token', () => {
+  const shapeOf = (route) => route.replace(/:\w+|\?.*/g, '');
+  const signedIn = Object.keys(GOOD_REQUESTS).filter(
+    (route) => !GOOD_REQUESTS[route]({}).open
+  );
+  expect(new Set(ROUTES.map(([route]) => shapeOf(route)))).toEqual(
+    new Set(signedIn.map(shapeOf))
+  );
+});
+
 it.each([undefined, 'made-up'])(
   'refuses every route with the token %s',
   async (token) => {
@@ -146,6 +157,7 @@ it('lists nothing of one user’s for another', async () => {
   await memberOn(api, 'premium');
   const stranger = await api.signIn('premium');
   for (const path of [
+    '/log',
     '/flows',
     '/inbox',
     '/blocks',
