@@ -4,6 +4,7 @@ import { Refusal } from '@/rules/refusals';
 import { receiptSchema } from '@/rules/schemas/account';
 import type { Context } from '../context';
 import { query } from '../database/query';
+import { sendNothing } from '../http/answers';
 import { createRateLimit } from '../http/rateLimit';
 import { readEntitlement } from './entitlements';
 import { recordPurchase } from './purchases';
@@ -63,6 +64,6 @@ export async function storeRoutes(
     if (!purchases) throw new Refusal('invalid_receipt');
 
     for (const purchase of purchases) await recordPurchase(pool, purchase);
-    return reply.code(204).send();
+    return sendNothing(reply);
   });
 }

@@ -23,6 +23,11 @@ export function lockDevice(db: ClientBase, token: string): Promise<void> {
   return lockNames(db, [`device ${token}`]);
 }
 
+/** Claims are quick, and only jobs make them, so they all take turns. */
+export function lockMailClaims(db: ClientBase): Promise<void> {
+  return lockNames(db, ['share mails']);
+}
+
 /** Makes one user's writes take turns, so that counting and then adding is safe. */
 export async function lockUser(db: ClientBase, userId: string): Promise<void> {
   const [user] = await query(

@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { lockMailClaims } from '../database/locks';
 import { query, queryOne, transaction } from '../database/query';
 import { SERVER_LIMITS } from '../limits';
 
@@ -15,9 +16,6 @@ interface Counts {
   addresses_before: number;
   invited_lately: boolean;
 }
-
-// Claims are quick, and only jobs make them, so they all take turns.
-const LOCK_CLAIMS = `SELECT pg_advisory_xact_lock(hashtextextended('share mails', 0))`;
 
 const RELEASE = 'DELETE FROM share_mails WHERE share_id = $1 AND NOT is_sent';
 
@@ -65,7 +63,7 @@ function claim(
 ): Promise<boolean> {
   const mail = [share_id, sender_id, address_hash];
   return transaction(pool, async (db) => {
-    await query(db, LOCK_CLAIMS);
+    await lockMailClaims(db);
     // A process that was killed while sending has left its claim behind.
     await query(db, RELEASE, [share_id]);
 

@@ -1,7 +1,7 @@
 import { query, type Database } from '../database/query';
 import { SERVER_LIMITS } from '../limits';
 
-export const SHARE_MAIL_TASK = 'share_mail';
+export const SHARE_MAIL_TASK = 'shareMail';
 
 // Every share gets a job, and only the job decides whether a mail goes out.
 const QUEUE_MAILS = `
