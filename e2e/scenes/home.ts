@@ -8,7 +8,7 @@ export const scenes: Record<string, Scene> = {
   'home-update-offline': {
     as: 'premium',
     async act({ phone, t, backend }) {
-      await backend.pool.query(`UPDATE app_versions SET latest = '1.1.0'`);
+      await backend.pool.query(`UPDATE app_versions SET latest = '2.0.0'`);
       await phone.relaunch();
       await phone.button(t.update.action).waitFor();
       await phone.picturesLoaded();
