@@ -100,18 +100,18 @@ test.each(['empty-free', 'empty-premium'])(
 
 test('an edit to the sample data survives a restart', async () => {
   const before = await signIn('coach');
-  const [flow] = (await before.flows()).flows;
-  await before.changeFlow(flow.id, {
+  const [flow] = (await before.getList('/flows')).flows;
+  await before.put(`/flows/${flow.id}`, {
     description: 'Edited',
     updated_at: new Date().toISOString(),
   });
-  const edited = await before.flows();
+  const edited = await before.getList('/flows');
 
   await backend.close();
   backend = await startDevBackend({ databaseUrl });
 
   expect(edited.flows[0].description).toBe('Edited');
-  expect(await (await signIn('coach')).flows()).toEqual(edited);
+  expect(await (await signIn('coach')).getList('/flows')).toEqual(edited);
 });
 
 test('the top mail on the mailbox page signs in whoever asked last', async () => {
