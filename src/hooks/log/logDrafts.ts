@@ -8,7 +8,7 @@ import {
   type LogDraft,
   type Subject,
 } from '@/rules/training/logDraft';
-import { showToast } from '@/session/toast';
+import { offerUndo } from '@/session/toast';
 import type { Account } from '@/sync/account';
 
 /** The class that is being logged. It keeps the day on which it was begun. */
@@ -44,11 +44,7 @@ export function removeFromClass(account: Account, entryId: string): void {
   changeClass(account, (entries) => entries.toSpliced(place, 1));
   if (!entry.note && !entry.photo_key) return;
 
-  const run = (): void =>
-    changeClass(account, (entries) => entries.toSpliced(place, 0, entry));
-  showToast({
-    kind: 'done',
-    message: i18n.t('log.deleted'),
-    action: { label: i18n.t('common.undo'), run },
-  });
+  offerUndo(i18n.t('log.deleted'), () =>
+    changeClass(account, (entries) => entries.toSpliced(place, 0, entry))
+  );
 }

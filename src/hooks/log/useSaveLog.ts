@@ -14,7 +14,7 @@ import {
   type DraftEntry,
   type LogDraft,
 } from '@/rules/training/logDraft';
-import { showToast } from '@/session/toast';
+import { offerUndo, showToast } from '@/session/toast';
 import type { Account } from '@/sync/account';
 import { useCanLog } from './useLog';
 
@@ -57,14 +57,7 @@ export function useSaveLog(): (draft: LogDraft) => void {
 export function deleteWithUndo({ actions }: Account, entry: LogEntry): void {
   actions.log.remove(entry);
   const newId = randomUUID();
-  showToast({
-    kind: 'done',
-    message: i18n.t('log.deleted'),
-    action: {
-      label: i18n.t('common.undo'),
-      run: () => actions.log.restore(entry, newId),
-    },
-  });
+  offerUndo(i18n.t('log.deleted'), () => actions.log.restore(entry, newId));
 }
 
 function firstProblem(
