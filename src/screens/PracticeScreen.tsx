@@ -11,8 +11,8 @@ import { RunView, type StartedRun } from '@/components/practice/RunView';
 import { Setup, type Course } from '@/components/practice/Setup';
 import { TimingReview } from '@/components/practice/TimingReview';
 import { Themed } from '@/components/Themed';
+import { useOwnOrSharedFlow } from '@/hooks/flows/useFlows';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
-import { useShown } from '@/hooks/useShown';
 
 /** Always dark, as the pose pictures are. */
 export default function PracticeScreen(): ReactElement {
@@ -27,11 +27,7 @@ export default function PracticeScreen(): ReactElement {
 
 function Practice({ flowId }: { flowId: string }): ReactElement {
   const { t } = useTranslation();
-  const flow = useShown(
-    ({ flows, inbox }) =>
-      flows.find(({ id }) => id === flowId) ??
-      inbox.shares.find((share) => share.flow.id === flowId)?.flow
-  );
+  const flow = useOwnOrSharedFlow(flowId);
   const missing = useMissingTopic(['catalog']);
   const [course, setCourse] = useState<Course>({ repeat: 'off' });
   const [run, setRun] = useState<StartedRun>();

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFlow } from '@/hooks/flows/useFlows';
+import { useOwnOrSharedFlow } from '@/hooks/flows/useFlows';
 import { useLastPracticedId } from '@/hooks/log/useLastPracticed';
-import { useShown } from '@/hooks/useShown';
 import { FlowRow } from '../flows/FlowRow';
 import { Icon } from '../Icon';
 import { Play } from '../icons';
@@ -13,10 +12,7 @@ import { Play } from '../icons';
 export function LastPracticed(): ReactNode {
   const { t } = useTranslation();
   const id = useLastPracticedId();
-  const share = useShown(({ inbox }) =>
-    inbox.shares.find(({ flow }) => flow.id === id)
-  );
-  const flow = useFlow(id) ?? share?.flow;
+  const flow = useOwnOrSharedFlow(id);
   if (!flow) return null;
 
   return (

@@ -4,7 +4,7 @@ import { useAccount } from '@/context/AccountContext';
 import { i18n } from '@/i18n';
 import { explainFailure } from '@/i18n/explain';
 import { canAddFlow, canEditFlow } from '@/rules/plans';
-import type { Flow } from '@/rules/schemas/flow';
+import type { Flow, SharedFlow } from '@/rules/schemas/flow';
 import { BLANK_ITEM, type FlowItem } from '@/rules/schemas/flowItem';
 import { usePaywall } from '@/navigation/paywall';
 import { showToast } from '@/session/toast';
@@ -12,6 +12,13 @@ import { useShown } from '../useShown';
 
 export function useFlow(id: string): Flow | undefined {
   return useShown(({ flows }) => flows.find((flow) => flow.id === id));
+}
+
+export function useOwnOrSharedFlow(id: string): SharedFlow | undefined {
+  const shared = useShown(
+    ({ inbox }) => inbox.shares.find(({ flow }) => flow.id === id)?.flow
+  );
+  return useFlow(id) ?? shared;
 }
 
 export function useIsEditable(flowId: string): boolean {
