@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PhotoSource } from '@/services/types';
 import { COVER_ASPECT } from '@/theme';
-import { BottomSheet } from '../BottomSheet';
-import { Camera, Images, Trash } from '../icons';
+import { PhotoSheet } from '../PhotoSheet';
 import { Picture } from '../Picture';
-import { Row, Rows } from '../Rows';
 
 interface CoverSheetProps {
   coverKey: string;
@@ -18,47 +16,26 @@ interface CoverSheetProps {
 /** The cover as it was cropped, and the ways to change it. */
 export function CoverSheet({
   coverKey,
-  onPick,
-  onRemove,
-  onClose,
+  ...actions
 }: CoverSheetProps): ReactElement {
   const { t } = useTranslation();
 
-  function pick(source: PhotoSource): void {
-    onClose();
-    onPick(source);
-  }
-
   return (
-    <BottomSheet title={t('cover.description')} onClose={onClose}>
+    <PhotoSheet
+      title={t('cover.description')}
+      labels={{
+        library: t('cover.library'),
+        camera: t('cover.camera'),
+        remove: t('cover.remove'),
+      }}
+      {...actions}
+    >
       <View
         style={{ aspectRatio: COVER_ASPECT }}
         className="overflow-hidden rounded bg-stage"
       >
         <Picture mediaKey={coverKey} fit="cover" />
       </View>
-      <Rows>
-        <Row
-          icon={Images}
-          label={t('cover.library')}
-          onPress={() => pick('library')}
-        />
-        <Row
-          icon={Camera}
-          label={t('cover.camera')}
-          onPress={() => pick('camera')}
-        />
-        <Row
-          hint={null}
-          icon={Trash}
-          tone="danger"
-          label={t('cover.remove')}
-          onPress={() => {
-            onClose();
-            onRemove();
-          }}
-        />
-      </Rows>
-    </BottomSheet>
+    </PhotoSheet>
   );
 }

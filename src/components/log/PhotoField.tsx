@@ -6,13 +6,12 @@ import { ENTRY_PHOTO } from '@/hooks/log/entryPhoto';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import type { DraftEntry } from '@/rules/training/logDraft';
 import type { PhotoSource } from '@/services/types';
-import { BottomSheet } from '../BottomSheet';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { Camera, Images, Trash } from '../icons';
+import { Camera } from '../icons';
 import { PhotoDenied } from '../PhotoDenied';
+import { PhotoSheet } from '../PhotoSheet';
 import { Picture } from '../Picture';
-import { Row, Rows } from '../Rows';
 import { EntryPhoto } from './EntryPhoto';
 
 interface PhotoFieldProps {
@@ -34,15 +33,9 @@ export function PhotoField({
   const what = t(photo_key ? 'log.photo.title' : 'log.photo.add');
 
   function pick(source: PhotoSource): void {
-    setIsOpen(false);
     // An entry that is still untouched needs a draft for the photo to arrive in.
     onChange(photo_key);
     picker.pick(source);
-  }
-
-  function remove(): void {
-    setIsOpen(false);
-    onChange(null);
   }
 
   return (
@@ -64,9 +57,16 @@ export function PhotoField({
         )}
       </Card>
       {isOpen && (
-        <BottomSheet
+        <PhotoSheet
           title={what}
           subtitle={t('log.photo.private')}
+          labels={{
+            library: t('log.photo.library'),
+            camera: t('log.photo.camera'),
+            remove: t('common.remove'),
+          }}
+          onPick={pick}
+          onRemove={photo_key ? () => onChange(null) : undefined}
           onClose={() => setIsOpen(false)}
         >
           {photo_key !== null && (
@@ -76,28 +76,7 @@ export function PhotoField({
               aspectRatio={1}
             />
           )}
-          <Rows>
-            <Row
-              icon={Images}
-              label={t('log.photo.library')}
-              onPress={() => pick('library')}
-            />
-            <Row
-              icon={Camera}
-              label={t('log.photo.camera')}
-              onPress={() => pick('camera')}
-            />
-            {photo_key !== null && (
-              <Row
-                hint={null}
-                icon={Trash}
-                tone="danger"
-                label={t('common.remove')}
-                onPress={remove}
-              />
-            )}
-          </Rows>
-        </BottomSheet>
+        </PhotoSheet>
       )}
       <PhotoDenied picker={picker} reason={() => t('log.photo.denied')} />
     </>
