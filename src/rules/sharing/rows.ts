@@ -19,11 +19,15 @@ interface Row {
  */
 export function splitIntoCells(lines: readonly string[]): string[][] {
   const rows = lines.map(readRow);
-  const columns = tableWidth(rows);
+  const columns = usual(rows, (cells) => cells.length);
+  const addressColumn = usual(rows, columnOfAddress) ?? -1;
   return rows.map(({ delimiter, cells }) => {
     if (delimiter === '\t') return bracketAddresses(cells);
     const mayHaveStrays = delimiter === ',' && cells.length !== columns;
-    return mayHaveStrays ? rejoinStrayCommas(cells) : cells;
+    if (!mayHaveStrays) return cells;
+    return isPushedAside(cells, addressColumn)
+      ? rejoinAt(cells, addressColumn)
+      : rejoinStrayCommas(cells);
   });
 }
 
@@ -45,12 +49,15 @@ function delimiterOf(tokens: readonly string[]): string {
   return count(',') > count(';') ? ',' : ';';
 }
 
-/** How many columns most rows have, if the text is a table. */
-function tableWidth(rows: readonly Row[]): number | undefined {
+/** What most rows measure, if the text is a table with commas. */
+function usual(
+  rows: readonly Row[],
+  measure: (cells: string[]) => number
+): number | undefined {
   const counts = new Map<number, number>();
   for (const { delimiter, cells } of rows)
     if (delimiter === ',')
-      counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+      counts.set(measure(cells), (counts.get(measure(cells)) ?? 0) + 1);
   const most = Math.max(1, rows.length / 2);
   return [...counts].find(([, count]) => count > most)?.[0];
 }
@@ -59,6 +66,25 @@ function tableWidth(rows: readonly Row[]): number | undefined {
 function bracketAddresses(cells: string[]): string[] {
   if (cells.filter((cell) => /\p{L}/u.test(cell)).length < 2) return cells;
   return cells.map((cell) => (LONE_ADDRESS.test(cell) ? `<${cell}>` : cell));
+}
+
+function columnOfAddress(cells: readonly string[]): number {
+  return cells.findIndex((cell) => cell.includes('@', 1));
+}
+
+/** A comma inside the address has pushed its end into the next column. */
+function isPushedAside(cells: readonly string[], column: number): boolean {
+  const next = column + 1;
+  return (
+    column >= 0 &&
+    columnOfAddress(cells) === next &&
+    /^[\w.+-]+@/.test(cells[next] ?? '')
+  );
+}
+
+function rejoinAt(cells: readonly string[], column: number): string[] {
+  const address = cells.slice(column, column + 2).join(',');
+  return [`<${address}>`, ...cells.slice(column + 2)];
 }
 
 function rejoinStrayCommas(cells: readonly string[]): string[] {

@@ -100,6 +100,14 @@ test('ten rows under a header, one with a bad address, hold one mistake', () => 
   expect(emails(text)).toEqual([...good, null]);
 });
 
+test.each(['Anna,novak@example.org', 'Anna,Novak@example.org'])(
+  "%j in a table's column of addresses is one mistake",
+  (mistake) => {
+    const text = `Pia,Roe,${STUDENT}\nAnna,Novak,${mistake}\nBo,Li,${COACH}`;
+    expect(readAddresses(text)[1]).toEqual({ text: mistake, email: null });
+  }
+);
+
 test('lines with no address are listed as skipped, and empty ones are not', () => {
   const text = `Monday 8.1.2027\n\n,,\nPia,${STUDENT}\nBo,no email yet`;
   expect(readList(text).skipped).toEqual([
