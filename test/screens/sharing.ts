@@ -86,6 +86,15 @@ describe('the Share sheet', () => {
     await find(`Edit: ${STUDENT}`);
   });
 
+  test('offers to renew when Premium ends while it is open', async () => {
+    const coach = await newCoach();
+    await openShareSheet(coach);
+    await type(ADDRESSES, STUDENT);
+    await api.signIn('lapsed', { email: coach.email });
+    await tap('Share with 1 person');
+    await find('Renew Premium');
+  });
+
   test('offers to correct a likely typo', async () => {
     await openShareSheet(await newCoach());
     await type(ADDRESSES, 'ada@gmial.com');
@@ -149,6 +158,63 @@ describe('a class', () => {
     await tap('Save');
     expect(await find('Monday · 2', 'checkbox')).toBeChecked();
     expect(await classesOf(coach)).toMatchObject([MONDAY]);
+  });
+
+  async function revokeMember(coach: TestUser) {
+    const { id } = await addFlow(coach, []);
+    await world.createClass(coach, MONDAY);
+    await world.shareFlow(coach, id, 'pia@example.org');
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Revoke: pia@example.org');
+  }
+
+  test('names the revoked member whom it leaves out', async () => {
+    await revokeMember(await newCoach());
+    await tap('Revoke');
+    await tap('Monday · 2', 'checkbox');
+    await see(/^Left out, because you revoked this flow: pia@example.org/);
+    await find('Share with 1 person');
+  });
+
+  test('does not bring back a member whom another phone has just revoked', async () => {
+    const coach = await newCoach();
+    const { id } = await addFlow(coach, []);
+    await world.createClass(coach, MONDAY);
+    const share = await world.shareFlow(coach, id, 'pia@example.org');
+    await openAs(coach, `/flow/${id}/share`);
+    await find('Revoke: pia@example.org');
+    await coach.delete(`/shares/${share.id}`);
+
+    await tap('Monday · 2', 'checkbox');
+    await tap('Share with 2 people');
+
+    await see('Shared with 1 person');
+  });
+
+  test('can lose a member as they are revoked', async () => {
+    const coach = await newCoach();
+    await revokeMember(coach);
+    const remove = await field('Also remove from “Monday”');
+    await act(async () => fireEvent(remove, 'valueChange', true));
+    await tap('Revoke');
+    await find('Monday · 1', 'checkbox');
+    expect(await classesOf(coach)).toMatchObject([
+      { emails: ['bo@example.org'] },
+    ]);
+  });
+
+  test('says that an edit which was left halfway is not saved', async () => {
+    const coach = await newCoach();
+    await world.createClass(coach, MONDAY);
+    await openAs(coach, '/classes');
+    await tap('Edit: Monday · 2');
+    await tap('Remove: pia@example.org');
+    await tap('Close');
+
+    await tap('Edit: Monday · 2');
+    await see('What you changed here has not been saved.');
+    await tap('Discard');
+    await find('Remove: pia@example.org');
   });
 
   test('comes back with Undo', async () => {

@@ -1,8 +1,9 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { AxiosError } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import type { Printer } from '@/services/types';
 import { addFlow, api } from './support/data';
-import { launch, openAs, quit, setSystem } from './support/phone';
+import { answerWith, launch, openAs, quit, setSystem } from './support/phone';
 import { field, find, see, tap, type, until, visit } from './support/user';
 
 async function linkedFlow() {
@@ -34,6 +35,39 @@ describe("a flow's link", () => {
     await tap('Revoke and make a new link');
     await see('The flow has a new link');
     expect(await url()).not.toContain(token);
+  });
+
+  test('is not taken for off on revoking, when the server does not say', async () => {
+    const { coach, id } = await linkedFlow();
+    await world.shareFlow(coach, id, 'pia@example.org');
+    answerWith(`GET /flows/${id}/link`, () =>
+      Promise.reject(new AxiosError('No signal'))
+    );
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Revoke: pia@example.org');
+    await find('Revoke and make a new link');
+  });
+
+  test('stays at hand when the connection drops', async () => {
+    const { coach, id, token } = await linkedFlow();
+    await openAs(coach, `/flow/${id}`);
+    await tap('Share');
+    await setSystem({ online: false });
+    await tap('Link and print', 'radio');
+    await tap('Copy the link');
+    expect(setStringAsync).toHaveBeenLastCalledWith(
+      expect.stringContaining(token)
+    );
+  });
+
+  test('tells an owner whose Premium has ended that nobody can join', async () => {
+    const { coach, id } = await linkedFlow();
+    await openAs(
+      await api.signIn('lapsed', { email: coach.email }),
+      `/flow/${id}/share`
+    );
+    await tap('Link and print', 'radio');
+    await see(/nobody can join until you renew/);
   });
 
   test('says who will see the address, and then joins', async () => {

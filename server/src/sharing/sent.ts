@@ -31,6 +31,10 @@ const RECENT_RECIPIENTS = `
   ) latest
   GROUP BY recipient_email ORDER BY max(created_at) DESC LIMIT $2`;
 
+const REVOKED_RECIPIENTS = `
+  SELECT recipient_email FROM flow_shares WHERE flow_id = $1
+  GROUP BY recipient_email HAVING every(revoked_at IS NOT NULL) ORDER BY recipient_email`;
+
 const ADD_SHARES = `
   INSERT INTO flow_shares
     (flow_id, sender_id, opened_revision, message, recipient_email, recipient_id, left_at)
@@ -129,12 +133,21 @@ export async function listShares(
      WHERE flow_id = $1 AND revoked_at IS NULL ORDER BY s.created_at DESC, id`,
     [flowId]
   );
-  const recent = await query<{ recipient_email: string }>(
-    pool,
-    RECENT_RECIPIENTS,
-    [userId, SERVER_LIMITS.recentRecipients]
-  );
-  return { shares, recent: recent.map((row) => row.recipient_email) };
+  const recent = await listAddresses(pool, RECENT_RECIPIENTS, [
+    userId,
+    SERVER_LIMITS.recentRecipients,
+  ]);
+  const revoked = await listAddresses(pool, REVOKED_RECIPIENTS, [flowId]);
+  return { shares, recent, revoked };
+}
+
+async function listAddresses(
+  pool: Pool,
+  select: string,
+  values: unknown[]
+): Promise<string[]> {
+  const rows = await query<{ recipient_email: string }>(pool, select, values);
+  return rows.map((row) => row.recipient_email);
 }
 
 /** The sender revokes the share, or the recipient leaves it. Allowed on every plan. */

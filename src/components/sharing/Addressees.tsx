@@ -7,6 +7,7 @@ import type { RefusalCode } from '@/rules/refusals';
 import type { Class } from '@/rules/schemas/class';
 import { NO_CHIPS } from '@/rules/sharing/chips';
 import type { ShareForm } from '@/rules/sharing/shareForm';
+import { Announcement } from '../Announcement';
 import { TextButton } from '../TextButton';
 import { AddressChip } from './AddressChip';
 import { AddressField } from './AddressField';
@@ -15,11 +16,17 @@ import { ClassSheet } from './ClassSheet';
 
 interface AddresseesProps {
   draft: FormDraft<ShareForm>;
+  /** Members of the chosen classes who will not be sent to. */
+  leftOut: string[];
   error?: RefusalCode;
 }
 
 /** Whom a share goes to: classes, and single addresses. */
-export function Addressees({ draft, error }: AddresseesProps): ReactElement {
+export function Addressees({
+  draft,
+  leftOut,
+  error,
+}: AddresseesProps): ReactElement {
   const { t } = useTranslation();
   const { form, change } = draft;
   const { classes, withRoom } = useClasses();
@@ -64,6 +71,11 @@ export function Addressees({ draft, error }: AddresseesProps): ReactElement {
             />
           ))}
       />
+      {leftOut.length > 0 && (
+        <Announcement variant="small" tone="muted">
+          {t('classes.leftOut', { addresses: leftOut.join(', ') })}
+        </Announcement>
+      )}
       {editing === 'new' && (
         <ClassSheet
           addresses={draft}

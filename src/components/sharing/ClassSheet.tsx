@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useClasses } from '@/hooks/sharing/useClasses';
 import { useFormDraft, type FormDraft } from '@/hooks/sharing/useFormDraft';
@@ -17,6 +18,7 @@ import { showToast } from '@/session/toast';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Field } from '../Field';
+import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { AddressField } from './AddressField';
 
@@ -42,7 +44,7 @@ export function ClassSheet({
   const { actions } = useAccount();
   const { removeWithUndo } = useClasses();
   const [tried, setTried] = useState(false);
-  const { form, change, discard } = useFormDraft(
+  const { form, change, discard, isChanged } = useFormDraft(
     `class-${saved?.id ?? 'new'}`,
     {
       ...NO_CHIPS,
@@ -50,28 +52,29 @@ export function ClassSheet({
       chips: saved?.emails ?? [],
     }
   );
+  // Otherwise a list that was left halfway would pass for the one that is sent to.
+  const [wasLeftHalfway] = useState(saved !== undefined && isChanged);
 
   const list = addresses ?? { form, change };
   const entered = finishTyping(list.form);
   const emails = goodAddresses(entered.chips);
   const name = classNameSchema.safeParse(form.name);
   const isTooLarge = emails.length > LIMITS.classAddresses;
-  const hasMistake =
-    emails.length === 0 ||
-    emails.length < entered.chips.length ||
-    entered.typed !== '';
-  const mistake = hasMistake ? 'invalid_email' : undefined;
+  const mistyped = entered.chips.length - emails.length;
+  const lacksAddress = entered.chips.length === 0 || entered.typed !== '';
+  const mistake = lacksAddress ? 'invalid_email' : undefined;
   const problem = isTooLarge ? 'class_too_large' : mistake;
   const nameError = explainField(name.error?.issues[0]);
+  const chipError = mistyped > 0 && t('share.incomplete', { count: mistyped });
+  const reason = nameError ?? (problem ? t(`refusals.${problem}`) : chipError);
 
   function save(): void {
     list.change(finishTyping);
     setTried(true);
     // Among many chips, a field's own error may be out of view.
-    const reason = nameError ?? (problem && t(`refusals.${problem}`));
     if (reason && emails.length > FEW_CHIPS)
       showToast({ kind: 'problem', message: reason });
-    if (!name.success || problem) return;
+    if (!name.success || reason) return;
     if (saved) {
       actions.classes.change(saved, {
         ...(name.data !== saved.name && { name: name.data }),
@@ -110,6 +113,14 @@ export function ClassSheet({
         <Button label={t('common.save')} onPress={save} className="grow" />
       }
     >
+      {wasLeftHalfway && isChanged && (
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Text variant="small" className="max-w-full">
+            {t('common.unsavedBody')}
+          </Text>
+          <TextButton label={t('common.discard')} onPress={discard} />
+        </View>
+      )}
       <Field
         label={t('classes.name')}
         value={form.name}

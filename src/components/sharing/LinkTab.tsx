@@ -3,17 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import { useFlowLink } from '@/hooks/sharing/useFlowLink';
+import { useOutbox } from '@/hooks/shell/useOutbox';
 import { useProfile, useTier } from '@/hooks/useShown';
 import { usePaywall } from '@/navigation/paywall';
 import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
 import { showFailure, showToast } from '@/session/toast';
+import { isSent } from '@/sync/outbox';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { DangerDialog } from '../DangerDialog';
 import { EmptyState } from '../EmptyState';
 import { Copy, Link, Lock, Printer, QrCode, Share, Unlink } from '../icons';
-import { NotLoaded } from '../NotLoaded';
+import { Notice } from '../Notice';
 import { Row, Rows } from '../Rows';
 import { Text } from '../Text';
 import { LinkCode } from './LinkCode';
@@ -26,9 +28,10 @@ export function LinkTab({ flow }: { flow: Flow }): ReactElement {
   const { shareSheet } = useServices();
   const { whenAllowed } = usePaywall();
   const { withName, nameDialog } = useWithName();
-  const { query, url, change, busy } = useFlowLink(flow.id);
+  const { url, change, busy } = useFlowLink(flow);
   const ownerName = useProfile().display_name;
   const allowed = canShare(useTier());
+  const isSynced = useOutbox((outbox) => isSent(outbox, flow.id));
   const [open, setOpen] = useState<'print' | 'turnOff'>();
   const close = (): void => setOpen(undefined);
 
@@ -49,6 +52,7 @@ export function LinkTab({ flow }: { flow: Flow }): ReactElement {
     <Button
       icon={Share}
       label={t('link.send')}
+      disabled={!isSynced}
       busy={busy}
       onPress={() =>
         void shareSheet.sendText(`${flow.title}\n${url}`).catch(showFailure)
@@ -59,15 +63,18 @@ export function LinkTab({ flow }: { flow: Flow }): ReactElement {
       icon={allowed ? Link : Lock}
       label={t('link.turnOn')}
       busy={busy}
-      disabled={url === undefined}
       onPress={turnOn}
     />
   );
 
   return (
     <ShareTab flowId={flow.id} action={action}>
-      {url === undefined && query.isEnabled && (
-        <NotLoaded query={query} skeleton="rows" />
+      {url !== null && !allowed && (
+        <Notice
+          icon={Lock}
+          title={t('upgrade.lapsed.title')}
+          body={t('link.paused')}
+        />
       )}
       {url === null && (
         <Card>

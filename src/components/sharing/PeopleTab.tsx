@@ -18,6 +18,7 @@ import { Button } from '../Button';
 import { GROWING_FIELD } from '../editor/growingField';
 import { Field } from '../Field';
 import { Lock, Send } from '../icons';
+import { Notice } from '../Notice';
 import { Addressees } from './Addressees';
 import { Recipients } from './Recipients';
 import { ShareTab } from './ShareTab';
@@ -27,16 +28,17 @@ export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
   const { t } = useTranslation();
   const { openPaywall } = usePaywall();
   const { withName, nameDialog } = useWithName();
-  const { recipients, send, busy, ...draft } = useShareForm(flow.id);
-  const sharedWith = useRecipients(flow.id);
+  const sharedWith = useRecipients(flow);
+  const { shares = [], revoked = [] } = sharedWith.current.data ?? {};
+  const { recipients, leftOut, send, busy, ...draft } = useShareForm(
+    flow.id,
+    revoked
+  );
   const allowed = canShare(useTier());
   const [tried, setTried] = useState(false);
 
   const count = recipients.length;
-  const problem = whyNotSendable(
-    recipients,
-    sharedWith.current.data?.shares ?? []
-  );
+  const problem = whyNotSendable(recipients, shares);
   const messageError = explainField(
     shareMessageSchema.safeParse(draft.form.message).error?.issues[0]
   );
@@ -65,6 +67,11 @@ export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
           />
         }
       >
+        <Notice
+          icon={Lock}
+          title={t('upgrade.lapsed.title')}
+          body={t('share.paused')}
+        />
         <Recipients flow={flow} {...sharedWith} />
       </ShareTab>
     );
@@ -87,6 +94,7 @@ export function PeopleTab({ flow }: { flow: Flow }): ReactElement {
     >
       <Addressees
         draft={draft}
+        leftOut={leftOut}
         error={tried || count > 0 ? problem : undefined}
       />
       <Field

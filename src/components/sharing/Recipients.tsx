@@ -5,21 +5,18 @@ import { useFlowLink } from '@/hooks/sharing/useFlowLink';
 import type { FlowRecipients } from '@/hooks/sharing/useRecipients';
 import { useReplies } from '@/hooks/sharing/useReplies';
 import { useNow } from '@/hooks/useNow';
-import { useTier } from '@/hooks/useShown';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
-import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
 import type { Reply } from '@/rules/schemas/reply';
 import type { SentShare } from '@/rules/schemas/share';
-import { Button } from '../Button';
-import { DangerDialog } from '../DangerDialog';
 import { NotLoaded } from '../NotLoaded';
 import { PersonLine } from '../PersonRow';
 import { Rows } from '../Rows';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { describeReply } from './describeReply';
+import { RevokeDialog } from './RevokeDialog';
 
 /** Who has the flow, what each last answered, and the way to revoke. */
 export function Recipients({
@@ -29,8 +26,7 @@ export function Recipients({
 }: FlowRecipients & { flow: Flow }): ReactNode {
   const { t } = useTranslation();
   const replies = useReplies(flow);
-  const link = useFlowLink(flow.id);
-  const allowed = canShare(useTier());
+  const link = useFlowLink(flow);
   const [revoking, setRevoking] = useState<SentShare>();
   if (!current.data)
     return current.isEnabled && <NotLoaded query={current} skeleton="rows" />;
@@ -39,11 +35,6 @@ export function Recipients({
   const lastReplyTo = ({ id }: SentShare): Reply | undefined =>
     replies.find(({ share_id }) => share_id === id);
   const answered = shares.filter(lastReplyTo).length;
-
-  function revokeAndRenew({ id }: SentShare): void {
-    setRevoking(undefined);
-    revoke(id, () => link.change('renew'));
-  }
 
   return (
     <View className="gap-2">
@@ -78,26 +69,16 @@ export function Recipients({
         </Rows>
       ) : (
         <Text tone="muted">
-          {t(flow.link_token ? 'link.audience' : 'share.noRecipients')}
+          {t(link.url ? 'link.audience' : 'share.noRecipients')}
         </Text>
       )}
       {revoking && (
-        <DangerDialog
-          title={t('share.revokeTitle')}
-          body={t('share.revokeBody', { address: revoking.recipient_email })}
-          confirmLabel={t('share.revoke')}
-          onConfirm={() => revoke(revoking.id)}
+        <RevokeDialog
+          share={revoking}
+          link={link}
+          revoke={revoke}
           onClose={() => setRevoking(undefined)}
-        >
-          {link.url ? <Text>{t('link.stillOn')}</Text> : null}
-          {link.url && allowed ? (
-            <Button
-              variant="danger"
-              label={t('link.revokeAndRenew')}
-              onPress={() => revokeAndRenew(revoking)}
-            />
-          ) : null}
-        </DangerDialog>
+        />
       )}
     </View>
   );

@@ -1,12 +1,9 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
+import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
-import type { FlowLink } from '@/rules/schemas/link';
+import type { Flow } from '@/rules/schemas/flow';
+import { linkUrl, type FlowLink } from '@/rules/schemas/link';
 import { showToast } from '@/session/toast';
 import { isSent } from '@/sync/outbox';
 import { useOutbox } from '../shell/useOutbox';
@@ -15,24 +12,26 @@ import { explainNotShared, sendEditsFirst } from './sendEditsFirst';
 
 type LinkChange = 'on' | 'off' | 'renew';
 
-interface LinkControls {
-  query: UseQueryResult<FlowLink>;
-  /** Null while it is off. Undefined until that is known, and while it would show an old version. */
-  url: string | null | undefined;
+export interface LinkControls {
+  /** Null while it is off. Until the server answers, it is the one that came with the flow. */
+  url: string | null;
   change: (to: LinkChange) => void;
   busy: boolean;
 }
 
-export function useFlowLink(flowId: string): LinkControls {
+export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
+  const { apiUrl } = useServices();
   const account = useAccount();
   const { api } = account;
   const queries = useQueryClient();
   const queryKey = ['link', flowId];
-  const isSynced = useOutbox((outbox) => isSent(outbox, flowId));
-  const query = useQuery({
+  const stored = link_token ? linkUrl(apiUrl, link_token) : null;
+  const { data: current = { url: stored } } = useQuery({
     queryKey,
     queryFn: () => api.flowLink(flowId),
-    enabled: isSynced,
+    enabled: useOutbox((outbox) => isSent(outbox, flowId)),
+    // An answer from an earlier visit may be older than the flow.
+    gcTime: 0,
   });
 
   const { mutate, isPending } = useMutation({
@@ -42,22 +41,24 @@ export function useFlowLink(flowId: string): LinkControls {
       await sendEditsFirst(account, flowId);
       return api.turnLinkOn(flowId);
     },
-    onSuccess(link, to) {
+    async onSuccess(link, to) {
+      await queries.cancelQueries({ queryKey });
       queries.setQueryData(queryKey, link);
       if (to === 'renew')
         showToast({ kind: 'done', message: i18n.t('link.renewed') });
     },
     onError: (error) =>
       showToast({ kind: 'problem', message: explainNotShared(error) }),
-    onSettled() {
+    onSettled(_, error) {
+      // Premium may have ended since the phone last asked.
+      if (error) account.refetch('me');
       void queries.refetchQueries({ queryKey });
       account.refetch('flows');
     },
   });
 
   return {
-    query,
-    url: isSynced ? query.data?.url : undefined,
+    url: current.url,
     change: (to) => whenOnline(() => mutate(to)),
     busy: isPending,
   };

@@ -7,6 +7,8 @@ export interface FormDraft<Form> {
   read: () => Form;
   change: (update: (form: Form) => Partial<Form>) => void;
   discard: () => void;
+  /** It differs from how it started. */
+  isChanged: boolean;
 }
 
 /** A form that a stray swipe or a force-quit does not empty. Only what differs from `start` is kept. */
@@ -32,6 +34,7 @@ export function useFormDraft<Form extends object>(
       );
     },
     discard: () => keep(''),
+    isChanged: Boolean(kept),
   };
 }
 

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
+import type { Flow } from '@/rules/schemas/flow';
 import type { FlowShares } from '@/rules/schemas/share';
 import { showFailure } from '@/session/toast';
 import { isSent } from '@/sync/outbox';
@@ -12,13 +13,19 @@ import { without } from '@/sync/rows';
 import { useOutbox } from '../shell/useOutbox';
 import { whenOnline } from '../useOnline';
 
+/** Joining by the link sends the owner nothing, so an open list looks for newcomers. */
+const NEWCOMERS_MS = 5000;
+
 export interface FlowRecipients {
   current: UseQueryResult<FlowShares>;
   /** `next` runs once the share has ended, also if the sheet was closed meanwhile. */
   revoke: (shareId: string, next?: () => void) => void;
 }
 
-export function useRecipients(flowId: string): FlowRecipients {
+export function useRecipients({
+  id: flowId,
+  link_token,
+}: Flow): FlowRecipients {
   const { api, refetch } = useAccount();
   const queries = useQueryClient();
   const queryKey = ['shares', flowId];
@@ -27,6 +34,7 @@ export function useRecipients(flowId: string): FlowRecipients {
     queryFn: () => api.flowShares(flowId),
     // Until then the server may not know the flow, and would call it deleted.
     enabled: useOutbox((outbox) => isSent(outbox, flowId)),
+    refetchInterval: link_token ? NEWCOMERS_MS : false,
   });
 
   const revoking = useMutation({

@@ -8,46 +8,47 @@ import { i18n } from '@/i18n';
 import { finishTyping } from '@/rules/sharing/chips';
 import {
   afterSharing,
+  audienceOf,
   BLANK_SHARE,
-  recipientsOf,
+  type Audience,
   type ShareForm,
 } from '@/rules/sharing/shareForm';
 import { showToast } from '@/session/toast';
-import { useShown } from '../useShown';
+import { useProfile, useShown } from '../useShown';
 import { explainNotShared, sendEditsFirst } from './sendEditsFirst';
 import { useFormDraft, type FormDraft } from './useFormDraft';
 
-interface Sharing extends FormDraft<ShareForm> {
-  /** Everyone whom sending would go to. */
-  recipients: string[];
+interface Sharing extends FormDraft<ShareForm>, Audience {
   /** Goes on when the sheet is closed, and ends in one toast. */
   send: () => void;
   busy: boolean;
 }
 
-export function useShareForm(flowId: string): Sharing {
+export function useShareForm(
+  flowId: string,
+  revoked: readonly string[]
+): Sharing {
   const account = useAccount();
   const queries = useQueryClient();
   const draft = useFormDraft(`share-${flowId}`, BLANK_SHARE);
-  const recipients = recipientsOf(
-    draft.form,
-    useShown(({ classes }) => classes)
-  );
+  const sender = {
+    email: useProfile().email,
+    classes: useShown(({ classes }) => classes),
+  };
   const mutationKey = ['share', flowId];
 
   const { mutate } = useMutation({
     mutationKey,
-    async mutationFn({
-      emails,
-      message,
-    }: {
-      emails: string[];
-      message: string;
-    }) {
+    async mutationFn(form: ShareForm) {
       await sendEditsFirst(account, flowId);
-      return account.api.shareFlow(flowId, emails, message.trim() || undefined);
+      // The sheet's list may not have loaded, or may lack another phone's revoke.
+      const latest = await account.api.flowShares(flowId);
+      const emails = audienceOf(form, sender, latest.revoked).recipients;
+      const message = form.message.trim() || undefined;
+      const { verdicts } = await account.api.shareFlow(flowId, emails, message);
+      return { emails, verdicts };
     },
-    onSuccess({ verdicts }, { emails }) {
+    onSuccess({ emails, verdicts }) {
       draft.change((form) => afterSharing(form, emails, verdicts));
       const shared = verdicts.filter((verdict) => 'share' in verdict).length;
       showSummary(shared, draft.read().chips.length);
@@ -58,7 +59,9 @@ export function useShareForm(flowId: string): Sharing {
         message: i18n.t('share.unfinished'),
         detail: explainNotShared(error),
       }),
-    onSettled() {
+    onSettled(_, error) {
+      // Premium may have ended since the phone last asked.
+      if (error) account.refetch('me');
       void queries.refetchQueries({ queryKey: ['shares', flowId] });
       account.refetch('flows');
     },
@@ -66,11 +69,11 @@ export function useShareForm(flowId: string): Sharing {
 
   return {
     ...draft,
-    recipients,
+    ...audienceOf(draft.form, sender, revoked),
     busy: useIsMutating({ mutationKey }) > 0,
     send() {
       draft.change(finishTyping);
-      mutate({ emails: recipients, message: draft.form.message });
+      mutate(draft.read());
     },
   };
 }

@@ -70,6 +70,8 @@ export const flowSharesSchema = z.object({
   shares: z.array(sentShareSchema),
   /** Addresses that the sender last shared any flow with, newest first. */
   recent: z.array(z.string()),
+  /** Addresses that this flow was revoked from, and not shared with again. */
+  revoked: z.array(z.string()),
 });
 
 export const receivedShareSchema = z.object({

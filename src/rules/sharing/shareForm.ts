@@ -19,15 +19,36 @@ export const BLANK_SHARE: ShareForm = {
   refused: {},
 };
 
-/** The chosen classes' addresses and the field's good ones, each once. */
-export function recipientsOf(
+interface Sender {
+  email: string;
+  classes: readonly Class[];
+}
+
+export interface Audience {
+  /** The chosen classes' addresses and the field's good ones, each once. */
+  recipients: string[];
+  /** The classes' members whom this flow was revoked from. */
+  leftOut: string[];
+}
+
+/** A class never undoes a revoke: that takes the address itself. Nor does it send to its own sender. */
+export function audienceOf(
   form: ShareForm,
-  classes: readonly Class[]
-): string[] {
-  const inClasses = classes
+  sender: Sender,
+  revoked: readonly string[]
+): Audience {
+  const members = sender.classes
     .filter(({ id }) => form.classIds.includes(id))
-    .flatMap(({ emails }) => emails);
-  return goodAddresses([...inClasses, ...finishTyping(form).chips]);
+    .flatMap(({ emails }) => emails)
+    .filter((email) => email !== sender.email);
+  const recipients = goodAddresses([
+    ...members.filter((email) => !revoked.includes(email)),
+    ...finishTyping(form).chips,
+  ]);
+  const leftOut = revoked.filter(
+    (email) => members.includes(email) && !recipients.includes(email)
+  );
+  return { recipients, leftOut };
 }
 
 /** Past the limit nobody is sent to, so that the owner chooses who is left out. */

@@ -125,6 +125,20 @@ it('revokes a share, also twice', async () => {
   expect((await sheet()).shares).toEqual([]);
 });
 
+it('lists a revoked address until it is shared with again', async () => {
+  const { body } = await share(student.email);
+  await coach.delete(`/shares/${body.id}`);
+  expect((await sheet()).revoked).toEqual([student.email]);
+  await share(student.email);
+  expect((await sheet()).revoked).toEqual([]);
+});
+
+it('does not list as revoked someone who removed the share', async () => {
+  const { body } = await share(student.email);
+  await student.delete(`/shares/${body.id}`);
+  expect((await sheet()).revoked).toEqual([]);
+});
+
 it.each(['sender', 'recipient'])(
   'delivers anew after the %s ended the share',
   async (who) => {

@@ -1,14 +1,15 @@
 import { expect, test } from 'vitest';
 import {
   afterSharing,
+  audienceOf,
   BLANK_SHARE,
-  recipientsOf,
   whyNotSendable,
 } from '../shareForm';
 
 const PIA = 'pia@example.org';
 const BO = 'bo@example.org';
 const MONDAY = { id: 'monday', emails: [PIA, BO] };
+const COACH = { email: 'coach@example.org', classes: [MONDAY] };
 const SHARED = { share: {} };
 
 const form = (fields) => ({
@@ -26,7 +27,32 @@ test('someone in a class and in the field is sent to once, and a bad address nev
     chips: ['Pia@example.org', 'dan@school'],
     typed: 'ada@example.org',
   });
-  expect(recipientsOf(filled, [MONDAY])).toEqual([PIA, BO, 'ada@example.org']);
+  expect(audienceOf(filled, COACH, []).recipients).toEqual([
+    PIA,
+    BO,
+    'ada@example.org',
+  ]);
+});
+
+test('a class leaves out its revoked members, and names them', () => {
+  expect(audienceOf(form({}), COACH, [BO, 'ada@example.org'])).toEqual({
+    recipients: [PIA],
+    leftOut: [BO],
+  });
+});
+
+test('a revoked member whose address is typed is sent to', () => {
+  expect(audienceOf(form({ chips: [BO] }), COACH, [BO])).toEqual({
+    recipients: [PIA, BO],
+    leftOut: [],
+  });
+});
+
+test('a class that lists its sender goes to the others', () => {
+  expect(audienceOf(form({}), { ...COACH, email: PIA }, [])).toEqual({
+    recipients: [BO],
+    leftOut: [],
+  });
 });
 
 test('a send that reached everyone empties the form', () => {
