@@ -17,6 +17,20 @@ async function refuseNote() {
   return user;
 }
 
+/** Premium ends while the phone is offline, where a flow has gained a Premium pose. */
+async function refuseStep() {
+  const user = await api.signIn('premium');
+  const flow = await addFlow(user, ['delilah']);
+  await openAs(user, poseRoute('gazelle'));
+  await setSystem({ online: false });
+  await tap('Add to flow');
+  await tap(/Week 3/);
+  await api.setTier(user.id, 'lapsed');
+  await setSystem({ online: true });
+  await see('A change was not saved');
+  return { user, flow };
+}
+
 describe('the Not saved list', () => {
   test('names the pose, the change and the reason', async () => {
     await refuseNote();
@@ -50,6 +64,28 @@ describe('the Not saved list', () => {
       expect(await progressOf(user, 'mermaid')).toMatchObject({
         note: 'Left side',
       })
+    );
+  });
+
+  test('opens a refused edit of a flow in the editor, under a later draft', async () => {
+    const { user, flow } = await refuseStep();
+    await visit(`/flow/${flow.id}/edit`);
+    await type('Title', 'Finals');
+    await tap('Close');
+    await tap('Keep draft');
+
+    await visit('/not-saved');
+    await tap('Open draft');
+    await see('Gazelle');
+    await tap('Save');
+    await tap('Buy');
+    await until(async () =>
+      expect(await world.flowsOf(user)).toMatchObject([
+        {
+          title: 'Finals',
+          items: [{ pose_id: poses.delilah.id }, { pose_id: poses.gazelle.id }],
+        },
+      ])
     );
   });
 

@@ -15,7 +15,7 @@ import { Text } from '../Text';
 /** What was not saved and why. Its words can be selected, so that they can be copied elsewhere. */
 export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
   const { t } = useTranslation();
-  const { makesNewFlow, retry, discard } = useNotSaved(row);
+  const { remedy, discard } = useNotSaved(row);
   const [discarding, setDiscarding] = useState(false);
   const descriptions = row.edits.map(describeEdit);
   const lines = new Set(descriptions.flatMap((edit) => edit.lines));
@@ -55,8 +55,8 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
         {subject && (
           <Button
             compact
-            label={t(makesNewFlow ? 'notSaved.saveAsNew' : 'common.retry')}
-            onPress={retry}
+            label={remedy.label}
+            onPress={remedy.run}
             className="grow"
           />
         )}

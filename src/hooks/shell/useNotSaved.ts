@@ -1,45 +1,73 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountContext';
 import { usePaywall } from '@/navigation/paywall';
+import { editedContent } from '@/rules/flows/drafts';
+import { flowFieldSchema, pickFlowFields } from '@/rules/flows/edits';
 import type { Flow } from '@/rules/schemas/flow';
 import type { NotSaved } from '@/sync/outbox';
 import { flowAfter } from '@/sync/topics/flows';
+import { needsPremium } from '@/sync/verdicts';
+import { openDraft } from '../editor/useFlowDraft';
 import { useWithRoomForFlow } from '../flows/useFlows';
 import { whenOnline } from '../useOnline';
 import { useTier } from '../useShown';
 
 interface NotSavedActions {
-  /** Its flow is deleted, so trying again makes a new one. */
-  makesNewFlow: boolean;
-  retry: () => void;
+  /** The way to get it saved after all. */
+  remedy: { label: string; run: () => void };
   discard: () => void;
 }
 
 export function useNotSaved(row: NotSaved): NotSavedActions {
-  const { actions, outbox } = useAccount();
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { actions, drafts, outbox } = account;
   const { whenAllowed } = usePaywall();
   const withRoomForFlow = useWithRoomForFlow();
-  // The other refusals of a plan can pass without it, as when a flow is deleted.
-  const mayPass = useTier() === 'premium' || row.reason !== 'premium_required';
-  const deletedFlow =
-    row.reason === 'flow_gone' ? flowAfter(row.edits) : undefined;
+  const { reason, edits } = row;
+  const isLocked =
+    useTier() !== 'premium' && reason !== 'unreadable' && needsPremium(reason);
+  const discard = (): void => outbox.discard(row);
+  const resend = (): void => whenOnline(() => outbox.retry(row));
 
   function saveAsNew(flow: Flow): void {
     const id = randomUUID();
     actions.flows.create(id, flow);
-    outbox.discard(row);
+    discard();
     router.navigate(`/flow/${id}`);
   }
 
-  return {
-    makesNewFlow: deletedFlow !== undefined,
-    retry() {
-      if (deletedFlow) return withRoomForFlow(() => saveAsNew(deletedFlow));
-      whenAllowed(mayPass, { lock: 'progress' }, () =>
-        whenOnline(() => outbox.retry(row))
-      );
-    },
-    discard: () => outbox.discard(row),
-  };
+  /** There it can be read, and changed until the plan takes it. A later draft stays on top. */
+  function moveToEditor({ id }: Flow): void {
+    const draft = openDraft(account, id);
+    const refused = flowAfter(edits, draft.saved());
+    const content = editedContent(refused, drafts.flows.state.getState()[id]);
+    draft.change(pickFlowFields(content, flowFieldSchema.options));
+    discard();
+    router.navigate(`/flow/${id}/edit`);
+  }
+
+  function retry(): void {
+    if (reason === 'flow_limit') withRoomForFlow(resend);
+    else whenAllowed(!isLocked, {}, resend);
+  }
+
+  function remedy(): NotSavedActions['remedy'] {
+    const flow = flowAfter(edits);
+    // Any plan may copy a shared flow's Premium poses, which no draft may hold.
+    const isCopy = edits.some(({ kind }) => kind === 'copyShare');
+
+    if (flow && reason === 'flow_gone')
+      return {
+        label: t('notSaved.saveAsNew'),
+        run: () => withRoomForFlow(() => saveAsNew(flow)),
+      };
+    if (flow && isLocked && !isCopy)
+      return { label: t('drafts.resume'), run: () => moveToEditor(flow) };
+    return { label: t('common.retry'), run: retry };
+  }
+
+  return { remedy: remedy(), discard };
 }

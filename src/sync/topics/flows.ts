@@ -125,11 +125,14 @@ function actions({
   };
 }
 
-/** One flow with all of these edits. One that was made after a refusal does not carry the refused one. */
-export function flowAfter(edits: Edit[]): Flow | undefined {
+/**
+ * One flow with all of these edits, on top of `saved` if there is one. An edit
+ * that was made after a refusal does not carry the refused one.
+ */
+export function flowAfter(edits: Edit[], saved?: Flow): Flow | undefined {
   const own = edits.filter(carriesFlow);
   const last = own.at(-1);
-  return last && own.reduce(withEdit, [last.flow])[0];
+  return last && own.reduce(withEdit, [saved ?? last.flow])[0];
 }
 
 function carriesFlow(edit: Edit): edit is Extract<FlowEdit, { flow: Flow }> {
