@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { act, fireEvent } from '@testing-library/react-native';
 import type { TestUser } from '../../server/test/api';
 import { openAs, quit, synced } from './support/phone';
 import { openRoutine, stopTheClock } from './support/routine';
@@ -48,6 +49,17 @@ describe('Set the timing', () => {
       { label: 'Floor intro', seconds: 12 },
       { label: 'Bow', seconds: null },
     ]);
+  });
+
+  test('takes a double tap on the step for one tap', async () => {
+    await record();
+    pass(12);
+    const stage = await see('Tap anywhere when this step ends');
+    await act(async () => {
+      fireEvent.press(stage);
+      fireEvent.press(stage);
+    });
+    expect(await see('2 of 3')).toBeOnTheScreen();
   });
 
   test('keeps a half-made recording when the app is closed', async () => {

@@ -39,7 +39,7 @@ export function Stage({
   );
   const isPaused = run.pausedAt !== null;
   const waitsForTap = !step.seconds && !countsIn && !isPaused;
-  const goOn = useOneTap(() => player.apply(next), true);
+  const goOn = useOneTap(() => player.apply(next));
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
