@@ -81,19 +81,20 @@ export function RunHeader({
   );
 }
 
-/** By time in a timed flow, and otherwise by step. */
+/** By time if every step has a hold. Otherwise by step, or it would be full before the end. */
 function Progress({
   player,
   run: { steps, index },
 }: Pick<RunHeaderProps, 'player' | 'run'>): ReactElement {
   const total = totalSeconds(steps);
+  const isByTime = steps.every(({ seconds }) => seconds);
   const marks = stepStarts(steps).map((start, at) =>
-    total > 0 ? start / total : at / steps.length
+    isByTime ? start / total : at / steps.length
   );
 
   return (
     <View aria-hidden className="h-2 bg-line">
-      {total > 0 ? (
+      {isByTime ? (
         <ElapsedFill player={player} total={total} />
       ) : (
         <View
