@@ -38,6 +38,8 @@ describe('close matches', () => {
     ['en', 'gazelle pose', 'gazelle'],
     ['en', 'the mermaid', 'mermaid'],
     ['en', 'lyra mermaid', 'mermaid'],
+    ['en', 'that moon thing', 'crescent-moon'],
+    ['de', 'irgendwas mit Mond', 'crescent-moon'],
     ['en', 'lyra hocks', 'knee-hang'],
     ['el', 'η γοργόνα', 'mermaid'],
     ['fr', "l'ange", 'angel'],
