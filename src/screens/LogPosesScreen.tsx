@@ -15,9 +15,9 @@ import { useAccount } from '@/context/AccountContext';
 import { addToClass, classDraft, removeFromClass } from '@/hooks/log/logDrafts';
 import { useLogDraft } from '@/hooks/log/useLog';
 import type { Pose } from '@/rules/schemas/pose';
-import { NEW_CLASS } from '@/rules/training/logDraft';
+import { NEW_CLASS, type Subject } from '@/rules/training/logDraft';
 
-/** The Catalog in multi-select, writing to the class's draft. A second tap takes a pose out. */
+/** The Catalog in multi-select, writing to the class's draft. A second tap takes a pose out, and Enter never does. */
 export default function LogPosesScreen(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
@@ -36,8 +36,8 @@ export default function LogPosesScreen(): ReactElement {
     [account]
   );
 
-  function addLine(label: string): void {
-    addToClass(account, [{ label }]);
+  function add(subject: Subject): void {
+    addToClass(account, [subject]);
     browser.current?.readyForNextName();
   }
 
@@ -47,6 +47,7 @@ export default function LogPosesScreen(): ReactElement {
       <PoseBrowser
         ref={browser}
         onPress={toggle}
+        onEnter={({ id }) => add({ pose_id: id })}
         picked={entries.map(({ pose_id }) => pose_id ?? '')}
         suggestions={<OtherSources inPicker />}
         noMatchAction={(words) => (
@@ -54,7 +55,7 @@ export default function LogPosesScreen(): ReactElement {
             variant="secondary"
             icon={PenLine}
             label={t('log.logWords', { words })}
-            onPress={() => addLine(words)}
+            onPress={() => add({ label: words })}
           />
         )}
       />

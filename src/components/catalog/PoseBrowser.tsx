@@ -42,6 +42,8 @@ interface PoseBrowserProps {
   onPress: (pose: Pose) => void;
   /** Turns on picking: the ids picked so far, in order, with any repeats. */
   picked?: readonly string[];
+  /** What the Enter key does with the first match while picking, if not what a tap does. */
+  onEnter?: (pose: Pose) => void;
   /** Leads the grid while nothing is typed. */
   suggestions?: ReactElement;
   /** A further way on when no name matches what was typed. */
@@ -53,6 +55,7 @@ interface PoseBrowserProps {
 export function PoseBrowser({
   onPress,
   picked,
+  onEnter = onPress,
   suggestions,
   noMatchAction,
   ref,
@@ -89,8 +92,10 @@ export function PoseBrowser({
 
   function submit(): void {
     if (!query || !matches[0]) return;
-    if (picked) choose(matches[0].pose);
-    else rememberSearch(query);
+    rememberSearch(query);
+    if (!picked) return;
+    setOffersRecent(false);
+    onEnter(matches[0].pose);
   }
 
   function emptyField(): void {
