@@ -32,7 +32,7 @@ import {
 
 /** Every change is in the draft at once, so leaving asks nothing and loses nothing. */
 export default function LogClassScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const account = useAccount();
   const drafts = account.drafts.log;
   const draft = useLogDraft(NEW_CLASS) ?? classDraft(account);
@@ -73,7 +73,7 @@ export default function LogClassScreen(): ReactElement {
           {draft.day === leftOverDay && (
             <Notice
               icon={CalendarDays}
-              title={describeDay(draft.day, today)}
+              title={describeDay(draft.day, today, i18n)}
               body={t('editor.resumed')}
             />
           )}

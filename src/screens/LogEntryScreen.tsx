@@ -32,7 +32,7 @@ import { POSE_ASPECT } from '@/theme';
 
 /** One entry, to edit. A lapsed member only reads it, unless they have a draft of it. */
 export default function LogEntryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { openPaywall } = usePaywall();
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
@@ -65,7 +65,7 @@ export default function LogEntryScreen(): ReactElement {
         {isEditable ? (
           <EntryForm id={id} draft={draft} isKept={kept !== undefined} />
         ) : (
-          <Section title={describeDay(entry.day, today)}>
+          <Section title={describeDay(entry.day, today, i18n)}>
             <EntryRow isOpen entry={entry} />
           </Section>
         )}

@@ -62,9 +62,10 @@ function renderRow({ item }: { item: string | LogEntry }): ReactElement {
 }
 
 function DayHeading({ day }: { day: string }): ReactElement {
+  const { i18n } = useTranslation();
   return (
     <Text role="heading" variant="label" tone="muted" className="py-2">
-      {describeDay(day, useToday())}
+      {describeDay(day, useToday(), i18n)}
     </Text>
   );
 }

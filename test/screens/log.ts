@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { speak } from '@/i18n';
 import { addDays, dayOf } from '@/rules/training/days';
 import type { PhotoPick } from '@/services/types';
 import {
@@ -60,6 +61,19 @@ async function openEntry() {
 describe('logging a class', () => {
   const realNow = Date.now;
   afterEach(() => void (Date.now = realNow));
+
+  test('keeps a pose whose name is entered twice', async () => {
+    const user = await openAs('premium');
+    await tap('Log a class');
+    for (const name of ['Knee Hang', 'Hocks']) {
+      const search = await type('Search poses', name);
+      await act(async () => fireEvent(search, 'submitEditing'));
+    }
+    await tap('Done');
+    expect(await save(user)).toMatchObject([
+      { pose_id: poses['knee-hang'].id },
+    ]);
+  });
 
   test('takes at most 12 taps for four poses with their statuses', async () => {
     const names = ['Knee Hang', 'Delilah', 'Mermaid', 'Gazelle'];
@@ -168,6 +182,13 @@ describe('the log', () => {
     await tap('Previous month');
     await tap('Friday, February 27', 'radio');
     expect(await save(user)).toMatchObject([{ day: '2026-02-27' }]);
+  });
+
+  test('names its days in a new language at once', async () => {
+    await openEntry();
+    await tap('Back');
+    await act(async () => speak('de'));
+    expect(await see('Montag, 9. März 2026')).toBeOnTheScreen();
   });
 
   test('deletes an entry, with Undo', async () => {
