@@ -48,6 +48,7 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
   const replies = useReplies(flow);
   const editable = useIsEditable(flow.id);
   const withRoomForFlow = useWithRoomForFlow();
+  const cramped = useIsCramped();
   const [deleting, setDeleting] = useState(false);
   const [printing, setPrinting] = useState(false);
   const link = flow.link_token && linkUrl(apiUrl, flow.link_token);
@@ -92,9 +93,10 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
           <Button
             variant="secondary"
             icon={opensSharing ? Send : Lock}
+            iconOnly={cramped}
             label={t('share.action')}
             onPress={share}
-            className="max-w-full grow"
+            className={cramped ? undefined : 'grow'}
           />
           <PracticeButton flowId={flow.id} />
         </>

@@ -2,6 +2,8 @@ import { describe, expect, test } from '@jest/globals';
 import { LIMITS } from '@/rules/limits';
 import { api, poseRoute, poses } from './support/data';
 import { editFlow, openFlow, stepsInEditor } from './support/flow';
+import { layOut } from './support/layout';
+import { setDisplay } from './support/phone';
 import { find, see, tap, type, visit } from './support/user';
 
 const FULL = 'A flow holds up to 200 steps.';
@@ -74,6 +76,22 @@ describe('the pose picker', () => {
     await tap('Add: Mermaid');
 
     expect(await stepsAfter('Done')).toEqual(['Basic Sit', 'Mermaid']);
+  });
+
+  test('keeps an offer with a long name narrower than the screen', async () => {
+    setDisplay({ width: 320, height: 568, fontScale: 2 });
+    await api.pool.query('UPDATE poses SET leads_to = $2 WHERE id = $1', [
+      poses['basic-sit'].id,
+      [poses['single-knee-hang'].id],
+    ]);
+    await editFlow(['basic-sit']);
+    await tap('Add poses');
+    await find('Add: Single Knee Hang');
+
+    const offer = layOut(world.yoga.Errata.All).find(
+      ({ name }) => name === 'Add: Single Knee Hang'
+    );
+    expect(offer?.width).toBeLessThan(320 - 32);
   });
 
   test('adds a name that the catalog lacks as a text step', async () => {

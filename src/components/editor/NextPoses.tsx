@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   useIsLocked,
   usePose,
@@ -14,6 +14,9 @@ import { Lock, Plus } from '../icons';
 import { PoseThumb } from '../poses/PoseThumb';
 import { Section } from '../Section';
 import { Text } from '../Text';
+
+/** The rest of a card, the gutter and the edge of the next card. A name wraps to leave room for them. */
+const BESIDE_NAME = 140;
 
 interface NextPosesProps {
   afterPoseId: string | null | undefined;
@@ -66,6 +69,7 @@ function NextPose({
   const name = usePoseName(pose);
   const locked = useIsLocked(pose);
   const label = t('editor.addNamed', { name });
+  const maxWidth = useWindowDimensions().width - BESIDE_NAME;
 
   return (
     <Card
@@ -74,7 +78,7 @@ function NextPose({
       className="flex-row items-center gap-2 pr-2"
     >
       <PoseThumb pose={pose} />
-      <View>
+      <View style={{ maxWidth }} className="py-1">
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone={pose.difficulty}>
           {t(`difficulty.${pose.difficulty}`)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsLocked, usePoseName } from '@/hooks/poses/usePoses';
 import { forgetPoseView, usePoseView } from '@/hooks/poses/usePoseView';
+import { useIsCramped } from '@/hooks/useTextScale';
 import type { Pose } from '@/rules/schemas/pose';
 import { POSE_ASPECT } from '@/theme';
 import { Button } from '../Button';
@@ -23,6 +24,7 @@ const LEAST_HEIGHT = 250;
 export function PoseMedia({ pose }: { pose: Pose }): ReactElement {
   const { t } = useTranslation();
   const screen = useWindowDimensions();
+  const cramped = useIsCramped();
   const name = usePoseName(pose);
   const locked = useIsLocked(pose);
   const [{ mirrored }] = usePoseView(pose.id);
@@ -61,7 +63,7 @@ export function PoseMedia({ pose }: { pose: Pose }): ReactElement {
           <Button
             compact
             variant="secondary"
-            iconOnly={wantsVideo}
+            iconOnly={wantsVideo || cramped}
             icon={wantsVideo ? Images : Play}
             label={t(wantsVideo ? 'pose.photos' : 'pose.video')}
             onPress={() => setWantsVideo(!wantsVideo)}
