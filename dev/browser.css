@@ -33,3 +33,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone a double tap selects no text, unless that text asks for it. */
+body {
+  user-select: none;
+}
