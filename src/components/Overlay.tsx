@@ -4,6 +4,7 @@ import { Modal, Platform } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/context/SchemeContext';
+import { useModalTurn } from '@/hooks/useModalTurn';
 import { ToastCard } from './shell/ToastCard';
 import { TapShield } from './TapShield';
 import { Themed } from './Themed';
@@ -30,10 +31,11 @@ export function Overlay({
   const { top } = useSafeAreaInsets();
   // A notification can open another screen, which a modal would stay above.
   const onScreen = useIsFocused();
+  const hasTurn = useModalTurn();
 
   return (
     <Modal
-      visible={onScreen}
+      visible={onScreen && hasTurn}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
