@@ -298,7 +298,7 @@ test('12. Greek and dark apply at once, and a pose with no Greek name keeps its 
   await phone.openTab('Home');
   await expect(phone.find('heading', greek.home.byLevel)).toBeVisible();
   await phone.openTab('Catalog');
-  await expect(phone.find('heading', greek.tabs.catalog)).toHaveCSS(
+  await expect(phone.field(greek.catalog.search)).toHaveCSS(
     'color',
     'rgb(246, 243, 234)'
   );
