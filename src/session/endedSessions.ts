@@ -1,4 +1,4 @@
-import { Refusal } from '@/rules/refusals';
+import { wasRefused } from '@/rules/refusals';
 import { reportError } from '@/services/reportError';
 import type { StoredSession } from '@/storage/sessionStore';
 import { takeTurns } from '@/storage/turns';
@@ -54,5 +54,5 @@ export function createEndedSessions(
 }
 
 function passOverEnded(error: unknown): void {
-  if (!(error instanceof Refusal && error.code === 'signed_out')) throw error;
+  if (!wasRefused(error, 'signed_out')) throw error;
 }
