@@ -78,7 +78,7 @@ function NextPose({
       className="flex-row items-center gap-2 pr-2"
     >
       <PoseThumb pose={pose} />
-      <View style={{ maxWidth }} className="py-1">
+      <View style={{ maxWidth }}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" tone={pose.difficulty}>
           {t(`difficulty.${pose.difficulty}`)}
