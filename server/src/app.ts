@@ -52,7 +52,10 @@ export async function buildApp({
     bodyLimit: SERVER_LIMITS.bodyBytes,
     requestTimeout: SERVER_LIMITS.requestSeconds * 1000,
     connectionTimeout: timeLimits.stalledPhoneMs,
-    routerOptions: { maxParamLength: LONGEST_MEDIA_KEY },
+    routerOptions: {
+      maxParamLength: LONGEST_MEDIA_KEY,
+      ignoreTrailingSlash: true,
+    },
     frameworkErrors: answerUnroutable,
     return503OnClosing: false,
   });
