@@ -11,8 +11,9 @@ export function useModalTurn(): boolean {
 
   useEffect(() => {
     const wait = lastLeftAt + LEAVING_MS - performance.now();
-    const takeTurn = (): undefined => void setHasTurn(true);
-    const timer = wait > 0 ? setTimeout(takeTurn, wait) : takeTurn();
+    const takeTurn = (): void => setHasTurn(true);
+    const timer = wait > 0 ? setTimeout(takeTurn, wait) : undefined;
+    if (timer === undefined) takeTurn();
     return () => {
       clearTimeout(timer);
       lastLeftAt = performance.now();
