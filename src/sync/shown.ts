@@ -37,9 +37,16 @@ export function createShown(
   function dataOf(topic: TopicName, edits: Edit[], before: unknown): unknown {
     const cached = cache.get(topic);
     const sources = [cached, ...edits];
-    if (isSameList(madeFrom[topic], sources)) return before;
+    const known = madeFrom[topic];
+    if (isSameList(known, sources)) return before;
     madeFrom[topic] = sources;
-    const edited = topicNamed(topic).edits?.show(cached, edits) ?? cached;
+
+    // A tap usually only adds an edit, and then those before it need no replay.
+    const onlyAdded =
+      known.length > 0 && isSameList(known, sources.slice(0, known.length));
+    const start = onlyAdded ? before : cached;
+    const toApply = onlyAdded ? edits.slice(known.length - 1) : edits;
+    const edited = topicNamed(topic).edits?.show(start, toApply) ?? start;
     return keepIdentity(before, edited);
   }
 
