@@ -18,7 +18,9 @@ export function OwnName({ pose }: { pose: Pose }): ReactNode {
   const { openPaywall } = usePaywall();
   const { actions } = useAccount();
   const name = usePoseName(pose);
-  const ownName = useShown(({ progress }) => progress[pose.id]?.own_name);
+  const ownName = useShown(
+    ({ progress }) => progress[pose.id]?.own_name ?? null
+  );
   const allowed = canTrackProgress(useTier());
   const [editing, setEditing] = useState(false);
   if (useMissingProgress()) return null;
