@@ -98,7 +98,7 @@ describe('the log', () => {
     const email = newAddress();
     await api.guest.post('/auth/magic-link', { email });
     const code = api.mailbox.codeFor(email);
-    for (const path of ['/sign-in', '/sign-in/', '/%zz'])
+    for (const path of ['/sign-in', '/sign-in/unknown', '/%zz'])
       await api.guest.get(`${path}?code=${code}`);
     const { token } = (await api.guest.post('/auth/verify', { code })).body;
     await createHttpClient(api.url, token).get('/me');
