@@ -97,14 +97,18 @@ it('runs the same statements whoever is behind an address', async () => {
     }));
     spy.mockRestore();
 
-    const start = calls.findIndex(({ text }) =>
-      text.includes('FROM unnest($1::text[]) name')
+    // Mail jobs run meanwhile, so only the share's own transaction is compared.
+    const insert = calls.find(({ text }) =>
+      text.includes('INSERT INTO flow_shares')
     );
     const texts = calls
-      .slice(start)
-      .filter(({ client }) => client === calls[start].client)
+      .filter(({ client }) => client === insert.client)
       .map(({ text }) => text);
-    return texts.slice(0, texts.indexOf('COMMIT'));
+    const at = texts.indexOf(insert.text);
+    return texts.slice(
+      texts.lastIndexOf('BEGIN', at),
+      texts.indexOf('COMMIT', at)
+    );
   }
   const blocker = await api.signIn('free');
   const reported = await shareFlow(
