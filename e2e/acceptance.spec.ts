@@ -298,11 +298,11 @@ test('12. Greek and dark apply at once, and a pose with no Greek name keeps its 
   await phone.openTab('Home');
   await expect(phone.find('heading', greek.home.byLevel)).toBeVisible();
   await phone.openTab('Catalog');
+  await phone.search('γοργονα');
   await expect(phone.field(greek.catalog.search)).toHaveCSS(
     'color',
     'rgb(246, 243, 234)'
   );
-  await phone.search('γοργονα');
   await expect(phone.poseCard('Γοργόνα')).toBeVisible();
   await phone.search('delilah');
   await expect(phone.poseCard('Delilah')).toBeVisible();

@@ -28,9 +28,9 @@ export const scenes: Record<string, Scene> = {
   },
   'share-link': {
     ...SHEET,
-    async act({ phone, t, backend }) {
-      await backend.pool.query(LINK_NEWEST_SHARED_FLOW);
+    async act({ phone, t }) {
       await phone.find('radio', t.share.linkAndPrint).click();
+      await phone.tap(t.link.turnOn);
       await phone.button(t.link.send).waitFor();
     },
   },

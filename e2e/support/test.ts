@@ -105,10 +105,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
 
     for (const context of contexts) await context.close();
-    // What staff changed in one journey must not reach the next.
+    // What one journey changed must not reach the next.
     await backend.pool.query(`
       UPDATE app_versions SET latest = '1.0.0', min_supported = '1.0.0';
       UPDATE poses SET published = true WHERE NOT published;
+      DELETE FROM flow_links;
       DELETE FROM rate_limits`);
     expect(crashes).toEqual([]);
   },
