@@ -120,7 +120,10 @@ describe('an upload', () => {
   it('that never ends is refused as soon as it passes the limit', async () => {
     const sending = startUpload(Buffer.alloc(LIMITS.coverBytes + 1024));
     const [answer] = await once(sending, 'response');
-    expect(await json(answer)).toMatchObject({ code: 'image_too_large' });
+    expect(await json(answer)).toEqual({
+      code: 'image_too_large',
+      message: expect.not.stringContaining('cover'),
+    });
   });
 
   it('is let go when the phone loses its connection halfway', async () => {
@@ -179,14 +182,14 @@ describe('an upload', () => {
     ).toMatchObject(refusal('invalid_image'));
   });
 
-  it('is refused while too many covers lie unused', async () => {
+  it('is refused while too many photos lie unused', async () => {
     await api.pool.query(
       `INSERT INTO media (key, content_type, data, owner_id)
        SELECT gen_random_uuid(), 'image/jpeg', 'x', $1 FROM generate_series(2, $2)`,
       [user.id, SERVER_LIMITS.unusedCovers]
     );
     const last = await uploadCover(user);
-    await expect(uploadCover(user)).rejects.toThrow('too_many_covers');
+    await expect(uploadCover(user)).rejects.toThrow(/too_many_covers.*photos/);
     await createFlow(user, { cover_key: last });
     expect(await statusOf(await uploadCover(user))).toBe(200);
   });
