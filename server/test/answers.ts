@@ -21,7 +21,12 @@ import {
 import { classSchema } from '@/rules/schemas/class';
 import { appVersionSchema } from '@/rules/schemas/device';
 import { flowLinkSchema, linkPreviewSchema } from '@/rules/schemas/link';
-import { logEntrySchema, logListSchema } from '@/rules/schemas/log';
+import {
+  logDigestsSchema,
+  logEntrySchema,
+  logListSchema,
+  logMonthsSchema,
+} from '@/rules/schemas/log';
 import { catalogChangesSchema } from '@/rules/schemas/pose';
 import { progressSchema } from '@/rules/schemas/progress';
 import { sentReplySchema } from '@/rules/schemas/reply';
@@ -70,6 +75,8 @@ export const ANSWERS: Record<string, z.ZodType> = {
   'GET /progress': progressListSchema,
   'PUT /progress': progressSchema,
   'GET /log': logListSchema,
+  'GET /log/digests': logDigestsSchema,
+  'GET /log/months': logMonthsSchema,
   'PUT /log/:id': logEntrySchema,
   'DELETE /log/:id': nothing,
   'GET /account/export': meSchema

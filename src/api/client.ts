@@ -7,6 +7,7 @@ import type {
   PhonePlatform,
 } from '@/rules/schemas/device';
 import type { FlowLink, LinkPreview } from '@/rules/schemas/link';
+import type { LogMonths, MonthRange } from '@/rules/schemas/log';
 import type { CatalogChanges } from '@/rules/schemas/pose';
 import type {
   Block,
@@ -22,7 +23,7 @@ import type {
 } from '@/rules/schemas/signIn';
 import { authorization, createTransport, type Connection } from './transport';
 
-/** For the whole catalog or a photo on a weak signal, and for held-open requests. */
+/** For the whole catalog, the whole log or a photo on a weak signal, and for held-open requests. */
 const SLOW_TIMEOUT_MS = 90_000;
 
 interface MediaSource {
@@ -52,6 +53,7 @@ export interface Api {
   exportData: () => Promise<object>;
 
   poses: (since: string | undefined) => Promise<CatalogChanges>;
+  logMonths: (range: MonthRange) => Promise<LogMonths>;
   uploadPhoto: (form: FormData) => Promise<{ key: string }>;
   media: (key: string) => MediaSource;
 
@@ -116,6 +118,7 @@ export function createApi(connection: Connection): Api {
     exportData: () => send({ url: '/account/export', timeout }),
 
     poses: (since) => send({ url: '/poses', params: { since }, timeout }),
+    logMonths: (params) => send({ url: '/log/months', params, timeout }),
     uploadPhoto: (data) =>
       send({ method: 'POST', url: '/media', data, timeout }),
     media: (key) => ({

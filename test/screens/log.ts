@@ -214,7 +214,9 @@ describe('the log', () => {
   });
 
   test('is not shown as empty when it did not load', async () => {
-    answerWith('GET /log', () => Promise.reject(new AxiosError('No signal')));
+    answerWith('GET /log/digests', () =>
+      Promise.reject(new AxiosError('No signal'))
+    );
     await remember(await api.signIn('premium'));
     await launch();
     await gone(/this month/);

@@ -50,6 +50,8 @@ const ROUTES = [
   ['GET /progress', 200, 200],
   ['PUT /progress', 'premium_required', 200],
   ['GET /log', 200, 200],
+  ['GET /log/digests', 200, 200],
+  ['GET /log/months?from=2026-03&to=2026-03', 200, 200],
   ['PUT /log/:entry', 'premium_required', 'entry_gone'],
   ['GET /media/:snapshot', 200, 'not_found'],
   ['GET /account/export', 200, 200],

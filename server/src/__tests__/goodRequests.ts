@@ -111,6 +111,8 @@ export const GOOD_REQUESTS = {
     },
   }),
   'GET /log': () => ({}),
+  'GET /log/digests': () => ({}),
+  'GET /log/months': () => ({ query: { from: '2026-03', to: '2026-04' } }),
   'PUT /log/:id': ({ entry, pose, snapshot }) => ({
     param: entry,
     body: {

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
-import { entryChangeSchema } from '@/rules/schemas/log';
+import { entryChangeSchema, monthRangeSchema } from '@/rules/schemas/log';
 import { requirePremiumAt } from '../billing/entitlements';
 import type { Context } from '../context';
 import { editStamp } from '../database/lastWriteWins';
 import { getWithEtag, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
-import { listEntries } from './read';
+import { listDigests, listEntries, listMonths } from './read';
 import { deleteEntry, saveEntry } from './write';
 
 const deletionSchema = entryChangeSchema.pick({ updated_at: true }).partial();
@@ -17,6 +17,15 @@ export async function logRoutes(
   await getWithEtag(app, '/log', async ({ caller }, reply) =>
     sendJson(reply, await listEntries(pool, caller.userId))
   );
+
+  await getWithEtag(app, '/log/digests', async ({ caller }, reply) =>
+    sendJson(reply, await listDigests(pool, caller.userId))
+  );
+
+  await getWithEtag(app, '/log/months', async ({ caller, query }, reply) => {
+    const range = monthRangeSchema.parse(query);
+    return sendJson(reply, await listMonths(pool, caller.userId, range));
+  });
 
   app.put('/log/:id', async (request) => {
     const { caller } = request;

@@ -36,7 +36,24 @@ export const entryChangeSchema = checkedEntrySchema
 
 export const logListSchema = z.object({ entries: z.array(logEntrySchema) });
 
+/** As 2027-01. */
+const month = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
+
+export const monthRangeSchema = z.object({ from: month, to: month });
+
+/** A month's digest changes whenever one of its entries does. */
+export const logDigestsSchema = z.object({
+  digests: z.record(month, z.string()),
+});
+
+export const logMonthsSchema = z.object({
+  months: z.record(month, logListSchema.extend({ digest: z.string() })),
+});
+
 export type EntryContent = z.output<typeof entryContentSchema>;
 export type LogEntry = z.output<typeof logEntrySchema>;
 export type EntryChange = z.output<typeof entryChangeSchema>;
 export type LogList = z.output<typeof logListSchema>;
+export type MonthRange = z.output<typeof monthRangeSchema>;
+export type LogDigests = z.output<typeof logDigestsSchema>;
+export type LogMonths = z.output<typeof logMonthsSchema>;

@@ -7,7 +7,7 @@ import {
 } from '../schemas/progress';
 import { addDays, dayOf, monthOf, startOfWeek } from './days';
 import { statusAfter } from './history';
-import { entriesWhere, type Log } from './log';
+import { entriesIn, entriesWhere, type Log } from './log';
 
 export const WEEKS_SHOWN = 12;
 
@@ -60,7 +60,7 @@ export function datedHistory(
 }
 
 export function daysTrained(log: Log, month: string): number {
-  return new Set(log[month]?.map(({ day }) => day)).size;
+  return new Set(entriesIn(log, month).map(({ day }) => day)).size;
 }
 
 export function monthFigures(
@@ -68,7 +68,7 @@ export function monthFigures(
   progress: ProgressByPose,
   month: string
 ): MonthFigures {
-  const names = log[month]?.map(
+  const names = entriesIn(log, month).map(
     ({ pose_id, label }) => pose_id ?? label?.toLowerCase()
   );
   return {
@@ -107,7 +107,7 @@ export function entriesByWeek(log: Log, today: string): number[] {
     const first = addDays(startOfWeek(today), 7 * (index + 1 - WEEKS_SHOWN));
     const last = addDays(first, 6);
     return [...new Set([monthOf(first), monthOf(last)])]
-      .flatMap((month) => log[month] ?? [])
+      .flatMap((month) => entriesIn(log, month))
       .filter(({ day }) => day >= first && day <= last).length;
   });
 }

@@ -3,8 +3,15 @@ import { monthOf } from './days';
 
 const RECENT_PHOTOS = 30;
 
-/** Entries by month, so that a change touches one month. Each month is in the log's order. */
-export type Log = Record<string, LogEntry[]>;
+interface Month {
+  /** In the log's order. */
+  entries: LogEntry[];
+  /** The server's digest of just these entries. Null once the phone has changed them. */
+  digest: string | null;
+}
+
+/** By month, so that a change has one month to store and to fetch. */
+export type Log = Record<string, Month>;
 
 export type PhotoEntry = LogEntry & { photo_key: string };
 
@@ -14,10 +21,14 @@ function inLogOrder(a: LogEntry, b: LogEntry): number {
   return a.created_at + a.id < b.created_at + b.id ? -1 : 1;
 }
 
-export function byMonth(entries: readonly LogEntry[]): Log {
-  const log: Log = {};
-  for (const entry of entries) (log[monthOf(entry.day)] ??= []).push(entry);
-  return log;
+function byMonth(entries: readonly LogEntry[]): Record<string, LogEntry[]> {
+  const months: Record<string, LogEntry[]> = {};
+  for (const entry of entries) (months[monthOf(entry.day)] ??= []).push(entry);
+  return months;
+}
+
+export function entriesIn(log: Log, month: string): LogEntry[] {
+  return log[month]?.entries ?? [];
 }
 
 /** In the log's order. */
@@ -27,7 +38,7 @@ export function entriesWhere(
 ): LogEntry[] {
   return Object.entries(log)
     .sort(([a], [b]) => (a > b ? -1 : 1))
-    .flatMap(([, entries]) => entries.filter(isWanted));
+    .flatMap(([, { entries }]) => entries.filter(isWanted));
 }
 
 export function findEntry(log: Log, id: string): LogEntry | undefined {
@@ -35,7 +46,10 @@ export function findEntry(log: Log, id: string): LogEntry | undefined {
 }
 
 export function countEntries(log: Log): number {
-  return Object.values(log).reduce((sum, { length }) => sum + length, 0);
+  return Object.values(log).reduce(
+    (sum, { entries }) => sum + entries.length,
+    0
+  );
 }
 
 /** The log with the `added` entries in place of the `removed`. Other months stay the very same. */
@@ -48,9 +62,9 @@ export function replaceEntries(
   const arriving = byMonth(added);
   const changed = { ...log };
   for (const month of Object.keys({ ...byMonth(removed), ...arriving })) {
-    const kept = (log[month] ?? []).filter((entry) => !leaving.has(entry));
+    const kept = entriesIn(log, month).filter((entry) => !leaving.has(entry));
     const entries = [...kept, ...(arriving[month] ?? [])].sort(inLogOrder);
-    if (entries.length > 0) changed[month] = entries;
+    if (entries.length > 0) changed[month] = { entries, digest: null };
     else delete changed[month];
   }
   return changed;

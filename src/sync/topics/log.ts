@@ -6,11 +6,10 @@ import {
   ENTRY_FIELDS,
   logEntrySchema,
   type EntryContent,
+  type LogDigests,
   type LogEntry,
-  type LogList,
 } from '@/rules/schemas/log';
 import {
-  byMonth,
   entriesWhere,
   findEntry,
   replaceEntries,
@@ -18,9 +17,7 @@ import {
 } from '@/rules/training/log';
 import { isUnsentPhoto } from '@/rules/unsentPhotos';
 import { format } from '@/storage/format';
-import { pace } from '@/storage/pace';
 import { cachedRow } from '../cachedRow';
-import { keepIdentity } from '../identity';
 import { laterStamp, without, withRow } from '../rows';
 import type { ActionTools, Description, SendTools, Topic } from '../topic';
 import { passOverGone } from '../verdicts';
@@ -48,7 +45,7 @@ interface LogActions {
 export const log: Topic<Log, LogEdit, LogActions> = {
   empty: {},
   isLarge: true,
-  format: format(z.record(z.string(), cachedRow<LogEntry[]>())),
+  format: format(z.record(z.string(), cachedRow<Log[string]>()), [addDigests]),
   fetch,
   edits: {
     formats: {
@@ -71,16 +68,33 @@ export const log: Topic<Log, LogEdit, LogActions> = {
   actions,
 };
 
-/** Compared here a month at a time, since the cache would compare it all in one long step. */
+/** Version 2 has each month's digest. With none, the next fetch brings the month. */
+function addDigests(months: Record<string, object[]>): object {
+  return Object.fromEntries(
+    Object.entries(months).map(([month, entries]) => [
+      month,
+      { entries, digest: null },
+    ])
+  );
+}
+
+/** Downloads only the months that differ from the server's. */
 async function fetch(api: Api, known: Log): Promise<Log> {
-  const { entries } = await api.getList<LogList>('/log');
-  const giveWay = pace();
-  const fetched = byMonth(entries);
-  for (const [month, rows] of Object.entries(fetched)) {
-    await giveWay();
-    fetched[month] = keepIdentity(known[month], rows);
-  }
-  return fetched;
+  const { digests } = await api.getList<LogDigests>('/log/digests');
+  const current = Object.fromEntries(
+    Object.entries(known).filter(
+      ([month, { digest }]) => digest === digests[month]
+    )
+  );
+  const missing = Object.keys(digests)
+    .filter((month) => !current[month])
+    .sort();
+  const [from, to] = [missing[0], missing.at(-1)];
+  if (!from || !to) return current;
+
+  const { months } = await api.logMonths({ from, to });
+  // Asks again, since an entry may have moved to another month meanwhile.
+  return fetch(api, { ...months, ...current });
 }
 
 function actions({

@@ -1,4 +1,8 @@
+import { replaceEntries } from '../log';
+
 let count = 0;
+
+export const logOf = (entries) => replaceEntries({}, [], entries);
 
 /** A time on the phone's own clock, so that it falls on that day in every time zone. */
 export const at = (day, time = '19:00') =>

@@ -6,20 +6,19 @@ import {
   monthFigures,
   statusReached,
 } from '../improvement';
-import { byMonth } from '../log';
-import { at, entry } from './entries';
+import { at, entry, logOf } from './entries';
 
 const change = (status, day, time) => ({ status, at: at(day, time) });
 
 function movedUp(history, entries = []) {
   const progress = { gazelle: { pose_id: 'gazelle', history } };
-  return monthFigures(byMonth(entries), progress, '2027-01').movedUp;
+  return monthFigures(logOf(entries), progress, '2027-01').movedUp;
 }
 
 afterEach(() => vi.unstubAllEnvs());
 
 test('a month counts each day, pose and typed line once', () => {
-  const log = byMonth([
+  const log = logOf([
     entry('2027-01-04'),
     entry('2027-01-06'),
     entry('2027-01-06', { pose_id: null, label: 'Roll' }),
@@ -100,7 +99,7 @@ describe.each([
       '2027-01-03',
     ];
     expect(
-      entriesByWeek(byMonth(days.map((one) => entry(one))), '2027-01-08')
+      entriesByWeek(logOf(days.map((one) => entry(one))), '2027-01-08')
     ).toEqual([1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2, 1]);
   });
 });

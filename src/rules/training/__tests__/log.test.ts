@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, weeksOfMonth } from '../days';
 import {
-  byMonth,
   entriesWhere,
   firstAndLatestPhoto,
   photosForOffline,
@@ -10,9 +9,8 @@ import {
   underDays,
 } from '../log';
 import { posesOfSteps, problemsOf, withSubjects } from '../logDraft';
-import { at, entry } from './entries';
+import { at, entry, logOf } from './entries';
 
-const logOf = (entries) => replaceEntries({}, [], entries);
 const listOf = (entries) => entriesWhere(logOf(entries), () => true);
 
 test('the latest day comes first, with its entries as they were logged', () => {
@@ -44,7 +42,7 @@ test('the log is the same in whatever order its entries arrive', () => {
 
 test('moving an entry to another month leaves the other months the very same', () => {
   const moving = entry('2027-01-01');
-  const before = byMonth([moving, entry('2026-10-05')]);
+  const before = logOf([moving, entry('2026-10-05')]);
   const after = replaceEntries(
     before,
     [moving],
