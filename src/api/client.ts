@@ -46,6 +46,8 @@ export interface Api {
   ) => Promise<SignedIn>;
   signOut: () => Promise<void>;
   version: (platform: PhonePlatform) => Promise<AppVersion>;
+  /** Rejects unless the database accepts writes. */
+  health: () => Promise<void>;
 
   /** With `move`, it takes the purchase from the account that has it. */
   reportReceipt: (receipt: string, move?: boolean) => Promise<Entitlement>;
@@ -112,6 +114,7 @@ export function createApi(connection: Connection): Api {
     signInWithProvider: (provider, proof) => post(`/auth/${provider}`, proof),
     signOut: () => post('/auth/sign-out'),
     version: (platform) => get(`/version?platform=${platform}`),
+    health: () => get('/health'),
 
     reportReceipt: (receipt, move) => post('/entitlement', { receipt, move }),
     deleteAccount: () => remove('/account'),

@@ -2,7 +2,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '@/api/client';
 import { i18n } from '@/i18n';
-import { explainFailure } from '@/i18n/explain';
 import { NoAnswer, Refusal } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import type { SignedIn } from '@/rules/schemas/signIn';
@@ -73,11 +72,11 @@ export async function openSession(
       photos: services.photoFolderOf(userId),
       storeReceipt: () => services.billing.getEntitlement(),
       onUploaded: (key, fileUri) => services.pictures.adopt(key, fileUri),
-      onRefusal: (refusal) =>
+      onRefusal: (code) =>
         showToast({
           kind: 'problem',
           message: i18n.t('sync.refused'),
-          detail: explainFailure(refusal),
+          detail: i18n.t(`refusals.${code}`),
         }),
       onStorageFault: showStorageFault,
     });

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
-import type { Refusal } from '@/rules/refusals';
+import type { RefusalCode } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import { unsentPhotosIn } from '@/rules/unsentPhotos';
 import type { Billing, PhotoFolder } from '@/services/types';
@@ -9,7 +9,7 @@ import type { Shelf } from '@/storage/shelf';
 import { reportError } from '@/services/reportError';
 import { openCache, type Load } from './cache';
 import type { Clock } from './clock';
-import { deliver } from './deliver';
+import { deliver, isServerWorking } from './deliver';
 import { openAllDrafts, type AllDrafts } from './drafts';
 import { openEditList, type StorageOptions } from './editList';
 import { subjectOf } from './edits';
@@ -17,6 +17,7 @@ import { createOutbox, type Outbox } from './outbox';
 import { createQueryClient, onResume } from './queryClient';
 import { createQueue } from './queue';
 import { createShown } from './shown';
+import { watchStuckEdits } from './stuckEdits';
 import type { Edit, LaneName } from './topic';
 import {
   byTopic,
@@ -39,7 +40,7 @@ interface AccountOptions {
   storeReceipt: Billing['getEntitlement'];
   /** Hears the server's key for a picked photo, before any screen shows that key. */
   onUploaded?: (key: string, fileUri: string) => void;
-  onRefusal: (refusal: Refusal) => void;
+  onRefusal: (code: RefusalCode) => void;
   onStorageFault: (error: unknown) => void;
   /** How often a fetch that got no answer is tried again at once. */
   retries?: number;
@@ -92,8 +93,12 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const drafts = await openAllDrafts(storage);
   const list = await openEditList(storage);
   const shown = createShown(cache, list);
+  const stuck = watchStuckEdits(list, (edit) =>
+    isServerWorking(edit, api, cache)
+  );
   const queue = createQueue({
     list,
+    stuck,
     deliver: (edit) =>
       deliver(edit, {
         api,
@@ -102,13 +107,13 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         forgetRefused,
         upload,
       }),
-    onRefused(refusal) {
-      options.onRefusal(refusal);
+    onRefused(code) {
+      options.onRefusal(code);
       // The phone allowed it, so what it knows of the plan or the flow is out of date.
       TOPIC_NAMES.forEach(cache.refetch);
     },
   });
-  const outbox = createOutbox({ ...storage, list, queue, unreadable });
+  const outbox = createOutbox({ ...storage, list, queue, stuck, unreadable });
 
   async function upload(unsentKey: string): Promise<string> {
     const { key } = await api.uploadPhoto(await photos.formOf(unsentKey));

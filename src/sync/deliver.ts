@@ -1,8 +1,10 @@
+import type { Api } from '@/api/client';
 import { reportError } from '@/services/reportError';
 import type { Billing } from '@/services/types';
 import type { Cache } from './cache';
 import { kindOf } from './edits';
 import type { Edit, SendTools } from './topic';
+import { topicNamed } from './topics';
 import { isFinal, needsPremium } from './verdicts';
 
 interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
@@ -47,5 +49,22 @@ export async function deliver(
     const mayBeRenewed = isFinal(error) && needsPremium(error.code);
     if (mayBeRenewed && (await wasRenewed())) return send();
     throw error;
+  }
+}
+
+/** False in an outage, on a read-only database, and while a table of the edit's topic is locked. */
+export async function isServerWorking(
+  edit: Edit,
+  api: Api,
+  cache: Cache
+): Promise<boolean> {
+  const { topic } = kindOf(edit);
+  try {
+    await api.health();
+    await topicNamed(topic).fetch(api, cache.get(topic));
+    return true;
+  } catch (error) {
+    reportError(error, 'checking the server');
+    return false;
   }
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RefusalCode } from '@/rules/refusals';
 import { readFolder, type OnUnreadable } from '@/storage/readFolder';
 import type { Shelf } from '@/storage/shelf';
-import { EDIT_FORMAT, supersede } from './edits';
+import { buildsOn, EDIT_FORMAT, supersede } from './edits';
 import type { Edit } from './topic';
 
 /** One value an edit, numbered in order, so that damage to one spares the rest. */
@@ -28,6 +28,9 @@ export interface StorageOptions {
 /** The edits that the server has not accepted, oldest first, in memory and on disk. */
 export interface EditList {
   entries: StoreApi<Entry[]>;
+  named: (name: string) => Entry | undefined;
+  /** The entry, and the waiting ones after it that build on it. */
+  withDependents: (entry: Entry) => Entry[];
   add: (edit: Edit) => void;
   /**
    * Sends another edit in a waiting one's place. The disk keeps the original, and a
@@ -94,7 +97,15 @@ export async function openEditList({
 
   return {
     entries,
+    named,
     stored: () => lastWrite,
+    withDependents(entry) {
+      const all = entries.getState();
+      const dependents = all
+        .slice(all.indexOf(entry) + 1)
+        .filter((later) => !later.refusal && buildsOn(later.edit, entry.edit));
+      return [entry, ...dependents];
+    },
     add(edit) {
       const entry: Entry = { name: EDITS_FOLDER + ++lastNumber, edit };
       const outdated: string[] = [];

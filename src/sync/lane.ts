@@ -1,11 +1,9 @@
-import { reportError } from '@/services/reportError';
-
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
 interface LaneOptions<Job> {
   next: () => Job | undefined;
-  /** Rejects when the job has to wait, and all behind it too. */
+  /** Rejects when the job has to wait, and all behind it too. It reports its own errors. */
   run: (job: Job) => Promise<void>;
   onStalled: (isStalled: boolean) => void;
 }
@@ -33,8 +31,7 @@ export function createLane<Job>({
         await run(job);
         if (!closed) setFailures(0);
       }
-    } catch (error) {
-      reportError(error, 'sending an edit');
+    } catch {
       if (!closed) retryLater();
     }
     running = undefined;

@@ -1,12 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RefusalCode } from '@/rules/refusals';
-import type { EditList, StorageOptions } from './editList';
+import type { EditList, Entry, StorageOptions } from './editList';
 import { laneOf, subjectOf } from './edits';
 import { keepIdentity } from './identity';
 import type { Queue } from './queue';
+import type { StuckEdits } from './stuckEdits';
 import type { Edit } from './topic';
 
-/** A row of the Not saved list: the edits of one pose or flow that were refused for one reason. */
+/** The reason of a row whose edits are stuck. Unlike refused ones, they still wait. */
+const STUCK = 'server_error';
+
+/** A row of the Not saved list: the edits of one pose or flow that were not saved for one reason. */
 export interface NotSaved {
   id: string;
   reason: RefusalCode | 'unreadable';
@@ -18,7 +22,7 @@ export interface NotSaved {
 
 export interface OutboxState {
   waiting: Edit[];
-  /** The waiting edits whose lane got no verdict at its last try. */
+  /** The waiting edits that cannot go just now. */
   stalled: Edit[];
   notSaved: NotSaved[];
 }
@@ -34,22 +38,28 @@ export interface Outbox {
 interface OutboxOptions extends StorageOptions {
   list: EditList;
   queue: Queue;
+  stuck: StuckEdits;
   /** The names of the edits and drafts that could not be read at launch. */
   unreadable: Set<string>;
 }
 
 export function createOutbox(options: OutboxOptions): Outbox {
-  const { list, queue, unreadable, shelf, onStorageFault } = options;
+  const { list, queue, stuck, unreadable, shelf, onStorageFault } = options;
 
   function notSaved(): NotSaved[] {
     const rows = new Map<string, NotSaved>();
-    for (const { name, edit, refusal } of list.entries.getState()) {
-      if (!refusal) continue;
-      const id = `${subjectOf(edit)} ${refusal}`;
-      const row = rows.get(id) ?? { id, reason: refusal, edits: [], names: [] };
+    function include({ name, edit }: Entry, reason: RefusalCode): void {
+      const id = `${subjectOf(edit)} ${reason}`;
+      const row = rows.get(id) ?? { id, reason, edits: [], names: [] };
       row.edits.push(edit);
       row.names.push(name);
       rows.set(id, row);
+    }
+
+    for (const entry of list.entries.getState()) {
+      if (entry.refusal) include(entry, entry.refusal);
+      else if (stuck.names.getState().includes(entry.name))
+        for (const held of list.withDependents(entry)) include(held, STUCK);
     }
     for (const id of unreadable)
       rows.set(id, { id, reason: 'unreadable', edits: [], names: [id] });
@@ -62,7 +72,9 @@ export function createOutbox(options: OutboxOptions): Outbox {
       .getState()
       .filter(({ refusal }) => !refusal)
       .map(({ edit }) => edit);
-    const stalled = waiting.filter((edit) => isStalled[laneOf(edit)]);
+    const stalled = waiting.filter(
+      (edit) => isStalled[laneOf(edit)] || stuck.holdsUp(edit)
+    );
     return { waiting, stalled, notSaved: notSaved() };
   }
 
@@ -74,11 +86,15 @@ export function createOutbox(options: OutboxOptions): Outbox {
   }
   list.entries.subscribe(update);
   queue.stalled.subscribe(update);
+  stuck.names.subscribe(update);
 
   return {
     state,
     retry({ names }) {
-      for (const name of names) list.setRefusal(name, undefined);
+      for (const name of names) {
+        stuck.release(name);
+        list.setRefusal(name, undefined);
+      }
       void queue.flush();
     },
     discard({ names }) {
@@ -87,6 +103,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
         else void list.remove(name);
       }
       update();
+      void queue.flush();
     },
   };
 }
@@ -98,7 +115,13 @@ export function isSent({ waiting }: OutboxState, id: string): boolean {
   );
 }
 
+/** How many edits wait, besides those that the Not saved list shows. */
+export function waitingCount({ waiting, notSaved }: OutboxState): number {
+  const stuck = notSaved.filter(({ reason }) => reason === STUCK);
+  return waiting.length - stuck.flatMap(({ edits }) => edits).length;
+}
+
 /** How many changes would be left on this phone by signing out. */
-export function unsyncedCount({ waiting, notSaved }: OutboxState): number {
-  return waiting.length + notSaved.length;
+export function unsyncedCount(outbox: OutboxState): number {
+  return waitingCount(outbox) + outbox.notSaved.length;
 }

@@ -1,16 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Refusal } from '@/rules/refusals';
+import type { RefusalCode } from '@/rules/refusals';
+import { reportError } from '@/services/reportError';
 import type { EditList, Entry } from './editList';
-import { buildsOn, laneOf } from './edits';
+import { laneOf } from './edits';
 import { createLane } from './lane';
+import type { StuckEdits } from './stuckEdits';
 import { LANES, type Edit, type LaneName } from './topic';
-import { isFinal } from './verdicts';
+import { isFault, isFinal } from './verdicts';
 
 interface QueueOptions {
   list: EditList;
+  stuck: StuckEdits;
   /** It may resolve to an edit that takes this one's place. */
   deliver: (edit: Edit) => Promise<Edit | void>;
-  onRefused: (refusal: Refusal) => void;
+  onRefused: (code: RefusalCode) => void;
 }
 
 /** Sends the list's edits in order, each once it is stored. */
@@ -22,7 +25,8 @@ export interface Queue {
   close: () => void;
 }
 
-export function createQueue({ list, deliver, onRefused }: QueueOptions): Queue {
+export function createQueue(options: QueueOptions): Queue {
+  const { list, stuck, deliver, onRefused } = options;
   const stalled: Queue['stalled'] = createStore(() => ({}));
   let closed = false;
 
@@ -30,17 +34,39 @@ export function createQueue({ list, deliver, onRefused }: QueueOptions): Queue {
     LANES.map((name) => [
       name,
       createLane({
-        next: () =>
-          list.entries
-            .getState()
-            .find(({ edit, refusal }) => !refusal && laneOf(edit) === name),
-        run: settle,
+        next: () => nextIn(name),
+        run: (entry) => run(entry, name),
         onStalled: (isStalled) => stalled.setState({ [name]: isStalled }),
       }),
     ])
   );
 
-  /** Rejects when the server gave no verdict, and the edit must wait. */
+  function nextIn(lane: LaneName): Entry | undefined {
+    if (lane === 'stuck') return stuck.entries()[0];
+    return list.entries
+      .getState()
+      .find(
+        ({ edit, refusal }) =>
+          !refusal && laneOf(edit) === lane && !stuck.holdsUp(edit)
+      );
+  }
+
+  /** Rejects when the lane must wait. */
+  async function run(entry: Entry, lane: LaneName): Promise<void> {
+    try {
+      await settle(entry);
+      stuck.release(entry.name);
+      if (lane === 'stuck') void flush();
+    } catch (error) {
+      reportError(error, 'sending an edit');
+      if (!closed && isFault(error)) await stuck.noteFault(entry);
+      const hasLeftLane = lane !== 'stuck' && stuck.holdsUp(entry.edit);
+      if (!hasLeftLane) throw error;
+      void flush();
+    }
+  }
+
+  /** Rejects when the server gave no verdict. */
   async function settle(entry: Entry): Promise<void> {
     await list.stored();
     if (closed) return;
@@ -52,21 +78,17 @@ export function createQueue({ list, deliver, onRefused }: QueueOptions): Queue {
       void flush();
     } catch (error) {
       if (closed || !isFinal(error)) throw error;
-      refuse(entry, error);
+      refuse(entry, error.code);
     }
   }
 
   /** Later edits that build on it would be refused too, for a reason that misleads. */
-  function refuse(entry: Entry, refusal: Refusal): void {
-    const entries = list.entries.getState();
+  function refuse(entry: Entry, code: RefusalCode): void {
     // A newer edit has superseded it, and gets a verdict of its own.
-    if (!entries.includes(entry)) return;
-    const dependents = entries
-      .slice(entries.indexOf(entry) + 1)
-      .filter((later) => !later.refusal && buildsOn(later.edit, entry.edit));
-    for (const { name } of [entry, ...dependents])
-      list.setRefusal(name, refusal.code);
-    onRefused(refusal);
+    if (list.named(entry.name) !== entry) return;
+    for (const { name } of list.withDependents(entry))
+      list.setRefusal(name, code);
+    onRefused(code);
   }
 
   async function flush(awaited: LaneName = 'edits'): Promise<void> {

@@ -8,8 +8,8 @@ export interface Edit {
   kind: string;
 }
 
-/** Each lane sends its edits in order, and none waits for another. */
-export const LANES = ['edits', 'photos', 'receipts'] as const;
+/** Each lane sends its edits in order, and none waits for another. Only the queue puts edits in the last. */
+export const LANES = ['edits', 'photos', 'receipts', 'stuck'] as const;
 
 export type LaneName = (typeof LANES)[number];
 
@@ -66,7 +66,7 @@ export interface EditRules<Data, Own extends Edit> {
   show(data: Data, edits: Own[]): Data;
   /** Sending an edit twice must be harmless. It may resolve to an edit that takes its place. */
   send(edit: Own, tools: SendTools<Data>): Promise<Own | void>;
-  /** The id of the pose, flow or other thing that the edit is about. */
+  /** The id of the pose, flow or other thing that the edit is about. Within a lane, a subject's edits never overtake each other. */
   subjectOf(edit: Own): string;
   describe(edit: Own): Description;
   /** The one edit that stands for both, if `newer` rewrites all that `older` does. */

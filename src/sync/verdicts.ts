@@ -1,10 +1,21 @@
-import { Refusal, REFUSAL_STATUS, type RefusalCode } from '@/rules/refusals';
+import {
+  NoAnswer,
+  Refusal,
+  REFUSAL_STATUS,
+  type RefusalCode,
+} from '@/rules/refusals';
 
 /** Being signed out or too fast passes, as do the server's own faults. */
 export function isFinal(error: unknown): error is Refusal {
   if (!(error instanceof Refusal)) return false;
   const status: number = REFUSAL_STATUS[error.code];
   return status < 500 && status !== 401 && status !== 429;
+}
+
+/** A failure that may be a bug, in the server or in the app, and so may never pass. */
+export function isFault(error: unknown): boolean {
+  if (error instanceof Refusal) return error.code === 'server_error';
+  return !(error instanceof NoAnswer);
 }
 
 export function needsPremium(code: RefusalCode): boolean {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
-import type { OutboxState } from '@/sync/outbox';
+import { waitingCount, type OutboxState } from '@/sync/outbox';
 
 /** One part of what the server does not have yet. */
 export function useOutbox<Part>(select: (outbox: OutboxState) => Part): Part {
@@ -8,7 +8,7 @@ export function useOutbox<Part>(select: (outbox: OutboxState) => Part): Part {
 }
 
 export function useWaitingEditCount(): number {
-  return useOutbox(({ waiting }) => waiting.length);
+  return useOutbox(waitingCount);
 }
 
 export function useNotSavedCount(): number {

@@ -9,6 +9,7 @@ import { createMemoryDisk } from '@/storage/__tests__/memoryDisk';
 import { phoneShelf, userShelf } from '@/storage/shelf';
 import { openAccount, type Account } from '../account';
 import { openClock } from '../clock';
+import { LANES } from '../topic';
 import type { TopicName } from '../topics';
 import { createMemoryPhotos } from './memoryPhotos';
 import { loseRequest, pass, startNetwork } from './network';
@@ -54,7 +55,7 @@ export async function startPhone(
       clock,
       shelf: userShelf(disk, profile.id),
       storeReceipt: () => store.getEntitlement(),
-      onRefusal: ({ code }) => refusals.push(code),
+      onRefusal: (code) => refusals.push(code),
       onStorageFault,
       photos,
       // Tests say when to fetch again.
@@ -144,9 +145,8 @@ export async function startPhone(
 
 /** Resolves once the account has nothing in flight. */
 export async function settled(account: Account) {
-  const lanes = ['photos', 'receipts', 'edits'] as const;
   do {
-    await Promise.all(lanes.map(account.send));
+    await Promise.all(LANES.map(account.send));
     await fetched(account);
   } while (isSending(account));
 }

@@ -138,7 +138,10 @@ const edits: EditRules<Inbox, InboxEdit> = {
   show: (inbox, waiting) => waiting.reduce(withEdit, inbox),
   send: (edit, { api, keep }) =>
     keep(request(edit, api), (inbox) => withEdit(inbox, edit)),
-  subjectOf: (edit) => (edit.kind === 'reply' ? edit.shareId : 'inbox'),
+  subjectOf: (edit) =>
+    edit.kind === 'reply' || edit.kind === 'leaveShare'
+      ? edit.shareId
+      : 'inbox',
   describe(edit) {
     const { t } = i18n;
     if (edit.kind !== 'reply') return { title: t('tabs.inbox'), lines: [] };
