@@ -125,7 +125,7 @@ test('a link that starts the app is joined, and its flow prints offline with its
   const flow = await coach.addFlow('Week 3', ['delilah', 'amazon']);
   const phone = await newPhone(await newMember('free'));
   await phone.relaunch(`/f/${await turnLinkOn(coach, flow.id)}`);
-  await phone.tap('Add to my shared flows');
+  await phone.tap('Add to “Shared with me”');
   await phone.tap('More');
   await phone.tap('Print or save as PDF');
   const pictures = phone.page.frameLocator('#printout').locator('img');

@@ -67,7 +67,7 @@ describe("a flow's link", () => {
       `/flow/${id}/share`
     );
     await tap('Link and print', 'radio');
-    await see(/nobody can join until you renew/);
+    await see(/nobody can add the flow until you renew/);
   });
 
   test('says who will see the address, and then joins', async () => {
@@ -75,7 +75,7 @@ describe("a flow's link", () => {
     const student = await openAs('free', `/f/${token}`);
     await see(`If you add it, Coach will see your address, ${student.email}.`);
     expect(await world.inboxOf(student)).toEqual([]);
-    await tap('Add to my shared flows');
+    await tap('Add to “Shared with me”');
     await find('Save a copy');
   });
 
@@ -92,7 +92,7 @@ describe("a flow's link", () => {
     await launch();
     await visit(`/sign-in?code=${api.mailbox.codeFor(email)}`);
 
-    await find('Add to my shared flows');
+    await find('Add to “Shared with me”');
   });
 
   test('says so when it is dead', async () => {
