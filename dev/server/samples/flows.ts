@@ -1,6 +1,6 @@
 import type { FlowContent } from '@/rules/schemas/flow';
 import type { FlowItem } from '@/rules/schemas/flowItem';
-import type { TestLogin } from '../../testLogins';
+import { testEmail, type TestLogin } from '../../testLogins';
 
 /** Without a slug, it is a text step. */
 export type SampleStep = Partial<FlowItem> & { slug?: string };
@@ -32,12 +32,26 @@ const PIANO_PLAYLIST =
 const CLAIR_DE_LUNE = 'https://www.youtube.com/watch?v=CvFH_6DNRCY&t=42';
 const GYMNOPEDIE = 'https://youtu.be/S-Xm7s9eGxU';
 
+/** Those of a class who have no account yet. */
+function students(day: string, length: number): string[] {
+  return Array.from({ length }, (_, at) => `${day}${at + 1}@lyrid.test`);
+}
+
 export const SAMPLE_CLASSES: Partial<
-  Record<TestLogin, Record<string, TestLogin[]>>
+  Record<TestLogin, Record<string, string[]>>
 > = {
   coach: {
-    'Monday L1': ['free', 'empty-free', 'lapsed'],
-    'Thursday L2': ['premium', 'empty-premium'],
+    'Monday L1': [
+      testEmail('free'),
+      testEmail('empty-free'),
+      testEmail('lapsed'),
+      ...students('monday', 5),
+    ],
+    'Thursday L2': [
+      testEmail('premium'),
+      testEmail('empty-premium'),
+      ...students('thursday', 4),
+    ],
   },
 };
 
@@ -79,6 +93,18 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
         { slug: 'no-hands-gazelle', seconds: 15, cue: 'On the high note' },
         { slug: 'knee-hang', seconds: 15, cue: 'Stay still' },
         { label: 'Final bow', seconds: 10 },
+      ],
+      message: 'Is the ending too slow?',
+      shares: [
+        {
+          to: 'coach',
+          hoursAgo: 70,
+          seen: true,
+          replies: [
+            { text: 'The ending is lovely. Keep it.', hoursAgo: 2 },
+            { text: 'Hold it two counts longer', hoursAgo: 1, step: 3 },
+          ],
+        },
       ],
     },
     {
@@ -148,11 +174,12 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
         'Homework for open training. Use a low hoop and a crash mat.',
       daysAgo: 8,
       items: [
-        ['delilah'],
-        ['basic-sit', 'Find your balance before moving on'],
-        ['mermaid', 'Press the hips forward'],
-        ['gazelle', 'Keep both hands on'],
-        ['birds-nest'],
+        { slug: 'delilah', side: 'right', seconds: 10 },
+        { slug: 'basic-sit', seconds: 15, cue: 'Find your balance first' },
+        { slug: 'mermaid', side: 'left', seconds: 15, cue: 'Hips forward' },
+        { slug: 'mermaid', side: 'right', seconds: 15 },
+        { slug: 'birds-nest', seconds: 10, cue: 'Start shallow' },
+        { label: 'Rest', seconds: 60 },
       ],
       shares: [
         {

@@ -52,12 +52,12 @@ export function loadSamples(pool: Pool): Promise<void> {
       if (login === 'premium' || login === 'lapsed') await addLog(db, userId);
       for (const flow of SAMPLE_FLOWS[login] ?? [])
         await addFlow(db, userId, flow);
-      for (const [name, members] of Object.entries(SAMPLE_CLASSES[login] ?? {}))
+      for (const [name, emails] of Object.entries(SAMPLE_CLASSES[login] ?? {}))
         await query(
           db,
           `INSERT INTO classes (id, owner_id, name, emails)
            VALUES (gen_random_uuid(), $1, $2, $3)`,
-          [userId, name, members.map(testEmail)]
+          [userId, name, emails]
         );
     }
   });
