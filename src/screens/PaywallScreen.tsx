@@ -6,9 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { X } from '@/components/icons';
 import { Checkout } from '@/components/paywall/Checkout';
-import { Pitch } from '@/components/paywall/Pitch';
 import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { Themed } from '@/components/Themed';
 import { showToast } from '@/session/toast';
 import { usePaywallReturn } from '@/context/PaywallReturnContext';
@@ -54,7 +52,8 @@ export default function PaywallScreen(): ReactElement {
         <Themed scheme="dark" className="absolute right-2 top-2 z-10">
           <IconButton icon={X} label={t('common.close')} onPress={goBack} />
         </Themed>
-        <ScrollBody
+        <Checkout
+          locked={locked}
           hero={
             <Themed scheme="dark" className="flex-row bg-stage px-12 pb-2">
               {ART.map((source, index) => (
@@ -67,10 +66,7 @@ export default function PaywallScreen(): ReactElement {
               ))}
             </Themed>
           }
-        >
-          <Pitch locked={locked} />
-          <Checkout />
-        </ScrollBody>
+        />
       </View>
     </Screen>
   );

@@ -1,20 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePurchase } from '@/hooks/paywall/usePurchase';
 import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
+import type { Locked } from '@/navigation/paywall';
 import type { Plan } from '@/rules/schemas/account';
-import { Button } from '../Button';
 import { Crown } from '../icons';
 import { LegalLinks } from '../LegalLinks';
 import { Notice } from '../Notice';
 import { NotLoaded } from '../NotLoaded';
+import { ScrollBody } from '../ScrollBody';
 import { TextButton } from '../TextButton';
+import { BuyFooter } from './BuyFooter';
 import { Offers } from './Offers';
+import { Benefits, Pitch } from './Pitch';
 import { RestoreLink } from './RestoreLink';
 import { WaitingNotice } from './WaitingNotice';
 
-export function Checkout(): ReactElement {
+interface CheckoutProps {
+  hero: ReactNode;
+  locked: Locked;
+}
+
+/** The Paywall's body. Buy stays at the bottom, with the price that it charges. */
+export function Checkout({ hero, locked }: CheckoutProps): ReactElement {
   const { t } = useTranslation();
   const { offers, buy, buying } = usePurchase();
   const waiting = useWaitingPurchase();
@@ -22,47 +31,65 @@ export function Checkout(): ReactElement {
   // Apple does not tell when a parent says no.
   const [declined, setDeclined] = useState(false);
 
-  if (waiting === 'unconfirmed') return <WaitingNotice waiting={waiting} />;
-  if (waiting === 'pending' && !declined && !buying)
+  const isPending = waiting === 'pending' && !declined && !buying;
+  const isWaiting = isPending || waiting === 'unconfirmed';
+  const yearlyFirst = [...(offers.data ?? [])].sort(
+    (a, b) => b.price - a.price
+  );
+  const offer =
+    yearlyFirst.find(({ plan }) => plan === choice) ?? yearlyFirst[0];
+
+  function renderPlans(): ReactElement {
+    if (waiting === 'unconfirmed') return <WaitingNotice waiting={waiting} />;
+    if (isPending)
+      return (
+        <View className="gap-1">
+          <WaitingNotice waiting={waiting} />
+          <View className="items-center">
+            <TextButton
+              label={t('paywall.declined')}
+              onPress={() => setDeclined(true)}
+            />
+          </View>
+        </View>
+      );
+    if (!offers.data) return <NotLoaded query={offers} skeleton="rows" />;
+    if (!offer)
+      return (
+        <Notice
+          icon={Crown}
+          title={t('paywall.unavailableTitle')}
+          body={t('paywall.unavailableBody')}
+        />
+      );
     return (
       <View className="gap-1">
-        <WaitingNotice waiting={waiting} />
-        <View className="items-center">
-          <TextButton
-            label={t('paywall.declined')}
-            onPress={() => setDeclined(true)}
-          />
-        </View>
+        <Offers offers={yearlyFirst} chosen={offer.plan} onChoose={setChoice} />
+        <RestoreLink />
+        <LegalLinks
+          note={`${t(`paywall.renewal.${offer.plan}`)} ${t('paywall.alwaysFree')}`}
+        />
       </View>
     );
-  if (!offers.data) return <NotLoaded query={offers} skeleton="rows" />;
-
-  const yearlyFirst = [...offers.data].sort((a, b) => b.price - a.price);
-  const plan = choice ?? yearlyFirst[0]?.plan;
-  if (!plan)
-    return (
-      <Notice
-        icon={Crown}
-        title={t('paywall.unavailableTitle')}
-        body={t('paywall.unavailableBody')}
-      />
-    );
+  }
 
   return (
-    <View className="gap-3">
-      <Offers offers={yearlyFirst} chosen={plan} onChoose={setChoice} />
-      <Button
-        label={t('paywall.buy')}
-        busy={buying}
-        onPress={() => {
-          setDeclined(false);
-          buy(plan);
-        }}
-      />
-      <RestoreLink />
-      <LegalLinks
-        note={`${t(`paywall.renewal.${plan}`)} ${t('paywall.alwaysFree')}`}
-      />
-    </View>
+    <>
+      <ScrollBody hero={hero}>
+        <Pitch locked={locked} />
+        {!isWaiting && <Benefits />}
+        {renderPlans()}
+      </ScrollBody>
+      {offer && !isWaiting && (
+        <BuyFooter
+          offer={offer}
+          busy={buying}
+          onBuy={() => {
+            setDeclined(false);
+            buy(offer.plan);
+          }}
+        />
+      )}
+    </>
   );
 }

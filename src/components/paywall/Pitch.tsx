@@ -16,7 +16,7 @@ const BENEFITS = [
   { name: 'sharing', icon: Send },
 ] as const;
 
-/** Why the thing that was tapped is locked, and what else Premium brings. */
+/** Why the thing that was tapped is locked. */
 export function Pitch({ locked }: { locked: Locked }): ReactElement {
   const { t } = useTranslation();
   const pose = usePose(locked.pose);
@@ -28,20 +28,26 @@ export function Pitch({ locked }: { locked: Locked }): ReactElement {
   const lock = LOCKS.find((known) => known === locked.lock) ?? 'general';
 
   return (
-    <View className="gap-2 pt-4">
-      <View>
-        <Text role="heading" variant="title">
-          Lyrid{' '}
-          <Text variant="title" tone="accent">
-            {t('paywall.premium')}
-          </Text>
+    <View className="pt-4">
+      <Text role="heading" variant="title">
+        Lyrid{' '}
+        <Text variant="title" tone="accent">
+          {t('paywall.premium')}
         </Text>
-        <Text tone="muted">
-          {pose
-            ? t('paywall.why.pose', { name, count })
-            : t(`paywall.why.${lock}`)}
-        </Text>
-      </View>
+      </Text>
+      <Text tone="muted">
+        {pose
+          ? t('paywall.why.pose', { name, count })
+          : t(`paywall.why.${lock}`)}
+      </Text>
+    </View>
+  );
+}
+
+export function Benefits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
       {BENEFITS.map((benefit) => (
         <View key={benefit.name} className="flex-row items-center gap-3">
           <Icon of={benefit.icon} tone="accent" />
