@@ -14,6 +14,7 @@ import { photos } from '@/services/photos/photos';
 import { createPictures } from '@/services/pictures';
 import { printer } from '@/services/printer';
 import { createPush } from '@/services/push/push';
+import { createScreenReader } from '@/services/screenReader';
 import { secrets } from '@/services/secrets';
 import { shareSheet } from '@/services/shareSheet';
 import type { Services } from '@/services/types';
@@ -41,6 +42,7 @@ const services: Services = {
   pictures: createPictures(),
   videoSource,
   voice,
+  screenReader: createScreenReader(),
   keepAwake,
   billing: createBilling(requireOptionalNativeModule('LyridStore'), {
     platform,

@@ -16,6 +16,7 @@ export interface Device extends Pick<
   | 'pictures'
   | 'videoSource'
   | 'voice'
+  | 'screenReader'
   | 'keepAwake'
 > {
   switches: Switches;

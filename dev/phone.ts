@@ -8,6 +8,7 @@ import { createPictures } from '@/services/pictures';
 import { printer } from '@/services/printer';
 import { prompt } from '@/services/push/notifications';
 import { createPush } from '@/services/push/push';
+import { createScreenReader } from '@/services/screenReader';
 import { secrets } from '@/services/secrets';
 import { shareSheet } from '@/services/shareSheet';
 import { videoSource } from '@/services/videoSource';
@@ -25,6 +26,7 @@ export const device: Device = {
   pictures: createPictures(),
   videoSource,
   voice,
+  screenReader: createScreenReader(),
   keepAwake,
   photos,
   photoFolderOf,

@@ -30,11 +30,7 @@ export function BottomSheet({
         onPress={tapOutside}
         className="min-h-4 grow"
       />
-      <View
-        onAccessibilityEscape={onClose}
-        style={{ paddingBottom: bottom }}
-        className="shrink bg-ground"
-      >
+      <View style={{ paddingBottom: bottom }} className="shrink bg-ground">
         <SheetHeader {...header} />
         <ScrollView
           keyboardShouldPersistTaps="handled"

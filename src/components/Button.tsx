@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { usePalette } from '@/context/SchemeContext';
 import { useOneTap } from '@/hooks/useOneTap';
@@ -28,6 +28,7 @@ interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   className?: string;
+  ref?: Ref<View>;
 }
 
 /** A key with a thick bottom edge that presses down. */
@@ -42,6 +43,7 @@ export function Button({
   busy,
   disabled,
   className,
+  ref,
 }: ButtonProps): ReactElement {
   const { face, tone } = VARIANTS[variant];
   const palette = usePalette();
@@ -49,6 +51,7 @@ export function Button({
 
   return (
     <Pressable
+      ref={ref}
       role="button"
       aria-label={label}
       aria-busy={busy}

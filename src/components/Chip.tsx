@@ -9,6 +9,8 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** What the choice is about. A phone's screen reader does not read a group's name. */
+  group?: string;
   role: 'checkbox' | 'radio';
   checked: boolean;
   onPress: () => void;
@@ -22,6 +24,7 @@ interface ChipProps {
 /** Grows to share its row, and wraps to the next when the words are long. */
 export function Chip({
   label,
+  group,
   role,
   checked,
   onPress,
@@ -35,6 +38,7 @@ export function Chip({
     <Pressable
       role={role}
       aria-checked={checked}
+      accessibilityHint={group}
       onPress={onPress}
       className={clsx(
         'min-h-11 max-w-full grow items-center justify-center gap-1 rounded border-2 px-1.5 active:opacity-60',

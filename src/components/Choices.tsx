@@ -28,6 +28,7 @@ export function Choices<Value extends string>({
         <Chip
           key={choice}
           role="radio"
+          group={label}
           checked={choice === value}
           onPress={() => onChange(choice)}
           {...look}

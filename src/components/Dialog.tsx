@@ -37,10 +37,7 @@ export function Dialog({
         style={{ marginBottom: bottom }}
         contentContainerClassName="grow items-center justify-center p-4"
       >
-        <View
-          onAccessibilityEscape={close}
-          className="w-full max-w-md gap-3 rounded border-2 border-line bg-ground p-4"
-        >
+        <View className="w-full max-w-md gap-3 rounded border-2 border-line bg-ground p-4">
           <Text role="heading" variant="heading">
             {title}
           </Text>

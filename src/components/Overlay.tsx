@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScheme } from '@/context/SchemeContext';
 import { useModalTurn } from '@/hooks/useModalTurn';
+import { Escapable } from './Escapable';
 import { ToastCard } from './shell/ToastCard';
 import { TapShield } from './TapShield';
 import { Themed } from './Themed';
@@ -48,7 +49,9 @@ export function Overlay({
           behavior="padding"
           style={{ flex: 1, marginTop: top }}
         >
-          {children}
+          <Escapable onEscape={onClose} className="flex-1">
+            {children}
+          </Escapable>
         </KeyboardAvoidingView>
         {/* On Android this is a window of its own, above the app's toast. */}
         {Platform.OS === 'android' && <ToastCard />}

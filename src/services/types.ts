@@ -1,4 +1,6 @@
 import type { VideoSource } from 'expo-video';
+import type { View } from 'react-native';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Language } from '@/rules/languages';
 import type { WantedPicture } from '@/rules/offlinePictures';
 import type { Plan } from '@/rules/schemas/account';
@@ -29,6 +31,7 @@ export interface Services {
   /** What the player needs in order to play a video that wants these headers. */
   videoSource: (url: string, headers: Record<string, string>) => VideoSource;
   voice: Voice;
+  screenReader: ScreenReader;
   /** Keeps the screen on while the app is in front, until its result is called. */
   keepAwake: () => () => void;
 }
@@ -186,4 +189,12 @@ export interface Voice {
   say: (text: string, language: Language) => void;
   /** Cuts off what is being said, and drops what waits. */
   stop: () => void;
+}
+
+/** VoiceOver or TalkBack. */
+export interface ScreenReader {
+  state: StoreApi<{ isOn: boolean }>;
+  /** Follows what is still being read. */
+  say: (text: string) => void;
+  focus: (view: View) => void;
 }

@@ -13,3 +13,4 @@ import './practice';
 import './practiceTiming';
 import './sharingLinks';
 import './sharingReplies';
+import './screenReader';

@@ -37,6 +37,7 @@ export const EditableStep = memo(function EditableStep({
 
   const remove = (): void => actions.remove(item.id);
   const spokenActions = [
+    { name: 'activate', label: t('common.open'), run: openSheet },
     {
       name: 'moveUp',
       label: t('editor.moveUp'),
@@ -85,6 +86,7 @@ export const EditableStep = memo(function EditableStep({
               name,
               label,
             }))}
+            onAccessibilityTap={openSheet}
             onAccessibilityAction={({ nativeEvent }) =>
               spokenActions
                 .find(({ name }) => name === nativeEvent.actionName)

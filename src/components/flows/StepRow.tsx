@@ -46,7 +46,12 @@ export const StepRow = memo(function StepRow({
 function StatusMark({ status }: { status: Status }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t(`status.${status}`)}>
+    <View
+      // A view that draws nothing would be left out of the native tree, with its label.
+      collapsable={false}
+      role="img"
+      aria-label={t(`status.${status}`)}
+    >
       <Icon of={STATUS_ICONS[status]} tone={status} size={18} />
     </View>
   );

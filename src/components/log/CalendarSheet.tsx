@@ -8,6 +8,7 @@ import { useToday } from '@/hooks/useNow';
 import { useOneTap } from '@/hooks/useOneTap';
 import { formatDay } from '@/i18n/format';
 import { addMonths, monthOf, weeksOfMonth } from '@/rules/training/days';
+import { Announcement } from '../Announcement';
 import { BottomSheet } from '../BottomSheet';
 import { IconButton } from '../IconButton';
 import { ChevronLeft, ChevronRight } from '../icons';
@@ -48,9 +49,8 @@ export function CalendarSheet({
           label={t('log.earlierMonth')}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text
+        <Announcement
           role="heading"
-          aria-live="polite"
           variant="strong"
           className="flex-1 text-center"
         >
@@ -58,7 +58,7 @@ export function CalendarSheet({
             month: 'long',
             year: 'numeric',
           })}
-        </Text>
+        </Announcement>
         <View className="w-11">
           {month < monthOf(today) && (
             <IconButton

@@ -150,6 +150,7 @@ function StatusChips({
         <Chip
           key={status}
           role="radio"
+          group={label}
           icon={cramped ? undefined : STATUS_ICONS[status]}
           tone={status}
           label={t(`status.${status}`)}

@@ -23,7 +23,7 @@ export function SideChips({
   return (
     <View role="group" aria-label={label} className="flex-row flex-wrap gap-1">
       {SIDES.map((side) => (
-        <SideChip key={side} side={side} {...chips} />
+        <SideChip key={side} side={side} group={label} {...chips} />
       ))}
     </View>
   );
@@ -31,10 +31,11 @@ export function SideChips({
 
 function SideChip({
   side,
+  group,
   value,
   locked,
   onChange,
-}: SideChipsProps & { side: Side }): ReactElement {
+}: SideChipsProps & { side: Side; group: string }): ReactElement {
   const { t } = useTranslation();
   const checked = side === value;
   const press = useOneTap(() => onChange(checked ? null : side), !locked);
@@ -42,6 +43,7 @@ function SideChip({
     <View className="min-w-16 grow">
       <Chip
         role="checkbox"
+        group={group}
         icon={locked ? Lock : undefined}
         label={t(`steps.side.${side}`)}
         checked={checked}

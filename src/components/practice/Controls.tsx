@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Player } from '@/hooks/practice/player';
+import { useReaderFocus } from '@/hooks/useScreenReader';
 import { useIsCramped } from '@/hooks/useTextScale';
 import { undoTap } from '@/rules/practice/recording';
 import { back, next, pause, resume } from '@/rules/practice/timeline';
@@ -12,15 +13,20 @@ interface ControlsProps {
   player: Player;
   isPaused: boolean;
   isRecording: boolean;
+  /** The step under way ends by itself. */
+  hasHold: boolean;
 }
 
+/** A screen reader starts on the button that the step needs, so a double tap anywhere presses it. */
 export function Controls({
   player,
   isPaused,
   isRecording,
+  hasHold,
 }: ControlsProps): ReactElement {
   const { t } = useTranslation();
   const cramped = useIsCramped();
+  const readFirst = useReaderFocus();
 
   return (
     <View className="flex-row gap-2 px-4 pb-3 pt-1">
@@ -34,6 +40,7 @@ export function Controls({
         className="flex-1"
       />
       <Button
+        ref={hasHold ? readFirst : undefined}
         repeats
         iconOnly={cramped}
         icon={isPaused ? Play : Pause}
@@ -42,6 +49,7 @@ export function Controls({
         className="flex-[2]"
       />
       <Button
+        ref={hasHold ? undefined : readFirst}
         repeats
         iconOnly
         variant="secondary"

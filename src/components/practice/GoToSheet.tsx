@@ -30,11 +30,7 @@ export function GoToSheet({
 
   return (
     <Overlay title={t('practice.goTo')} onClose={onClose}>
-      <View
-        onAccessibilityEscape={onClose}
-        style={{ paddingBottom: bottom }}
-        className="mt-4 flex-1 bg-ground"
-      >
+      <View style={{ paddingBottom: bottom }} className="mt-4 flex-1 bg-ground">
         <SheetHeader title={t('practice.goTo')} onClose={onClose} />
         <StepChoice steps={run.steps} chosen={run.index} onChoose={choose} />
       </View>

@@ -4,13 +4,15 @@ import {
   useLacksVoice,
   usePracticeChoices,
 } from '@/hooks/practice/usePracticeChoices';
+import { useIsScreenReaderOn } from '@/hooks/useScreenReader';
 import { IconButton } from '../IconButton';
 import { Volume2, VolumeX } from '../icons';
 
 export function MuteButton(): ReactNode {
   const { t } = useTranslation();
   const [{ isMuted }, choose] = usePracticeChoices();
-  if (useLacksVoice()) return null;
+  const isReaderOn = useIsScreenReaderOn();
+  if (useLacksVoice() || isReaderOn) return null;
 
   return (
     <IconButton

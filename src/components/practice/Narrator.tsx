@@ -1,6 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/context/ServicesContext';
@@ -11,8 +10,11 @@ import {
   usePracticeChoices,
 } from '@/hooks/practice/usePracticeChoices';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useIsScreenReaderOn } from '@/hooks/useScreenReader';
 import { stepToName } from '@/rules/practice/readings';
+import { isCountingIn } from '@/rules/practice/timeline';
 import { BLANK_ITEM } from '@/rules/schemas/flowItem';
+import { describeHold } from '../flows/describeSteps';
 
 interface NarratorProps {
   player: Player;
@@ -25,10 +27,12 @@ interface NarratorProps {
  * knows what is due now, so an absence leaves no backlog.
  */
 export function Narrator({ player, isRecording }: NarratorProps): null {
-  const { voice } = useServices();
+  const { voice, screenReader } = useServices();
   const language = useLanguage();
   const [{ isMuted }] = usePracticeChoices();
-  const isQuiet = useLacksVoice() || isMuted || isRecording;
+  // The voice and a screen reader would talk over each other.
+  const isReaderOn = useIsScreenReaderOn();
+  const isQuiet = useLacksVoice() || isMuted || isRecording || isReaderOn;
   const isAway = useStore(player.moment, (moment) => moment.isAway);
   const { key, words } = useDueWords(player);
   const lastSaid = useRef<string>(undefined);
@@ -40,14 +44,39 @@ export function Narrator({ player, isRecording }: NarratorProps): null {
     if (isAway || lastSaid.current === key) return;
     lastSaid.current = key;
     if (isQuiet) {
-      AccessibilityInfo.announceForAccessibility(words);
+      screenReader.say(words);
     } else {
       voice.stop();
       voice.say(words, language);
     }
-  }, [key, words, isAway, isQuiet, language, voice]);
+  }, [key, words, isAway, isQuiet, language, voice, screenReader]);
+
+  useBriefing(player, isRecording);
 
   return null;
+}
+
+/** As a step begins, tells a screen reader what others read off the screen: its hold and its cue. */
+function useBriefing(player: Player, isRecording: boolean): void {
+  const { t } = useTranslation();
+  const { screenReader } = useServices();
+  const turn = useStore(player.moment, ({ run, now }) =>
+    isCountingIn(run, now) ? undefined : run.turn
+  );
+
+  const brief = useEffectEvent(() => {
+    const { run, isAway } = player.moment.getState();
+    const step = run.steps[run.index];
+    if (!step || isAway || isRecording) return;
+    const hold = step.seconds
+      ? describeHold(step.seconds, t)
+      : t('editor.noHold');
+    screenReader.say(step.cue ? `${hold}, ${step.cue}` : hold);
+  });
+
+  useEffect(() => {
+    if (turn !== undefined) brief();
+  }, [turn]);
 }
 
 /** The key is the same for a step's warning and for its start. */

@@ -7,6 +7,7 @@ import { goBack } from '@/navigation/routes';
 import { formatTime } from '@/rules/flows/times';
 import { summarize } from '@/rules/practice/readings';
 import { posesOfSteps } from '@/rules/training/logDraft';
+import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { StepLine } from '../flows/StepLine';
@@ -39,9 +40,13 @@ export function RunSummary({
   const top = (
     <View className="gap-4 pb-4 pt-8">
       <View className="gap-1">
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Announcement
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.4}
+        >
           {t(onResume ? 'practice.soFar' : 'practice.finished')}
-        </Text>
+        </Announcement>
         <Text tone="muted">{title}</Text>
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '@/context/ServicesContext';
 import { useRememberPractice } from '@/hooks/log/useLastPracticed';
@@ -15,6 +14,7 @@ import {
   type Run,
 } from '@/rules/practice/timeline';
 import type { FlowItem } from '@/rules/schemas/flowItem';
+import { Escapable } from '../Escapable';
 import { Screen } from '../Screen';
 import { Controls } from './Controls';
 import { Narrator } from './Narrator';
@@ -119,15 +119,16 @@ function UnderWay({ step, onClose, ...shared }: UnderWayProps): ReactElement {
 
   return (
     <Screen onStage>
-      <View onAccessibilityEscape={onClose} className="flex-1 bg-stage">
+      <Escapable onEscape={onClose} className="flex-1 bg-stage">
         <RunHeader {...shared} onClose={onClose} />
         <Stage {...shared} step={step} />
         <Controls
           player={player}
           isPaused={run.pausedAt !== null}
+          hasHold={Boolean(step.seconds)}
           isRecording={isRecording}
         />
-      </View>
+      </Escapable>
     </Screen>
   );
 }

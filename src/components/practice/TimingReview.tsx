@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFlow } from '@/hooks/flows/useFlows';
 import { useRecording } from '@/hooks/practice/useRecording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { shownStarts } from '@/rules/flows/timing';
 import { withHolds } from '@/rules/practice/recording';
 import { Button } from '../Button';
@@ -34,6 +35,7 @@ export function TimingReview({
   const { t } = useTranslation();
   const flow = useFlow(flowId);
   const recording = useRecording(flowId);
+  useAnnouncement(t('timing.confirm'));
   if (!flow) return <FlowGone />;
 
   const steps = withHolds(flow.items, recording.holds);

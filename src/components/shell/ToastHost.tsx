@@ -1,17 +1,28 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
+import { useServices } from '@/context/ServicesContext';
 import { useOnline } from '@/hooks/useOnline';
-import { hideToast, hideToastOfKind, toastStore } from '@/session/toast';
+import { useIsScreenReaderOn } from '@/hooks/useScreenReader';
+import {
+  hideToast,
+  hideToastOfKind,
+  toastStore,
+  type Toast,
+} from '@/session/toast';
 import { ToastCard } from './ToastCard';
 
 const GLANCE_MS = 3000;
 const READ_MS = 7000;
+/** With a screen reader, its button has to be found first. */
+const FIND_MS = 60_000;
 
 /** Shows each toast above the screens, reads it out, and takes it away. */
 export function ToastHost(): ReactNode {
   const { toast, serial } = useStore(toastStore);
+  const { screenReader } = useServices();
+  const isReaderOn = useIsScreenReaderOn();
   const online = useOnline();
 
   useEffect(() => {
@@ -19,16 +30,21 @@ export function ToastHost(): ReactNode {
   }, [online]);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(
-      `${toast.message}\n${toast.detail ?? ''}`
+    if (!toast) return;
+    const { message, detail, action } = toast;
+    screenReader.say(
+      [message, detail, action?.label].filter(Boolean).join('\n')
     );
+  }, [screenReader, toast]);
+
+  useEffect(() => {
+    if (!toast) return undefined;
     const timer = setTimeout(
       () => hideToast(toast),
-      toast.kind === 'done' && !toast.action ? GLANCE_MS : READ_MS
+      timeOnShow(toast, isReaderOn)
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isReaderOn]);
 
   if (!toast) return null;
 
@@ -43,4 +59,9 @@ export function ToastHost(): ReactNode {
       {card}
     </FullWindowOverlay>
   );
+}
+
+function timeOnShow({ kind, action }: Toast, isReaderOn: boolean): number {
+  if (action) return isReaderOn ? FIND_MS : READ_MS;
+  return kind === 'done' ? GLANCE_MS : READ_MS;
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
+import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
 import {
   changeStep,
@@ -54,6 +55,7 @@ interface Steps {
 }
 
 export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
+  const { screenReader } = useServices();
   const [sheet, setSheet] = useState<OpenSheet>();
   const [removals, setRemovals] = useState<Removal[]>([]);
   const last = removals.at(-1);
@@ -101,7 +103,7 @@ export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
           used: to + 1,
           limit: items.length,
         });
-        AccessibilityInfo.announceForAccessibility(`${name}, ${place}`);
+        screenReader.say(`${name}, ${place}`);
       },
       remove(itemId) {
         const { items } = content.getState();
@@ -112,7 +114,7 @@ export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
         setRemovals((earlier) => [...earlier, { item, place }]);
       },
     };
-  }, [flowId, content, changeSteps]);
+  }, [flowId, content, changeSteps, screenReader]);
 
   function undoRemoval(): void {
     if (!last) return;

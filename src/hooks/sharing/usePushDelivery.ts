@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
@@ -18,7 +17,7 @@ import { usePushSetting } from './usePushSetting';
 
 /** While signed in: registers this phone, keeps the inbox live, shows a banner for each push, and follows taps. */
 export function usePushDelivery(): void {
-  const { push } = useServices();
+  const { push, screenReader } = useServices();
   const account = useAccount();
   const { on } = usePushSetting();
   const online = useOnline();
@@ -41,7 +40,7 @@ export function usePushDelivery(): void {
     const { title, body, target } = messageOf(received);
     // There the banner would cover the very row that it tells of.
     if (route === '/inbox' || route === routeOf(target))
-      return AccessibilityInfo.announceForAccessibility(`${title}\n${body}`);
+      return screenReader.say(`${title}\n${body}`);
     showToast({
       kind: 'share',
       message: title,

@@ -85,8 +85,8 @@ export function visit(route: string) {
 
 export function hear(words: string) {
   return until(() =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining(words)
-    )
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions
+    ).toHaveBeenCalledWith(expect.stringContaining(words), { queue: true })
   );
 }
