@@ -1,9 +1,11 @@
 import './browser.css';
+import { createStore } from 'zustand';
 import { photos } from '@/services/photos/photos';
 import { createReceiver } from '@/services/push/receiver';
 import { browserPhotoFolder } from './browserPhotoFolder';
 import { browserPictures } from './browserPictures';
 import { browserPrinter, browserShareSheet } from './browserSharing';
+import { scaleText } from './browserTextSize';
 import { browserVoice } from './browserVoice';
 import type { Device } from './device';
 import { createFakePush } from './fakePush';
@@ -19,6 +21,9 @@ const switches = createSwitches(
 switches.subscribe((positions) =>
   localStorage.setItem(SWITCHES_KEY, JSON.stringify(positions))
 );
+
+const { fontScale } = switches.getState();
+if (fontScale !== 1) scaleText(fontScale);
 
 async function openTab(url: string, possible: boolean): Promise<void> {
   if (!possible) throw new Error(`Nothing is set to open ${url}`);
@@ -48,6 +53,11 @@ export const device: Device = {
     uri: `${url.replace('/media/', '/dev/media/')}?${new URLSearchParams(headers)}`,
   }),
   voice: browserVoice,
+  screenReader: {
+    state: createStore(() => ({ isOn: false })),
+    say() {},
+    focus() {},
+  },
   keepAwake: () => () => {},
   photos,
   photoFolderOf: browserPhotoFolder,

@@ -16,6 +16,8 @@ export interface SwitchPositions {
   notificationPrompt: 'allow' | 'deny';
   /** What can open a link. */
   links: 'app' | 'browser' | 'nothing';
+  /** The system's text size, as a multiple. The browser reads it at launch. */
+  fontScale: number;
 }
 
 export type Switches = StoreApi<SwitchPositions>;
@@ -28,6 +30,7 @@ const DEFAULT_POSITIONS: SwitchPositions = {
   notifications: 'askable',
   notificationPrompt: 'allow',
   links: 'app',
+  fontScale: 1,
 };
 
 export function createSwitches(

@@ -6,7 +6,7 @@ import type { Switches, SwitchPositions } from '../switches';
 import { Key, Row } from './parts';
 import { overlayState } from './state';
 
-type SwitchName = keyof SwitchPositions;
+type SwitchName = Exclude<keyof SwitchPositions, 'fontScale'>;
 
 type SwitchRow = {
   [Name in SwitchName]: [Name, string, SwitchPositions[Name][]];

@@ -73,6 +73,18 @@ export const scenes: Record<string, Scene> = {
       await phone.tap(t.common.close);
     },
   },
+  'flows-draft': {
+    as: 'free',
+    route: '/flows',
+    async act({ phone, t }) {
+      await phone.tap(/^My first sequence/);
+      await phone.tap(t.flows.edit);
+      await phone.find('radio', t.flowType.routine).click();
+      await phone.tap(t.common.close);
+      await phone.confirm(t.editor.keepDraft);
+      await phone.tap(t.common.back);
+    },
+  },
   'editor-photos-denied': {
     as: 'empty-free',
     switches: { photoAccess: 'denied' },

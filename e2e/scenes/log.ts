@@ -21,6 +21,14 @@ export const scenes: Record<string, Scene> = {
   log: LOG,
   'log-empty': { ...LOG, as: 'empty-premium' },
   'log-picker': { ...LOG, act: ({ phone, t }) => phone.tap(t.log.logClass) },
+  'log-flows': { ...LOG, route: '/log/flows' },
+  'log-photo': {
+    ...GAZELLE,
+    async act({ phone, t }) {
+      await phone.tap(t.log.logIt);
+      await phone.tap(new RegExp(`^${t.log.photo.add}`));
+    },
+  },
   'log-class': { ...LOG, act: logAFlow },
   'log-line': {
     ...GAZELLE,

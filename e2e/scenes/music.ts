@@ -15,6 +15,14 @@ export const scenes: Record<string, Scene> = {
       await phone.field(t.music.label).fill('https://music.example.com/song');
     },
   },
+  'music-removed': {
+    as: 'premium',
+    route: '/flow/{flow}/edit',
+    async act({ phone, t }) {
+      await phone.tap(t.music.edit);
+      await phone.confirm(t.music.remove);
+    },
+  },
   'music-cut-off': {
     as: 'empty-free',
     route: '/flow/new/edit',

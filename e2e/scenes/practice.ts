@@ -18,6 +18,13 @@ export const scenes: Record<string, Scene> = {
   'practice-setup': TIMED,
   'practice-count-in': { ...TIMED, act: (stage) => practiceStep(stage, 0) },
   'practice-step': { ...TIMED, act: (stage) => practiceStep(stage, 2) },
+  'practice-paused': {
+    ...TIMED,
+    async act(stage) {
+      await practiceStep(stage, 8);
+      await stage.phone.tap(stage.t.pose.pause);
+    },
+  },
   'practice-go-to': {
     ...TIMED,
     async act(stage) {

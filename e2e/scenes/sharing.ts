@@ -1,3 +1,4 @@
+import { testEmail } from '../../dev/testLogins';
 import type { Scene } from './scene';
 
 const SHEET = { as: 'coach', route: '/flow/{flow}/share' } as const;
@@ -18,6 +19,12 @@ export const scenes: Record<string, Scene> = {
         .fill('Name,Email\nAda,ada@gmial.com\nDan,dan@school');
     },
   },
+  'share-revoke': {
+    ...SHEET,
+    act: ({ phone, t }) =>
+      phone.tap(t.share.revokeFor.replace('{{address}}', testEmail('free'))),
+  },
+  'share-lapsed': { ...SHEET, as: 'lapsed' },
   'share-link-off': {
     as: 'premium',
     route: SHEET.route,
