@@ -14,7 +14,7 @@ import ru from './legal/ru.json';
 import sk from './legal/sk.json';
 import uk from './legal/uk.json';
 
-const TEXTS: Record<Language, Partial<typeof en>> = {
+const TEXTS: Record<Language, typeof en> = {
   cs,
   de,
   el,
@@ -30,15 +30,13 @@ const TEXTS: Record<Language, Partial<typeof en>> = {
   uk,
 };
 
-/** A page that has no translation is shown in English. */
 export function legalPage(
   name: keyof typeof en,
   language: Language,
   contactEmail: string
 ): string {
-  const translated = TEXTS[language][name];
-  const { title, sections, contact } = translated ?? en[name];
-  return htmlDocument(translated ? language : 'en', title, [
+  const { title, sections, contact } = TEXTS[language][name];
+  return htmlDocument(language, title, [
     ...sections.flatMap((section) => [
       heading(section.heading),
       paragraph(section.text),
