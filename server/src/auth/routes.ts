@@ -13,11 +13,12 @@ import { transaction } from '../database/query';
 import { sendNothing } from '../http/answers';
 import { clientOf, createRateLimit } from '../http/rateLimit';
 import { refuse } from '../http/refusals';
+import { createMailer, isUnknownMailbox } from '../mail/mailer';
+import { signInMail } from '../pages/signIn';
 import { accountForAddress, accountForIdentity, hasAccount } from './accounts';
 import { mailboxAddress } from './address';
 import { addressOfCode, issueCode, spendCode } from './codes';
 import type { IdentityVerifier } from './identityToken';
-import { createMailer, isUnknownMailbox } from './mailer';
 import { startSession } from './sessions';
 
 const linkRequestSchema = magicLinkSchema.extend({ email: mailboxAddress });
@@ -46,7 +47,7 @@ export async function signInRoutes(
 
     const code = await issueCode(pool, email);
     try {
-      await mailer.sendCode(email, code, language);
+      await mailer.send(email, signInMail(config.publicUrl, code, language));
     } catch (err) {
       if (isUnknownMailbox(err)) throw new Refusal('invalid_email');
       request.log.error({ err }, 'Sign-in mail failed');

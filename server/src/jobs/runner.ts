@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { Logger, run, type RunnerOptions } from 'graphile-worker';
-import { createMailer } from '../auth/mailer';
 import type { Context } from '../context';
 import { openPool } from '../database/pool';
 import { query } from '../database/query';
+import { createMailer } from '../mail/mailer';
 import { createTasks, CRONTAB } from './tasks';
 
 const JOBS_AT_ONCE = 2;

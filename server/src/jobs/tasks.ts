@@ -1,14 +1,15 @@
 import type { TaskList } from 'graphile-worker';
-import type { Mailer } from '../auth/mailer';
 import { checkPurchases, checkVoidedOrders } from '../billing/checks';
 import type { Context } from '../context';
 import { sweep } from '../database/sweep';
+import type { Mailer } from '../mail/mailer';
 import { mailShare } from '../mail/mailShare';
-import { SHARE_MAIL_TASK } from '../mail/queue';
+import { freeAbandonedMails, SHARE_MAIL_TASK } from '../mail/queue';
 
 /** In UTC. Each time comes once, however many processes there are. */
 export const CRONTAB = `
   0 * * * * sweep ?max=1
+  */5 * * * * freeAbandonedMails ?max=1
   */5 * * * * checkPurchases ?max=1
   30 * * * * checkVoidedOrders ?max=1
 `;
@@ -17,6 +18,7 @@ export const CRONTAB = `
 export function createTasks(context: Context, mailer: Mailer): TaskList {
   return {
     sweep: () => sweep(context.pool),
+    freeAbandonedMails: () => freeAbandonedMails(context.pool),
     checkPurchases: () =>
       checkPurchases(context.pool, context.services.receipts),
     checkVoidedOrders: () =>

@@ -1,14 +1,16 @@
 import * as z from 'zod';
-import { isUnknownMailbox, type Mailer } from '../auth/mailer';
 import type { Context } from '../context';
 import { query } from '../database/query';
 import { sendWithinLimits, type MailClaim } from './allowance';
+import { isUnknownMailbox, type Mailer } from './mailer';
 import { queueShareMails } from './queue';
 import { shareMail, type MailedShare } from './shareMail';
 import { unsubscribeToken } from './unsubscribe';
 
 interface WantedMail extends MailedShare, MailClaim {
   email: string;
+  /** The same at every attempt, so that a mailbox can tell a repeat. */
+  mail_id: string;
 }
 
 const jobSchema = z.object({ shareId: z.string(), wasHeld: z.boolean() });
@@ -16,6 +18,7 @@ const jobSchema = z.object({ shareId: z.string(), wasHeld: z.boolean() });
 // Asked when the mail is due, so a share that was revoked or seen meanwhile gets none.
 const FIND_WANTED_MAIL = `
   SELECT s.id AS share_id, s.sender_id, s.recipient_email AS email, address_hash,
+    md5(s.id || iso(received_shares.created_at)) AS mail_id,
     recipient.id IS NULL AS is_invitation, sender.display_name AS sender_name, f.title AS flow_title,
     coalesce(nullif(recipient.language, 'system'), recipient.first_language,
       nullif(sender.language, 'system'), sender.first_language) AS language
@@ -43,7 +46,10 @@ export async function mailShare(
   await sendWithinLimits(pool, wanted, async () => {
     const token = await unsubscribeToken(pool, wanted.address_hash);
     const mail = shareMail(wanted, config.publicUrl, token);
-    await mailer.send(wanted.email, mail).catch(throwUnlessHopeless);
+    const messageId = `<${wanted.mail_id}@${new URL(config.publicUrl).hostname}>`;
+    await mailer
+      .send(wanted.email, { ...mail, messageId })
+      .catch(throwUnlessHopeless);
   });
 }
 

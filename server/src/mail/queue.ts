@@ -14,6 +14,13 @@ const QUEUE_MAILS = `
     FROM flow_shares WHERE id = ANY ($1)
   ))`;
 
+// Each step of a mail's job has a time limit, so no living process holds one this long.
+const FREE_ABANDONED = `
+  SELECT graphile_worker.force_unlock_workers(ARRAY(
+    SELECT locked_by FROM graphile_worker.jobs
+    WHERE task_identifier = $1 AND locked_at < now() - interval '5 minutes'
+  ))`;
+
 /** An invitation is due at once. An account first gets time to see the share in the app. */
 export async function queueShareMails(
   db: Database,
@@ -24,4 +31,9 @@ export async function queueShareMails(
     SHARE_MAIL_TASK,
     SERVER_LIMITS.unseenShareMinutes,
   ]);
+}
+
+/** Lets another process send the mails of one that was killed. By itself, the queue waits 4 hours. */
+export async function freeAbandonedMails(db: Database): Promise<void> {
+  await query(db, FREE_ABANDONED, [SHARE_MAIL_TASK]);
 }

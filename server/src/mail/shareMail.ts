@@ -7,9 +7,9 @@ import {
   htmlDocument,
   paragraph,
   quietLink,
-  type Mail,
 } from '../pages/layout';
 import { wordsIn } from '../pages/words';
+import type { Mail } from './mailer';
 
 /** All that a mail may say of a share. The sender's message is not among it. */
 export interface MailedShare {

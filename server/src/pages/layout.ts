@@ -16,13 +16,6 @@ const COLORS = {
 
 const BUTTON_STYLE = `display:block;margin:24px 0;padding:14px 16px;border:0;border-radius:4px;border-bottom:4px solid ${COLORS.goldEdge};background:${COLORS.gold};color:${COLORS.onGold};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
 
-export interface Mail {
-  subject: string;
-  text: string;
-  html: string;
-  headers?: Record<string, string>;
-}
-
 export function htmlDocument(
   language: Language,
   title: string,

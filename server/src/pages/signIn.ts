@@ -1,13 +1,7 @@
 import type { Language } from '@/rules/languages';
 import { formatSignInCode } from '@/rules/signInCode';
-import {
-  aside,
-  button,
-  codeBox,
-  htmlDocument,
-  paragraph,
-  type Mail,
-} from './layout';
+import type { Mail } from '../mail/mailer';
+import { aside, button, codeBox, htmlDocument, paragraph } from './layout';
 import { wordsIn } from './words';
 
 /** Links to our page and not to the app, because mail readers remove app links. */

@@ -1,8 +1,6 @@
-import { parseCrontab } from 'graphile-worker';
 import { describe, expect, it } from 'vitest';
 import { refusal } from '../../../test/http';
-import { runWaitingJobs } from '../../../test/jobs';
-import { CRONTAB } from '../../jobs/tasks';
+import { runScheduledJobs } from '../../../test/jobs';
 import { inDays } from './certificates';
 import { endOf, openShop, report, tierOf } from './shop';
 
@@ -108,9 +106,7 @@ describe('the scheduled check', () => {
     const refunded = await subscriber();
     slow.held.state = 'ACTIVE';
     play.voided.push(refunded.held.orderId);
-    for (const { task } of parseCrontab(CRONTAB))
-      await api.pool.query('SELECT graphile_worker.add_job($1)', [task]);
-    await runWaitingJobs(api.pool);
+    await runScheduledJobs(api.pool);
     expect([await tierOf(slow.user), await tierOf(refunded.user)]).toEqual([
       'premium',
       'lapsed',

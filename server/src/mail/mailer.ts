@@ -1,8 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Language } from '@/rules/languages';
 import type { Config } from '../config';
-import type { Mail } from '../pages/layout';
-import { signInMail } from '../pages/signIn';
 
 const CONNECTIONS = 5;
 
@@ -13,9 +10,17 @@ const CLOSE_IDLE_MS = 10_000;
 // relay, are our fault and not the address's.
 const UNKNOWN_MAILBOX = /\b5\d\d[ -]5\.1\.[123]\b/;
 
+export interface Mail {
+  subject: string;
+  text: string;
+  html: string;
+  headers?: Record<string, string>;
+  /** Random by default. */
+  messageId?: string;
+}
+
 export interface Mailer {
   send: (email: string, mail: Mail) => Promise<void>;
-  sendCode: (email: string, code: string, language: Language) => Promise<void>;
   close: () => void;
 }
 
@@ -28,19 +33,15 @@ export function createMailer(config: Config, mailMs: number): Mailer {
     idleTimeout: CLOSE_IDLE_MS,
   });
 
-  async function send(email: string, mail: Mail): Promise<void> {
-    await smtp.sendMail({
-      from: config.mailFrom,
-      to: { name: '', address: email },
-      ...mail,
-      signal: AbortSignal.timeout(mailMs),
-    });
-  }
-
   return {
-    send,
-    sendCode: (email, code, language) =>
-      send(email, signInMail(config.publicUrl, code, language)),
+    async send(email, mail) {
+      await smtp.sendMail({
+        from: config.mailFrom,
+        to: { name: '', address: email },
+        ...mail,
+        signal: AbortSignal.timeout(mailMs),
+      });
+    },
     close: () => smtp.close(),
   };
 }
