@@ -18,6 +18,7 @@ export const SERVER_LIMITS = {
   inboxRepliesPerWriter: 100,
   inboxReplies: 500,
   recentRecipients: 20,
+  endedShareDays: 30,
   unseenShareMinutes: 10,
   mailsToOneAddressPerDay: 3,
   invitationsPerDay: 200,

@@ -51,6 +51,7 @@ export interface Api {
 
   /** With `move`, it takes the purchase from the account that has it. */
   reportReceipt: (receipt: string, move?: boolean) => Promise<Entitlement>;
+  reportLanguage: (language: Language) => Promise<void>;
   deleteAccount: () => Promise<void>;
   exportData: () => Promise<object>;
 
@@ -117,6 +118,7 @@ export function createApi(connection: Connection): Api {
     health: () => get('/health'),
 
     reportReceipt: (receipt, move) => post('/entitlement', { receipt, move }),
+    reportLanguage: (phone_language) => put('/me', { phone_language }),
     deleteAccount: () => remove('/account'),
     exportData: () => send({ url: '/account/export', timeout }),
 

@@ -14,6 +14,7 @@ import { ENTRY_PHOTO } from '@/hooks/log/entryPhoto';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useRecoveredPhoto } from '@/hooks/usePhotoPicker';
 import { useIconBadge } from '@/hooks/sharing/useIconBadge';
+import { useMailLanguage } from '@/hooks/sharing/useMailLanguage';
 import { usePicturesAhead } from '@/hooks/shell/usePicturesAhead';
 import { usePushDelivery } from '@/hooks/sharing/usePushDelivery';
 import { useWaitingLink } from '@/hooks/sharing/useWaitingLink';
@@ -76,6 +77,7 @@ function BackgroundWork(): null {
   usePushDelivery();
   useWaitingLink();
   useIconBadge();
+  useMailLanguage();
   usePicturesAhead();
   useRenewalReport();
   useRecoveredPhoto(COVER_PHOTO, !useMissingTopic(['flows']));

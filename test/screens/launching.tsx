@@ -124,4 +124,19 @@ describe('launching', () => {
     });
     expect(await see('Γοργόνα')).toBeOnTheScreen();
   });
+
+  test('the server learns which language "System" stands for', async () => {
+    const user = await openAs('free', '/language');
+    await tap('System', 'radio');
+    await setSystem({
+      locales: [{ languageTag: 'el-GR', currencyCode: 'EUR' }],
+    });
+    await until(async () => {
+      const { rows } = await api.pool.query(
+        'SELECT phone_language FROM profiles WHERE id = $1',
+        [user.id]
+      );
+      expect(rows[0].phone_language).toBe('el');
+    });
+  });
 });

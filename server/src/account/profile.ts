@@ -11,6 +11,7 @@ const CHANGE_PROFILE = `
     ${setIfNewer('theme', '$6', '$7')},
     ${setIfNewer('push_enabled', '$8', '$9')},
     ${setIfNewer('mail_enabled', '$10', '$11')},
+    phone_language = coalesce($12, phone_language),
     updated_at = greatest(updated_at, $3, $5, $7, $9, $11)
   WHERE id = $1`;
 
@@ -47,6 +48,7 @@ export async function changeProfile(
     ...stamped(change.theme, stamp),
     ...stamped(change.push_enabled, stamp),
     ...stamped(change.mail_enabled, stamp),
+    change.phone_language,
   ]);
   if (change.mail_enabled) await query(db, SUBSCRIBE_AGAIN, [userId, stamp]);
 }

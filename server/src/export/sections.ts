@@ -18,7 +18,7 @@ export const SECTIONS = {
   shares: `
     SELECT id, flow_id, recipient_email, message, iso(created_at) AS created_at,
       iso(revoked_at) AS revoked_at
-    FROM flow_shares WHERE sender_id = $1 ORDER BY created_at, id`,
+    FROM flow_shares WHERE sender_id = $1 AND recipient_email IS NOT NULL ORDER BY created_at, id`,
   replies: `
     SELECT r.id, r.share_id, r.item_id, r.text, iso(r.created_at) AS created_at
     FROM replies r JOIN flow_shares s ON s.id = r.share_id

@@ -20,8 +20,8 @@ const FIND_WANTED_MAIL = `
   SELECT s.id AS share_id, s.sender_id, s.recipient_email AS email, address_hash,
     md5(s.id || iso(received_shares.created_at)) AS mail_id,
     recipient.id IS NULL AS is_invitation, sender.display_name AS sender_name, f.title AS flow_title,
-    coalesce(nullif(recipient.language, 'system'), recipient.first_language,
-      nullif(sender.language, 'system'), sender.first_language) AS language
+    coalesce(nullif(recipient.language, 'system'), recipient.phone_language,
+      nullif(sender.language, 'system'), sender.phone_language) AS language
   FROM received_shares JOIN flow_shares s USING (id)
   CROSS JOIN hash_address(s.recipient_email) address_hash
   JOIN flows f ON f.id = s.flow_id

@@ -28,7 +28,7 @@ const RECENT_RECIPIENTS = `
   SELECT recipient_email FROM (
     SELECT recipient_email, created_at FROM flow_shares
     WHERE sender_id = $1 ORDER BY created_at DESC LIMIT 200
-  ) latest
+  ) latest WHERE recipient_email IS NOT NULL
   GROUP BY recipient_email ORDER BY max(created_at) DESC LIMIT $2`;
 
 const REVOKED_RECIPIENTS = `

@@ -19,9 +19,11 @@ export const settingsSchema = z.object({
   mail_enabled: z.boolean(),
 });
 
-export const profileChangeSchema = settingsSchema
-  .partial()
-  .extend({ updated_at: stamp.optional() });
+export const profileChangeSchema = settingsSchema.partial().extend({
+  updated_at: stamp.optional(),
+  /** What "system" stands for on the phone. It words the user's mail. */
+  phone_language: z.enum(LANGUAGES).optional(),
+});
 
 export const receiptSchema = z.object({
   receipt: storableText.min(1).max(100_000),

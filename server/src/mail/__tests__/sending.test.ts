@@ -73,7 +73,18 @@ describe('an account', () => {
     ]);
   });
 
-  it('that follows its phone’s language gets the one that it signed up in', async () => {
+  it.each([
+    ['system', 'cs'],
+    ['el', 'el'],
+  ])('set to %s on a Czech phone gets it in %s', async (language, mailed) => {
+    await student.put('/me', { phone_language: 'cs' });
+    await student.put('/me', { language });
+    await share();
+    const [{ text }] = await mailsInTheEnd(student.email);
+    expect(text).toContain(wordsIn(mailed)('shareMail.reminder'));
+  });
+
+  it('whose phone has not told its language gets the one that it signed up in', async () => {
     const email = newAddress();
     await api.guest.post('/auth/magic-link', { email });
     await api.guest.post('/auth/verify', {
