@@ -89,6 +89,7 @@ export const GOOD_REQUESTS = {
       theme: 'dark',
       push_enabled: true,
       mail_enabled: true,
+      phone_language: 'de',
       updated_at,
     },
   }),
@@ -163,7 +164,12 @@ export const GOOD_REQUESTS = {
   'GET /classes': () => ({}),
   'PUT /classes/:id': (ids) => ({
     param: ids.class,
-    body: { name: 'Monday', emails: [newAddress()], updated_at },
+    body: {
+      name: 'Monday',
+      emails: [newAddress()],
+      base_emails: [newAddress()],
+      updated_at,
+    },
   }),
   'GET /inbox': () => ({}),
   'POST /inbox/seen': ({ received, reply }) => ({

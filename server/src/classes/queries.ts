@@ -6,6 +6,7 @@ import { editStamp, setIfNewer, stamped } from '../database/lastWriteWins';
 import { lockUser } from '../database/locks';
 import { query, queryOne, transaction, type Database } from '../database/query';
 import { createRateLimit } from '../http/rateLimit';
+import { mergeList } from './merging';
 
 const CLASS_FIELDS =
   'id, name, emails, iso(created_at) AS created_at, iso(updated_at) AS updated_at';
@@ -27,7 +28,7 @@ export function listClasses(db: Database, userId: string): Promise<Class[]> {
   );
 }
 
-/** Creates the class or changes it. The last write wins, field by field. */
+/** Creates the class or changes it. The last write wins, but for a list that names its base. */
 export function saveClass(
   pool: Pool,
   userId: string,
@@ -42,11 +43,14 @@ export function saveClass(
     if (!taken) await addClass(db, userId, classId, change);
 
     const stamp = editStamp(change.updated_at);
+    const { base_emails: base, emails: edited } = change;
+    if (base && edited)
+      await mergeList(db, userId, classId, { base, edited }, stamp);
     const [saved] = await query<Class>(db, CHANGE_CLASS, [
       userId,
       classId,
       ...stamped(change.name, stamp),
-      ...stamped(change.emails, stamp),
+      ...stamped(base ? undefined : edited, stamp),
     ]);
     if (!saved) throw new Refusal('class_gone');
     return saved;
@@ -61,7 +65,8 @@ export async function deleteClass(
 ): Promise<void> {
   const [deleted] = await query(
     pool,
-    `UPDATE classes SET deleted_at = coalesce(deleted_at, now()), name = NULL, emails = '{}'
+    `UPDATE classes SET deleted_at = coalesce(deleted_at, now()),
+       name = NULL, emails = '{}', address_stamps = '{}'
      WHERE owner_id = $1 AND id = $2 RETURNING id`,
     [userId, classId]
   );

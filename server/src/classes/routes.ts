@@ -9,6 +9,7 @@ import { deleteClass, listClasses, saveClass } from './queries';
 
 const classRequestSchema = classChangeSchema.extend({
   emails: classEmails(mailboxAddress).optional(),
+  base_emails: classEmails(mailboxAddress).optional(),
 });
 
 export async function classRoutes(

@@ -31,6 +31,8 @@ export function classEmails(
 export const classChangeSchema = z.object({
   name: classNameSchema.optional(),
   emails: classEmails(email).optional(),
+  /** The list that the edit started from. With it, `emails` is merged. */
+  base_emails: classEmails(email).optional(),
   updated_at: stamp,
 });
 

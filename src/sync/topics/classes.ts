@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { i18n } from '@/i18n';
 import type { ClassList } from '@/rules/schemas/answers';
 import { classSchema, type Class } from '@/rules/schemas/class';
+import { mergeAddresses } from '@/rules/sharing/classes';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { laterStamp, without, withRow } from '../rows';
@@ -19,6 +20,8 @@ const changeEdit = z.object({
   saved: classSchema,
   /** Only this is sent, so another phone's change to the other field stays. */
   change: contentSchema.partial(),
+  /** The list that the change started from. An edit that 1.1.0 stored has none. */
+  base_emails: z.array(z.string()).optional(),
 });
 const deleteEdit = z.object({
   kind: z.literal('deleteClass'),
@@ -49,7 +52,10 @@ function withEdit(rows: Class[], edit: ClassEdit): Class[] {
   if (edit.kind === 'createClass') return withClass(rows, row ?? saved);
   if (!row) return rows;
   const updated_at = laterStamp(row.updated_at, saved.updated_at);
-  return withRow(rows, { ...row, ...edit.change, updated_at });
+  const base = edit.base_emails ?? row.emails;
+  const edited = edit.change.emails ?? base;
+  const emails = mergeAddresses(row.emails, { base, edited });
+  return withRow(rows, { ...row, ...edit.change, emails, updated_at });
 }
 
 const edits: EditRules<Class[], ClassEdit> = {
@@ -66,7 +72,10 @@ const edits: EditRules<Class[], ClassEdit> = {
       const deleting = api.remove(url).catch(passOverGone);
       return keep(deleting, (rows) => without(rows, id));
     }
-    const fields = edit.kind === 'changeClass' ? edit.change : { name, emails };
+    const fields =
+      edit.kind === 'changeClass'
+        ? { ...edit.change, base_emails: edit.base_emails }
+        : { name, emails };
     return keep(api.put<Class>(url, { ...fields, updated_at }), withClass);
   },
   subjectOf: ({ saved }) => saved.id,
@@ -94,7 +103,7 @@ export const classes: Topic<Class[], ClassEdit, ClassActions> = {
     change(opened, change) {
       const updated_at = clock.stampAfter(opened.updated_at);
       const saved = { ...opened, ...change, updated_at };
-      add({ kind: 'changeClass', saved, change });
+      add({ kind: 'changeClass', saved, change, base_emails: opened.emails });
     },
     remove: (saved) => add({ kind: 'deleteClass', saved }),
   }),

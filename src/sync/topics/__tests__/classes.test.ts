@@ -38,6 +38,22 @@ test('a rename on one phone and a new student on another both stay', async () =>
   expect(other.shown.classes).toMatchObject([{ name: 'Tuesday', emails }]);
 });
 
+test('a student removed on one phone stays out when another phone adds one', async () => {
+  const { monday, one, other } = await twoPhonesWithClass();
+  one.actions.classes.change(monday, { emails: ['cleo@example.org'] });
+  other.actions.classes.change(monday, {
+    emails: [...MONDAY.emails, 'bo@example.org'],
+  });
+
+  await one.sync();
+  await other.sync();
+
+  expect(other.shown.classes[0].emails.toSorted()).toEqual([
+    'bo@example.org',
+    'cleo@example.org',
+  ]);
+});
+
 test('a change to a class that was deleted meanwhile keeps its addresses under Not saved', async () => {
   const { monday, one, other } = await twoPhonesWithClass();
   one.actions.classes.remove(monday);

@@ -14,3 +14,6 @@ BEGIN
   NEW.phone_language := NEW.language;
   RETURN NEW;
 END $$;
+
+-- When each address was last added or removed, by its hash.
+ALTER TABLE classes ADD address_stamps jsonb NOT NULL DEFAULT '{}';
