@@ -47,7 +47,13 @@ export const device: Device = {
   },
   shareSheet: browserShareSheet,
   printer: browserPrinter,
-  pictures: browserPictures,
+  pictures: {
+    ...browserPictures,
+    download: (...picture) =>
+      switches.getState().downloads === 'stall'
+        ? new Promise(() => {})
+        : browserPictures.download(...picture),
+  },
   // A <video> element sends no headers, so the dev server takes them from the query.
   videoSource: (url, headers) => ({
     uri: `${url.replace('/media/', '/dev/media/')}?${new URLSearchParams(headers)}`,

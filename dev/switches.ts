@@ -16,6 +16,8 @@ export interface SwitchPositions {
   notificationPrompt: 'allow' | 'deny';
   /** What can open a link. */
   links: 'app' | 'browser' | 'nothing';
+  /** The browser's downloads of pictures to keep. */
+  downloads: 'run' | 'stall';
   /** The system's text size, as a multiple. The browser reads it at launch. */
   fontScale: number;
 }
@@ -30,6 +32,7 @@ const DEFAULT_POSITIONS: SwitchPositions = {
   notifications: 'askable',
   notificationPrompt: 'allow',
   links: 'app',
+  downloads: 'run',
   fontScale: 1,
 };
 

@@ -142,7 +142,7 @@ test("7. another site's link blocks saving, and a YouTube link saves and opens",
   await phone.tap('Save');
   await phone.tap(/^Play on YouTube/);
   await expect
-    .poll(() => phone.openedLinks)
+    .poll(() => phone.openedLinks())
     .toEqual(['https://youtu.be/a1B2c3D4e5F?t=42']);
 });
 

@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import english from '../src/i18n/locales/en.json';
 import { SCENES } from './scenes';
-import { stageScene } from './support/stageScene';
-import { expect, test } from './support/test';
+import { test } from './support/stageScene';
+import { expect } from './support/test';
 
 // Scenes take turns in light and dark: they share one kit, so both palettes get checked.
 for (const [index, [name, scene]] of Object.entries(SCENES).entries()) {
@@ -12,18 +12,11 @@ for (const [index, [name, scene]] of Object.entries(SCENES).entries()) {
       reducedMotion: 'reduce',
     });
 
-    test(`axe finds nothing serious in ${name}`, async ({
-      backend,
-      newMember,
-      newPhone,
-    }) => {
-      const { page } = await stageScene(scene, english, {
-        backend,
-        newMember,
-        newPhone,
-      });
+    test(`axe finds nothing serious in ${name}`, async ({ stageScene }) => {
+      const { page } = await stageScene(scene, english);
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
         .exclude('[data-testid="dev-overlay"]')
         .analyze();
 

@@ -13,7 +13,7 @@ test('a flow is timed by tapping along, and then practises itself offline', asyn
 
   let now = Date.now();
   const pass = (seconds: number) =>
-    phone.page.clock.setFixedTime((now += seconds * 1000));
+    phone.page.evaluate(`Date.now = () => ${(now += seconds * 1000)}`);
   await pass(0);
   await phone.tap('Practice');
   await phone.tap('Set the timing');

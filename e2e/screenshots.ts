@@ -1,6 +1,6 @@
 import { SCENES } from './scenes';
-import { stageScene } from './support/stageScene';
-import { expect, test } from './support/test';
+import { test } from './support/stageScene';
+import { expect } from './support/test';
 
 const USUAL = { width: 390, height: 844 };
 const SMALLEST = { width: 320, height: 568 };
@@ -36,15 +36,11 @@ for (const [set, look] of Object.entries(SETS)) {
     test.use({ locale: language, colorScheme, viewport, isMobile: true });
 
     for (const [name, scene] of Object.entries(SCENES)) {
-      test(name, async ({ backend, newMember, newPhone }) => {
+      test(name, async ({ backend, stageScene }) => {
         await backend.pool.query(`UPDATE profiles SET language = 'system'`);
         const strings = require(`../src/i18n/locales/${language}.json`);
         const switches = { ...scene.switches, fontScale };
-        const phone = await stageScene({ ...scene, switches }, strings, {
-          backend,
-          newMember,
-          newPhone,
-        });
+        const phone = await stageScene({ ...scene, switches }, strings);
         await phone.picturesLoaded();
         await phone.page.screenshot({
           path: `out/screenshots/${set}/${name}.png`,

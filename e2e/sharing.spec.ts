@@ -123,7 +123,7 @@ test('a link that starts the app is joined, and its flow prints offline with its
 }) => {
   const coach = await newMember('premium', { name: 'Coach' });
   const flow = await coach.addFlow('Week 3', ['delilah', 'amazon']);
-  const phone = await newPhone(await newMember('free'));
+  const phone = await newPhone(await newMember('free'), { downloads: 'run' });
   await phone.relaunch(`/f/${await turnLinkOn(coach, flow.id)}`);
   await phone.tap('Add to “Shared with me”');
   await phone.tap('More');

@@ -110,5 +110,5 @@ test('a version below the minimum gets only the update screen', async ({
   await phone.tap('Update');
 
   await expect(phone.button('Email me a sign-in link')).toBeHidden();
-  await expect.poll(() => phone.openedLinks).toHaveLength(1);
+  await expect.poll(() => phone.openedLinks()).toHaveLength(1);
 });

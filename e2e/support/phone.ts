@@ -5,8 +5,6 @@ type Name = string | RegExp;
 /** One install of the app, driven by what a user sees. */
 export class Phone {
   readonly page: Page;
-  /** What the app has asked the system to open. */
-  readonly openedLinks: string[] = [];
   private readonly apiUrl: string;
 
   constructor(page: Page, apiUrl: string) {
@@ -199,6 +197,19 @@ export class Phone {
             frame.getBoundingClientRect().left < innerWidth
         )
         .every((frame) => frame.querySelector('img')?.naturalWidth)
+    );
+  }
+
+  /** What the app has asked the system to open since its launch. */
+  openedLinks() {
+    return this.page.evaluate<string[]>('openedLinks');
+  }
+
+  /** The preview keeps its disk, keychain and switches in one place. */
+  store(key: string, value: string) {
+    return this.page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [key, value]
     );
   }
 

@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { startDevBackend, type DevBackend } from '../../dev/server/backend';
 import { PREVIEW_DIRECTORY } from '../../dev/server/exportPreview';
@@ -10,6 +10,7 @@ import { createHttpClient, type HttpClient } from '../../server/test/http';
 import { signInDirectly, type Person } from '../../server/test/users';
 import type { Tier } from '../../src/rules/schemas/account';
 import type { Flow, NewFlow } from '../../src/rules/schemas/flow';
+import { createHandsets } from './handsets';
 import { Phone } from './phone';
 
 export interface Member extends HttpClient {
@@ -25,7 +26,9 @@ export interface Member extends HttpClient {
 
 export interface Fixtures {
   newMember: (tier: Tier, person?: Person) => Promise<Member>;
-  /** A fresh install, signed in by link if a member is given. */
+  /** A fresh install that has not been launched. */
+  blankPhone: (switches?: Partial<SwitchPositions>) => Promise<Phone>;
+  /** The same, launched, and signed in by link if a member is given. */
   newPhone: (
     member?: { email: string },
     switches?: Partial<SwitchPositions>
@@ -37,6 +40,7 @@ interface WorkerFixtures {
   overlay: boolean;
   /** The real API on a throwaway database with the real catalog. */
   backend: DevBackend;
+  handsets: ReturnType<typeof createHandsets>;
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
@@ -54,6 +58,12 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await database.drop();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  handsets: [
+    ({ browser, backend }, provide) =>
+      provide(createHandsets(browser, backend.previewUrl)),
+    { scope: 'worker' },
   ],
 
   async newMember({ backend }, provide) {
@@ -82,30 +92,37 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
   },
 
-  async newPhone({ backend, browser }, provide) {
-    const contexts: BrowserContext[] = [];
+  async blankPhone(
+    {
+      backend,
+      handsets,
+      locale,
+      deviceScaleFactor,
+      isMobile,
+      viewport,
+      colorScheme,
+      reducedMotion,
+    },
+    provide
+  ) {
     const crashes: Error[] = [];
 
-    await provide(async (member, switches = {}) => {
-      const context = await browser.newContext();
-      contexts.push(context);
-      const phone = new Phone(await context.newPage(), backend.apiUrl);
-      phone.page.on('pageerror', (error) => crashes.push(error));
-      await context.exposeFunction('recordLink', (url: string) =>
-        phone.openedLinks.push(url)
+    await provide(async (switches) => {
+      const page = await handsets.lend({ locale, deviceScaleFactor, isMobile });
+      await page.setViewportSize(viewport!);
+      await page.emulateMedia({ colorScheme, reducedMotion });
+      page.on('pageerror', (error) => crashes.push(error));
+      const phone = new Phone(page, backend.apiUrl);
+      await phone.store(
+        'lyrid-dev/switches',
+        // Few journeys need the whole catalog's pictures on the phone.
+        JSON.stringify({ downloads: 'stall', ...switches })
       );
-      await context.addInitScript(actAsPhone, switches);
-
-      const route = member
-        ? `/sign-in?code=${await issueCode(backend.pool, member.email)}`
-        : '/';
-      await phone.page.goto(backend.previewUrl + route);
-      if (member) await expect(phone.page.getByRole('tablist')).toBeVisible();
       return phone;
     });
 
-    for (const context of contexts) await context.close();
     // What one journey changed must not reach the next.
+    await handsets.takeAllBack();
     await backend.pool.query(`
       UPDATE app_versions SET latest = '1.0.0', min_supported = '1.0.0';
       UPDATE poses SET published = true WHERE NOT published;
@@ -113,16 +130,16 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       DELETE FROM rate_limits`);
     expect(crashes).toEqual([]);
   },
-});
 
-/** Runs in the page before the app: sets the stand-ins, and keeps links from leaving this computer. */
-function actAsPhone(switches: Partial<SwitchPositions>) {
-  if (location.protocol !== 'http:') return;
-  localStorage['lyrid-dev/switches'] ??= JSON.stringify(switches);
-  Object.defineProperty(navigator, 'onLine', {
-    get: () => localStorage.offline !== 'true',
-  });
-  window.open = (url) => Reflect.get(window, 'recordLink')(url);
-}
+  async newPhone({ backend, blankPhone }, provide) {
+    await provide(async (member, switches) => {
+      const phone = await blankPhone(switches);
+      const code = member && (await issueCode(backend.pool, member.email));
+      await phone.relaunch(code ? `/sign-in?code=${code}` : '/');
+      if (member) await expect(phone.page.getByRole('tablist')).toBeVisible();
+      return phone;
+    });
+  },
+});
 
 export { expect };
