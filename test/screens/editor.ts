@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { poses } from './support/data';
 import { editFlow, openFlow, speakAction, stepsInEditor } from './support/flow';
-import { openAs } from './support/phone';
+import { leaveAndReturn, openAs } from './support/phone';
 import { posesRenderedDuring } from './support/renders';
 import {
   field,
@@ -137,6 +137,27 @@ describe("a step's sheet", () => {
 
     await field('Hold');
     await find('A hold lasts from 1 second to 10 minutes.', 'alert');
+  });
+
+  test('keeps a hold that it cannot read, and its row says why', async () => {
+    await editFlow(['mermaid']);
+    await tap('Mermaid');
+    await type('Hold', '1.5');
+    await tap('Close');
+
+    await tap(/Type a time like 45 or 1:30/);
+
+    expect(await field('Hold')).toHaveDisplayValue('1.5');
+    await find('Type a time like 45 or 1:30.', 'alert');
+  });
+
+  test("gives way to today's steps when another phone removes its step", async () => {
+    const { flow, changeElsewhere } = await editFlow(['mermaid', 'delilah']);
+    await tap('Mermaid');
+    await changeElsewhere({ items: flow.items.slice(1) });
+    await leaveAndReturn();
+
+    await until(() => expect(stepsInEditor()).toEqual(['Delilah']));
   });
 });
 

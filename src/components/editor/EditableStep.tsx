@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import type { TFunction } from 'i18next';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -8,6 +9,8 @@ import type { StepActions } from '@/hooks/editor/useSteps';
 import { useStepName } from '@/hooks/flows/useStepName';
 import { useOneTap } from '@/hooks/useOneTap';
 import { stepProblem } from '@/rules/flows/drafts';
+import { UNREAD_TIME } from '@/rules/flows/times';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import { StepLine, type StepLineProps } from '../flows/StepLine';
 import { Icon } from '../Icon';
 import { GripVertical, Trash } from '../icons';
@@ -28,7 +31,6 @@ export const EditableStep = memo(function EditableStep({
 }: EditableStepProps): ReactElement {
   const { t } = useTranslation();
   const name = useStepName(item);
-  const problem = stepProblem(item);
   const openSheet = useOneTap(() => actions.openSheet(item.id));
   const startDrag = useReorderableDrag();
   const dragging = useIsActive();
@@ -76,7 +78,7 @@ export const EditableStep = memo(function EditableStep({
               item={item}
               index={index}
               start={start}
-              problem={problem && t(`refusals.${problem}`)}
+              problem={explainStep(item, t)}
             />
           </Pressable>
           <Pressable
@@ -105,6 +107,12 @@ export const EditableStep = memo(function EditableStep({
     </View>
   );
 });
+
+function explainStep(item: FlowItem, t: TFunction): string | undefined {
+  if (item.seconds === UNREAD_TIME) return t('editor.unreadableTime');
+  const problem = stepProblem(item);
+  return problem && t(`refusals.${problem}`);
+}
 
 function RemoveHint(): ReactElement {
   return (

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BAD_HOLD, nudgeHold, readHold } from '@/rules/flows/steps';
-import { readTime } from '@/rules/flows/times';
+import { useTimeField } from '@/hooks/editor/useTimeField';
+import { nudgeHold } from '@/rules/flows/steps';
+import { LIMITS } from '@/rules/limits';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import { Field } from '../Field';
 import { describeHold } from '../flows/describeSteps';
 import { IconButton } from '../IconButton';
@@ -12,39 +14,26 @@ import { Section } from '../Section';
 const CENTERED = { textAlign: 'center', minHeight: 40 } as const;
 
 interface HoldFieldProps {
-  seconds: number | null;
+  item: FlowItem;
   onChange: (seconds: number | null) => void;
 }
 
 /** A hold, typed or stepped. Each key counts at once, so closing the sheet loses nothing. */
-export function HoldField({ seconds, onChange }: HoldFieldProps): ReactElement {
+export function HoldField({ item, onChange }: HoldFieldProps): ReactElement {
   const { t } = useTranslation();
-  // Shown in place of the hold until it is read, and for good if it cannot be.
-  const [typed, setTyped] = useState<string>();
-  const [isTyping, setIsTyping] = useState(false);
-
-  function type(text: string): void {
-    setTyped(text);
-    setIsTyping(true);
-    onChange(readHold(text));
-  }
-
-  function endTyping(): void {
-    setIsTyping(false);
-    if (seconds !== BAD_HOLD) setTyped(undefined);
-  }
+  const { id, seconds } = item;
+  const field = useTimeField(id, seconds, onChange);
 
   function nudge(by: 1 | -1): void {
-    setTyped(undefined);
+    field.endTyping();
     onChange(nudgeHold(seconds, by));
   }
 
   function problem(): string | undefined {
-    if (seconds !== BAD_HOLD) return undefined;
-    if (typed === undefined || readTime(typed) !== null)
-      return t('refusals.invalid_hold');
-    // "1:3" is on its way to "1:30".
-    return isTyping ? undefined : t('editor.unreadableTime');
+    if (field.isUnread) return t('editor.unreadableTime');
+    return seconds && seconds > LIMITS.holdSeconds
+      ? t('refusals.invalid_hold')
+      : undefined;
   }
 
   return (
@@ -60,9 +49,9 @@ export function HoldField({ seconds, onChange }: HoldFieldProps): ReactElement {
           labelHidden
           label={t('editor.hold')}
           placeholder={t('editor.noHold')}
-          value={typed ?? (seconds ? describeHold(seconds, t) : '')}
-          onChangeText={type}
-          onBlur={endTyping}
+          value={field.typed ?? (seconds ? describeHold(seconds, t) : '')}
+          onChangeText={field.type}
+          onBlur={field.endTyping}
           error={problem()}
           selectTextOnFocus
           keyboardType="numbers-and-punctuation"

@@ -27,7 +27,7 @@ interface StepSheetProps {
   actions: StepActions;
 }
 
-/** All that can be done to one step. It closes by itself if another phone removes the step. */
+/** All that can be done to one step. */
 export function StepSheet({
   draft,
   itemId,
@@ -106,10 +106,7 @@ function OpenSheet({
           onChange={(side) => change({ side: side === 'any' ? null : side })}
         />
       </Section>
-      <HoldField
-        seconds={item.seconds}
-        onChange={(seconds) => change({ seconds })}
-      />
+      <HoldField item={item} onChange={(seconds) => change({ seconds })} />
       <Field
         {...GROWING_FIELD}
         label={t('editor.cue')}

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 import { useServices } from '@/context/ServicesContext';
+import { useStore } from 'zustand';
 import { i18n } from '@/i18n';
 import {
   changeStep,
@@ -59,6 +60,12 @@ export function useSteps({ flowId, content, changeSteps }: OpenDraft): Steps {
   const [sheet, setSheet] = useState<OpenSheet>();
   const [removals, setRemovals] = useState<Removal[]>([]);
   const last = removals.at(-1);
+
+  // Another phone may remove the step whose sheet is open.
+  const hasItsStep = useStore(content, ({ items }) =>
+    items.some(({ id }) => id === sheet?.itemId)
+  );
+  if (sheet && !hasItsStep) setSheet(undefined);
 
   const actions = useMemo((): StepActions => {
     function move(from: number, to: number): void {

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { explainField } from '@/i18n/explain';
-import { formatTime, readTime, readTimeUpTo } from '@/rules/flows/times';
+import { formatTime, readTimeUpTo } from '@/rules/flows/times';
 import { LIMITS } from '@/rules/limits';
 import type { MusicLink } from '@/rules/music';
 import { startingAt, type Music } from '@/rules/music/song';
 import { LATEST_START } from '@/rules/music/startTime';
 import { checkedContentSchema } from '@/rules/schemas/flow';
-
-/** Stands in a draft for a typed length that makes no sense. It cannot be saved. */
-const BAD_LENGTH = 0;
+import { useTimeField } from '../editor/useTimeField';
 
 interface FieldState {
   value: string;
@@ -32,11 +30,14 @@ export function useMusicFields(
   onChange: (change: Partial<Music>) => void
 ): MusicFields {
   const { t } = useTranslation();
-  const [length, setLength] = useState<string>();
+  const length = useTimeField(
+    startingAt(link, 0),
+    music.music_seconds,
+    (music_seconds) => onChange({ music_seconds })
+  );
   const [start, setStart] = useState<{ text: string; urlBefore: string }>();
   // "1:3" is on its way to "1:30".
-  const [typingIn, setTypingIn] = useState<'length' | 'start'>();
-  const isLengthBad = music.music_seconds === BAD_LENGTH;
+  const [isTypingStart, setIsTypingStart] = useState(false);
   const isStartBad = readTimeUpTo(LATEST_START, start?.text ?? '') === null;
 
   function nameError(): string | undefined {
@@ -46,9 +47,9 @@ export function useMusicFields(
   }
 
   function lengthError(): string | undefined {
-    if (!isLengthBad) return undefined;
-    if (length && readTime(length)) return t('refusals.invalid_music_length');
-    return typingIn === 'length' ? undefined : t('music.unreadLength');
+    if (length.isUnread) return t('music.unreadLength');
+    const isTooLong = (music.music_seconds ?? 0) > LIMITS.musicSeconds;
+    return isTooLong ? t('refusals.invalid_music_length') : undefined;
   }
 
   return {
@@ -58,34 +59,26 @@ export function useMusicFields(
       onChangeText: (text) => onChange({ music_title: text || null }),
     },
     length: {
-      value: length ?? showTime(music.music_seconds),
+      value: length.typed ?? showTime(music.music_seconds),
       error: lengthError(),
-      onChangeText(text) {
-        const seconds = readTimeUpTo(LIMITS.musicSeconds, text);
-        setLength(text);
-        setTypingIn('length');
-        onChange({
-          music_seconds: seconds === null ? BAD_LENGTH : seconds || null,
-        });
-      },
+      onChangeText: length.type,
     },
     start: {
       value: start?.text ?? showTime(link.startSeconds),
-      error:
-        isStartBad && typingIn !== 'start' ? t('music.unreadStart') : undefined,
+      error: isStartBad && !isTypingStart ? t('music.unreadStart') : undefined,
       onChangeText(text) {
         const seconds = readTimeUpTo(LATEST_START, text);
         const urlBefore = start?.urlBefore ?? link.url;
         setStart({ text, urlBefore });
-        setTypingIn('start');
+        setIsTypingStart(true);
         onChange({
           music_url: seconds === null ? urlBefore : startingAt(link, seconds),
         });
       },
     },
     endTyping() {
-      setTypingIn(undefined);
-      if (!isLengthBad) setLength(undefined);
+      length.endTyping();
+      setIsTypingStart(false);
       if (!isStartBad) setStart(undefined);
     },
   };

@@ -1,13 +1,9 @@
 import { LIMITS } from '../limits';
 import type { FlowItem } from '../schemas/flowItem';
-import { readTimeUpTo } from './times';
 
 type Items = readonly FlowItem[];
 
 const HOLD_NOTCH = 5;
-
-/** Stands in a draft for a typed hold that makes no sense. It cannot be saved. */
-export const BAD_HOLD = 0;
 
 /** Where a step is. For one that is not in the list, that is the end. */
 export function placeOf(items: Items, itemId: string | undefined): number {
@@ -49,13 +45,6 @@ export function repeatOnOtherSide(
 export function isBlankStep(item: FlowItem): boolean {
   const { pose_id, label, cue, seconds, side } = item;
   return !(pose_id || label?.trim() || cue?.trim() || seconds || side);
-}
-
-/** A typed hold's seconds. Nothing, or zero, is no hold. */
-export function readHold(typed: string): number | null {
-  const seconds = readTimeUpTo(LIMITS.holdSeconds, typed);
-  if (seconds === null) return BAD_HOLD;
-  return seconds === 0 ? null : seconds;
 }
 
 /** The next multiple of five seconds, up or down. Below the first there is no hold. */

@@ -1,6 +1,8 @@
 import { withoutInvisibles } from '../text';
 
 const LONGEST_TIME = 40;
+/** Far past any limit. A larger number is not meant as a time. */
+const MOST_SECONDS = 999_999;
 
 /** Each unit as the app's languages write or shorten it. */
 const UNIT_WORDS = {
@@ -37,6 +39,16 @@ export function readTime(typed: string): number | null {
 export function readTimeUpTo(most: number, typed: string): number | null {
   const seconds = typed.trim() === '' ? 0 : readTime(typed);
   return seconds !== null && seconds <= most ? seconds : null;
+}
+
+/** Stands in a draft for a time that cannot be read. It cannot be saved. */
+export const UNREAD_TIME = 0;
+
+/** What a draft holds of a typed hold or length. Nothing, or zero, is none. */
+export function readDraftTime(typed: string): number | null {
+  const seconds = readTimeUpTo(MOST_SECONDS, typed);
+  if (seconds === null) return UNREAD_TIME;
+  return seconds === 0 ? null : seconds;
 }
 
 /** As a player shows it: "0:42" or "1:02:03". */

@@ -5,7 +5,7 @@ import { LIMITS } from '../../limits';
 import { BLANK_ITEM } from '../../schemas/flowItem';
 import { checkEdit, editedContent, redraft } from '../drafts';
 import { BLANK_FLOW } from '../edits';
-import { BAD_HOLD } from '../steps';
+import { UNREAD_TIME } from '../times';
 
 function step(number) {
   const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -133,7 +133,7 @@ describe('checking an edit', () => {
     ['label_required', { label: ' ' }],
     ['label_too_long', { label: 'a'.repeat(LIMITS.stepLabel + 1) }],
     ['cue_too_long', { cue: 'a'.repeat(LIMITS.cue + 1) }],
-    ['invalid_hold', { seconds: BAD_HOLD }],
+    ['invalid_hold', { seconds: UNREAD_TIME }],
   ])('names the step at fault for %s', (code, fault) => {
     expect(check({ items: [A, { ...B, ...fault }] }).problem).toEqual({
       field: 'items',

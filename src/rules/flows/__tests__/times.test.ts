@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { SEEDED } from '../../__tests__/fixtures';
-import { formatTime, readTime } from '../times';
+import { formatTime, readDraftTime, readTime, UNREAD_TIME } from '../times';
 import { shownStarts, stepStarts, totalSeconds } from '../timing';
 
 describe('reading a time', () => {
@@ -108,4 +108,15 @@ describe("a flow's timing", () => {
   test('the total is the sum of the holds', () => {
     expect(totalSeconds(items)).toBe(43);
   });
+});
+
+test.each([
+  ['1.30', 90],
+  ['10:01', 601],
+  ['', null],
+  ['0', null],
+  ['a while', UNREAD_TIME],
+  ['1'.repeat(30), UNREAD_TIME],
+])('a draft holds a time typed as %j as %s', (typed, seconds) => {
+  expect(readDraftTime(typed)).toBe(seconds);
 });
