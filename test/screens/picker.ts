@@ -4,7 +4,7 @@ import { api, poseRoute, poses } from './support/data';
 import { editFlow, openFlow, stepsInEditor } from './support/flow';
 import { layOut } from './support/layout';
 import { setDisplay } from './support/phone';
-import { find, see, tap, type, visit } from './support/user';
+import { doubleTap, find, see, tap, type, visit } from './support/user';
 
 const FULL = 'A flow holds up to 200 steps.';
 
@@ -27,6 +27,15 @@ describe('the pose picker', () => {
       'Delilah',
       'Mermaid',
     ]);
+  });
+
+  test('takes a double tap on a search result for one pick', async () => {
+    await editFlow([]);
+    await tap('Add poses');
+    await type('Search poses', 'Mermaid');
+    await doubleTap(/^Mermaid, /);
+
+    expect(await stepsAfter('Done')).toEqual(['Mermaid']);
   });
 
   test('takes a pick back from its tray', async () => {

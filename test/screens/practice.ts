@@ -30,7 +30,7 @@ async function openShared() {
   const flow = await addFlow(coach, ['delilah', 'gazelle']);
   const share = await world.shareFlow(coach, flow.id, student.email);
   await openAs(student, `/shared/${share.id}`);
-  return { coach, flow };
+  return { coach, flow, share };
 }
 
 describe('Practice', () => {
@@ -187,22 +187,27 @@ describe('Practice', () => {
     expect(drawn.at(-1)?.props.mediaKey).toBe(poses.gazelle.thumb_key);
   });
 
-  test('finishes a run whose flow is taken away meanwhile', async () => {
-    const { coach, flow } = await openShared();
-    await tap('Practice');
-    await tap('Start');
-    await coach.delete(`/flows/${flow.id}`);
-    pass(3600);
-    await leaveAndReturn();
-    await until(() =>
-      screen.getByText('No longer shared', { includeHiddenElements: true })
-    );
+  test.each(['deleted', 'revoked'])(
+    'finishes a run whose flow is %s meanwhile',
+    async (fate) => {
+      const { coach, flow, share } = await openShared();
+      await tap('Practice');
+      await tap('Start');
+      await coach.delete(
+        fate === 'deleted' ? `/flows/${flow.id}` : `/shares/${share.id}`
+      );
+      pass(3600);
+      await leaveAndReturn();
+      await until(() =>
+        screen.getByText('No longer shared', { includeHiddenElements: true })
+      );
 
-    await tap('Next step');
-    await tap('Next step');
-    await tap('Practice again');
-    await see('This flow is not here');
-  });
+      await tap('Next step');
+      await tap('Next step');
+      await tap('Practice again');
+      await see('This flow is not here');
+    }
+  );
 
   test("does not offer to set the timing of someone else's flow", async () => {
     await openShared();

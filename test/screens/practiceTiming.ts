@@ -3,7 +3,7 @@ import { act, fireEvent } from '@testing-library/react-native';
 import type { TestUser } from '../../server/test/api';
 import { openAs, quit, synced } from './support/phone';
 import { openRoutine, stopTheClock } from './support/routine';
-import { see, tap } from './support/user';
+import { doubleTap, see, tap } from './support/user';
 
 describe('Set the timing', () => {
   const pass = stopTheClock();
@@ -59,6 +59,13 @@ describe('Set the timing', () => {
       fireEvent.press(stage);
       fireEvent.press(stage);
     });
+    expect(await see('2 of 3')).toBeOnTheScreen();
+  });
+
+  test('takes a double tap on Next step for one tap', async () => {
+    await record();
+    pass(12);
+    await doubleTap('Next step');
     expect(await see('2 of 3')).toBeOnTheScreen();
   });
 

@@ -32,6 +32,8 @@ interface PoseCardProps {
   onPress: (pose: Pose) => void;
   /** While picking poses: its places among the picked, such as "1, 4", or empty. */
   pickedAs?: string;
+  /** A tap leaves the grid as it is, so the next may follow at once. */
+  repeats: boolean;
 }
 
 export const PoseCard = memo(function PoseCard({
@@ -42,6 +44,7 @@ export const PoseCard = memo(function PoseCard({
   width,
   onPress,
   pickedAs,
+  repeats,
 }: PoseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -77,7 +80,7 @@ export const PoseCard = memo(function PoseCard({
       <Card
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onPress(pose)}
-        repeats={isPicking && !locked}
+        repeats={repeats && !locked}
         highlighted={Boolean(pickedAs)}
         className="grow"
       >

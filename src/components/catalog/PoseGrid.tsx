@@ -59,6 +59,7 @@ export function PoseGrid({
               width={room / columns - GAP}
               onPress={onPress}
               pickedAs={picked && placesAmong(picked, pose)}
+              repeats={picked !== undefined && query === ''}
             />
           ))}
         </View>

@@ -50,7 +50,7 @@ export function Controls({
       />
       <Button
         ref={hasHold ? undefined : readFirst}
-        repeats
+        repeats={!isRecording}
         iconOnly
         variant="secondary"
         icon={SkipForward}
