@@ -33,9 +33,12 @@ export function hideToastOfKind(kind: Toast['kind']): void {
   if (toastStore.getState().toast?.kind === kind) clearToast();
 }
 
-export function offerUndo(message: string, undo: () => void): void {
+/** Gives a way to withdraw the offer. */
+export function offerUndo(message: string, undo: () => void): () => void {
   const action = { label: i18n.t('common.undo'), run: undo };
-  showToast({ kind: 'done', message, action });
+  const toast: Toast = { kind: 'done', message, action };
+  showToast(toast);
+  return () => hideToast(toast);
 }
 
 export function showFailure(error: unknown): void {

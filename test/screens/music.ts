@@ -134,6 +134,14 @@ describe('the music card', () => {
     expect(await save()).toMatchObject(SONG);
   });
 
+  test('offers no Undo for a removal that is saved', async () => {
+    const { save } = await openMusicSheet();
+    await tap('Remove the music');
+    await save();
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   test('removes the name and the length with the link', async () => {
     const { save } = await openMusicSheet();
     await tap('Remove the music');

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseMusicLink } from '@/rules/music';
 import { NO_MUSIC, withLink, type Music } from '@/rules/music/song';
@@ -26,6 +26,10 @@ export function MusicField({
   const [old, setOld] = useState<Music>();
   const link = parseMusicLink(music.music_url ?? '');
 
+  // Undo writes to the draft, which ends with the editor.
+  const withdrawUndo = useRef<() => void>(undefined);
+  useEffect(() => () => withdrawUndo.current?.(), []);
+
   function write(text: string): void {
     setIsWriting(text !== '');
     onChange(old && text === '' ? old : withLink(old ?? NO_MUSIC, text));
@@ -49,7 +53,7 @@ export function MusicField({
 
   function remove(): void {
     onChange(NO_MUSIC);
-    offerUndo(t('music.removed'), () => onChange(music));
+    withdrawUndo.current = offerUndo(t('music.removed'), () => onChange(music));
   }
 
   if (link && !isWriting && !old)
