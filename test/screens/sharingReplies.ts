@@ -1,16 +1,29 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { addFlow, api, receiveShare } from './support/data';
 import { layoutFaults } from './support/layoutFaults';
 import { tray } from './support/notifications';
 import {
+  answerWith,
+  launch,
   network,
   openAs,
+  remember,
   setDisplay,
   setSystem,
   synced,
 } from './support/phone';
-import { field, find, hear, see, tap, type, until } from './support/user';
+import {
+  field,
+  find,
+  hear,
+  see,
+  tap,
+  type,
+  until,
+  visit,
+} from './support/user';
 
 async function sharedFlow() {
   const coach = await api.signIn('premium', { name: 'Coach' });
@@ -64,6 +77,16 @@ describe('a reply', () => {
     ]);
   });
 
+  test('leads to its flow past an open editor, whose draft is kept', async () => {
+    const { coach, route } = await answeredFlow();
+    await openAs(coach, route);
+    await tap('Edit');
+    await type('Title', 'Week 4');
+    await visit(`${route}/replies`);
+    await tap(/1 of 2 answered/);
+    await find('Open draft');
+  });
+
   test('goes once it is reported', async () => {
     const { coach, route } = await answeredFlow();
     await openAs(coach, `${route}/replies`);
@@ -83,6 +106,30 @@ describe('a reply', () => {
       expect(layoutFaults()).toEqual([]);
     }
   );
+});
+
+describe('before the catalog has loaded', () => {
+  async function openWithoutCatalog() {
+    const { coach, route } = await answeredFlow();
+    answerWith('GET /poses', () => Promise.reject(new AxiosError('No signal')));
+    await remember(coach);
+    await launch();
+    return route;
+  }
+
+  test("a reply's pose is not called withdrawn", async () => {
+    await visit(`${await openWithoutCatalog()}/replies`);
+    await see('Hard on the left');
+    expect(screen.queryByText(/no longer available/)).not.toBeOnTheScreen();
+  });
+
+  test('a flow is not printed without its poses', async () => {
+    await visit(await openWithoutCatalog());
+    await tap('More');
+    await tap('Print or save as PDF');
+    await find('Try again');
+    expect(await find('Print')).toBeDisabled();
+  });
 });
 
 describe('with no permission for notifications', () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import {
   usePreventRemove,
   type NavigationAction,
@@ -15,7 +15,9 @@ export function LeaveGuard({ draft }: { draft: OpenDraft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction>();
-  usePreventRemove(useHasDraft(draft.flowId), ({ data }) =>
+  // Under another screen nobody could answer, so the draft is simply kept.
+  const isInFront = useIsFocused();
+  usePreventRemove(useHasDraft(draft.flowId) && isInFront, ({ data }) =>
     setWayOut(data.action)
   );
   if (!wayOut) return null;

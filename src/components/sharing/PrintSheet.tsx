@@ -2,12 +2,14 @@ import { getLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrint, type PrintedFlow } from '@/hooks/sharing/usePrint';
+import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usualPaper } from '@/rules/sharing/printing';
 import type { Paper } from '@/rules/sharing/sheet/styles';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Choices } from '../Choices';
 import { FileText, Printer } from '../icons';
+import { NotLoaded } from '../NotLoaded';
 import { Section } from '../Section';
 
 const PAPER_CHOICES: { value: Paper; label: string }[] = [
@@ -24,6 +26,7 @@ export function PrintSheet({
     usualPaper(getLocales()[0].regionCode)
   );
   const { start, busy } = usePrint(printed, paper);
+  const missing = useMissingTopic(['catalog']);
 
   return (
     <BottomSheet
@@ -37,7 +40,7 @@ export function PrintSheet({
             icon={FileText}
             label={t('print.savePdf')}
             busy={busy === 'savePdf'}
-            disabled={busy === 'print'}
+            disabled={busy === 'print' || missing !== undefined}
             onPress={() => start('savePdf')}
             className="max-w-full grow"
           />
@@ -45,13 +48,14 @@ export function PrintSheet({
             icon={Printer}
             label={t('print.print')}
             busy={busy === 'print'}
-            disabled={busy === 'savePdf'}
+            disabled={busy === 'savePdf' || missing !== undefined}
             onPress={() => start('print')}
             className="max-w-full grow"
           />
         </>
       }
     >
+      {missing && <NotLoaded query={missing} skeleton="rows" />}
       <Section title={t('print.paper')}>
         <Choices
           label={t('print.paper')}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 import { inCatalogOrder, poseName } from '@/rules/catalog';
 import { canUsePose } from '@/rules/plans';
@@ -24,11 +25,16 @@ export function usePose(id: string | null | undefined): Pose | undefined {
   return pose?.published ? pose : undefined;
 }
 
-/** The name in the user's language, or the placeholder for a withdrawn pose. */
+/** The name in the user's language, or a placeholder. No pose is called withdrawn before the catalog has loaded. */
 export function usePoseName(pose: Pose | undefined): string {
   const { t } = useTranslation();
   const language = useLanguage();
-  return pose ? poseName(pose, language) : t('pose.unavailable');
+  const hasCatalog = useStore(
+    useAccount().loads,
+    ({ catalog }) => catalog.isKnown
+  );
+  if (pose) return poseName(pose, language);
+  return hasCatalog ? t('pose.unavailable') : '…';
 }
 
 /** Set until the phone has the user's progress, and the plan that says whether it may be changed. */
