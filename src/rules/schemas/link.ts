@@ -4,6 +4,8 @@ import { id, refuse } from './fields';
 /** 128 random bits. Hex, since messengers read `_` as italics and drop a last `-`. */
 export const linkTokenSchema = z
   .string()
+  // A link that ends a sentence may bring its punctuation along.
+  .overwrite((text) => text.toLowerCase().replace(/\W{1,4}$/, ''))
   .regex(/^[\da-f]{32}$/, refuse('link_gone'));
 
 export const flowLinkSchema = z.object({

@@ -34,8 +34,8 @@ it('shows the flow in the reader’s language', async () => {
   expect(body).toContain(api.poses.mermaid.names.el);
 });
 
-it('opens with a slash after the token', async () => {
-  expect((await fetch(`${api.url}/f/${token}/`)).status).toBe(200);
+it.each(['/', '.', '»).'])('opens with %j after the token', async (end) => {
+  expect((await fetch(`${api.url}/f/${token}${end}`)).status).toBe(200);
 });
 
 it('leads on to the app', async () => {
