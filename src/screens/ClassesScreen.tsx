@@ -68,7 +68,7 @@ export default function ClassesScreen(): ReactElement {
       </Loaded>
       {editing && (
         <ClassSheet
-          saved={editing.saved}
+          opened={editing.saved}
           onClose={() => setEditing(undefined)}
         />
       )}

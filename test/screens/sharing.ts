@@ -6,6 +6,7 @@ import { addFlow, api, poseRoute } from './support/data';
 import { layoutFaults } from './support/layoutFaults';
 import {
   answerWith,
+  leaveAndReturn,
   network,
   openAs,
   setDisplay,
@@ -95,6 +96,15 @@ describe('the Share sheet', () => {
     await find('Renew Premium');
   });
 
+  test('says that whoever has the flow already is not notified again', async () => {
+    const coach = await newCoach();
+    const shares = await openShareSheet(coach);
+    await coach.post(shares, { recipient_email: STUDENT });
+    await type(ADDRESSES, STUDENT);
+    await tap('Share with 1 person');
+    await hear('Those who already had this flow get no new notification.');
+  });
+
   test('offers to correct a likely typo', async () => {
     await openShareSheet(await newCoach());
     await type(ADDRESSES, 'ada@gmial.com');
@@ -158,6 +168,48 @@ describe('a class', () => {
     await tap('Save');
     expect(await find('Monday · 2', 'checkbox')).toBeChecked();
     expect(await classesOf(coach)).toMatchObject([MONDAY]);
+  });
+
+  test('is not saved with a red chip, and says why above a long list', async () => {
+    const coach = await newCoach();
+    const good = [...'abcdef'].map((name) => `${name}@example.org`);
+    await openAs(coach, '/classes');
+    await tap('New class');
+    await type('Name of the class', 'Monday');
+    await type(ADDRESSES, [...good, 'dan@school'].join('\n'));
+    await tap('Save');
+    await find('Dismiss: 1 address is not complete. Tap it to edit.');
+    expect(await classesOf(coach)).toEqual([]);
+  });
+
+  test('is saved anew if another phone deletes it during an edit', async () => {
+    const coach = await newCoach();
+    const { id } = await world.createClass(coach, MONDAY);
+    await openAs(coach, '/classes');
+    await tap('Edit: Monday · 2');
+    await type(ADDRESSES, STUDENT);
+    await coach.delete(`/classes/${id}`);
+    await leaveAndReturn();
+    await see('No classes yet');
+
+    await tap('Save');
+
+    expect(await classesOf(coach)).toMatchObject([
+      { name: 'Monday', emails: [...MONDAY.emails, STUDENT] },
+    ]);
+  });
+
+  test("shows another phone's change in its open sheet", async () => {
+    const coach = await newCoach();
+    const { id } = await world.createClass(coach, MONDAY);
+    await openAs(coach, '/classes');
+    await tap('Edit: Monday · 2');
+    await coach.put(`/classes/${id}`, {
+      emails: [...MONDAY.emails, STUDENT],
+      updated_at: new Date().toISOString(),
+    });
+    await leaveAndReturn();
+    await find(`Remove: ${STUDENT}`);
   });
 
   async function revokeMember(coach: TestUser) {

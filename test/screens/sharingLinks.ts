@@ -3,7 +3,14 @@ import { AxiosError } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import type { Printer } from '@/services/types';
 import { addFlow, api } from './support/data';
-import { answerWith, launch, openAs, quit, setSystem } from './support/phone';
+import {
+  answerWith,
+  launch,
+  network,
+  openAs,
+  quit,
+  setSystem,
+} from './support/phone';
 import { field, find, see, tap, type, until, visit } from './support/user';
 
 async function linkedFlow() {
@@ -35,6 +42,30 @@ describe("a flow's link", () => {
     await tap('Revoke and make a new link');
     await see('The flow has a new link');
     expect(await url()).not.toContain(token);
+  });
+
+  test("is made anew even if the revoke's answer is lost", async () => {
+    const { coach, id, token, url } = await linkedFlow();
+    const share = await world.shareFlow(coach, id, 'pia@example.org');
+    const usual = network.getMockImplementation()!;
+    answerWith(`DELETE /shares/${share.id}`, async (request) => {
+      await usual(request);
+      throw new AxiosError('No signal');
+    });
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Revoke: pia@example.org');
+    await tap('Revoke and make a new link');
+    await see(/^Lyrid could not be reached/);
+    expect(await url()).not.toContain(token);
+  });
+
+  test('adds whoever joins to the open list of people', async () => {
+    const { coach, id, token } = await linkedFlow();
+    const student = await api.signIn('free');
+    await openAs(coach, `/flow/${id}/share`);
+    await see('Shared with 0 of 50');
+    await student.post(`/links/${token}/join`);
+    await find(`Revoke: ${student.email}`);
   });
 
   test('is not taken for off on revoking, when the server does not say', async () => {

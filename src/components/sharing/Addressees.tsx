@@ -89,7 +89,7 @@ export function Addressees({
         />
       )}
       {typeof editing === 'object' && (
-        <ClassSheet saved={editing} onClose={close} />
+        <ClassSheet opened={editing} onClose={close} />
       )}
     </>
   );

@@ -25,8 +25,8 @@ import { AddressField } from './AddressField';
 const FEW_CHIPS = 4;
 
 interface ClassSheetProps {
-  /** Without it, the class is new. */
-  saved?: Class;
+  /** The class as it was when the sheet opened. Without it, the class is new. */
+  opened?: Class;
   /** Another form's addresses, which the sheet edits in place of its own. */
   addresses?: Pick<FormDraft<Chips>, 'form' | 'change'>;
   onCreated?: (id: string) => void;
@@ -35,21 +35,24 @@ interface ClassSheetProps {
 
 /** Makes, renames, edits or deletes a class, offline too. Closed halfway, it keeps what was typed. */
 export function ClassSheet({
-  saved,
+  opened,
   addresses,
   onCreated,
   onClose,
 }: ClassSheetProps): ReactElement {
   const { t } = useTranslation();
   const { actions } = useAccount();
-  const { removeWithUndo } = useClasses();
+  const { classes, removeWithUndo } = useClasses();
+  // If another phone has deleted it, saving makes a new one.
+  const saved = classes.find(({ id }) => id === opened?.id);
+  const start = saved ?? opened;
   const [tried, setTried] = useState(false);
   const { form, change, discard, isChanged } = useFormDraft(
-    `class-${saved?.id ?? 'new'}`,
+    `class-${start?.id ?? (addresses ? 'from-share' : 'new')}`,
     {
       ...NO_CHIPS,
-      name: saved?.name ?? '',
-      chips: saved?.emails ?? [],
+      name: start?.name ?? '',
+      chips: start?.emails ?? [],
     }
   );
   // Otherwise a list that was left halfway would pass for the one that is sent to.

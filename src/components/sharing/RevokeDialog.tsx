@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountContext';
 import type { LinkControls } from '@/hooks/sharing/useFlowLink';
 import type { FlowRecipients } from '@/hooks/sharing/useRecipients';
+import { whenOnline } from '@/hooks/useOnline';
 import { useShown, useTier } from '@/hooks/useShown';
 import { canShare } from '@/rules/plans';
 import type { SentShare } from '@/rules/schemas/share';
@@ -42,12 +43,18 @@ export function RevokeDialog({
       });
   }
 
+  /** The share ends last. Until then its row is there to try again from, whichever answer is lost. */
+  function shutOut({ renewsLink }: { renewsLink: boolean }): void {
+    whenOnline(() => {
+      leaveClasses();
+      if (renewsLink) link.change('renew', () => revoke(share.id));
+      else revoke(share.id);
+    });
+  }
+
   function revokeAndRenew(): void {
     onClose();
-    revoke(share.id, () => {
-      leaveClasses();
-      link.change('renew');
-    });
+    shutOut({ renewsLink: true });
   }
 
   return (
@@ -55,7 +62,7 @@ export function RevokeDialog({
       title={t('share.revokeTitle')}
       body={t('share.revokeBody', { address })}
       confirmLabel={t('share.revoke')}
-      onConfirm={() => revoke(share.id, leaveClasses)}
+      onConfirm={() => shutOut({ renewsLink: false })}
       onClose={onClose}
     >
       {theirClasses.map(({ id, name }) => (

@@ -61,7 +61,10 @@ export function ToastHost(): ReactNode {
   );
 }
 
-function timeOnShow({ kind, action }: Toast, isReaderOn: boolean): number {
+function timeOnShow(
+  { kind, action, detail }: Toast,
+  isReaderOn: boolean
+): number {
   if (action) return isReaderOn ? FIND_MS : READ_MS;
-  return kind === 'done' ? GLANCE_MS : READ_MS;
+  return kind === 'done' && !detail ? GLANCE_MS : READ_MS;
 }

@@ -10,12 +10,16 @@ import { useOutbox } from '../shell/useOutbox';
 import { whenOnline } from '../useOnline';
 import { explainNotShared, sendEditsFirst } from './sendEditsFirst';
 
-type LinkChange = 'on' | 'off' | 'renew';
+interface LinkChange {
+  to: 'on' | 'off' | 'renew';
+  /** Runs once it has changed, also if the sheet was closed meanwhile. */
+  next?: () => void;
+}
 
 export interface LinkControls {
   /** Null while it is off. Until the server answers, it is the one that came with the flow. */
   url: string | null;
-  change: (to: LinkChange) => void;
+  change: (to: LinkChange['to'], next?: () => void) => void;
   busy: boolean;
 }
 
@@ -35,17 +39,18 @@ export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
   });
 
   const { mutate, isPending } = useMutation({
-    async mutationFn(to: LinkChange): Promise<FlowLink> {
+    async mutationFn({ to }: LinkChange): Promise<FlowLink> {
       if (to !== 'on') await api.turnLinkOff(flowId);
       if (to === 'off') return { url: null };
       await sendEditsFirst(account, flowId);
       return api.turnLinkOn(flowId);
     },
-    async onSuccess(link, to) {
+    async onSuccess(link, { to, next }) {
       await queries.cancelQueries({ queryKey });
       queries.setQueryData(queryKey, link);
       if (to === 'renew')
         showToast({ kind: 'done', message: i18n.t('link.renewed') });
+      next?.();
     },
     onError: (error) =>
       showToast({ kind: 'problem', message: explainNotShared(error) }),
@@ -59,7 +64,7 @@ export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
 
   return {
     url: current.url,
-    change: (to) => whenOnline(() => mutate(to)),
+    change: (to, next) => whenOnline(() => mutate({ to, next })),
     busy: isPending,
   };
 }

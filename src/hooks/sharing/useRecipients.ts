@@ -11,15 +11,13 @@ import { showFailure } from '@/session/toast';
 import { isSent } from '@/sync/outbox';
 import { without } from '@/sync/rows';
 import { useOutbox } from '../shell/useOutbox';
-import { whenOnline } from '../useOnline';
 
 /** Joining by the link sends the owner nothing, so an open list looks for newcomers. */
 const NEWCOMERS_MS = 5000;
 
 export interface FlowRecipients {
   current: UseQueryResult<FlowShares>;
-  /** `next` runs once the share has ended, also if the sheet was closed meanwhile. */
-  revoke: (shareId: string, next?: () => void) => void;
+  revoke: (shareId: string) => void;
 }
 
 export function useRecipients({
@@ -38,10 +36,8 @@ export function useRecipients({
   });
 
   const revoking = useMutation({
-    mutationFn: ({ shareId }: { shareId: string; next?: () => void }) =>
-      api.endShare(shareId),
-    onSuccess: (_, { next }) => next?.(),
-    onMutate({ shareId }) {
+    mutationFn: api.endShare,
+    onMutate(shareId) {
       const before = current.data;
       queries.setQueryData(
         queryKey,
@@ -61,7 +57,6 @@ export function useRecipients({
 
   return {
     current,
-    revoke: (shareId, next) =>
-      whenOnline(() => revoking.mutate({ shareId, next })),
+    revoke: revoking.mutate,
   };
 }

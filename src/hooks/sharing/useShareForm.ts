@@ -46,12 +46,15 @@ export function useShareForm(
       const emails = audienceOf(form, sender, latest.revoked).recipients;
       const message = form.message.trim() || undefined;
       const { verdicts } = await account.api.shareFlow(flowId, emails, message);
-      return { emails, verdicts };
+      const someHadIt = latest.shares.some((share) =>
+        emails.includes(share.recipient_email)
+      );
+      return { emails, verdicts, someHadIt };
     },
-    onSuccess({ emails, verdicts }) {
+    onSuccess({ emails, verdicts, someHadIt }) {
       draft.change((form) => afterSharing(form, emails, verdicts));
       const shared = verdicts.filter((verdict) => 'share' in verdict).length;
-      showSummary(shared, draft.read().chips.length);
+      showSummary(shared, draft.read().chips.length, someHadIt);
     },
     onError: (error) =>
       showToast({
@@ -78,12 +81,13 @@ export function useShareForm(
   };
 }
 
-function showSummary(shared: number, left: number): void {
+function showSummary(shared: number, left: number, someHadIt: boolean): void {
   const { t } = i18n;
   if (left === 0)
     return showToast({
       kind: 'done',
       message: t('share.sent', { count: shared }),
+      detail: someHadIt ? t('share.hadIt') : undefined,
     });
   showToast({
     kind: 'problem',
