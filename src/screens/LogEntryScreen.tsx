@@ -27,7 +27,12 @@ import { useToday } from '@/hooks/useNow';
 import { usePaywall } from '@/navigation/paywall';
 import { goBack } from '@/navigation/routes';
 import type { LogEntry } from '@/rules/schemas/log';
-import { draftOf, withChange, type LogDraft } from '@/rules/training/logDraft';
+import {
+  draftOf,
+  hasChanges,
+  withChange,
+  type LogDraft,
+} from '@/rules/training/logDraft';
 import { POSE_ASPECT } from '@/theme';
 
 /** One entry, to edit. A lapsed member only reads it, unless they have a draft of it. */
@@ -63,7 +68,7 @@ export default function LogEntryScreen(): ReactElement {
       </Header>
       <ScrollBody>
         {isEditable ? (
-          <EntryForm id={id} draft={draft} isKept={kept !== undefined} />
+          <EntryForm id={id} draft={draft} />
         ) : (
           <Section title={describeDay(entry.day, today, i18n)}>
             <EntryRow isOpen entry={entry} />
@@ -84,11 +89,9 @@ export default function LogEntryScreen(): ReactElement {
 interface EntryFormProps {
   id: string;
   draft: LogDraft;
-  /** The draft has been touched, and so is on the phone. */
-  isKept: boolean;
 }
 
-function EntryForm({ id, draft, isKept }: EntryFormProps): ReactElement {
+function EntryForm({ id, draft }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const drafts = useAccount().drafts.log;
   const change = (fields: Partial<LogDraft>): void =>
@@ -106,7 +109,7 @@ function EntryForm({ id, draft, isKept }: EntryFormProps): ReactElement {
           }
         />
       ))}
-      {isKept && (
+      {hasChanges(draft) && (
         <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-4">
           <Text variant="small" tone="muted">
             {t('drafts.note')}

@@ -155,6 +155,20 @@ describe('logging a class', () => {
     expect(layoutFaults()).toEqual([]);
   });
 
+  test('can still be read when Premium ends half way', async () => {
+    const { email } = await openAs('premium', poseRoute('mermaid'));
+    await tap('Log it');
+    await type('Note: Mermaid', 'Easier today');
+    await quit();
+
+    await openAs(await api.signIn('lapsed', { email }));
+    await see('Your Premium has ended');
+    await visit('/log');
+    await tap('Finish logging');
+
+    expect(await field('Note: Mermaid')).toHaveDisplayValue('Easier today');
+  });
+
   test('gets the photo that was taken while the system killed the app', async () => {
     const photo = await photoOf();
     const staysOpen = () => new Promise<PhotoPick>(() => {});
@@ -189,6 +203,13 @@ describe('the log', () => {
     await tap('Back');
     await act(async () => speak('de'));
     expect(await see('Montag, 9. März 2026')).toBeOnTheScreen();
+  });
+
+  test('marks an entry whose edit was left unsaved', async () => {
+    await openEntry();
+    await type('Note: Roll', 'Less dizzy');
+    await tap('Back');
+    await find('Roll, Dizzy, Has unsaved changes');
   });
 
   test('deletes an entry, with Undo', async () => {

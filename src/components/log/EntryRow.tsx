@@ -3,9 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStepName } from '@/hooks/flows/useStepName';
+import { useLogDraft } from '@/hooks/log/useLog';
 import { useShown } from '@/hooks/useShown';
 import type { LogEntry } from '@/rules/schemas/log';
 import { statusReached } from '@/rules/training/improvement';
+import { hasChanges } from '@/rules/training/logDraft';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Camera } from '../icons';
@@ -34,12 +36,14 @@ export const EntryRow = memo(function EntryRow({
   const history = useShown(({ progress }) => progress[pose_id ?? '']?.history);
   const status = statusReached(entry, history ?? []);
   const side = entry.side && t(`steps.side.${entry.side}`);
+  const unsaved = hasChanges(useLogDraft(id)) && t('log.hasDraft');
   const spoken = [
     title ?? name,
     side,
     status && t(`status.${status}`),
     photo_key && t('log.photo.title'),
     note,
+    unsaved,
   ];
 
   return (
@@ -69,6 +73,11 @@ export const EntryRow = memo(function EntryRow({
               numberOfLines={isOpen ? undefined : 2}
             >
               {note}
+            </Text>
+          )}
+          {unsaved !== false && (
+            <Text variant="small" tone="accent">
+              {unsaved}
             </Text>
           )}
         </TextColumn>

@@ -54,8 +54,10 @@ export function useStartLogging(): (
 
   return (subjects, how = 'navigate') => {
     Keyboard.dismiss();
-    whenAllowed(allowed, { lock: 'log' }, () => {
-      const isUnderWay = classDraft(account).entries.length > 0;
+    const isUnderWay = classDraft(account).entries.length > 0;
+    // A class that was begun with Premium can still be read or discarded.
+    const onlyReopens = isUnderWay && subjects.length === 0;
+    whenAllowed(allowed || onlyReopens, { lock: 'log' }, () => {
       // An emptied draft must not hand its day to the next class.
       if (!isUnderWay) account.drafts.log.discard(NEW_CLASS);
       addToClass(account, subjects);

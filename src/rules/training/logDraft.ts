@@ -47,6 +47,12 @@ export function draftOf(opened: LogEntry): LogDraft {
   return { day: opened.day, entries: [draftEntrySchema.parse(opened)], opened };
 }
 
+/** Whether an entry's draft differs from the entry as it was opened. */
+export function hasChanges(draft: LogDraft | undefined): boolean {
+  if (!draft?.opened) return false;
+  return JSON.stringify(draft) !== JSON.stringify(draftOf(draft.opened));
+}
+
 /** Adds an entry for each subject that has none yet. */
 export function withSubjects(
   entries: readonly DraftEntry[],
