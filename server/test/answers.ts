@@ -83,6 +83,7 @@ export const ANSWERS: Record<string, z.ZodType> = {
     .extend({ exported_at: z.string() })
     .catchall(z.array(z.looseObject({}))),
   'GET /flows': flowListSchema,
+  'GET /flows/:id': flowAnswerSchema,
   'POST /flows': flowAnswerSchema,
   'PUT /flows/:id': flowAnswerSchema,
   'PUT /flows/:id/items': flowAnswerSchema,

@@ -32,7 +32,8 @@ interface MediaSource {
 }
 
 export interface Api {
-  /** These four are for `sync/topics/`, where each topic names its own routes. */
+  /** These five are for `sync/topics/`, where each topic names its own routes. */
+  get: <Answer>(url: string) => Promise<Answer>;
   getList: <Answer>(url: string) => Promise<Answer>;
   post: <Answer = void>(url: string, data?: object) => Promise<Answer>;
   put: <Answer>(url: string, data: object) => Promise<Answer>;
@@ -103,6 +104,7 @@ export function createApi(connection: Connection): Api {
   const headers = authorization(connection.token);
 
   return {
+    get,
     getList,
     post,
     put,

@@ -13,6 +13,7 @@ import type { Disk } from '@/storage/types';
 import { openAccount, type Account } from '@/sync/account';
 import { openClock } from '@/sync/clock';
 import { createQueryClient, onResume } from '@/sync/queryClient';
+import { explainRejection } from '@/sync/verdicts';
 import { storeErrorLog } from './diagnostics';
 import { createEndedSessions } from './endedSessions';
 import { openPreferences, type Preferences } from './preferences';
@@ -72,11 +73,11 @@ export async function openSession(
       photos: services.photoFolderOf(userId),
       storeReceipt: () => services.billing.getEntitlement(),
       onUploaded: (key, fileUri) => services.pictures.adopt(key, fileUri),
-      onRefusal: (code) =>
+      onRefusal: (reason) =>
         showToast({
           kind: 'problem',
           message: i18n.t('sync.refused'),
-          detail: i18n.t(`refusals.${code}`),
+          detail: explainRejection(reason),
         }),
       onStorageFault: showStorageFault,
     });

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
-import type { RefusalCode } from '@/rules/refusals';
+import { NoAnswer } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import { unsentPhotosIn } from '@/rules/unsentPhotos';
 import type { Billing, PhotoFolder } from '@/services/types';
@@ -12,7 +12,6 @@ import type { Clock } from './clock';
 import { deliver, isServerWorking } from './deliver';
 import { openAllDrafts, type AllDrafts } from './drafts';
 import { openEditList, type StorageOptions } from './editList';
-import { subjectOf } from './edits';
 import { createOutbox, type Outbox } from './outbox';
 import { createQueryClient, onResume } from './queryClient';
 import { createQueue } from './queue';
@@ -27,7 +26,7 @@ import {
   type Actions,
   type TopicName,
 } from './topics';
-import { needsPremium } from './verdicts';
+import { needsPremium, type Rejection } from './verdicts';
 
 interface AccountOptions {
   api: Api;
@@ -40,7 +39,7 @@ interface AccountOptions {
   storeReceipt: Billing['getEntitlement'];
   /** Hears the server's key for a picked photo, before any screen shows that key. */
   onUploaded?: (key: string, fileUri: string) => void;
-  onRefusal: (code: RefusalCode) => void;
+  onRefusal: (reason: Rejection) => void;
   onStorageFault: (error: unknown) => void;
   /** How often a fetch that got no answer is tried again at once. */
   retries?: number;
@@ -104,8 +103,9 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         api,
         cache,
         storeReceipt,
-        forgetRefused,
         upload,
+        forgetRefused: list.removeRefused,
+        keepUnsaved: keepOnDisk,
       }),
     onRefused(code) {
       options.onRefusal(code);
@@ -121,9 +121,15 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     return key;
   }
 
-  function forgetRefused(id: string): void {
-    for (const { name, edit, refusal } of list.entries.getState())
-      if (refusal && subjectOf(edit) === id) void list.remove(name);
+  function keepUnsaved(edit: Edit, reason: Rejection): void {
+    if (list.addRefused(edit, reason)) options.onRefusal(reason);
+  }
+
+  async function keepOnDisk(edit: Edit, reason: Rejection): Promise<void> {
+    // The disk may be the next sign-in's by now, which sends the edit anew.
+    if (closed) throw new NoAnswer('The account was closed');
+    keepUnsaved(edit, reason);
+    await list.stored();
   }
 
   async function send(lane?: LaneName): Promise<void> {
@@ -138,8 +144,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   function retryWhatNeededPremium(): void {
     if (!shown.getState().me.entitlement.premium) return;
     for (const row of outbox.state.getState().notSaved)
-      if (row.reason !== 'unreadable' && needsPremium(row.reason))
-        outbox.retry(row);
+      if (needsPremium(row.reason)) outbox.retry(row);
   }
 
   // Only at launch, when no Undo can bring a photo's draft back.
@@ -165,6 +170,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     actions: byTopic((name) =>
       topicNamed(name).actions({
         add,
+        keepUnsaved,
         clock,
         drafts,
         shown: () => shown.getState()[name],

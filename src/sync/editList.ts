@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { RefusalCode } from '@/rules/refusals';
 import { readFolder, type OnUnreadable } from '@/storage/readFolder';
 import type { Shelf } from '@/storage/shelf';
-import { buildsOn, EDIT_FORMAT, supersede } from './edits';
+import { buildsOn, EDIT_FORMAT, subjectOf, supersede } from './edits';
+import { isEqual } from './identity';
 import type { Edit } from './topic';
+import type { Rejection } from './verdicts';
 
 /** One value an edit, numbered in order, so that damage to one spares the rest. */
 export const EDITS_FOLDER = 'edits/';
@@ -13,8 +14,8 @@ export interface Entry {
   edit: Edit;
   /** What the user did, if another edit has taken its place on the way to the server. */
   original?: Edit;
-  /** Why the server said no. A refused edit is kept, but neither shown nor sent. */
-  refusal?: RefusalCode;
+  /** A refused edit is kept, but neither shown nor sent. */
+  refusal?: Rejection;
 }
 
 type StoredEdit = Edit & Pick<Entry, 'refusal'>;
@@ -32,14 +33,17 @@ export interface EditList {
   /** The entry, and the waiting ones after it that build on it. */
   withDependents: (entry: Entry) => Entry[];
   add: (edit: Edit) => void;
+  /** False if the list has that refused edit already. */
+  addRefused: (edit: Edit, refusal: Rejection) => boolean;
   /**
    * Sends another edit in a waiting one's place. The disk keeps the original, and a
    * refusal goes back to it: the server soon drops an uploaded photo that nothing uses.
    */
   replace: (name: string, edit: Edit) => void;
   /** With no refusal, the edit waits again. */
-  setRefusal: (name: string, refusal: RefusalCode | undefined) => void;
+  setRefusal: (name: string, refusal: Rejection | undefined) => void;
   remove: (name: string) => Promise<void>;
+  removeRefused: (subject: string) => void;
   /** Resolves once all changes so far are on disk, or the disk has failed. */
   stored: () => Promise<void>;
 }
@@ -95,6 +99,18 @@ export async function openEditList({
     );
   }
 
+  async function remove(name: string): Promise<void> {
+    entries.setState(
+      (list) => list.filter((entry) => entry.name !== name),
+      true
+    );
+    await removeSuperseded(name)
+      .then(() => shelf.remove(name))
+      .catch(onStorageFault);
+    // On a full disk, that may have made room.
+    await shelf.retryWrites();
+  }
+
   return {
     entries,
     named,
@@ -122,6 +138,15 @@ export async function openEditList({
         .filter(({ name }) => !outdated.includes(name));
       entries.setState([...kept, entry], true);
     },
+    addRefused(edit, refusal) {
+      const all = entries.getState();
+      if (all.some((other) => other.refusal && isEqual(other.edit, edit)))
+        return false;
+      const entry = { name: EDITS_FOLDER + ++lastNumber, edit, refusal };
+      store(entry);
+      entries.setState([...all, entry], true);
+      return true;
+    },
     replace(name, edit) {
       const entry = named(name);
       if (!entry || entry.refusal) return;
@@ -134,16 +159,10 @@ export async function openEditList({
       store(entry);
       put(entry);
     },
-    async remove(name) {
-      entries.setState(
-        (list) => list.filter((entry) => entry.name !== name),
-        true
-      );
-      await removeSuperseded(name)
-        .then(() => shelf.remove(name))
-        .catch(onStorageFault);
-      // On a full disk, that may have made room.
-      await shelf.retryWrites();
+    remove,
+    removeRefused(subject) {
+      for (const { name, edit, refusal } of entries.getState())
+        if (refusal && subjectOf(edit) === subject) void remove(name);
     },
   };
 }

@@ -14,6 +14,10 @@ export function keepIdentity<Value>(before: unknown, after: Value): Value {
   return after;
 }
 
+export function isEqual(a: unknown, b: unknown): boolean {
+  return keepIdentity(a, b) === a;
+}
+
 function keepRows(before: unknown[], after: unknown[]): unknown[] {
   const keyOf = (row: unknown, position: number): unknown =>
     (isFields(row) && row.id) || position;

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { RefusalCode } from '@/rules/refusals';
 import type { EditList, Entry, StorageOptions } from './editList';
 import { laneOf, subjectOf } from './edits';
 import { keepIdentity } from './identity';
 import type { Queue } from './queue';
 import type { StuckEdits } from './stuckEdits';
 import type { Edit } from './topic';
+import type { Rejection } from './verdicts';
 
 /** The reason of a row whose edits are stuck. Unlike refused ones, they still wait. */
 const STUCK = 'server_error';
@@ -13,7 +13,7 @@ const STUCK = 'server_error';
 /** A row of the Not saved list: the edits of one pose or flow that were not saved for one reason. */
 export interface NotSaved {
   id: string;
-  reason: RefusalCode | 'unreadable';
+  reason: Rejection | 'unreadable';
   /** Oldest first. None if it is unreadable. */
   edits: Edit[];
   /** Where it is on the shelf. */
@@ -48,7 +48,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
 
   function notSaved(): NotSaved[] {
     const rows = new Map<string, NotSaved>();
-    function include({ name, edit }: Entry, reason: RefusalCode): void {
+    function include({ name, edit }: Entry, reason: Rejection): void {
       const id = `${subjectOf(edit)} ${reason}`;
       const row = rows.get(id) ?? { id, reason, edits: [], names: [] };
       row.edits.push(edit);

@@ -1,7 +1,9 @@
 import type { Api } from '@/api/client';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { Format } from '@/storage/format';
 import type { Clock } from './clock';
 import type { AllDrafts } from './drafts';
+import type { Rejection } from './verdicts';
 
 /** One thing the user did that the server has yet to accept. Kinds are unique across topics. */
 export interface Edit {
@@ -20,6 +22,8 @@ export interface Description {
   title?: string;
   /** What it changed, a line each. */
   lines: string[];
+  /** The steps of a flow that it wrote on. */
+  steps?: FlowItem[];
 }
 
 export interface SendTools<Data> {
@@ -33,11 +37,15 @@ export interface SendTools<Data> {
   upload: (unsentKey: string) => Promise<string>;
   /** Drops the refused edits of something that no longer exists. */
   forgetRefused: (id: string) => void;
+  /** Lists an edit under Not saved, without sending it. Resolves once it is on disk. */
+  keepUnsaved: (edit: Edit, reason: Rejection) => Promise<void>;
 }
 
 export interface ActionTools<Data, Own extends Edit> {
   /** Shows the edit at once, and sends it when it can. */
   add: (edit: Own) => void;
+  /** Lists an edit under Not saved, without sending it. */
+  keepUnsaved: (edit: Own, reason: Rejection) => void;
   shown: () => Data;
   clock: Clock;
   drafts: AllDrafts;

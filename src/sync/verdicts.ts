@@ -1,9 +1,20 @@
+import { i18n } from '@/i18n';
 import {
+  isRefusalCode,
   NoAnswer,
   Refusal,
   REFUSAL_STATUS,
   type RefusalCode,
 } from '@/rules/refusals';
+
+/** Why an edit is kept and no longer sent: the server refused it, or a merge dropped its steps. */
+export type Rejection = RefusalCode | 'step_gone';
+
+export function explainRejection(rejection: Rejection): string {
+  return rejection === 'step_gone'
+    ? i18n.t('notSaved.stepGone')
+    : i18n.t(`refusals.${rejection}`);
+}
 
 /** Being signed out or too fast passes, as do the server's own faults. */
 export function isFinal(error: unknown): error is Refusal {
@@ -18,8 +29,8 @@ export function isFault(error: unknown): boolean {
   return !(error instanceof NoAnswer);
 }
 
-export function needsPremium(code: RefusalCode): boolean {
-  return REFUSAL_STATUS[code] === 403;
+export function needsPremium(reason: string): boolean {
+  return isRefusalCode(reason) && REFUSAL_STATUS[reason] === 403;
 }
 
 /** For a request's `catch`, where it is no failure that the flow, share or class is gone. */

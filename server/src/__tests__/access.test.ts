@@ -59,6 +59,7 @@ const ROUTES = [
   ['POST /flows', 'flow_limit', 200],
   ['PUT /flows/:flow', 200, 'flow_gone'],
   ['PUT /flows/:flow/items', 200, 'flow_gone'],
+  ['GET /flows/:flow', 200, 'flow_gone'],
   ['GET /flows/:flow/shares', 200, 'flow_gone'],
   ['POST /flows/:flow/shares', 'premium_required', 'flow_gone'],
   ['POST /flows/:flow/shares/batch', 'premium_required', 'flow_gone'],

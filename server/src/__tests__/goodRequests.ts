@@ -129,6 +129,7 @@ export const GOOD_REQUESTS = {
   }),
   'GET /account/export': () => ({}),
   'GET /flows': () => ({}),
+  'GET /flows/:id': ({ flow }) => ({ param: flow }),
   'POST /flows': (ids) => ({ body: { id: randomUUID(), ...flowFields(ids) } }),
   'PUT /flows/:id': (ids) => ({ param: ids.flow, body: flowFields(ids) }),
   'PUT /flows/:id/items': (ids) => ({

@@ -7,7 +7,7 @@ import {
 import type { Context } from '../context';
 import { getWithEtag, sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
-import { listFlows } from './read';
+import { listFlows, readFlow } from './read';
 import { changeFlow, createFlow, deleteFlow } from './write';
 
 export async function flowRoutes(
@@ -17,6 +17,11 @@ export async function flowRoutes(
   await getWithEtag(app, '/flows', async ({ caller }, reply) =>
     sendJson(reply, await listFlows(pool, caller.userId))
   );
+
+  app.get('/flows/:id', async (request, reply) => {
+    const flow = await readFlow(pool, request.caller.userId, pathId(request));
+    return sendJson(reply, flow);
+  });
 
   app.post('/flows', async ({ caller, body }, reply) =>
     sendJson(reply, await createFlow(pool, caller, newFlowSchema.parse(body)))

@@ -1,13 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStepName } from '@/hooks/flows/useStepName';
 import { usePose, usePoseName } from '@/hooks/poses/usePoses';
 import { useNotSaved } from '@/hooks/shell/useNotSaved';
+import { byId } from '@/rules/flows/merge';
+import type { FlowItem } from '@/rules/schemas/flowItem';
 import { describeEdit } from '@/sync/edits';
 import type { NotSaved } from '@/sync/outbox';
+import { explainRejection } from '@/sync/verdicts';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { DangerDialog } from '../DangerDialog';
+import { describeHold, joinFacts } from '../flows/describeSteps';
 import { FilePenLine } from '../icons';
 import { PoseThumb } from '../poses/PoseThumb';
 import { Text } from '../Text';
@@ -19,6 +24,7 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
   const [discarding, setDiscarding] = useState(false);
   const descriptions = row.edits.map(describeEdit);
   const lines = new Set(descriptions.flatMap((edit) => edit.lines));
+  const steps = byId(descriptions.flatMap((edit) => edit.steps ?? []));
   const subject = descriptions.at(-1);
   const pose = usePose(subject?.poseId);
   const poseName = usePoseName(pose);
@@ -35,7 +41,7 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
           <Text variant="small" tone="danger">
             {row.reason === 'unreadable'
               ? t('notSaved.unreadableBody')
-              : t(`refusals.${row.reason}`)}
+              : explainRejection(row.reason)}
           </Text>
         </View>
       </View>
@@ -44,6 +50,9 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
           {[...lines].join('\n')}
         </Text>
       )}
+      {[...steps.values()].map((step) => (
+        <StepWords key={step.id} step={step} />
+      ))}
       <View className="flex-row flex-wrap gap-2">
         <Button
           compact
@@ -72,4 +81,16 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
       )}
     </Card>
   );
+}
+
+function StepWords({ step }: { step: FlowItem }): ReactElement {
+  const { t } = useTranslation();
+  const { side, seconds, cue } = step;
+  const words = joinFacts(
+    useStepName(step),
+    side ? t(`steps.side.${side}`) : '',
+    seconds ? describeHold(seconds, t) : '',
+    cue ?? ''
+  );
+  return <Text selectable>{words}</Text>;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
-import { editedContent, redraft } from '@/rules/flows/drafts';
+import { editedContent } from '@/rules/flows/drafts';
 import type { FlowDraft } from '@/rules/flows/edits';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
@@ -49,10 +49,7 @@ export function openDraft(account: Account, flowId: string): OpenDraft {
   }
 
   function change(fields: Partial<FlowContent>): void {
-    if (hasEnded) return;
-    const next = redraft(saved(), stored(), fields);
-    if (next) void drafts.keep(flowId, next);
-    else drafts.discard(flowId);
+    if (!hasEnded) account.actions.flows.changeDraft(flowId, fields);
   }
 
   return {

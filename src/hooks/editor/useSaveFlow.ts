@@ -31,6 +31,7 @@ export function useSaveFlow(
 
     if (saved) {
       const items = withNewIds(checked.content.items, saved.items, randomUUID);
+      actions.flows.keepLostSteps(saved.id);
       actions.flows.change(saved, { ...checked.content, items });
       router.dismissTo(`/flow/${saved.id}`);
     } else {

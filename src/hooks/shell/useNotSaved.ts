@@ -27,8 +27,7 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
   const { whenAllowed } = usePaywall();
   const withRoomForFlow = useWithRoomForFlow();
   const { reason, edits } = row;
-  const isLocked =
-    useTier() !== 'premium' && reason !== 'unreadable' && needsPremium(reason);
+  const isLocked = useTier() !== 'premium' && needsPremium(reason);
   const discard = (): void => outbox.discard(row);
   const resend = (): void => whenOnline(() => outbox.retry(row));
 
@@ -64,7 +63,7 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
         label: t('notSaved.saveAsNew'),
         run: () => withRoomForFlow(() => saveAsNew(flow)),
       };
-    if (flow && isLocked && !isCopy)
+    if (flow && (reason === 'step_gone' || (isLocked && !isCopy)))
       return { label: t('drafts.resume'), run: () => moveToEditor(flow) };
     return { label: t('common.retry'), run: retry };
   }

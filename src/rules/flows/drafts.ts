@@ -13,6 +13,8 @@ import {
   type FlowDraft,
   type FlowField,
 } from './edits';
+import { withoutSteps } from './lostSteps';
+import { byId } from './merge';
 
 const TYPED_STEP_FIELDS = ['label', 'seconds', 'cue'] as const;
 
@@ -28,8 +30,14 @@ export function editedContent(
   saved: FlowContent | undefined,
   draft: FlowDraft | undefined
 ): FlowContent {
-  if (saved && draft) return applyDraft(saved, draft);
-  return draft ?? saved ?? BLANK_FLOW;
+  if (!saved || !draft) return draft ?? saved ?? BLANK_FLOW;
+  const content = applyDraft(saved, draft);
+  // A refused edit that is accepted after all may bring a step that the draft adds too.
+  const added = byId(
+    withoutSteps(draft.items, draft.base_items ?? draft.items)
+  );
+  const items = content.items.map((item) => added.get(item.id) ?? item);
+  return { ...content, items };
 }
 
 /** The draft after one more change, or undefined once it changes nothing. */

@@ -124,6 +124,6 @@ function changedFields(before: FlowItem, after: FlowItem): typeof ITEM_FIELDS {
   return ITEM_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
-function byId(items: Items): Map<string, FlowItem> {
+export function byId(items: Items): Map<string, FlowItem> {
   return new Map(items.map((item) => [item.id, item]));
 }

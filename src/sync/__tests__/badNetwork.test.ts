@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { flowsOf } from '../../../server/test/flows';
 import {
   answerAsApi,
@@ -12,7 +12,6 @@ import {
 import { openStudio, progressOf } from './studio';
 
 const { pose, member, phoneOf } = await openStudio();
-afterEach(() => void vi.useRealTimers());
 
 test('an edit in flight at a force-quit is sent at the next launch', async () => {
   const { user, phone } = await member();

@@ -1,26 +1,19 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { LIMITS } from '@/rules/limits';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
-import { loseReply } from './network';
+import { loseReply, pass } from './network';
 import type { Phone } from './phone';
-import { MINUTE_MS, openStudio } from './studio';
+import { aMinutePasses, openStudio } from './studio';
 
-const { api, member, phoneOf } = await openStudio();
+const { api, twoPhones } = await openStudio();
 const { mermaid, gazelle } = api.poses;
-afterEach(() => void vi.useRealTimers());
 
-/** One user's two phones, both offline with the same flow of one step. */
-async function twoPhones() {
-  const { user, phone: first } = await member();
+async function withOneStep() {
   const [step, another] = itemsOf(mermaid, gazelle);
-  const flowId = first.createFlow({ items: [step] });
-  await first.settled();
-  const second = await phoneOf(user);
-  first.goOffline();
-  second.goOffline();
+  const { user, first, second, flowId } = await twoPhones({ items: [step] });
 
   async function save(phone: Phone, items: object[]) {
-    vi.setSystemTime(Date.now() + MINUTE_MS);
+    aMinutePasses();
     phone.changeFlow(flowId, { items });
     await phone.settled();
   }
@@ -29,7 +22,7 @@ async function twoPhones() {
 }
 
 test('a pose added on one phone and a cue saved on another both stay', async () => {
-  const { first, second, step, another, save, stored } = await twoPhones();
+  const { first, second, step, another, save, stored } = await withOneStep();
   await save(first, [step, another]);
   await save(second, [{ ...step, cue: 'Hold' }]);
   await first.sync();
@@ -38,17 +31,17 @@ test('a pose added on one phone and a cue saved on another both stay', async () 
 });
 
 test("a waiting edit does not hide another phone's pose", async () => {
-  const { first, second, step, another, save } = await twoPhones();
+  const { first, second, step, another, save } = await withOneStep();
   await save(first, [step, another]);
   await first.sync();
   await save(second, [{ ...step, cue: 'Hold' }]);
-  second.network.next('GET /flows', (forward) => forward());
+  second.network.next('GET /flows', pass);
   await second.refetch('flows');
   expect(second.shown.flows[0].items).toMatchObject([{ cue: 'Hold' }, another]);
 });
 
 test('of two cues the later wins, whatever else was saved since', async () => {
-  const { first, second, step, another, save, stored } = await twoPhones();
+  const { first, second, step, another, save, stored } = await withOneStep();
   await save(first, [{ ...step, cue: 'Older' }]);
   await save(second, [{ ...step, cue: 'Newer' }]);
   await save(first, [{ ...step, cue: 'Older' }, another]);
@@ -58,7 +51,7 @@ test('of two cues the later wins, whatever else was saved since', async () => {
 });
 
 test('a repeated request brings back no pose that was removed since', async () => {
-  const { first, second, step, another, save, stored } = await twoPhones();
+  const { first, second, step, another, save, stored } = await withOneStep();
   first.network.always(loseReply);
   await save(first, [step, another]);
   await second.sync();
@@ -68,7 +61,7 @@ test('a repeated request brings back no pose that was removed since', async () =
 });
 
 test('a pose that is added and removed again stays out, though only the reply was lost', async () => {
-  const { first, step, another, save, stored } = await twoPhones();
+  const { first, step, another, save, stored } = await withOneStep();
   first.network.always(loseReply);
   await save(first, [step, another]);
   await save(first, [step]);
@@ -77,7 +70,7 @@ test('a pose that is added and removed again stays out, though only the reply wa
 });
 
 test("an edit that supersedes a waiting one keeps the older one's starting list", async () => {
-  const { first, step, save } = await twoPhones();
+  const { first, step, save } = await withOneStep();
   await save(first, [{ ...step, cue: 'Hold' }]);
   await save(first, [{ ...step, cue: 'Hold longer' }]);
   expect(first.waiting).toMatchObject([
@@ -86,7 +79,7 @@ test("an edit that supersedes a waiting one keeps the older one's starting list"
 });
 
 test('a merge past the limit is refused and kept', async () => {
-  const { first, second, step, another, save } = await twoPhones();
+  const { first, second, step, another, save } = await withOneStep();
   await save(first, [
     step,
     ...itemsOf(...Array(LIMITS.flowItems - 1).fill(mermaid)),

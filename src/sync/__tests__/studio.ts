@@ -1,5 +1,6 @@
-import { afterAll, beforeEach, onTestFinished, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, onTestFinished, vi } from 'vitest';
 import type { Tier } from '@/rules/schemas/account';
+import type { FlowContent } from '@/rules/schemas/flow';
 import type { Progress } from '@/rules/schemas/progress';
 import { errorLog } from '@/services/reportError';
 import { startTestApi, type TestUser } from '../../../server/test/api';
@@ -10,6 +11,8 @@ import { receipts } from './receipts';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+export const aMinutePasses = () => vi.setSystemTime(Date.now() + MINUTE_MS);
+
 /** The real API for one test file, and phones that last for one test. */
 export async function openStudio() {
   const api = await startTestApi({ services: { receipts } });
@@ -17,6 +20,7 @@ export async function openStudio() {
   // Tests read the log itself.
   vi.spyOn(console, 'error').mockImplementation(() => {});
   beforeEach(() => errorLog.setState([], true));
+  afterEach(() => void vi.useRealTimers());
 
   async function phoneOf(user: TestUser, options?: PhoneOptions) {
     const phone = await startPhone(api.url, user, options);
@@ -27,6 +31,22 @@ export async function openStudio() {
   async function member(tier: Tier = 'premium', options?: PhoneOptions) {
     const user = await api.signIn(tier);
     return { user, phone: await phoneOf(user, options) };
+  }
+
+  /** One user's two phones, both offline with the same flow. The options are the first's. */
+  async function twoPhones(
+    flow?: Partial<FlowContent>,
+    options?: PhoneOptions
+  ) {
+    const user = await api.signIn('premium');
+    const { id: flowId } = await createFlow(user, flow);
+    const [first, second] = await Promise.all([
+      phoneOf(user, options),
+      phoneOf(user),
+    ]);
+    first.goOffline();
+    second.goOffline();
+    return { user, first, second, flowId };
   }
 
   async function shareWith({ email }: TestUser) {
@@ -47,7 +67,7 @@ export async function openStudio() {
   }
 
   const pose = api.poses.mermaid.id;
-  return { api, pose, phoneOf, member, shareWith, lapsedOffline };
+  return { api, pose, phoneOf, member, twoPhones, shareWith, lapsedOffline };
 }
 
 /** The server's rows, by pose. */

@@ -1,17 +1,23 @@
 import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { THEMES } from '@/rules/schemas/account';
 import { STATUSES } from '@/rules/schemas/progress';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
+import { describeEdit } from '../edits';
 import { loseReply, loseRequest, pass, type Fate } from './network';
 import { startPhone, type Phone } from './phone';
-import { DAY_MS, MINUTE_MS, openStudio, progressOf } from './studio';
+import {
+  aMinutePasses,
+  DAY_MS,
+  MINUTE_MS,
+  openStudio,
+  progressOf,
+} from './studio';
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES || 12);
 const SEED = Number(process.env.SYNC_SEED || 1);
 
 const { api } = await openStudio();
-afterEach(() => void vi.useRealTimers());
 
 // Few poses and flows, so that the phones often edit the same one.
 const poses = [api.poses.mermaid, api.poses.gazelle];
@@ -53,6 +59,8 @@ interface Newest {
   flows: Record<string, object>;
   /** By flow, the cue of each step that nobody has removed. */
   cues: Record<string, Record<string, string | null>>;
+  /** By flow, each step's last cue, unless someone removed the step with that cue in sight. */
+  written: Record<string, Record<string, string>>;
 }
 
 function edit(phone: Phone, step: Step, text: string, newest: Newest) {
@@ -88,7 +96,7 @@ function edit(phone: Phone, step: Step, text: string, newest: Newest) {
   if (!flowId) return;
   if (action === 'title') changeFlow({ title: text });
   if (action === 'wholeFlow') changeFlow({ title: text, description: text });
-  editSteps(phone, step, flow, text, newest.cues[flowId]);
+  editSteps(phone, step, flow, text, newest);
   if (action === 'deleteFlow') {
     phone.actions.flows.remove(flowId);
     delete newest.flows[flowId];
@@ -99,13 +107,16 @@ function createFlow(phone: Phone, title: string, items, newest: Newest) {
   const id = phone.createFlow({ title, items });
   newest.flows[id] = { title };
   newest.cues[id] = cuesOf(items);
+  newest.written[id] = {};
 }
 
 function cuesOf(items) {
   return Object.fromEntries(items.map(({ id, cue }) => [id, cue]));
 }
 
-function editSteps(phone: Phone, { action, choice }: Step, flow, text, cues) {
+function editSteps(phone: Phone, { action, choice }: Step, flow, text, newest) {
+  const cues = newest.cues[flow.id];
+  const written = newest.written[flow.id];
   const save = (items) => phone.changeFlow(flow.id, { items });
   const at = choice % flow.items.length;
   const chosen = flow.items[at];
@@ -119,16 +130,24 @@ function editSteps(phone: Phone, { action, choice }: Step, flow, text, cues) {
   if (action === 'removeStep' && chosen) {
     save(flow.items.toSpliced(at, 1));
     delete cues[chosen.id];
+    if (written[chosen.id] === chosen.cue) delete written[chosen.id];
   }
   if (action === 'cue' && chosen) {
     save(flow.items.with(at, { ...chosen, cue: text }));
+    written[chosen.id] = text;
     // A step that the other phone has removed stays removed.
     if (chosen.id in cues) cues[chosen.id] = text;
   }
 }
 
 async function play(phones: Phone[], steps: Step[]): Promise<Newest> {
-  const newest = { profile: {}, progress: {}, flows: {}, cues: {} };
+  const newest = {
+    profile: {},
+    progress: {},
+    flows: {},
+    cues: {},
+    written: {},
+  };
   createFlow(phones[0], 'Warm-up', itemsOf(...poses), newest);
   for (const { account } of phones) await account.refresh(['flows']);
 
@@ -142,7 +161,7 @@ async function play(phones: Phone[], steps: Step[]): Promise<Newest> {
 
   for (const [index, step] of steps.entries()) {
     const phone = phones[step.phone];
-    vi.setSystemTime(Date.now() + MINUTE_MS);
+    aMinutePasses();
     phone.network.always(fates[step.network]);
 
     if (step.action === 'refresh')
@@ -159,6 +178,15 @@ async function play(phones: Phone[], steps: Step[]): Promise<Newest> {
   await deliverLate();
   await phones[0].sync();
   return newest;
+}
+
+/** In the flow, or under Not saved on either phone. */
+function cuesKept(flow, phones: Phone[]) {
+  const unsaved = phones
+    .flatMap(({ notSaved }) => notSaved)
+    .flatMap(({ edits }) => edits)
+    .flatMap((each) => describeEdit(each).steps ?? []);
+  return [...flow.items, ...unsaved].map(({ cue }) => cue);
 }
 
 async function checkSchedule(skews: number[], steps: Step[]) {
@@ -180,7 +208,7 @@ async function checkSchedule(skews: number[], steps: Step[]) {
         flows,
       ]);
       expect([...waiting, ...storageFaults]).toEqual([]);
-      expect(refusals.filter((code) => code !== 'flow_gone')).toEqual([]);
+      expect(refusals.filter((code) => !code.endsWith('_gone'))).toEqual([]);
     }
     expect(me).toMatchObject({ profile: newest.profile });
     expect(progress).toMatchObject(newest.progress);
@@ -188,6 +216,9 @@ async function checkSchedule(skews: number[], steps: Step[]) {
     for (const flow of flows) {
       expect(flow).toMatchObject(newest.flows[flow.id]);
       expect(cuesOf(flow.items)).toEqual(newest.cues[flow.id]);
+      expect(cuesKept(flow, phones)).toEqual(
+        expect.arrayContaining(Object.values(newest.written[flow.id]))
+      );
     }
   } finally {
     for (const phone of phones) phone.close();

@@ -1,23 +1,8 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
-import type { PhoneOptions } from './phone';
-import { DAY_MS, MINUTE_MS, openStudio, progressOf } from './studio';
+import { aMinutePasses, DAY_MS, openStudio, progressOf } from './studio';
 
-const { api, pose, member, phoneOf, shareWith } = await openStudio();
-afterEach(() => void vi.useRealTimers());
-
-const aMinutePasses = () => vi.setSystemTime(Date.now() + MINUTE_MS);
-
-/** One user's two phones, both offline with the same flow. The options are the first's. */
-async function twoPhones(options?: PhoneOptions) {
-  const { user, phone: first } = await member('premium', options);
-  const flowId = first.createFlow();
-  await first.settled();
-  const second = await phoneOf(user);
-  first.goOffline();
-  second.goOffline();
-  return { user, first, second, flowId };
-}
+const { api, pose, member, twoPhones, shareWith } = await openStudio();
 
 test.each(['note', 'heart'])(
   'a note on one phone and a heart on another both stay when the %s syncs first',
@@ -42,7 +27,7 @@ describe.each([
   ['a day slow', -DAY_MS],
 ])('on a phone whose clock is %s', (_, skewMs) => {
   test('the older of two edits loses, though it arrives last', async () => {
-    const { first, second } = await twoPhones({ skewMs });
+    const { first, second } = await twoPhones({}, { skewMs });
     await first.restart();
     first.actions.progress.change(pose, { note: 'Older' });
     aMinutePasses();
@@ -55,7 +40,7 @@ describe.each([
   });
 
   test('the newer of two edits wins, though it arrives first', async () => {
-    const { first, second } = await twoPhones({ skewMs });
+    const { first, second } = await twoPhones({}, { skewMs });
     await first.restart();
     second.actions.progress.change(pose, { note: 'Older' });
     aMinutePasses();

@@ -1,0 +1,72 @@
+import { pickFlowFields } from '@/rules/flows/edits';
+import { withoutSteps } from '@/rules/flows/lostSteps';
+import type { Flow } from '@/rules/schemas/flow';
+import { without, withRow } from '../../rows';
+import type { SendTools } from '../../topic';
+import { passOverGone } from '../../verdicts';
+import {
+  editOfLostSteps,
+  unsentCoverOf,
+  type ChangeEdit,
+  type FlowEdit,
+} from './edits';
+
+type Tools = SendTools<Flow[]>;
+
+export async function send(
+  edit: FlowEdit,
+  tools: Tools
+): Promise<FlowEdit | void> {
+  const { api, keep, upload, forgetRefused } = tools;
+  switch (edit.kind) {
+    case 'createFlow':
+      return keep(api.post<Flow>('/flows', edit.flow), withRow);
+    case 'copyShare': {
+      const copying = api.post<Flow>(`/shares/${edit.shareId}/copy`, edit.flow);
+      // A share goes with its sender's account. The copy is then an ordinary new flow.
+      return keep(copying, withRow).catch((error: unknown): FlowEdit => {
+        passOverGone(error);
+        return { kind: 'createFlow', flow: edit.flow };
+      });
+    }
+    case 'changeFlow': {
+      const photo = unsentCoverOf(edit);
+      if (!photo) return sendChange(edit, tools);
+      return {
+        ...edit,
+        flow: { ...edit.flow, cover_key: await upload(photo) },
+      };
+    }
+    case 'deleteFlow': {
+      const deleting = api.remove(`/flows/${edit.flowId}`).catch(passOverGone);
+      await keep(deleting, (rows) => without(rows, edit.flowId));
+      return forgetRefused(edit.flowId);
+    }
+  }
+}
+
+/** When one phone writes on a step and another removes it, the later to send keeps the words. */
+async function sendChange(
+  { flow, fields, base_items }: ChangeEdit,
+  { api, keep, keepUnsaved }: Tools
+): Promise<void> {
+  const url = `/flows/${flow.id}`;
+  const base = base_items ?? [];
+
+  async function keepLostSteps(written: Flow, remaining: Flow): Promise<void> {
+    const lost = editOfLostSteps(base, written, remaining.items);
+    if (lost) await keepUnsaved(lost, 'step_gone');
+  }
+
+  // Beforehand, since the server forgets a removed step and its reply may be lost.
+  const removesSteps = withoutSteps(base, flow.items).length > 0;
+  if (removesSteps) await keepLostSteps(await api.get<Flow>(url), flow);
+
+  const saving = api.put<Flow>(url, {
+    ...pickFlowFields(flow, fields),
+    base_items,
+    updated_at: flow.updated_at,
+  });
+  await keep(saving, withRow);
+  await keepLostSteps(flow, await saving);
+}
