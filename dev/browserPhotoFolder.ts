@@ -21,14 +21,22 @@ export function browserPhotoFolder(userId: string): PhotoFolder {
   const uriOf = (key: string): string =>
     localStorage.getItem(prefix + key) ?? '';
 
+  async function store(key: string, jpegUri: string): Promise<void> {
+    localStorage.setItem(prefix + key, await toDataUrl(await blobAt(jpegUri)));
+  }
+
   return {
     uriOf,
     async add(jpegUri) {
       const key = unsentPhotoKey(randomUUID());
-      localStorage.setItem(
-        prefix + key,
-        await toDataUrl(await blobAt(jpegUri))
-      );
+      await store(key, jpegUri);
+      return key;
+    },
+    addCopy(jpegUri) {
+      const key = unsentPhotoKey(randomUUID());
+      localStorage.setItem(prefix + key, jpegUri);
+      // That address lasts only until the page reloads.
+      void store(key, jpegUri);
       return key;
     },
     async formOf(key) {

@@ -110,6 +110,8 @@ export interface Photos {
 export interface PhotoFolder {
   /** Takes the file in, and gives the key that it goes by on this phone. */
   add: (jpegUri: string) => Promise<string>;
+  /** The same for a file that stays where it is. */
+  addCopy: (jpegUri: string) => string;
   uriOf: (key: string) => string;
   /** The body for `POST /media`. */
   formOf: (key: string) => Promise<FormData>;

@@ -72,7 +72,7 @@ export async function openSession(
       shelf: userShelf(disk, userId),
       photos: services.photoFolderOf(userId),
       storeReceipt: () => services.billing.getEntitlement(),
-      onUploaded: (key, fileUri) => services.pictures.adopt(key, fileUri),
+      pictures: services.pictures,
       onRefusal: (reason) =>
         showToast({
           kind: 'problem',

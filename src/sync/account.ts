@@ -4,7 +4,7 @@ import type { Api } from '@/api/client';
 import { NoAnswer } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import { unsentPhotosIn } from '@/rules/unsentPhotos';
-import type { Billing, PhotoFolder } from '@/services/types';
+import type { Billing, PhotoFolder, Pictures } from '@/services/types';
 import type { Shelf } from '@/storage/shelf';
 import { reportError } from '@/services/reportError';
 import { openCache, type Load } from './cache';
@@ -34,11 +34,10 @@ interface AccountOptions {
   /** The user's own. Another user of this phone sees and sends nothing on it. */
   shelf: Shelf;
   photos: PhotoFolder;
+  pictures: Pick<Pictures, 'uriOf' | 'adopt'>;
   /** As a sign-in has just given it. */
   me?: Me;
   storeReceipt: Billing['getEntitlement'];
-  /** Hears the server's key for a picked photo, before any screen shows that key. */
-  onUploaded?: (key: string, fileUri: string) => void;
   onRefusal: (reason: Rejection) => void;
   onStorageFault: (error: unknown) => void;
   /** How often a fetch that got no answer is tried again at once. */
@@ -76,7 +75,8 @@ export interface Account {
 }
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
-  const { api, clock, shelf, photos, storeReceipt, onStorageFault } = options;
+  const { api, clock, shelf, photos, pictures, storeReceipt, onStorageFault } =
+    options;
   const unreadable = new Set<string>();
   const storage: StorageOptions = {
     shelf,
@@ -117,8 +117,18 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   async function upload(unsentKey: string): Promise<string> {
     const { key } = await api.uploadPhoto(await photos.formOf(unsentKey));
-    if (!closed) options.onUploaded?.(key, photos.uriOf(unsentKey));
+    if (!closed) pictures.adopt(key, photos.uriOf(unsentKey));
     return key;
+  }
+
+  function copyPicture(key: string): string | undefined {
+    const uri = pictures.uriOf(key);
+    try {
+      return uri && photos.addCopy(uri);
+    } catch (error) {
+      onStorageFault(error);
+      return undefined;
+    }
   }
 
   function keepUnsaved(edit: Edit, reason: Rejection): void {
@@ -171,6 +181,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       topicNamed(name).actions({
         add,
         keepUnsaved,
+        copyPicture,
         clock,
         drafts,
         shown: () => shown.getState()[name],

@@ -46,6 +46,8 @@ export interface ActionTools<Data, Own extends Edit> {
   add: (edit: Own) => void;
   /** Lists an edit under Not saved, without sending it. */
   keepUnsaved: (edit: Own, reason: Rejection) => void;
+  /** Makes an unsent photo of a picture, if the phone has kept it, and gives its key. */
+  copyPicture: (key: string) => string | undefined;
   shown: () => Data;
   clock: Clock;
   drafts: AllDrafts;

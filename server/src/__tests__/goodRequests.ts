@@ -131,7 +131,10 @@ export const GOOD_REQUESTS = {
   'GET /flows': () => ({}),
   'GET /flows/:id': ({ flow }) => ({ param: flow }),
   'POST /flows': (ids) => ({ body: { id: randomUUID(), ...flowFields(ids) } }),
-  'PUT /flows/:id': (ids) => ({ param: ids.flow, body: flowFields(ids) }),
+  'PUT /flows/:id': (ids) => ({
+    param: ids.flow,
+    body: { ...flowFields(ids), music_for: flowFields(ids).music_url },
+  }),
   'PUT /flows/:id/items': (ids) => ({
     param: ids.flow,
     body: {
@@ -178,7 +181,7 @@ export const GOOD_REQUESTS = {
   }),
   'POST /shares/:id/copy': (ids) => ({
     param: ids.received,
-    body: { id: randomUUID(), ...flowFields(ids) },
+    body: { id: randomUUID(), ...flowFields(ids), copy_proof: 'c0ffee' },
   }),
   'GET /blocks': () => ({}),
   'GET /pushes': () => ({ query: { wait: 'false', inbox: 'c0ffee' } }),

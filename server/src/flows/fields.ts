@@ -5,6 +5,7 @@ import { sentFields, setIfNewer } from '../database/lastWriteWins';
 import { query } from '../database/query';
 import { claimCover, releaseCover } from '../media/covers';
 import { FLOW_COLUMNS } from './columns';
+import { fitToSong } from './song';
 
 const ASSIGNMENTS = FLOW_COLUMNS.map((column) =>
   setIfNewer(column, `edit.${column}`, `edit.${column}_stamp`)
@@ -24,9 +25,10 @@ export async function writeFields(
   db: ClientBase,
   userId: string,
   flowId: string,
-  change: Omit<FlowChange, 'updated_at'>,
+  sent: Omit<FlowChange, 'updated_at'>,
   stamp: string
 ): Promise<void> {
+  const change = await fitToSong(db, flowId, sent, stamp);
   let { cover_key } = change;
   // A key that is unknown or someone else's must not cost the rest of the edit.
   if (

@@ -9,7 +9,7 @@ export const FLOW_ITEMS = jsonList(`
 
 /** The flow called `f`, as its recipients see it. */
 export const SHARED_FLOW_FIELDS = `
-  f.id, ${FLOW_COLUMNS.map((column) => `f.${column}`).join()}, f.music_kind,
+  f.id, ${FLOW_COLUMNS.map((column) => `f.${column}`).join()}, f.music_kind, f.song_changed,
   iso(f.created_at) AS created_at, iso(f.updated_at) AS updated_at, ${FLOW_ITEMS} AS items`;
 
 const OWNED_FLOWS = `

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Language } from '@/rules/languages';
+import { withoutOldSong } from '@/rules/music/song';
 import type { SharedFlow } from '@/rules/schemas/flow';
 import { jsonList } from '../database/json';
 import { query } from '../database/query';
@@ -39,7 +40,8 @@ export async function readLinkedFlow(
   token: string,
   language: Language
 ): Promise<LinkedFlow | undefined> {
-  return (await query<LinkedFlow>(pool, READ_FLOW, [token, language]))[0];
+  const [flow] = await query<LinkedFlow>(pool, READ_FLOW, [token, language]);
+  return flow && withoutOldSong(flow);
 }
 
 /** Finds only the flow's cover and the thumbnails of its poses. */

@@ -1,4 +1,6 @@
-import type { Pool } from 'pg';
+import type { ClientBase, Pool } from 'pg';
+import { BEFORE_ANY_EDIT } from '@/rules/flows/edits';
+import { withoutOldSong } from '@/rules/music/song';
 import { Refusal } from '@/rules/refusals';
 import type { SharedFlow } from '@/rules/schemas/flow';
 import type { FlowItem } from '@/rules/schemas/flowItem';
@@ -18,10 +20,6 @@ interface History {
   cover_keys: string[];
 }
 
-// A copy saved offline is made only when the phone reconnects, and must not
-// outrank the edits that are queued behind it.
-const BEFORE_ANY_EDIT = new Date(0).toISOString();
-
 const READ_HISTORY = `
   WITH share AS (
     SELECT s.flow_id, least(s.revoked_at, s.left_at, b.created_at, 'infinity') AS ended_at
@@ -35,6 +33,9 @@ const READ_HISTORY = `
     ARRAY(SELECT cover_key FROM flow_cover_history
       WHERE flow_id = share.flow_id AND added_at <= ended_at) AS cover_keys
   FROM share`;
+
+const READ_PROOF = `
+  SELECT $3::uuid[] AS pose_ids, '{}'::text[] AS cover_keys WHERE copy_proof($2, $1, $3) = $4`;
 
 const READ_UNLESS_ENDED = `
   SELECT ${SHARED_FLOW_FIELDS} FROM received_shares s JOIN flows f ON f.id = s.flow_id
@@ -53,12 +54,13 @@ export function copyShare(
   return addFlow(pool, caller, sent.id, async (db) => {
     const share = [caller.userId, shareId];
     const [original] = await query<SharedFlow>(db, READ_UNLESS_ENDED, share);
-    const [history] = await query<History>(db, READ_HISTORY, share);
-    const content = { ...original, ...sent, updated_at: sent.updated_at };
+    const shown = original && withoutOldSong(original);
+    const content = { ...shown, ...sent, updated_at: sent.updated_at };
     const { title, type, cover_key } = content;
+    const items = wholeItems(content.items ?? [], original?.items);
+    const history = await readHistory(db, share, items, sent.copy_proof);
     if (!history || !title || !type) throw new Refusal('share_gone');
 
-    const items = wholeItems(content.items ?? [], original?.items);
     await requireUsablePoses(db, caller, posesNeverHeld(items, history));
     if (cover_key && history.cover_keys.includes(cover_key))
       content.cover_key = await copyCover(db, caller.userId, cover_key);
@@ -66,6 +68,19 @@ export function copyShare(
     const fields = { ...content, title, type };
     return { fields, items, stamp: BEFORE_ANY_EDIT };
   });
+}
+
+/** A share goes with its sender's account. Only the request's proof then tells of it. */
+async function readHistory(
+  db: ClientBase,
+  share: string[],
+  items: FlowItem[],
+  proof: string | undefined
+): Promise<History | undefined> {
+  const [stored] = await query<History>(db, READ_HISTORY, share);
+  if (stored) return stored;
+  const claim = [...share, poseIdsOf(items), proof];
+  return (await query<History>(db, READ_PROOF, claim))[0];
 }
 
 /** Only these are checked: a copy keeps the flow's own poses on every plan. */

@@ -113,7 +113,8 @@ function selectShares(rows: string): string {
   return `
     SELECT s.id, sender.display_name AS sender_name,
       iso(s.created_at) AS created_at, iso(s.seen_at) AS seen_at,
-      s.message, s.revision, s.opened_revision, ${REPLY_COUNT} AS reply_count, to_json(flow) AS flow
+      s.message, s.revision, s.opened_revision, ${REPLY_COUNT} AS reply_count, to_json(flow) AS flow,
+      copy_proof(s.id, s.recipient_id, ARRAY(SELECT pose_id FROM flow_items WHERE flow_id = s.flow_id))
     FROM ${rows} s
     JOIN profiles sender ON sender.id = s.sender_id
     JOIN (SELECT ${SHARED_FLOW_FIELDS} FROM flows f) flow ON flow.id = s.flow_id`;

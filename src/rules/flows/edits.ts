@@ -19,16 +19,21 @@ export const flowDraftSchema = flowContentSchema.extend({
 
 export type FlowDraft = z.output<typeof flowDraftSchema>;
 
+const MUSIC_FIELDS = flowFieldSchema.options.filter(
+  (field) => field in NO_MUSIC
+);
+
 export const BLANK_FLOW: FlowContent = {
   title: '',
   type: 'training',
   description: '',
   cover_key: null,
-  music_url: null,
-  music_title: null,
-  music_seconds: null,
+  ...NO_MUSIC,
   items: [],
 };
+
+/** Stamps what a copy starts with, so that a late one outranks none of its edits. */
+export const BEFORE_ANY_EDIT = new Date(0).toISOString();
 
 export function changedFlowFields(
   before: FlowContent,
@@ -39,7 +44,8 @@ export function changedFlowFields(
   return flowFieldSchema.options.filter((field) =>
     field === 'items'
       ? changesBetween(before.items, after.items).length > 0
-      : before[field] !== after[field] || (isNewSong && field in NO_MUSIC)
+      : before[field] !== after[field] ||
+        (isNewSong && MUSIC_FIELDS.includes(field))
   );
 }
 
@@ -64,7 +70,11 @@ export function applyDraft<Content extends FlowContent>(
   const changes = pickFlowFields(draft, draft.changed);
   if (changes.items && draft.base_items)
     changes.items = mergeItems(draft.base_items, draft.items, flow.items);
-  return { ...flow, ...changes };
+  if (isSameSong(flow.music_url, draft.music_url))
+    return { ...flow, ...changes };
+  // Of two songs, the one that stays keeps its own name and length.
+  const song = draft.changed.includes('music_url') ? draft : flow;
+  return { ...flow, ...changes, ...pickFlowFields(song, MUSIC_FIELDS) };
 }
 
 /** Marks a title as a copy's. A long one is shortened, so that the mark fits the limit. */

@@ -1,4 +1,4 @@
-import type { FlowContent } from '../schemas/flow';
+import type { FlowContent, SharedFlow } from '../schemas/flow';
 import { parseMusicLink, type MusicLink } from '.';
 
 export type Music = Pick<
@@ -41,6 +41,12 @@ export function isSameSong(one: string | null, other: string | null): boolean {
 export function withLink(music: Music, text: string): Music {
   const rest = isSameSong(music.music_url, text) ? music : NO_MUSIC;
   return { ...rest, music_url: text || null };
+}
+
+/** A flow as it is shown: with no name or length that was given to an earlier song. */
+export function withoutOldSong<Flow extends SharedFlow>(flow: Flow): Flow {
+  if (!flow.song_changed) return flow;
+  return { ...flow, ...NO_MUSIC, music_url: flow.music_url };
 }
 
 /** A field's text after a paste. A whole link pasted at either end replaces what was there. */

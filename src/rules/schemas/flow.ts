@@ -38,6 +38,8 @@ export const flowContentSchema = z.object({
 export const sharedFlowSchema = flowContentSchema.extend({
   id,
   music_kind: z.enum(['spotify', 'youtube']).nullable(),
+  /** The music's name and length are still an earlier song's. A flow that the phone made has no such key. */
+  song_changed: z.boolean().optional(),
   created_at: time,
   /** The newest of the flow's field stamps. */
   updated_at: time,
@@ -83,12 +85,16 @@ export const flowItemsSchema = z.object({
 });
 
 export const flowChangeSchema = checkedContentSchema
-  .extend(flowItemsSchema.shape)
+  .extend({
+    ...flowItemsSchema.shape,
+    /** The link that this edit's name and length of the music are meant for. */
+    music_for: storableText.nullable(),
+  })
   .partial()
   .required({ updated_at: true });
 
 export const newFlowSchema = flowChangeSchema
-  .omit({ base_items: true })
+  .omit({ base_items: true, music_for: true })
   .required({ title: true, type: true })
   .extend({ id });
 

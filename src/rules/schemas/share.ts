@@ -47,7 +47,10 @@ export const seenSharesSchema = z.object({
 export const openedShareSchema = z.object({ revision: z.int32().min(0) });
 
 /** The new flow's id, and its content as the phone showed it. */
-export const shareCopySchema = newFlowSchema.partial().required({ id: true });
+export const shareCopySchema = newFlowSchema
+  .extend({ copy_proof: storableText })
+  .partial()
+  .required({ id: true });
 
 /** A share as its sender sees it. Nothing tells whether the address has an account. */
 export const sentShareSchema = z.object({
@@ -86,6 +89,8 @@ export const receivedShareSchema = z.object({
   opened_revision: z.int(),
   /** How many replies this recipient has sent. */
   reply_count: z.int(),
+  /** Lets a copy keep these poses after the sender's account is gone. An older cache has none. */
+  copy_proof: z.string().optional(),
   flow: sharedFlowSchema,
 });
 

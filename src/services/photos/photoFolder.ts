@@ -8,11 +8,20 @@ import type { PhotoFolder } from '../types';
 export function photoFolderOf(userId: string): PhotoFolder {
   const folder = new Directory(Paths.document, 'unsent-photos', userId);
 
+  function newKey(): string {
+    folder.create({ intermediates: true, idempotent: true });
+    return unsentPhotoKey(randomUUID());
+  }
+
   return {
     async add(jpegUri) {
-      const key = unsentPhotoKey(randomUUID());
-      folder.create({ intermediates: true, idempotent: true });
+      const key = newKey();
       await new File(jpegUri).move(new File(folder, key));
+      return key;
+    },
+    addCopy(jpegUri) {
+      const key = newKey();
+      new File(jpegUri).copySync(new File(folder, key));
       return key;
     },
     uriOf: (key) => new File(folder, key).uri,

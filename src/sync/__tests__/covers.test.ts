@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { sweep } from '../../../server/src/database/sweep';
 import { blankPicture, flowsOf, uploadCover } from '../../../server/test/flows';
+import { uriOfJpeg } from './memoryPhotos';
 import { hang } from './network';
 import { flowContent, type Phone } from './phone';
 import { openStudio } from './studio';
@@ -9,7 +10,7 @@ const { api, member } = await openStudio();
 const JPEG = await blankPicture(160, 90).jpeg().toBuffer();
 
 function pickPhoto(phone: Phone, bytes = JPEG) {
-  return phone.photos.add(`data:image/jpeg;base64,${bytes.toString('base64')}`);
+  return phone.photos.add(uriOfJpeg(bytes));
 }
 
 async function coverPickedOffline() {

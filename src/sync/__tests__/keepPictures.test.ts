@@ -11,6 +11,7 @@ import {
   uploadCover,
 } from '../../../server/test/flows';
 import { keepPictures } from '../keepPictures';
+import { uriOfJpeg } from './memoryPhotos';
 import { hang, loseRequest, pass, type Fate } from './network';
 import { openStudio } from './studio';
 
@@ -150,11 +151,9 @@ test('a download that failed is tried again when the signal is back', async () =
 
 test('a cover that was just uploaded is kept, though the signal drops at once', async () => {
   const { app, flow } = await member();
-  const pictures = (app.services.pictures = createPictures());
+  const pictures = Object.assign(app.services.pictures, createPictures());
   const jpeg = await blankPicture(160, 90).jpeg().toBuffer();
-  const picked = await app.photos.add(
-    `data:image/jpeg;base64,${jpeg.toString('base64')}`
-  );
+  const picked = await app.photos.add(uriOfJpeg(jpeg));
   const file = `${Paths.document}/picked.jpg`;
   fs.writeFileSync(file, jpeg);
   app.photos.uriOf = () => file;

@@ -1,16 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { unsentPhotoKey } from '@/rules/unsentPhotos';
 
+export function uriOfJpeg(bytes: Buffer) {
+  return `data:image/jpeg;base64,${bytes.toString('base64')}`;
+}
+
 /** The phone's folder of picked photos. A picked photo's address is a data URL. */
 export function createMemoryPhotos() {
   const files = new Map<string, string>();
+
+  function addCopy(uri: string) {
+    const key = unsentPhotoKey(randomUUID());
+    files.set(key, uri);
+    return key;
+  }
+
   return {
     files,
-    async add(uri: string) {
-      const key = unsentPhotoKey(randomUUID());
-      files.set(key, uri);
-      return key;
-    },
+    addCopy,
+    add: async (uri: string) => addCopy(uri),
     uriOf: (key: string) => files.get(key)!,
     async formOf(key: string) {
       const form = new FormData();

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@/api/client';
 import { BLANK_FLOW } from '@/rules/flows/edits';
-import type { RefusalCode } from '@/rules/refusals';
 import type { FlowContent } from '@/rules/schemas/flow';
 import type { SignedIn } from '@/rules/schemas/signIn';
 import type { Billing } from '@/services/types';
@@ -11,6 +10,7 @@ import { openAccount, type Account } from '../account';
 import { openClock } from '../clock';
 import { LANES } from '../topic';
 import type { TopicName } from '../topics';
+import type { Rejection } from '../verdicts';
 import { createMemoryPhotos } from './memoryPhotos';
 import { loseRequest, pass, startNetwork } from './network';
 
@@ -31,10 +31,12 @@ export async function startPhone(
   const network = await startNetwork(apiUrl);
   const disk = createMemoryDisk();
   const photos = createMemoryPhotos();
+  /** The address of each kept picture, by its key. */
+  const pictures = new Map<string, string>();
   const store: Pick<Billing, 'getEntitlement'> = {
     getEntitlement: async () => null,
   };
-  const refusals: RefusalCode[] = [];
+  const refusals: Rejection[] = [];
   const storageFaults: unknown[] = [];
   const onStorageFault = (error: unknown) => void storageFaults.push(error);
 
@@ -58,6 +60,10 @@ export async function startPhone(
       onRefusal: (code) => refusals.push(code),
       onStorageFault,
       photos,
+      pictures: {
+        uriOf: (key) => pictures.get(key),
+        adopt: (key, uri) => void pictures.set(key, uri),
+      },
       // Tests say when to fetch again.
       retries: 0,
     });
@@ -72,6 +78,7 @@ export async function startPhone(
     network,
     disk,
     photos,
+    pictures,
     store,
     refusals,
     storageFaults,

@@ -49,11 +49,15 @@ export async function openStudio() {
     return { user, first, second, flowId };
   }
 
-  async function shareWith({ email }: TestUser) {
+  async function shareWith({ email }: TestUser, fields?: Partial<FlowContent>) {
     const coach = await api.signIn('premium', { name: 'Coach' });
     const items = itemsOf(api.poses.mermaid);
-    const flow = await createFlow(coach, { title: 'Homework', items });
-    return { coach, share: await shareFlow(coach, flow.id, email) };
+    const flow = await createFlow(coach, {
+      title: 'Homework',
+      items,
+      ...fields,
+    });
+    return { coach, flow, share: await shareFlow(coach, flow.id, email) };
   }
 
   /** The account has one flow, and the phone has yet to hear that Premium ran out. */

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
 import { aMinutePasses, DAY_MS, openStudio, progressOf } from './studio';
 
-const { api, pose, member, twoPhones, shareWith } = await openStudio();
+const { api, pose, member, twoPhones } = await openStudio();
 
 test.each(['note', 'heart'])(
   'a note on one phone and a heart on another both stay when the %s syncs first',
@@ -105,18 +105,4 @@ test('a deletion that arrives after an edit still deletes the flow', async () =>
   second.changeFlow(flowId, { title: 'Showcase' });
   for (const phone of [second, first, second]) await phone.sync();
   expect([first.shown.flows, second.shown.flows]).toEqual([[], []]);
-});
-
-test('a shared flow that is copied and renamed offline keeps its new name', async () => {
-  const { user, phone } = await member();
-  await shareWith(user);
-  await phone.sync();
-  phone.goOffline();
-  const id = crypto.randomUUID();
-  phone.actions.flows.copyShare(phone.shown.inbox.shares[0], id);
-  phone.changeFlow(id, { title: 'My version' });
-
-  aMinutePasses();
-  await phone.sync();
-  expect(await flowsOf(user)).toMatchObject([{ title: 'My version' }]);
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Api } from '@/api/client';
 import { i18n } from '@/i18n';
+import { withoutOldSong } from '@/rules/music/song';
 import {
   newReplySchema,
   type NewReply,
@@ -161,7 +162,14 @@ export const inbox: Topic<Inbox, InboxEdit, InboxActions> = {
     }),
     [wrapShares, addReplies]
   ),
-  fetch: (api) => api.inbox(),
+  async fetch(api) {
+    const answer = await api.inbox();
+    const shares = answer.shares.map((share) => ({
+      ...share,
+      flow: withoutOldSong(share.flow),
+    }));
+    return { ...answer, shares };
+  },
   edits,
   actions: ({ add }) => ({
     see: (shareIds, replyIds) => add({ kind: 'seeShares', shareIds, replyIds }),

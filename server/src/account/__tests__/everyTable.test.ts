@@ -10,6 +10,7 @@ const OUTLASTING_ACCOUNTS = [
   'app_versions',
   'deleted_sessions',
   'loaded_poses',
+  'copy_secret',
   'mail_secret',
   'media',
   'migrations',

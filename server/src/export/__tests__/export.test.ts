@@ -27,6 +27,7 @@ const NOT_EXPORTED = {
   'the service’s own': [
     'app_versions',
     'loaded_poses',
+    'copy_secret',
     'mail_secret',
     'migrations',
   ],

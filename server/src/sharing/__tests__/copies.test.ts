@@ -20,7 +20,7 @@ beforeAll(async () => {
 
 const SAVED_AT = minutesFromNow(-5);
 
-let coach: TestUser, student: TestUser, shareId, seen;
+let coach: TestUser, student: TestUser, shareId, seen, copy_proof;
 beforeEach(async () => {
   [coach, student] = [await api.signIn('premium'), await api.signIn('free')];
   const { id } = await createFlow(coach, {
@@ -30,7 +30,7 @@ beforeEach(async () => {
     items: [textStep('Intro'), ...itemsOf(api.poses.gazelle)],
   });
   await shareFlow(coach, id, student.email);
-  [{ id: shareId, flow: seen }] = await inboxOf(student);
+  [{ id: shareId, flow: seen, copy_proof }] = await inboxOf(student);
 });
 
 /** As the app sends it: the whole flow, with keys that the route has no use for. */
@@ -140,6 +140,33 @@ it('lets any edit win over the copy, even one with an earlier stamp', async () =
     updated_at: minutesFromNow(-90),
   });
   expect(body).toMatchObject(edit);
+});
+
+describe('after the sender deleted their account', () => {
+  beforeEach(async () => void (await coach.delete('/account')));
+
+  it('copies what the user saw, given its proof', async () => {
+    const { body } = await copy({ copy_proof });
+    expect(body).toEqual({ ...asSeen(), cover_key: null });
+  });
+
+  it('refuses a copy with no proof', async () => {
+    expect(await copy()).toMatchObject(refusal('share_gone'));
+  });
+
+  it('does not take the proof for other poses', async () => {
+    const items = [...seen.items, ...itemsOf(api.poses['heel-hang'])];
+    expect(await copy({ copy_proof, items })).toMatchObject(
+      refusal('share_gone')
+    );
+  });
+
+  it('does not take the proof from another user', async () => {
+    const other = await api.signIn('free');
+    expect(await copy({ copy_proof }, other)).toMatchObject(
+      refusal('share_gone')
+    );
+  });
 });
 
 describe.each(ENDINGS)('a flow rewritten after %s', (_event, end) => {

@@ -41,6 +41,7 @@ describe('the inbox', () => {
     expect(await inboxOf(student)).toEqual([
       {
         id: share.id,
+        copy_proof: expect.any(String),
         sender_name: 'Coach',
         created_at: share.created_at,
         seen_at: null,

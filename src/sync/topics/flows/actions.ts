@@ -24,6 +24,7 @@ export function actions({
   clock,
   drafts,
   keepUnsaved,
+  copyPicture,
 }: ActionTools<Flow[], FlowEdit>): FlowActions {
   function savedFlow(flowId: string): Flow | undefined {
     return shown().find(({ id }) => id === flowId);
@@ -73,8 +74,14 @@ export function actions({
       drafts.flows.discard(flowId);
       add({ kind: 'deleteFlow', flowId });
     },
-    copyShare: ({ id, flow }, flowId) =>
-      add({ kind: 'copyShare', shareId: id, flow: newFlow(flowId, flow) }),
+    copyShare: ({ id, flow, copy_proof }, flowId) =>
+      add({
+        kind: 'copyShare',
+        shareId: id,
+        flow: newFlow(flowId, flow),
+        copy_proof,
+        spareCover: flow.cover_key ? copyPicture(flow.cover_key) : undefined,
+      }),
     changeDraft(flowId, change) {
       const draft = drafts.flows.state.getState()[flowId];
       const next = redraft(savedFlow(flowId), draft, change);

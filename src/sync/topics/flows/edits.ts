@@ -17,6 +17,9 @@ const copyEdit = z.object({
   kind: z.literal('copyShare'),
   shareId: z.string(),
   flow: flowSchema,
+  copy_proof: z.string().optional(),
+  /** The cover as an unsent photo, in case the server no longer has it. */
+  spareCover: z.string().optional(),
 });
 const changeEdit = z.object({
   kind: z.literal('changeFlow'),
@@ -31,9 +34,9 @@ const deleteEdit = z.object({
 });
 
 export type ChangeEdit = z.output<typeof changeEdit>;
+export type CopyEdit = z.output<typeof copyEdit>;
 export type FlowEdit =
-  | ChangeEdit
-  | z.output<typeof createEdit | typeof copyEdit | typeof deleteEdit>;
+  ChangeEdit | CopyEdit | z.output<typeof createEdit | typeof deleteEdit>;
 
 export const FLOW_EDIT_FORMATS = {
   createFlow: format(createEdit, FLOW_EDIT_UPGRADES),

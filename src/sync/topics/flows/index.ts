@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { i18n } from '@/i18n';
 import { stepsWrittenOn } from '@/rules/flows/lostSteps';
+import { withoutOldSong } from '@/rules/music/song';
 import type { Flow } from '@/rules/schemas/flow';
 import { format } from '@/storage/format';
 import { cachedRow } from '../../cachedRow';
@@ -23,7 +24,10 @@ export { flowAfter } from './show';
 export const flows: Topic<Flow[], FlowEdit, FlowActions> = {
   empty: [],
   format: format(z.array(cachedRow<Flow>()), CACHED_FLOWS_UPGRADES),
-  fetch: async (api) => (await api.getList<{ flows: Flow[] }>('/flows')).flows,
+  async fetch(api) {
+    const answer = await api.getList<{ flows: Flow[] }>('/flows');
+    return answer.flows.map(withoutOldSong);
+  },
   edits: {
     formats: FLOW_EDIT_FORMATS,
     show: (rows, waiting) => waiting.reduce(withEdit, rows),

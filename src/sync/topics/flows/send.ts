@@ -1,5 +1,6 @@
-import { pickFlowFields } from '@/rules/flows/edits';
+import { BEFORE_ANY_EDIT, pickFlowFields } from '@/rules/flows/edits';
 import { withoutSteps } from '@/rules/flows/lostSteps';
+import { withoutOldSong } from '@/rules/music/song';
 import type { Flow } from '@/rules/schemas/flow';
 import { without, withRow } from '../../rows';
 import type { SendTools } from '../../topic';
@@ -8,6 +9,7 @@ import {
   editOfLostSteps,
   unsentCoverOf,
   type ChangeEdit,
+  type CopyEdit,
   type FlowEdit,
 } from './edits';
 
@@ -20,15 +22,9 @@ export async function send(
   const { api, keep, upload, forgetRefused } = tools;
   switch (edit.kind) {
     case 'createFlow':
-      return keep(api.post<Flow>('/flows', edit.flow), withRow);
-    case 'copyShare': {
-      const copying = api.post<Flow>(`/shares/${edit.shareId}/copy`, edit.flow);
-      // A share goes with its sender's account. The copy is then an ordinary new flow.
-      return keep(copying, withRow).catch((error: unknown): FlowEdit => {
-        passOverGone(error);
-        return { kind: 'createFlow', flow: edit.flow };
-      });
-    }
+      return keep(api.post<Flow>('/flows', edit.flow), withAnswer);
+    case 'copyShare':
+      return sendCopy(edit, tools);
     case 'changeFlow': {
       const photo = unsentCoverOf(edit);
       if (!photo) return sendChange(edit, tools);
@@ -43,6 +39,28 @@ export async function send(
       return forgetRefused(edit.flowId);
     }
   }
+}
+
+async function sendCopy(
+  { shareId, flow, copy_proof, spareCover }: CopyEdit,
+  { api, keep }: Tools
+): Promise<ChangeEdit | void> {
+  const copying = api
+    .post<Flow>(`/shares/${shareId}/copy`, { ...flow, copy_proof })
+    .catch((error: unknown) => {
+      // With no proof, a copy whose sender's account is gone is an ordinary new flow.
+      passOverGone(error);
+      return api.post<Flow>('/flows', flow);
+    });
+  await keep(copying, withAnswer);
+  if (!spareCover || (await copying).cover_key) return;
+
+  const covered = {
+    ...flow,
+    cover_key: spareCover,
+    updated_at: BEFORE_ANY_EDIT,
+  };
+  return { kind: 'changeFlow', flow: covered, fields: ['cover_key'] };
 }
 
 /** When one phone writes on a step and another removes it, the later to send keeps the words. */
@@ -65,8 +83,13 @@ async function sendChange(
   const saving = api.put<Flow>(url, {
     ...pickFlowFields(flow, fields),
     base_items,
+    music_for: flow.music_url,
     updated_at: flow.updated_at,
   });
-  await keep(saving, withRow);
+  await keep(saving, withAnswer);
   await keepLostSteps(flow, await saving);
+}
+
+function withAnswer(rows: Flow[], answer: Flow): Flow[] {
+  return withRow(rows, withoutOldSong(answer));
 }

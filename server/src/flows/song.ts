@@ -1,0 +1,58 @@
+import type { ClientBase } from 'pg';
+import { isSameSong } from '@/rules/music/song';
+import type { FlowChange } from '@/rules/schemas/flow';
+import { sentFields } from '../database/lastWriteWins';
+import { query, queryOne } from '../database/query';
+
+type Change = Omit<FlowChange, 'updated_at'>;
+
+interface StoredSong {
+  music_url: string | null;
+  song_changed: boolean;
+  is_newer: boolean;
+}
+
+const READ_SONG = `
+  SELECT music_url, song_changed, music_url_stamp > $2 AS is_newer FROM flows WHERE id = $1`;
+
+const MARK_SONG = 'UPDATE flows SET song_changed = $2 WHERE id = $1';
+
+// The stamps go too, so that no later name for the old song outranks the new song's.
+const FORGET_OLD_SONG = `
+  UPDATE flows SET song_changed = false, music_title = NULL, music_seconds = NULL,
+    music_title_stamp = DEFAULT, music_seconds_stamp = DEFAULT
+  WHERE id = $1`;
+
+/**
+ * Keeps a name and a length from passing for another song's. Call it before the
+ * fields are written. It gives the change, without those two if they do not fit.
+ */
+export async function fitToSong(
+  db: ClientBase,
+  flowId: string,
+  sent: Change,
+  stamp: string
+): Promise<Change> {
+  const { music_url, music_for } = sent;
+  if (music_url === undefined && !describesSong(sent)) return sent;
+
+  const stored = await queryOne<StoredSong>(db, READ_SONG, [flowId, stamp]);
+  const song =
+    music_url === undefined || stored.is_newer ? stored.music_url : music_url;
+  const fits = music_for === undefined || isSameSong(music_for, song);
+  const change = fits
+    ? sent
+    : { ...sent, music_title: undefined, music_seconds: undefined };
+
+  const isReplaced = stored.music_url && !isSameSong(stored.music_url, song);
+  if (!isReplaced && !stored.song_changed) return change;
+
+  if (describesSong(change) && music_for !== undefined)
+    await query(db, FORGET_OLD_SONG, [flowId]);
+  else await query(db, MARK_SONG, [flowId, !describesSong(change)]);
+  return change;
+}
+
+function describesSong(change: Change): boolean {
+  return sentFields(['music_title', 'music_seconds'], change).length > 0;
+}
