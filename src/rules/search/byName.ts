@@ -56,8 +56,8 @@ function isAWholeWord({ forms }: QueryWord, { words }: Spelling): boolean {
 }
 
 /** It may not run on: "knee" is not in "Hock Needle". */
-function isInsideAWord(word: QueryWord, { spaced }: Spelling): boolean {
-  return !word.isFiller && spaced.includes(word.typed);
+function isInsideAWord(word: QueryWord, { words }: Spelling): boolean {
+  return !word.isFiller && words.some((whole) => whole.includes(word.typed));
 }
 
 function isEveryWordTyped({ words }: Spelling, query: Query): boolean {

@@ -1,7 +1,8 @@
 // Unified before decomposition, which turns some of them into spaces.
 const APOSTROPHES = /[‘’‚‛ʼʻʹ′`´΄᾽＇]/g;
 const MARKS_AND_INVISIBLES = /[\p{M}\p{Cf}]/gu;
-const UMLAUT = /(?<=[aou])\u0308/;
+const TWO_DOTS = '\u0308';
+const UMLAUT = new RegExp(`(?<=[aou])${TWO_DOTS}`);
 /** Each umlaut doubles the spellings of a name. */
 const MOST_UMLAUTS_MIXED = 4;
 
@@ -38,7 +39,10 @@ export function fold(text: string): string {
 
 /** `fold(text)` first, then each way to type its umlauts as ae, oe and ue. */
 export function foldEveryWay(text: string): string[] {
-  const parts = decompose(text).split(UMLAUT).map(toPlainLetters);
+  const decomposed = decompose(text);
+  if (!decomposed.includes(TWO_DOTS)) return [toPlainLetters(decomposed)];
+
+  const parts = decomposed.split(UMLAUT).map(toPlainLetters);
   const [first = '', ...rest] = parts;
   if (rest.length > MOST_UMLAUTS_MIXED)
     return [parts.join(''), parts.join('e')];
@@ -58,13 +62,6 @@ export function bareWords(folded: string): string[] {
 /** As `bareWords`, but "l'ange" is two words. */
 export function spokenWords(folded: string): string[] {
   return bareWords(folded.replace(ELISION, ' '));
-}
-
-/** "lad", for "lady" and "ladies". */
-export function sharedStart(a: string, b: string): string {
-  let length = 0;
-  while (length < a.length && a[length] === b[length]) length++;
-  return a.slice(0, length);
 }
 
 function decompose(text: string): string {

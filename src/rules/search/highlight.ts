@@ -75,7 +75,8 @@ function findAtWordStarts(
     .map((tail) => letters.length - tail.length);
 }
 
-function findInsideWord({ spaced }: Spelling, piece: string): number {
+function findInsideWord({ words }: Spelling, piece: string): number {
+  const spaced = words.join(' ');
   return spaced.slice(0, spaced.indexOf(piece)).replaceAll(' ', '').length;
 }
 

@@ -13,8 +13,6 @@ export interface Spelling {
   words: string[];
   /** The same, except that "d'oiseau" would be two. */
   spoken: string[];
-  /** "top birds nest" */
-  spaced: string;
   /** "topbirdsnest" */
   letters: string;
   /** The letters from each word on: " topbirdsnest birdsnest nest". */
@@ -53,7 +51,9 @@ export function listNames(
   const all = [shown, others]
     .flatMap((names) => names.sort((a, b) => a.text.length - b.text.length))
     .flatMap(({ pose, text }) =>
-      nameSpellings(text).map((spelling) => ({ pose, text, ...spelling }))
+      nameSpellings(text).map((spelling) =>
+        Object.assign(spelling, { pose, text })
+      )
     );
 
   // Every keystroke of a word asks for the same first two letters.
@@ -78,10 +78,19 @@ export function nameSpellings(name: string): Spelling[] {
     return {
       words,
       spoken,
-      spaced: words.join(' '),
       letters: words.join(''),
-      tails: spoken.map((_, at) => ` ${spoken.slice(at).join('')}`).join(''),
+      tails: tailsOf(spoken),
       spellsOutUmlaut: index > 0,
     };
   });
+}
+
+function tailsOf(words: readonly string[]): string {
+  let rest = words.join('');
+  let tails = '';
+  for (const word of words) {
+    tails += ` ${rest}`;
+    rest = rest.slice(word.length);
+  }
+  return tails;
 }

@@ -1,5 +1,5 @@
 import type { Language } from '../languages';
-import { bareWords, fold, sharedStart, spokenWords } from './fold';
+import { bareWords, fold, spokenWords } from './fold';
 import { isFiller, singularAndPlural } from './words';
 
 export interface Query {
@@ -49,4 +49,11 @@ export function readQuery(text: string, language: Language): Query {
     stems,
     maySpellOutUmlaut: /[aou]e/.test(folded),
   };
+}
+
+/** "lad", for "lady" and "ladies". */
+function sharedStart(a: string, b: string): string {
+  let length = 0;
+  while (length < a.length && a[length] === b[length]) length++;
+  return a.slice(0, length);
 }

@@ -7,7 +7,7 @@ import { dropFillers, meaningOf } from '../words';
 import { indexMeanings } from './meanings';
 import { createNoteSearch } from './notes';
 import { indexOtherLanguages } from './otherLanguages';
-import { resembling, STEPS, type Catalog } from './steps';
+import { STEPS, type Catalog } from './steps';
 
 type CloseSearch = (
   query: Query,
@@ -39,8 +39,7 @@ export function createCloseSearch(
     const words = query.spoken;
     const kept = dropFillers(words, language);
     const meant = meaningOf(words, language);
-    const similar = remember(() => resembling(meant, catalog));
-    const asked = { query, words, kept, meant, similar, notes };
+    const asked = { query, words, kept, meant, notes };
 
     for (const step of STEPS) {
       const matches = keepWanted(step(asked, catalog));

@@ -4,7 +4,8 @@ import { ABOUT_HANDS, handsRisk } from '../hands';
 import { oncePerPose, type PoseMatch } from '../match';
 import type { PoseName } from '../names';
 import { remember } from '../remember';
-import { isFiller, meaningOf } from '../words';
+import { isFiller, meaningOf, singularAndPlural } from '../words';
+import { createSpeller } from './typos';
 import { indexByWord, type IndexedName, type Readings } from './wordIndex';
 
 interface Meaning extends IndexedName {
@@ -16,7 +17,8 @@ interface Meaning extends IndexedName {
 
 /** Finds names by the words that they have, and by those that they mean. */
 export interface Meanings {
-  known: string[];
+  /** For each of these words, those of the names that resemble it. */
+  resembling: (words: readonly string[]) => Readings;
   /** The name with the fewest other words first. */
   holdingAll: (readings: Readings) => PoseMatch[];
   holdingMost: (readings: Readings) => PoseMatch[];
@@ -38,6 +40,12 @@ export function indexMeanings(
       return { pose, text, meant, order, words: [...meant, ...replaced] };
     })
   );
+  const spell = createSpeller(index.known);
+  // Each keystroke asks again for the words before the last.
+  const readingsOf = remember((word: string) => [
+    ...singularAndPlural(word, language),
+    ...spell(word),
+  ]);
   const riskOf = remember(handsRisk);
   const safestFirst = (a: Meaning, b: Meaning): number =>
     riskOf(a.pose) - riskOf(b.pose) || a.order - b.order;
@@ -52,17 +60,22 @@ export function indexMeanings(
   function holdingMost(readings: Readings): PoseMatch[] {
     const enough = Math.max(2, readings.length / 2);
     const free = new Set([...readings.flat(), ...ABOUT_HANDS]);
+    const isUntyped = (word: string): boolean => !free.has(word);
     const found: { name: Meaning; score: number }[] = [];
-    for (const [name, held] of index.countHeld(readings)) {
-      const untyped = name.meant.filter((word) => !free.has(word)).length;
-      if (held >= enough || untyped === 0)
-        found.push({ name, score: held - untyped * UNTYPED_WORD });
-    }
+    index.countHeld(readings).forEach((held, name) => {
+      if (held < enough && name.meant.some(isUntyped)) return;
+      const untyped = name.meant.filter(isUntyped).length;
+      found.push({ name, score: held - untyped * UNTYPED_WORD });
+    });
     found.sort((a, b) => b.score - a.score || safestFirst(a.name, b.name));
     return oncePerPose(found.map(({ name }) => name));
   }
 
-  return { known: index.known, holdingAll, holdingMost };
+  return {
+    resembling: (words) => words.map(readingsOf),
+    holdingAll,
+    holdingMost,
+  };
 }
 
 /** "Hox" means "knee" too, but a card that says Knee Hang need not mention it. */

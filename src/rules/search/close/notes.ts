@@ -13,18 +13,25 @@ export function createNoteSearch(
 ): (notes: TextByPose, query: Query) => PoseMatch[] {
   const plainNote = remember(plain);
 
-  return (notes, query) =>
-    everyPose
-      .filter(({ pose }) => pose.id in notes)
-      .flatMap((match) => {
-        const note = notes[match.pose.id] ?? '';
-        const found = query.words.flatMap(
-          ({ forms }) =>
-            forms.find((form) => plainNote(note).includes(form)) ?? []
-        );
-        if (found.length < query.words.length) return [];
-        return { ...match, note: excerptAround(found[0] ?? '', note) };
-      });
+  function excerptOf(note: string, query: Query): string | undefined {
+    const found = query.words.flatMap(
+      ({ forms }) => forms.find((form) => plainNote(note).includes(form)) ?? []
+    );
+    if (found.length < query.words.length) return undefined;
+    return excerptAround(found[0] ?? '', note);
+  }
+
+  return (notes, query) => {
+    const excerpts = new Map<string, string>();
+    for (const [id, note] of Object.entries(notes)) {
+      const excerpt = excerptOf(note, query);
+      if (excerpt) excerpts.set(id, excerpt);
+    }
+    if (excerpts.size === 0) return [];
+    return everyPose
+      .filter(({ pose }) => excerpts.has(pose.id))
+      .map((match) => ({ ...match, note: excerpts.get(match.pose.id) }));
+  };
 }
 
 function excerptAround(found: string, note: string): string {

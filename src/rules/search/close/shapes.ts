@@ -2,28 +2,35 @@ import type { Language } from '../../languages';
 import { POSE_KINDS } from '../../schemas/pose';
 import { SHAPE_TAGS, type Shape } from '../filter';
 import { readQuery } from '../query';
-import { phraseBooks, rephrase } from '../words';
+import { remember } from '../remember';
+import { phraseBooks } from '../words';
+import { rephrase } from '../words/phrases';
 
 const SHAPE_WORDS: ReadonlySet<string> = new Set([
   ...SHAPE_TAGS,
   ...POSE_KINDS,
 ]);
 
+const wordsOfPhrases = remember((language: Language) =>
+  [...phraseBooks(language).shapes.values()]
+    .flat()
+    .flatMap(({ words }) => words)
+);
+
 /** The shape that some of the words describe, if any do, and the other words. */
 export function readShape(
   words: readonly string[],
   language: Language
 ): { shape: Shape; others: string[] } | undefined {
-  const book = phraseBooks(language).shapes;
-  const meant = rephrase(words, book);
+  const meant = rephrase(words, phraseBooks(language).shapes);
   const others = meant.filter((word) => !SHAPE_WORDS.has(word));
   if (others.length === meant.length) return undefined;
 
   // The list for "upside" stays while "down" is being typed.
-  const last = words.at(-1);
+  const last = words.at(-1) ?? '';
   const isUnfinished =
     others.at(-1) === last &&
-    [...book.keys()].some((phrase) => ` ${phrase}`.includes(` ${last}`));
+    wordsOfPhrases(language).some((word) => word.startsWith(last));
   if (isUnfinished) others.pop();
 
   const tags = SHAPE_TAGS.filter((tag) => meant.includes(tag));

@@ -11,8 +11,6 @@ import { isFiller, meaningOf, singularAndPlural } from '../words';
 import type { Meanings } from './meanings';
 import { toLatin } from './otherLanguages';
 import { readShape } from './shapes';
-import { similarWords } from './typos';
-import type { Readings } from './wordIndex';
 
 /** What is searched. The two indexes are built by the first query that needs them. */
 export interface Catalog {
@@ -32,8 +30,6 @@ interface Asked {
   kept: string[];
   /** Those, with one word for each set of synonyms. */
   meant: string[];
-  /** For each word meant, the words of the names that resemble it. */
-  similar: () => Readings;
   notes: TextByPose;
 }
 
@@ -90,8 +86,8 @@ function bySynonyms(
 }
 
 /** "gazele", "вис подколенки" */
-function despiteTypos({ similar }: Asked, { meanings }: Catalog): PoseMatch[] {
-  return meanings().holdingAll(similar());
+function despiteTypos({ meant }: Asked, { meanings }: Catalog): PoseMatch[] {
+  return meanings().holdingAll(meanings().resembling(meant));
 }
 
 /** "birdnest", "bird snest" */
@@ -100,6 +96,7 @@ function despiteSpacing({ query }: Asked, { names }: Catalog): PoseMatch[] {
   return oncePerPose(
     names
       .withLetters([start])
+      .filter(({ letters }) => letters.startsWith(start))
       .filter(({ letters }) => isWithinSlips(1, query.letters, letters))
   );
 }
@@ -118,21 +115,21 @@ function inOtherLanguages(
 }
 
 /** "хокс": an English name, spelled by ear in another alphabet. */
-function inLatinLetters({ meant }: Asked, catalog: Catalog): PoseMatch[] {
+function inLatinLetters({ meant }: Asked, { meanings }: Catalog): PoseMatch[] {
   const latin = meant.map(toLatin);
   if (latin.every((word) => meant.includes(word))) return [];
-  return catalog.meanings().holdingAll(resembling(latin, catalog));
+  return meanings().holdingAll(meanings().resembling(latin));
 }
 
 /** "spider under the bar" */
-function byShapeAndName({ words }: Asked, catalog: Catalog): PoseMatch[] {
-  const read = readShape(words, catalog.language);
+function byShapeAndName(
+  { words }: Asked,
+  { meanings, language }: Catalog
+): PoseMatch[] {
+  const read = readShape(words, language);
   if (!read) return [];
-  const readings = resembling(
-    meaningOf(read.others, catalog.language),
-    catalog
-  );
-  return shaped(catalog.meanings().holdingAll(readings), read.shape);
+  const readings = meanings().resembling(meaningOf(read.others, language));
+  return shaped(meanings().holdingAll(readings), read.shape);
 }
 
 /** A note that holds every word says more than a name that holds some. */
@@ -144,8 +141,8 @@ function inNotes(
 }
 
 /** "popsicle with straight legs" */
-function byMostWords({ similar }: Asked, { meanings }: Catalog): PoseMatch[] {
-  return meanings().holdingMost(similar());
+function byMostWords({ meant }: Asked, { meanings }: Catalog): PoseMatch[] {
+  return meanings().holdingMost(meanings().resembling(meant));
 }
 
 /** The poses with a name that is just these words, fillers aside. */
@@ -159,16 +156,6 @@ function posesCalled(
       spoken.every((word) => kept.includes(word) || isFiller(word, language))
     );
   return new Set(called.map(({ pose }) => pose));
-}
-
-export function resembling(
-  words: readonly string[],
-  { meanings, language }: Catalog
-): Readings {
-  return words.map((word) => [
-    ...singularAndPlural(word, language),
-    ...similarWords(word, meanings().known),
-  ]);
 }
 
 function shaped(matches: readonly PoseMatch[], shape: Shape): PoseMatch[] {

@@ -1,7 +1,6 @@
 import type { Language } from '../../languages';
 import type { PoseKind } from '../../schemas/pose';
 import type { ShapeTag } from '../filter';
-import { spokenWords, foldEveryWay } from '../fold';
 import { remember } from '../remember';
 import cs from './cs.json';
 import de from './de.json';
@@ -11,6 +10,12 @@ import es from './es.json';
 import fr from './fr.json';
 import it from './it.json';
 import nl from './nl.json';
+import {
+  readPhrases,
+  rephrase,
+  toPhraseBook,
+  type PhraseBook,
+} from './phrases';
 import pl from './pl.json';
 import pt from './pt.json';
 import ru from './ru.json';
@@ -28,9 +33,6 @@ interface LanguageWords {
   shapes: Record<ShapeTag | Exclude<PoseKind, 'pose'>, string>;
 }
 
-/** Folded phrases, and the words that each stands for. */
-type PhraseBook = Map<string, string[]>;
-
 interface PhraseBooks {
   fillers: PhraseBook;
   /** These two also drop the fillers. */
@@ -44,7 +46,6 @@ export const WORDS: Record<Language, LanguageWords> = {
 };
 
 const SHORTEST_NOUN = 3;
-const MOST_WORDS_IN_A_PHRASE = 4;
 
 /** English names are searched in every language, so its words always apply. */
 function withEnglish(language: Language): LanguageWords[] {
@@ -73,22 +74,22 @@ export function singularAndPlural(word: string, language: Language): string[] {
 
 export const phraseBooks = remember((language: Language): PhraseBooks => {
   const sources = withEnglish(language);
-  const fillers = toPhraseBook(sources.map((words) => ({ '': words.fillers })));
-  const synonyms = toPhraseBook(sources.map((words) => words.synonyms));
-  const shapes = toPhraseBook(sources.map((words) => words.shapes));
-  // Without its "on", "hands on" would find the poses called No-Hands.
-  const keptWhole = [...synonyms.keys()].map(
-    (phrase) => [phrase, phrase.split(' ')] as const
+  const fillers = sources.flatMap((words) =>
+    readPhrases({ '': words.fillers })
   );
+  const synonyms = sources.flatMap((words) => readPhrases(words.synonyms));
+  const shapes = sources.flatMap((words) => readPhrases(words.shapes));
+  // Without its "on", "hands on" would find the poses called No-Hands.
+  const keptWhole = synonyms.map(({ words }) => ({ words, meant: words }));
   return {
-    fillers: new Map([...fillers, ...keptWhole]),
-    synonyms: new Map([...fillers, ...synonyms]),
-    shapes: new Map([...fillers, ...shapes]),
+    fillers: toPhraseBook([...fillers, ...keptWhole]),
+    synonyms: toPhraseBook([...fillers, ...synonyms]),
+    shapes: toPhraseBook([...fillers, ...shapes]),
   };
 });
 
 export function isFiller(word: string, language: Language): boolean {
-  return phraseBooks(language).fillers.get(word)?.length === 0;
+  return dropFillers([word], language).length === 0;
 }
 
 export function dropFillers(
@@ -104,29 +105,4 @@ export function meaningOf(
   language: Language
 ): string[] {
   return [...new Set(rephrase(words, phraseBooks(language).synonyms))];
-}
-
-/** Replaces each phrase of the book by what it stands for. The longest phrase wins. */
-export function rephrase(words: readonly string[], book: PhraseBook): string[] {
-  const rephrased: string[] = [];
-  for (let start = 0; start < words.length;) {
-    const phrase = words.slice(start, start + MOST_WORDS_IN_A_PHRASE);
-    while (phrase.length > 1 && !book.has(phrase.join(' '))) phrase.pop();
-    rephrased.push(...(book.get(phrase.join(' ')) ?? phrase));
-    start += phrase.length;
-  }
-  return rephrased;
-}
-
-function toPhraseBook(lists: Record<string, string>[]): PhraseBook {
-  const book: PhraseBook = new Map();
-  for (const [meaning, phrases] of lists.flatMap((list) =>
-    Object.entries(list)
-  ))
-    for (const phrase of phrases.split(',').flatMap(foldEveryWay))
-      book.set(
-        spokenWords(phrase).join(' '),
-        meaning.split(' ').filter(Boolean)
-      );
-  return book;
 }
