@@ -51,8 +51,12 @@ function startsAWord(word: QueryWord, spelling: Spelling): boolean {
   );
 }
 
-function isAWholeWord({ forms }: QueryWord, { words }: Spelling): boolean {
-  return forms.some((form) => words.includes(form));
+/** Or the whole name, run together: "pullups". */
+function isAWholeWord(
+  { forms }: QueryWord,
+  { words, letters }: Spelling
+): boolean {
+  return forms.some((form) => words.includes(form) || form === letters);
 }
 
 /** It may not run on: "knee" is not in "Hock Needle". */

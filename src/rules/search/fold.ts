@@ -24,10 +24,10 @@ const SPECIAL_LETTERS = new RegExp(
 );
 
 /**
- * Spaces, hyphens and a sentence's punctuation. "." and "?" count only after a
- * word, or "g.zelle" would work like a pattern. Other symbols are ordinary text.
+ * Spaces, hyphens, a hashtag's sign and a sentence's punctuation. "." and "?" count only
+ * after a word, or "g.zelle" would work like a pattern. Other symbols are ordinary text.
  */
-const WORD_BREAK = /[\s\p{Pd}−,;:!¡¿…"“”„«»()/&]|[.?](?![\p{L}\p{N}])/u;
+const WORD_BREAK = /[\s\p{Pd}−,;:!¡¿…"“”„«»()/&#@]|[.?](?![\p{L}\p{N}])/u;
 
 /** A word starts after the apostrophe of "d'oiseau", but not of "bird's". */
 const ELISION = /'(?=\p{L}{2})/gu;

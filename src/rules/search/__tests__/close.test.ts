@@ -91,6 +91,8 @@ describe('what is typed about hands', () => {
     ['lune avec les mains', []],
     ['plank hands on', ['Plank']],
     ['ankle hang no hands', ['Ankle Hang']],
+    ['ankle hang w/o hands', ['Ankle Hang']],
+    ['moon w/ hands', ['Moon']],
   ])('never finds its opposite: %s', (query, expected) => {
     expect(ids(moons(query))).toEqual(expected);
   });

@@ -21,6 +21,8 @@ describe('by name', () => {
     ['en', 'knee hangs', 'knee-hang'],
     ['en', 'mermaids', 'mermaid'],
     ['en', 'kne hang', 'knee-hang'],
+    ['en', 'pullups', 'pull-up'],
+    ['en', '#maninthemoon', 'man-in-the-moon'],
     ['fr', 'cochon pendu', 'knee-hang'],
   ])('in %s, "%s" puts %s first', (language, query, id) => {
     const [first] = searchIn(language)(query);
@@ -39,6 +41,14 @@ describe('close matches', () => {
     ['en', 'the mermaid', 'mermaid'],
     ['en', 'lyra mermaid', 'mermaid'],
     ['en', 'that moon thing', 'crescent-moon'],
+    ['en', 'that moon one', 'crescent-moon'],
+    ['en', 'the one where you hang by your knees', 'knee-hang'],
+    ['en', 'lovely moon', 'crescent-moon'],
+    ['en', 'tummy balance', 'front-balance'],
+    ['fr', 'celle de la lune', 'crescent-moon'],
+    ['de', 'wie geht die Gazelle', 'gazelle'],
+    ['nl', 'zeemeerminnetje', 'mermaid'],
+    ['uk', 'русалонька', 'mermaid'],
     ['de', 'irgendwas mit Mond', 'crescent-moon'],
     ['en', 'lyra hocks', 'knee-hang'],
     ['el', 'η γοργόνα', 'mermaid'],
@@ -76,6 +86,8 @@ describe('close matches', () => {
 
   test.each([
     ['en', 'upside down', 'inverted'],
+    ['en', 'the upside down one', 'inverted'],
+    ['en', 'easy splits', 'split'],
     ['en', 'sitting', 'seated'],
     ['en', 'under the hoop', 'under'],
     ['fr', 'à l’envers', 'inverted'],
@@ -113,6 +125,7 @@ test.each(LANGUAGES)('in %s, nonsense finds nothing', (language) => {
     'lorem ipsum',
     'hello world',
     'banana pose',
+    'no idea',
     'constructor',
     '12345',
     '(*\\%',

@@ -36,7 +36,7 @@ export function createCloseSearch(
 
   return (query, notes, keepWanted) => {
     if (query.letters.length > MOST_LETTERS) return [];
-    const words = query.spoken;
+    const words = withoutPronoun(query.spoken);
     const kept = dropFillers(words, language);
     const meant = meaningOf(words, language);
     const asked = { query, words, kept, meant, notes };
@@ -48,4 +48,10 @@ export function createCloseSearch(
     }
     return [];
   };
+}
+
+/** In "that moon one", the last word is no number. */
+function withoutPronoun(words: string[]): string[] {
+  const endsInPronoun = words.length > 1 && /^ones?$/.test(words.at(-1) ?? '');
+  return endsInPronoun ? words.slice(0, -1) : words;
 }

@@ -47,10 +47,14 @@ export const STEPS: Step[] = [
   byShapeAndName,
   inNotes,
   byMostWords,
+  byShapeAndAnyWord,
+  byOneOfTwoWords,
 ];
 
 /** Where the spaces may be wrong, this many first letters are taken to be right. */
 const SURE_LETTERS = 3;
+/** Or "no idea" would list the poses called No-Hands. */
+const SHORTEST_TELLING_WORD = 4;
 
 /** "under the hoop". It goes first, or the next step would look for "under" in names. */
 function byShapeAlone({ words, kept }: Asked, catalog: Catalog): PoseMatch[] {
@@ -143,6 +147,27 @@ function inNotes(
 /** "popsicle with straight legs" */
 function byMostWords({ meant }: Asked, { meanings }: Catalog): PoseMatch[] {
   return meanings().holdingMost(meanings().resembling(meant));
+}
+
+/** "easy splits" */
+function byShapeAndAnyWord(
+  { words }: Asked,
+  { everyPose, language }: Catalog
+): PoseMatch[] {
+  const read = readShape(words, language);
+  return read?.others.length === 1 ? shaped(everyPose, read.shape) : [];
+}
+
+/** "lovely moon" */
+function byOneOfTwoWords(
+  { meant }: Asked,
+  { meanings, language }: Catalog
+): PoseMatch[] {
+  if (meant.length !== 2) return [];
+  const telling = meant.filter(({ length }) => length >= SHORTEST_TELLING_WORD);
+  return meanings().holdingAll([
+    telling.flatMap((word) => singularAndPlural(word, language)),
+  ]);
 }
 
 /** The poses with a name that is just these words, fillers aside. */

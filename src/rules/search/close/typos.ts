@@ -4,6 +4,8 @@ import { remember } from '../remember';
 const SHORTEST_UNFINISHED = 3;
 const SHORTEST_STEM = 4;
 const LONGEST_ENDING = 3;
+const SHORTEST_PET_STEM = 5;
+const LONGEST_PET_ENDING = 5;
 const SHORTEST_WITH_TWO_SLIPS = 7;
 /** In a shorter word, another first letter makes another word: "test" is not "nest". */
 const SHORTEST_WITH_WRONG_START = 6;
@@ -42,7 +44,8 @@ export function createSpeller(
         (typed.length >= SHORTEST_WITH_TWO_SLIPS &&
           isWithinSlips(2, typed, word)) ||
         (typed.length >= SHORTEST_UNFINISHED_WITH_A_SLIP &&
-          isWithinSlips(1, typed, word.slice(0, typed.length)))
+          isWithinSlips(1, typed, word.slice(0, typed.length))) ||
+        isPetNameFor(word, typed)
     );
   };
 }
@@ -54,4 +57,14 @@ export function differsInEnding(typed: string, word: string): boolean {
   const longer = Math.max(typed.length, word.length);
   const stem = Math.max(SHORTEST_STEM, longer - LONGEST_ENDING);
   return word.startsWith(typed.slice(0, stem));
+}
+
+/** "zeemeerminnetje", "русалонька": a long ending, which may replace the last two letters. */
+function isPetNameFor(word: string, typed: string): boolean {
+  const stem = word.slice(0, Math.max(SHORTEST_PET_STEM, word.length - 2));
+  return (
+    stem.length >= SHORTEST_PET_STEM &&
+    typed.startsWith(stem) &&
+    typed.length - word.length <= LONGEST_PET_ENDING
+  );
 }
