@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { email } from '../schemas/fields';
 import { withoutInvisibles } from '../text';
 import { addressesInCell } from './cell';
+import { clarifyList } from './lists';
 import { splitIntoCells } from './rows';
 
 export interface Address {
@@ -34,9 +35,8 @@ export function readList(text: string): PastedList {
     .normalize('NFKC')
     .split(LINE_BREAK)
     .filter((line) => HAS_WORDS.test(line));
-  const found = splitIntoCells(lines.map(tidy)).map((cells) =>
-    cells.flatMap(addressesInCell)
-  );
+  const rows = splitIntoCells(clarifyList(lines.map(tidy)));
+  const found = rows.map((cells) => cells.flatMap(addressesInCell));
   return {
     addresses: judgeAddresses(found.flat()),
     skipped: lines.filter((_, index) => found[index]?.length === 0),

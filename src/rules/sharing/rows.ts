@@ -1,16 +1,28 @@
+import { DOMAIN_END } from './cell';
+import { isMost } from './lists';
+import { isCutOffStart } from './names';
+
 /** A delimiter between quotes or brackets ends no cell. */
 const ENCLOSED = String.raw`"[^"]*"|<[^<>]*>|\([^()]*\)|\[[^[\]]*\]`;
 const TOKEN = new RegExp(`${ENCLOSED}|[^,;\t"<([]+|.`, 'g');
 
-/** "anna,novak@example.org" and "anna@example.co,uk", where the comma was meant as a full stop. */
-const STRAY_COMMA =
-  /(?:^|[\s;])\p{Ll}[^\s@;,]*,[^\s@"<([]+@|@[^\s@">)\]]+,\p{Ll}{2,3}\s*$/u;
-
 const LONE_ADDRESS = /^[^@<>()[\]]*@[^@<>()[\]]*$/;
+const ENDS_IN_ADDRESS = /@[^\s,;@">)\]]+$/;
+/** The exceptions are a sheet's words for yes and no. */
+const REST_OF_DOMAIN = new RegExp(`^(?!ja|n[eo]\\b|si|ok)${DOMAIN_END} *$`);
+
+/** How far back from an address its name is looked for. */
+const CELLS_OF_ONE_PERSON = 4;
 
 interface Row {
   delimiter: string;
   cells: string[];
+}
+
+/** What most rows agree on. Each is absent from text that is no table. */
+interface Table {
+  columns?: number;
+  addressColumn?: number;
 }
 
 /**
@@ -19,16 +31,12 @@ interface Row {
  */
 export function splitIntoCells(lines: readonly string[]): string[][] {
   const rows = lines.map(readRow);
-  const columns = usual(rows, (cells) => cells.length);
-  const addressColumn = usual(rows, columnOfAddress) ?? -1;
-  return rows.map(({ delimiter, cells }) => {
-    if (delimiter === '\t') return bracketAddresses(cells);
-    const mayHaveStrays = delimiter === ',' && cells.length !== columns;
-    if (!mayHaveStrays) return cells;
-    return isPushedAside(cells, addressColumn)
-      ? rejoinAt(cells, addressColumn)
-      : rejoinStrayCommas(cells);
-  });
+  const table = tableOf(rows);
+  return rows.map((row) =>
+    row.delimiter === '\t'
+      ? bracketAddresses(row.cells)
+      : rejoinCutAddresses(row, table)
+  );
 }
 
 function readRow(line: string): Row {
@@ -49,17 +57,26 @@ function delimiterOf(tokens: readonly string[]): string {
   return count(',') > count(';') ? ',' : ';';
 }
 
-/** What most rows measure, if the text is a table with commas. */
-function usual(
-  rows: readonly Row[],
-  measure: (cells: string[]) => number
-): number | undefined {
-  const counts = new Map<number, number>();
-  for (const { delimiter, cells } of rows)
-    if (delimiter === ',')
-      counts.set(measure(cells), (counts.get(measure(cells)) ?? 0) + 1);
-  const most = Math.max(1, rows.length / 2);
-  return [...counts].find(([, count]) => count > most)?.[0];
+/** Titles above the table have no say. A bare address has, against its being one. */
+function tableOf(rows: readonly Row[]): Table {
+  const lines = rows.map(({ cells }) => cells);
+  const divided = lines.filter((cells) => cells.length > 1);
+  const bare = lines.filter(
+    (cells) => cells.length === 1 && columnOfAddress(cells) === 0
+  );
+  const usual = (values: number[]): number | undefined =>
+    [...new Set(values)].find((value) => {
+      const count = values.filter((other) => other === value).length;
+      return value >= 0 && isMost(count, divided.length + bare.length);
+    });
+  return {
+    columns: usual(divided.map((cells) => cells.length)),
+    addressColumn: usual(divided.map(columnOfAddress)),
+  };
+}
+
+function columnOfAddress(cells: readonly string[]): number {
+  return cells.findIndex((cell) => cell.includes('@', 1));
 }
 
 /** A spreadsheet's cell marks one address, as brackets do. The tab after a list's bullet makes no such cell. */
@@ -68,31 +85,31 @@ function bracketAddresses(cells: string[]): string[] {
   return cells.map((cell) => (LONE_ADDRESS.test(cell) ? `<${cell}>` : cell));
 }
 
-function columnOfAddress(cells: readonly string[]): number {
-  return cells.findIndex((cell) => cell.includes('@', 1));
-}
+/** Keeps together an address in which a comma or semicolon was meant as a full stop. */
+function rejoinCutAddresses(row: Row, table: Table): string[] {
+  const { delimiter, cells } = row;
+  const { columns, addressColumn } = table;
+  if (cells.length === columns) return cells;
+  if (addressColumn !== undefined && isPushedAside(cells, addressColumn)) {
+    const address = cells.slice(addressColumn, addressColumn + 2);
+    return [`<${address.join(delimiter)}>`, ...cells.slice(addressColumn + 2)];
+  }
 
-/** A comma inside the address has pushed its end into the next column. */
-function isPushedAside(cells: readonly string[], column: number): boolean {
-  const next = column + 1;
-  return (
-    column >= 0 &&
-    columnOfAddress(cells) === next &&
-    /^[\w.+-]+@/.test(cells[next] ?? '')
-  );
-}
-
-function rejoinAt(cells: readonly string[], column: number): string[] {
-  const address = cells.slice(column, column + 2).join(',');
-  return [`<${address}>`, ...cells.slice(column + 2)];
-}
-
-function rejoinStrayCommas(cells: readonly string[]): string[] {
   const joined: string[] = [];
-  for (const [index, cell] of cells.entries()) {
-    if (index > 0 && STRAY_COMMA.test(`${cells[index - 1]},${cell}`))
-      joined[joined.length - 1] += `,${cell}`;
+  for (const [column, cell] of cells.entries()) {
+    const before = joined.slice(-CELLS_OF_ONE_PERSON).join(delimiter);
+    const lostStart = column !== addressColumn && isCutOffStart(before, cell);
+    const lostEnd = ENDS_IN_ADDRESS.test(before) && REST_OF_DOMAIN.test(cell);
+    if (lostStart || lostEnd) joined[joined.length - 1] += delimiter + cell;
     else joined.push(cell);
   }
   return joined;
+}
+
+/** A delimiter inside the address has pushed its end into the next column. */
+function isPushedAside(cells: readonly string[], column: number): boolean {
+  const next = column + 1;
+  return (
+    columnOfAddress(cells) === next && /^[\w.+-]+@/.test(cells[next] ?? '')
+  );
 }
