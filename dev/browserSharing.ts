@@ -10,6 +10,7 @@ export const browserShareSheet: ShareSheet = {
     link.download = name;
     link.click();
   },
+  forgetFiles: async () => {},
 };
 
 /** The browser's own dialog both prints and saves a PDF. */

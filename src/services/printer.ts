@@ -18,9 +18,15 @@ async function dataUrl(fileUri: string, type: string): Promise<string> {
   return `data:${type};base64,${await new File(fileUri).base64()}`;
 }
 
-async function writePdf({ html, paper }: Printout): Promise<File> {
+async function writePdf(
+  { html, paper }: Printout,
+  name: string
+): Promise<string> {
   const options = { html, ...PAPERS[paper], margins: MARGINS };
-  return new File((await printToFileAsync(options)).uri);
+  const written = new File((await printToFileAsync(options)).uri);
+  const pdf = outgoingFile(`${name}.pdf`);
+  written.moveSync(pdf);
+  return pdf.uri;
 }
 
 /** iOS rejects when the user closes its dialog. */
@@ -36,13 +42,11 @@ export const printer: Printer = {
     return dataUrl(localUri ?? uri, 'font/ttf');
   },
   async print(printout) {
-    const { uri } = await writePdf(printout);
+    const uri = await writePdf(printout, 'Lyrid');
     await printAsync({ uri }).catch(passOverCancelled);
   },
   async savePdf(printout) {
-    const pdf = await writePdf(printout);
-    const named = outgoingFile(`${printout.name}.pdf`);
-    pdf.moveSync(named);
-    await shareAsync(named.uri, { mimeType: 'application/pdf' });
+    const uri = await writePdf(printout, printout.name);
+    await shareAsync(uri, { mimeType: 'application/pdf' });
   },
 };

@@ -5,10 +5,15 @@ import type { ShareSheet } from './types';
 
 /** The last file stays until the next one, since another app may still be reading it. */
 export function outgoingFile(name: string): File {
-  const folder = new Directory(Paths.cache, 'outgoing');
-  if (folder.exists) folder.delete();
+  const folder = removeOutgoingFolder();
   folder.create();
   return new File(folder, name);
+}
+
+function removeOutgoingFolder(): Directory {
+  const folder = new Directory(Paths.cache, 'outgoing');
+  if (folder.exists) folder.delete();
+  return folder;
 }
 
 export const shareSheet: ShareSheet = {
@@ -20,5 +25,8 @@ export const shareSheet: ShareSheet = {
     file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+  async forgetFiles() {
+    removeOutgoingFolder();
   },
 };

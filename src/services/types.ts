@@ -126,7 +126,7 @@ export interface Links {
   openSystemSettings: () => Promise<void>;
 }
 
-/** The system's share sheet. Neither method tells whether anything was sent: the user may just close it. */
+/** The system's share sheet. It never tells whether anything was sent: the user may just close it. */
 export interface ShareSheet {
   sendText: (text: string) => Promise<void>;
   sendFile: (file: {
@@ -134,6 +134,8 @@ export interface ShareSheet {
     mimeType: string;
     text: string;
   }) => Promise<void>;
+  /** Erases the last export or PDF, which was kept for the app that took it. */
+  forgetFiles: () => Promise<void>;
 }
 
 export interface Printout {

@@ -100,6 +100,7 @@ export async function openSession(
       forget(),
       services.push.unregister(),
       services.pictures.forgetPrivate(),
+      services.shareSheet.forgetFiles(),
     ];
     await Promise.all(steps.map((step) => step.catch(showStorageFault)));
   }

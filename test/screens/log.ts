@@ -294,7 +294,11 @@ describe('Export my data', () => {
     const user = await api.signIn(tier);
     await addFlow(user, ['delilah']);
     await openAs(user, '/settings', {
-      shareSheet: { sendFile, sendText: async () => {} },
+      shareSheet: {
+        sendFile,
+        sendText: async () => {},
+        forgetFiles: async () => {},
+      },
     });
     const file = async () => {
       await until(() => expect(sendFile).toHaveBeenCalledTimes(1));

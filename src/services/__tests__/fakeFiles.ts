@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export const Paths = {
-  document: fs.mkdtempSync(path.join(tmpdir(), 'lyrid-documents-')),
-};
+const document = fs.mkdtempSync(path.join(tmpdir(), 'lyrid-documents-'));
+
+export const Paths = { document, cache: path.join(document, 'cache') };
 
 class Entry {
   uri: string;
@@ -41,6 +41,12 @@ export class File extends Entry {
     const response = await fetch(url, options);
     if (!response.ok) throw new Error(`response has status ${response.status}`);
     for await (const bytes of response.body!) fs.appendFileSync(to.uri, bytes);
+  }
+  create() {
+    this.write('');
+  }
+  write(text: string) {
+    fs.writeFileSync(this.uri, text);
   }
   copySync(to: File) {
     fs.copyFileSync(this.uri, to.uri);

@@ -32,6 +32,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
     billing: { getEntitlement: async () => null },
     push: { unregister: async () => {} },
     pictures: { adopt() {}, forgetPrivate: async () => {} },
+    shareSheet: { forgetFiles: async () => {} },
   } as unknown as Services;
 
   const toasts: Toast[] = [];

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import english from '@/i18n/locales/en.json';
 import { flowContent, waitingEdits } from '@/sync/__tests__/phone';
 import { openStudio, progressOf } from '@/sync/__tests__/studio';
@@ -137,6 +137,13 @@ test("an earlier user's toast is not left for the next", async () => {
   });
   await app.session.signIn(await api.signIn('free'));
   expect(toastStore.getState().toast).toBeNull();
+});
+
+test("an earlier user's export is not left on the phone", async () => {
+  const { app } = await signedIn();
+  const forgetFiles = vi.spyOn(app.services.shareSheet, 'forgetFiles');
+  await app.session.signOut();
+  expect(forgetFiles).toHaveBeenCalled();
 });
 
 test('after account deletion nothing of the user stays on the phone', async () => {
