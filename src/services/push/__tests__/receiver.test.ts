@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { NoAnswer } from '@/rules/refusals';
 import { phoneShelf } from '@/storage/shelf';
+import { errorLog } from '../../reportError';
 import { createReceiver } from '../receiver';
 import { disk, moveApp, resetPhone } from './fakePhone';
 
@@ -19,7 +20,9 @@ beforeEach(async () => {
   api = {
     pushes: vi.fn(async (wait, signal) => {
       if (wait && waiting.size === 0)
-        await new Promise((_, fail) => signal.addEventListener('abort', fail));
+        await new Promise((_, fail) =>
+          signal.addEventListener('abort', () => fail(new NoAnswer()))
+        );
       return { pushes: [...waiting].map((id) => ({ id })) };
     }),
     acknowledgePush: vi.fn(async (id) => waiting.delete(id)),
@@ -44,7 +47,7 @@ test('pushes are shown in order, each before it is acknowledged', async () => {
 });
 
 test('a lost acknowledgement is repeated after a restart, and the push is not', async () => {
-  api.acknowledgePush.mockRejectedValueOnce(new Error('offline'));
+  api.acknowledgePush.mockRejectedValueOnce(new NoAnswer('offline'));
   await expect(receiver.check(show)).rejects.toThrow('offline');
 
   await launch().check(show);
@@ -145,7 +148,7 @@ test('an app launched in the background listens only once it is in front', async
 });
 
 test.each([
-  ['fails', () => Promise.reject(new Error('offline'))],
+  ['fails', () => Promise.reject(new NoAnswer('offline'))],
   ['answers at once with nothing', async () => ({ pushes: [] })],
 ])('a server that %s is asked less and less often', async (_, answer) => {
   api.pushes.mockImplementation(answer);
@@ -171,8 +174,19 @@ test('a change to the inbox is told again until it has been fetched', async () =
   expect(fetchInbox).toHaveBeenCalledTimes(2);
 });
 
+test('neither having no signal nor leaving the app is reported as an error', async () => {
+  api.pushes.mockRejectedValueOnce(new NoAnswer('offline'));
+  receiver.onReceive(show);
+  await vi.runAllTimersAsync();
+
+  moveApp('background');
+  await vi.runAllTimersAsync();
+
+  expect(errorLog.getState()).toEqual([]);
+});
+
 test('pushes arrive within half a minute of a long outage ending', async () => {
-  api.pushes.mockRejectedValue(new Error('offline'));
+  api.pushes.mockRejectedValue(new NoAnswer('offline'));
   receiver.onReceive(show);
   await vi.advanceTimersByTimeAsync(3_600_000);
 
