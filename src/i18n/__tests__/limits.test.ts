@@ -42,6 +42,8 @@ const STATED = {
   'privacy.sections.3.text': [
     SERVER_LIMITS.unusedCoverDays,
     SERVER_LIMITS.sessionDays,
+    SERVER_LIMITS.endedShareDays,
+    SERVER_LIMITS.endedShareDays,
   ],
   'privacy.sections.5.text': [SERVER_LIMITS.daysBetweenInvitations],
 };
