@@ -14,7 +14,7 @@ import { Screen } from '@/components/Screen';
 import { ReplyCard } from '@/components/sharing/ReplyCard';
 import { useAccount } from '@/context/AccountContext';
 import { useFlow } from '@/hooks/flows/useFlows';
-import { useReport } from '@/hooks/sharing/useBlocks';
+import { useReport } from '@/hooks/sharing/useReport';
 import { useReplies } from '@/hooks/sharing/useReplies';
 import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { whenOnline } from '@/hooks/useOnline';

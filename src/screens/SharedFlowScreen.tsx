@@ -17,7 +17,7 @@ import { SenderCard } from '@/components/sharing/SenderCard';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
-import { useReport } from '@/hooks/sharing/useBlocks';
+import { useReport } from '@/hooks/sharing/useReport';
 import { useWithRoomForFlow } from '@/hooks/flows/useFlows';
 import { whenOnline } from '@/hooks/useOnline';
 import { useReceivedShare } from '@/hooks/sharing/useReceivedShare';

@@ -3,13 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import { useFlowLink } from '@/hooks/sharing/useFlowLink';
-import { useOutbox } from '@/hooks/shell/useOutbox';
+import { useIsSent } from '@/hooks/shell/useOutbox';
 import { useProfile, useTier } from '@/hooks/useShown';
 import { usePaywall } from '@/navigation/paywall';
 import { canShare } from '@/rules/plans';
 import type { Flow } from '@/rules/schemas/flow';
 import { showFailure, showToast } from '@/session/toast';
-import { isSent } from '@/sync/outbox';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { DangerDialog } from '../DangerDialog';
@@ -31,7 +30,7 @@ export function LinkTab({ flow }: { flow: Flow }): ReactElement {
   const { url, change, busy } = useFlowLink(flow);
   const ownerName = useProfile().display_name;
   const allowed = canShare(useTier());
-  const isSynced = useOutbox((outbox) => isSent(outbox, flow.id));
+  const isSynced = useIsSent(flow.id);
   const [open, setOpen] = useState<'print' | 'turnOff'>();
   const close = (): void => setOpen(undefined);
 

@@ -3,14 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
-import { useOutbox } from '@/hooks/shell/useOutbox';
+import { useIsSent } from '@/hooks/shell/useOutbox';
 import { useNow } from '@/hooks/useNow';
 import { formatAgo } from '@/i18n/format';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 import type { ReceivedShare } from '@/rules/schemas/share';
 import { showFailure } from '@/session/toast';
-import { isSent } from '@/sync/outbox';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -26,7 +25,7 @@ export function SenderCard({ share }: { share: ReceivedShare }): ReactElement {
   const { actions } = useAccount();
   const { withName, nameDialog } = useWithName();
   const now = useNow();
-  const allSent = useOutbox((outbox) => isSent(outbox, share.id));
+  const allSent = useIsSent(share.id);
   const [writing, setWriting] = useState(false);
   const count = share.reply_count;
 

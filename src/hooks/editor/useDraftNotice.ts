@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHasDraft } from '../flows/useFlows';
-import { useShown } from '../useShown';
+import { useFlow, useHasDraft } from '../flows/useFlows';
 
 interface DraftStanding {
   /** Saving makes a flow, instead of changing one. */
@@ -15,7 +14,7 @@ export function useDraftNotice(
   isFresh: boolean
 ): DraftStanding {
   const { t } = useTranslation();
-  const isNew = useShown(({ flows }) => !flows.some(({ id }) => id === flowId));
+  const isNew = useFlow(flowId) === undefined;
   const hasDraft = useHasDraft(flowId);
   const [opened] = useState({ isNew, hasDraft });
 

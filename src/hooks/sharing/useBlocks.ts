@@ -5,8 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
-import { showFailure, showToast } from '@/session/toast';
-import { i18n } from '@/i18n';
+import { showFailure } from '@/session/toast';
 import type { Block } from '@/rules/schemas/share';
 import { without } from '@/sync/rows';
 import { whenOnline } from '../useOnline';
@@ -37,21 +36,4 @@ export function useBlocks(): {
   });
 
   return { blocks, unblock: (id) => whenOnline(() => unblocking.mutate(id)) };
-}
-
-/** Reports a share or a reply to staff, and blocks its sender. */
-export function useReport(
-  send: (id: string) => Promise<void>
-): (id: string) => void {
-  const { refetch } = useAccount();
-  const queries = useQueryClient();
-  return useMutation({
-    mutationFn: send,
-    onSuccess() {
-      showToast({ kind: 'done', message: i18n.t('shared.reported') });
-      refetch('inbox');
-      void queries.refetchQueries({ queryKey: ['replies'] });
-    },
-    onError: showFailure,
-  }).mutate;
 }

@@ -5,8 +5,7 @@ import { i18n } from '@/i18n';
 import type { Flow } from '@/rules/schemas/flow';
 import { linkUrl, type FlowLink } from '@/rules/schemas/link';
 import { showToast } from '@/session/toast';
-import { isSent } from '@/sync/outbox';
-import { useOutbox } from '../shell/useOutbox';
+import { useIsSent } from '../shell/useOutbox';
 import { whenOnline } from '../useOnline';
 import { explainNotShared, sendEditsFirst } from './sendEditsFirst';
 
@@ -33,7 +32,7 @@ export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
   const { data: current = { url: stored } } = useQuery({
     queryKey,
     queryFn: () => api.flowLink(flowId),
-    enabled: useOutbox((outbox) => isSent(outbox, flowId)),
+    enabled: useIsSent(flowId),
     // An answer from an earlier visit may be older than the flow.
     gcTime: 0,
   });

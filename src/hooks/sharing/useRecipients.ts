@@ -8,9 +8,8 @@ import { useAccount } from '@/context/AccountContext';
 import type { Flow } from '@/rules/schemas/flow';
 import type { FlowShares } from '@/rules/schemas/share';
 import { showFailure } from '@/session/toast';
-import { isSent } from '@/sync/outbox';
 import { without } from '@/sync/rows';
-import { useOutbox } from '../shell/useOutbox';
+import { useIsSent } from '../shell/useOutbox';
 
 /** Joining by the link sends the owner nothing, so an open list looks for newcomers. */
 const NEWCOMERS_MS = 5000;
@@ -31,7 +30,7 @@ export function useRecipients({
     queryKey,
     queryFn: () => api.flowShares(flowId),
     // Until then the server may not know the flow, and would call it deleted.
-    enabled: useOutbox((outbox) => isSent(outbox, flowId)),
+    enabled: useIsSent(flowId),
     refetchInterval: link_token ? NEWCOMERS_MS : false,
   });
 
