@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import * as z from 'zod';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 import { FormField } from './FormField';
+import { formResolver } from './formResolver';
 
 interface TextDialogProps extends DialogProps {
   label: string;
@@ -33,7 +33,7 @@ export function TextDialog({
 }: TextDialogProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(z.object({ text: schema })),
+    resolver: formResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
   });
   const [leaving, setLeaving] = useState(false);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +14,14 @@ import {
 } from '@/rules/schemas/flow';
 import { Choices } from '../Choices';
 import { Field } from '../Field';
+import { formResolver } from '../formResolver';
 import { TextColumn } from '../TextColumn';
 import { CoverField } from './CoverField';
 import { GROWING_FIELD } from './growingField';
 
 type Texts = Pick<FlowContent, 'title' | 'description'>;
 
-const resolver = zodResolver(
+const resolver = formResolver(
   checkedContentSchema.pick({ title: true, description: true })
 );
 

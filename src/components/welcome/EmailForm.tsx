@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,10 @@ import { pastedEmail } from '@/rules/sharing/addresses';
 import { signInAttempt } from '@/session/signInAttempt';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
+import { formResolver } from '../formResolver';
 import { Mail } from '../icons';
 
-const resolver = zodResolver(z.object({ email: pastedEmail }));
+const resolver = formResolver(z.object({ email: pastedEmail }));
 
 interface EmailFormProps {
   onEdit?: (text: string) => void;
