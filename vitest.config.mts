@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
-/** These use `vi.mock`, so each file needs modules of its own. */
-const MOCKING = [
-  'src/{services,session}/**/*.test.ts',
+/** These use `vi.mock` or switch the language, so each file needs modules of its own. */
+const ISOLATED = [
+  'src/{i18n,services,session}/**/*.test.ts',
   'src/sync/__tests__/keepPictures.test.ts',
   'server/src/media/__tests__/covers.test.ts',
   'dev/__tests__/fakes.test.ts',
@@ -22,14 +22,14 @@ export default defineConfig({
       {
         extends: true,
         test: {
-          name: 'real',
+          name: 'shared',
           include: ['{src,server,scripts,catalog,dev,test}/**/*.test.ts'],
-          exclude: [...defaultExclude, ...MOCKING],
+          exclude: [...defaultExclude, ...ISOLATED],
           // Loading the server for each file would cost more than its tests do.
           isolate: false,
         },
       },
-      { extends: true, test: { name: 'mocking', include: MOCKING } },
+      { extends: true, test: { name: 'isolated', include: ISOLATED } },
     ],
   },
 });

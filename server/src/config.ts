@@ -52,6 +52,18 @@ function listOf(pattern: RegExp, advice: string): z.ZodType<string[]> {
     .default([]);
 }
 
+function wholeNumber(
+  least: number,
+  most: number,
+  advice: string
+): z.ZodType<number> {
+  return z.coerce
+    .number(advice)
+    .int(advice)
+    .min(least, advice)
+    .max(most, advice);
+}
+
 const proxy = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -65,11 +77,11 @@ const settingsSchema = z.object({
     protocol: /^postgres(ql)?$/,
     error: 'must look like postgres://user:password@host/database',
   }),
-  DATABASE_POOL_SIZE: z.coerce
-    .number('must be a whole number above 0')
-    .int()
-    .min(1)
-    .default(10),
+  DATABASE_POOL_SIZE: wholeNumber(
+    1,
+    Infinity,
+    'must be a whole number above 0'
+  ).default(10),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
@@ -91,12 +103,7 @@ const settingsSchema = z.object({
     .regex(/^[a-z][a-z\d+.-]*:\/\/\S*$/i, 'must look like lyrid://')
     .default('lyrid://'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number('must be a port number')
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(3000),
+  PORT: wholeNumber(0, 65_535, 'must be a port number').default(3000),
   TRUST_PROXY: commaList
     .transform((list) => list.filter((name) => name !== 'none'))
     .refine(

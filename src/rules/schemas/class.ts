@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { email, id, line, refuse, stamp, time } from './fields';
+import { email, id, line, listUpTo, refuse, stamp, time } from './fields';
+
+const MOST_WITH_REPEATS = 20 * LIMITS.classAddresses;
 
 /** A named list of addresses, which only its owner sees. */
 export const classSchema = z.object({
@@ -21,10 +23,12 @@ export const classNameSchema = line(
 export function classEmails(
   address: z.ZodType<string, string>
 ): z.ZodType<string[], string[]> {
-  return z
-    .array(address)
+  return listUpTo(MOST_WITH_REPEATS, 'class_too_large', address)
     .overwrite((emails) => [...new Set(emails)])
-    .max(LIMITS.classAddresses, refuse('class_too_large'));
+    .refine(
+      (emails) => emails.length <= LIMITS.classAddresses,
+      refuse('class_too_large')
+    );
 }
 
 /** A new class needs a name. After that, a field that is left out stays as it is. */

@@ -67,7 +67,20 @@ export function textOrNull(
 }
 
 export function secondsUpTo(limit: number, outside: RefusalCode): z.ZodInt {
-  return z.int(refuse(outside)).min(1).max(limit);
+  const refusal = refuse(outside);
+  return z.int(refusal).min(1, refusal).max(limit, refusal);
+}
+
+/** Counts before it checks: finding fault with each of a flood of entries takes seconds. */
+export function listUpTo<Entry, Sent>(
+  limit: number,
+  tooMany: RefusalCode,
+  entry: z.ZodType<Entry, Sent>
+): z.ZodType<Entry[], Sent[]> {
+  return z
+    .array(z.custom<Sent>())
+    .max(limit, refuse(tooMany))
+    .pipe(z.array(entry));
 }
 
 export const id = z.guid().toLowerCase();

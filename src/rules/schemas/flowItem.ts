@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { id, line, refuse, secondsUpTo, textOrNull } from './fields';
+import { id, line, listUpTo, secondsUpTo, textOrNull } from './fields';
 
 export const SIDES = ['left', 'right'] as const;
 
@@ -42,11 +42,10 @@ export const sentItemSchema = checkedItemSchema
 
 export type SentItem = z.output<typeof sentItemSchema>;
 
-export function itemList<Item extends z.ZodType<{ id: string }>>(
-  item: Item
-): z.ZodArray<Item> {
-  return z
-    .array(item)
-    .max(LIMITS.flowItems, refuse('too_many_items'))
-    .refine((list) => new Set(list.map(({ id }) => id)).size === list.length);
+export function itemList<Item extends { id: string }, Sent>(
+  item: z.ZodType<Item, Sent>
+): z.ZodType<Item[], Sent[]> {
+  return listUpTo(LIMITS.flowItems, 'too_many_items', item).refine(
+    (list) => new Set(list.map(({ id }) => id)).size === list.length
+  );
 }

@@ -4,7 +4,7 @@ import { isRefusalCode, type RefusalCode } from '../refusals';
 import {
   email,
   id,
-  refuse,
+  listUpTo,
   remark,
   storableText,
   textOrNull,
@@ -29,13 +29,15 @@ export const newShareSchema = z.object({ recipient_email: email, message });
 
 /** A bad address gets its own verdict, and costs the others nothing. */
 export const shareBatchSchema = z.object({
-  recipient_emails: z
-    .array(storableText.max(LONGEST_TYPED_ADDRESS))
-    .max(LIMITS.recipientsPerFlow, refuse('too_many_recipients')),
+  recipient_emails: listUpTo(
+    LIMITS.recipientsPerFlow,
+    'too_many_recipients',
+    storableText.max(LONGEST_TYPED_ADDRESS)
+  ),
   message,
 });
 
-const seenIds = z.array(id).max(SEEN_AT_ONCE, refuse('too_large'));
+const seenIds = listUpTo(SEEN_AT_ONCE, 'too_large', id);
 
 /** `ids` are of shares. */
 export const seenSharesSchema = z.object({
