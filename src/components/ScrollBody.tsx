@@ -1,10 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useTextScale } from '@/hooks/useTextScale';
-
-/** Room kept between a focused field and the keyboard: its error and its button. */
-const KEYBOARD_CLEARANCE = 120;
+import { KeyboardScroll } from './KeyboardScroll';
 
 interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Runs edge to edge, above the padded content. */
@@ -19,14 +15,12 @@ export function ScrollBody({
   children,
 }: ScrollBodyProps): ReactElement {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE * useTextScale()}
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScroll
       refreshControl={refreshControl}
       contentContainerStyle={{ flexGrow: 1 }}
     >
       {hero}
       <View className="grow gap-4 px-4 pb-6">{children}</View>
-    </KeyboardAwareScrollView>
+    </KeyboardScroll>
   );
 }

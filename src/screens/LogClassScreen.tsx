@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { CalendarDays, Plus, Trash } from '@/components/icons';
+import { KeyboardScroll } from '@/components/KeyboardScroll';
 import { Loaded } from '@/components/Loaded';
 import { DayField } from '@/components/log/DayField';
 import { describeDay } from '@/components/log/describeDay';
@@ -14,7 +15,6 @@ import { SaveButton } from '@/components/log/SaveButton';
 import { MoreMenu } from '@/components/MoreMenu';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { useAccount } from '@/context/AccountContext';
 import { discardWithUndo } from '@/hooks/discardWithUndo';
 import {
@@ -69,27 +69,35 @@ export default function LogClassScreen(): ReactElement {
         )}
       </Header>
       <Loaded topics={['catalog', 'progress']} skeleton="rows">
-        <ScrollBody>
-          {draft.day === leftOverDay && (
-            <Notice
-              icon={CalendarDays}
-              title={describeDay(draft.day, today, i18n)}
-              body={t('editor.resumed')}
-            />
+        <FlatList
+          data={draft.entries}
+          renderItem={({ item }) => (
+            <View className="pb-2">
+              <EntryCard entry={item} onChange={change} onRemove={remove} />
+            </View>
           )}
-          <DayField
-            day={draft.day}
-            onChange={(day) => void drafts.keep(NEW_CLASS, { ...draft, day })}
-          />
-          <View className="gap-2">
-            {draft.entries.map((entry) => (
-              <EntryCard
-                key={entry.id}
-                entry={entry}
-                onChange={change}
-                onRemove={remove}
+          renderScrollComponent={(props) => <KeyboardScroll {...props} />}
+          // On Android, a field that is clipped loses its focus.
+          removeClippedSubviews={false}
+          contentContainerClassName="px-4 pb-6"
+          ListHeaderComponent={
+            <View className="gap-4 pb-4">
+              {draft.day === leftOverDay && (
+                <Notice
+                  icon={CalendarDays}
+                  title={describeDay(draft.day, today, i18n)}
+                  body={t('editor.resumed')}
+                />
+              )}
+              <DayField
+                day={draft.day}
+                onChange={(day) =>
+                  void drafts.keep(NEW_CLASS, { ...draft, day })
+                }
               />
-            ))}
+            </View>
+          }
+          ListFooterComponent={
             <OtherSources>
               <Button
                 compact
@@ -100,8 +108,8 @@ export default function LogClassScreen(): ReactElement {
                 className="w-full"
               />
             </OtherSources>
-          </View>
-        </ScrollBody>
+          }
+        />
       </Loaded>
     </Screen>
   );

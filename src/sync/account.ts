@@ -146,8 +146,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     await Promise.all([queue.flush(lane), shelf.retryWrites()]);
   }
 
-  function add(edit: Edit): void {
-    list.add(edit);
+  function add(...edits: Edit[]): void {
+    list.add(edits);
     void send();
   }
 

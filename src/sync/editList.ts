@@ -32,7 +32,8 @@ export interface EditList {
   named: (name: string) => Entry | undefined;
   /** The entry, and the waiting ones after it that build on it. */
   withDependents: (entry: Entry) => Entry[];
-  add: (edit: Edit) => void;
+  /** As one change of the list, however many. */
+  add: (edits: Edit[]) => void;
   /** False if the list has that refused edit already. */
   addRefused: (edit: Edit, refusal: Rejection) => boolean;
   /**
@@ -88,6 +89,21 @@ export async function openEditList({
     superseded.delete(name);
   }
 
+  /** Stores the edit, and gives the list with it in place of those that it supersedes. */
+  function withAdded(list: Entry[], edit: Edit): Entry[] {
+    const entry: Entry = { name: EDITS_FOLDER + ++lastNumber, edit };
+    const outdated: string[] = [];
+    for (const older of list.toReversed()) {
+      const both = !older.refusal && supersede(entry.edit, older.edit);
+      if (!both) continue;
+      entry.edit = both;
+      outdated.push(older.name, ...(superseded.get(older.name) ?? []));
+    }
+    superseded.set(entry.name, outdated);
+    store(entry);
+    return [...list.filter(({ name }) => !outdated.includes(name)), entry];
+  }
+
   function named(name: string): Entry | undefined {
     return entries.getState().find((entry) => entry.name === name);
   }
@@ -122,22 +138,8 @@ export async function openEditList({
         .filter((later) => !later.refusal && buildsOn(later.edit, entry.edit));
       return [entry, ...dependents];
     },
-    add(edit) {
-      const entry: Entry = { name: EDITS_FOLDER + ++lastNumber, edit };
-      const outdated: string[] = [];
-      for (const older of entries.getState().toReversed()) {
-        const both = !older.refusal && supersede(entry.edit, older.edit);
-        if (!both) continue;
-        entry.edit = both;
-        outdated.push(older.name, ...(superseded.get(older.name) ?? []));
-      }
-      superseded.set(entry.name, outdated);
-      store(entry);
-      const kept = entries
-        .getState()
-        .filter(({ name }) => !outdated.includes(name));
-      entries.setState([...kept, entry], true);
-    },
+    add: (edits) =>
+      entries.setState((list) => edits.reduce(withAdded, list), true),
     addRefused(edit, refusal) {
       const all = entries.getState();
       if (all.some((other) => other.refusal && isEqual(other.edit, edit)))

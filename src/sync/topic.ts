@@ -42,8 +42,8 @@ export interface SendTools<Data> {
 }
 
 export interface ActionTools<Data, Own extends Edit> {
-  /** Shows the edit at once, and sends it when it can. */
-  add: (edit: Own) => void;
+  /** Shows the edits at once, and sends them when it can. */
+  add: (...edits: Own[]) => void;
   /** Lists an edit under Not saved, without sending it. */
   keepUnsaved: (edit: Own, reason: Rejection) => void;
   /** Makes an unsent photo of a picture, if the phone has kept it, and gives its key. */

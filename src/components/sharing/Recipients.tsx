@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFlowLink } from '@/hooks/sharing/useFlowLink';
@@ -63,7 +63,7 @@ export function Recipients({
               key={share.id}
               share={share}
               reply={lastReplyTo(share)}
-              onRevoke={() => setRevoking(share)}
+              onRevoke={setRevoking}
             />
           ))}
         </Rows>
@@ -87,10 +87,15 @@ export function Recipients({
 interface RecipientProps {
   share: SentShare;
   reply: Reply | undefined;
-  onRevoke: () => void;
+  onRevoke: (share: SentShare) => void;
 }
 
-function Recipient({ share, reply, onRevoke }: RecipientProps): ReactElement {
+/** A key in the form above re-renders no row. */
+const Recipient = memo(function Recipient({
+  share,
+  reply,
+  onRevoke,
+}: RecipientProps): ReactElement {
   const { t } = useTranslation();
   const ago = formatAgo(share.created_at, useNow());
   const address = share.recipient_email;
@@ -106,9 +111,9 @@ function Recipient({ share, reply, onRevoke }: RecipientProps): ReactElement {
           tone="danger"
           label={t('share.revoke')}
           spokenLabel={t('share.revokeFor', { address })}
-          onPress={onRevoke}
+          onPress={() => onRevoke(share)}
         />
       </PersonLine>
     </View>
   );
-}
+});

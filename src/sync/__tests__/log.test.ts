@@ -127,3 +127,12 @@ test('waiting statuses show the history that the server then gives', async () =>
   ]);
   expect((await progressOf(user))[pose].history).toEqual(history);
 });
+
+test('a whole class changes what is shown once', async () => {
+  const { phone } = await member();
+  const entry = log(phone);
+  const counts = [];
+  phone.account.shown.subscribe(() => counts.push(shownOn(phone).length));
+  phone.actions.log.add([1, 2, 3].map(() => ({ ...entry, id: randomUUID() })));
+  expect(counts).toEqual([4]);
+});

@@ -32,6 +32,9 @@ const logEdit = z.object({
 
 type LogEdit = z.output<typeof logEdit>;
 
+// The photo is an edit of its own, so that a slow or refused one costs nothing else.
+const WRITTEN_FIELDS = ENTRY_FIELDS.filter((field) => field !== 'photo_key');
+
 interface LogActions {
   /** They keep this order within their day. */
   add: (entries: (EntryContent & { id: string })[]) => void;
@@ -108,42 +111,42 @@ function actions({
     return { ...entry, updated_at: clock.stampAfter(current.updated_at) };
   }
 
-  // The photo is an edit of its own, so that a slow or refused one costs nothing else.
-  function addPhoto(entry: LogEntry): void {
-    add({ kind: 'changeEntry', entry, fields: ['photo_key'] });
-  }
-
-  const written = ENTRY_FIELDS.filter((field) => field !== 'photo_key');
-
-  function addEntry(entry: LogEntry): void {
-    add({
-      kind: 'addEntry',
-      entry: { ...entry, photo_key: null },
-      fields: [...written, 'created_at'],
-    });
-    if (entry.photo_key) addPhoto(entry);
-  }
-
   return {
     add(entries) {
       let stamp: string | undefined;
-      for (const entry of entries) {
+      const stamped = entries.map((entry) => {
         stamp = clock.stampAfter(stamp);
-        addEntry({ ...entry, created_at: stamp, updated_at: stamp });
-      }
+        return { ...entry, created_at: stamp, updated_at: stamp };
+      });
+      add(...stamped.flatMap(adding));
     },
     change(opened, content) {
       const entry = restamped({ ...opened, ...content });
-      const fields = written.filter((field) => entry[field] !== opened[field]);
+      const fields = WRITTEN_FIELDS.filter(
+        (field) => entry[field] !== opened[field]
+      );
       if (fields.length > 0) add({ kind: 'changeEntry', entry, fields });
-      if (entry.photo_key !== opened.photo_key) addPhoto(entry);
+      if (entry.photo_key !== opened.photo_key) add(changingPhoto(entry));
     },
     remove(entry) {
       drafts.log.discard(entry.id);
       add({ kind: 'deleteEntry', entry: restamped(entry), fields: [] });
     },
-    restore: (entry, id) => addEntry(restamped({ ...entry, id })),
+    restore: (entry, id) => add(...adding(restamped({ ...entry, id }))),
   };
+}
+
+function adding(entry: LogEntry): LogEdit[] {
+  const written: LogEdit = {
+    kind: 'addEntry',
+    entry: { ...entry, photo_key: null },
+    fields: [...WRITTEN_FIELDS, 'created_at'],
+  };
+  return entry.photo_key ? [written, changingPhoto(entry)] : [written];
+}
+
+function changingPhoto(entry: LogEntry): LogEdit {
+  return { kind: 'changeEntry', entry, fields: ['photo_key'] };
 }
 
 function show(cached: Log, waiting: LogEdit[]): Log {
