@@ -1,10 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
 import type { ClientBase } from 'pg';
 import { tierAt } from '@/rules/plans';
 import type { Tier } from '@/rules/schemas/account';
 import { lockUser } from '../database/locks';
 import { query, type Database } from '../database/query';
+import { together } from '../database/together';
 import { SERVER_LIMITS } from '../limits';
 
 /** Who a request comes from. */
@@ -67,12 +67,11 @@ export async function startSession(
 export function createCallerLookup(
   db: Database
 ): (token: string) => Promise<Caller | null> {
-  const sessions = new DataLoader(
-    (tokens: readonly string[]) => findSessions(db, tokens),
-    { cache: false, batchScheduleFn: setImmediate }
+  const findSession = together((tokens: readonly string[]) =>
+    findSessions(db, tokens)
   );
   return async (token) => {
-    const session = await sessions.load(token);
+    const session = await findSession(token);
     return session ? resumeSession(db, session) : null;
   };
 }

@@ -1,6 +1,6 @@
 import { SHARED_FLOW_FIELDS } from '../flows/read';
 import { OWN_ENTRIES } from '../log/read';
-import { OWN_PROGRESS } from '../progress/queries';
+import { OWN_PROGRESS } from '../progress/read';
 
 /**
  * Each list in the export, as the statement that gives user $1's rows. Columns
