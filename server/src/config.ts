@@ -5,6 +5,7 @@ import {
   storeSettingsFrom,
   type StoreSettings,
 } from './billing/settings';
+import { keySetting } from './keySetting';
 
 export interface AppleSettings {
   clientId: string;
@@ -120,14 +121,7 @@ const settingsSchema = z.object({
   APPLE_CLIENT_ID: z.string().default(''),
   APPLE_TEAM_ID: z.string().default(''),
   APPLE_KEY_ID: z.string().default(''),
-  APPLE_PRIVATE_KEY: z
-    .string()
-    .startsWith(
-      '-----BEGIN PRIVATE KEY-----',
-      'must be the text of the .p8 file'
-    )
-    .transform((key) => key.replaceAll('\\n', '\n'))
-    .default(''),
+  APPLE_PRIVATE_KEY: keySetting('must be the text of the .p8 file'),
   GOOGLE_CLIENT_IDS: commaList.optional(),
   ...STORE_FIELDS,
   IOS_APP_IDS: listOf(

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { keySetting } from '../keySetting';
 
 export interface AppStoreSettings {
   bundleId: string;
@@ -33,14 +34,7 @@ const APP_STORE_FIELDS = {
 const PLAY_FIELDS = {
   PLAY_PACKAGE_NAME: appId,
   PLAY_CLIENT_EMAIL: z.email('must be the key file’s client_email').default(''),
-  PLAY_PRIVATE_KEY: z
-    .string()
-    .startsWith(
-      '-----BEGIN PRIVATE KEY-----',
-      'must be the key file’s private_key'
-    )
-    .transform((key) => key.replaceAll('\\n', '\n'))
-    .default(''),
+  PLAY_PRIVATE_KEY: keySetting('must be the key file’s private_key'),
 };
 
 export const STORE_FIELDS = { ...APP_STORE_FIELDS, ...PLAY_FIELDS };
