@@ -161,12 +161,15 @@ describe('the version', () => {
 });
 
 describe('the pages', () => {
-  it.each(LANGUAGES)('and the mail are whole in %s', async (language) => {
+  it.each(LANGUAGES)('are whole in %s', async (language) => {
     for (const path of ['/terms', '/privacy', '/delete-account']) {
       const { body } = await api.guest.get(`${path}?lang=${language}`);
       expect(body).toContain('href="mailto:hello@lyrid.test"');
       expect(body).not.toContain('undefined');
     }
+  });
+
+  it.each(LANGUAGES)('are led to by a sign-in mail in %s', async (language) => {
     const email = newAddress();
     await api.guest.post('/auth/magic-link', { email, language });
     expect(api.mailbox.mailsTo(email)).toMatchObject([

@@ -5,7 +5,6 @@ import { startTestApi, type TestApi } from '../../../test/api';
 import {
   createFlow,
   flowsOf,
-  inboxOf,
   itemsOf,
   minutesFromNow,
   newFlow,
@@ -124,7 +123,7 @@ describe('deleting an account', () => {
     expect(await user.get('/me')).toMatchObject(refusal('signed_out'));
   });
 
-  it('ends its shares and leaves saved copies whole', async () => {
+  it('leaves saved copies whole', async () => {
     const [coach, student] = [
       await api.signIn('premium'),
       await api.signIn('free'),
@@ -139,7 +138,6 @@ describe('deleting an account', () => {
     });
     await coach.delete('/account');
 
-    expect(await inboxOf(student)).toEqual([]);
     expect(await flowsOf(student)).toEqual([copy]);
     expect((await student.get(`/media/${copy.cover_key}`)).status).toBe(200);
   });

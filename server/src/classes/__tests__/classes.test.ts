@@ -77,12 +77,17 @@ it('keeps a deleted class deleted', async () => {
   expect(await classes()).toEqual([]);
 });
 
-it('erases the addresses of a class, which can be deleted twice', async () => {
+it('erases the addresses of a deleted class', async () => {
   const { id, emails } = await createClass(coach);
+  await coach.delete(`/classes/${id}`);
+  expect(await everythingStored(api.pool)).not.toContain(emails[0]);
+});
+
+it('deletes a class twice', async () => {
+  const { id } = await createClass(coach);
   expect(
     countStatuses(await atOnce(2, () => coach.delete(`/classes/${id}`)))
   ).toEqual({ 204: 2 });
-  expect(await everythingStored(api.pool)).not.toContain(emails[0]);
 });
 
 it.each([

@@ -18,25 +18,30 @@ async function mailsInTheEnd(email) {
 }
 
 describe('an address with no account', () => {
-  it('is invited at once, in the sender’s language, without the message', async () => {
+  async function invite(message?) {
     const email = newAddress();
-    await coach.put('/me', { language: 'de' });
-    await shareWithMany(coach, flow.id, [email], 'Both sides');
+    await shareWithMany(coach, flow.id, [email], message);
     await untilJobsDone(api.pool);
+    const [{ text, html }] = api.mailbox.mailsTo(email);
+    return [text, html];
+  }
 
-    const [{ subject, text, html }] = api.mailbox.mailsTo(email);
-    expect(subject).toBe('Coach hat einen Flow mit dir geteilt');
-    for (const part of [text, html]) {
-      expect(part).toContain(flow.title);
+  it('is invited to the flow at once', async () => {
+    for (const part of await invite()) expect(part).toContain(flow.title);
+  });
+
+  it('is invited in the sender’s language', async () => {
+    await coach.put('/me', { language: 'de' });
+    for (const part of await invite())
       expect(part).toContain(wordsIn('de')('shareMail.invitation'));
-      expect(part).not.toContain('Both sides');
-    }
+  });
+
+  it('is not mailed the message', async () => {
+    expect((await invite('Both sides')).join()).not.toContain('Both sides');
   });
 
   it('is led to the app and the stores', async () => {
-    const email = newAddress();
-    await shareFlow(coach, flow.id, email);
-    const [{ text }] = await mailsInTheEnd(email);
+    const [text] = await invite();
     const { body } = await api.guest.get(/\/open\S+/.exec(text)[0]);
     expect(body).toContain('href="lyrid://inbox"');
     expect(body).toContain('href="https://play.google.com/');

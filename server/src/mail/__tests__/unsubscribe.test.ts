@@ -42,10 +42,14 @@ it('changes nothing when its page is loaded', async () => {
   expect(await isMailedAboutShare()).toBe(true);
 });
 
-it('stops every sender’s mail, and can be repeated', async () => {
+it('stops every sender’s mail', async () => {
+  await unsubscribe();
+  expect(await isMailedAboutShare()).toBe(false);
+});
+
+it('can be repeated', async () => {
   await unsubscribe();
   expect((await unsubscribe()).status).toBe(200);
-  expect(await isMailedAboutShare()).toBe(false);
 });
 
 it('takes a multipart form too', async () => {
@@ -67,10 +71,14 @@ it('never stops sign-in mail', async () => {
   expect(api.mailbox.mailsTo(email).at(-1).subject).toBe('Sign in to Lyrid');
 });
 
-it('shows in the switch of a later account, which can undo it', async () => {
+it('shows in the switch of a later account', async () => {
+  await unsubscribe();
+  expect((await signUp()).profile.mail_enabled).toBe(false);
+});
+
+it('is undone by that switch', async () => {
   await unsubscribe();
   const user = await signUp();
-  expect(user.profile.mail_enabled).toBe(false);
   await user.put('/me', { mail_enabled: true });
   expect(await isMailedAboutShare()).toBe(true);
 });

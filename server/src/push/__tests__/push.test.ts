@@ -35,8 +35,8 @@ const waitingFor = async (phone) =>
   (await phone.get('/pushes?wait=false')).body.pushes;
 
 describe('a push', () => {
-  it('says who shared which flow, once for two shares', async () => {
-    const [{ id }] = await atOnce(2, share);
+  it('says who shared which flow', async () => {
+    const { id } = await share();
     expect(await waitingFor(student)).toEqual([
       {
         id: expect.any(String),

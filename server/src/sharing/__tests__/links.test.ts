@@ -50,7 +50,7 @@ describe('a link', () => {
     );
   });
 
-  it('says whose flow it leads to, and joins nobody by that', async () => {
+  it('says whose flow it leads to', async () => {
     expect(await preview(student)).toEqual({
       owner_name: 'Coach',
       flow_title: flow.title,
@@ -58,6 +58,10 @@ describe('a link', () => {
       own_flow_id: null,
       share_id: null,
     });
+  });
+
+  it('joins nobody who only looks', async () => {
+    await preview(student);
     expect(await recipients()).toEqual([]);
   });
 
@@ -69,13 +73,17 @@ describe('a link', () => {
 });
 
 describe('joining', () => {
-  it('makes one ordinary share, which outlasts the link', async () => {
+  it('makes one ordinary share', async () => {
     const [{ body }] = await atOnce(3, () => join());
-    await turnOff();
-    expect(await inboxOf(student)).toEqual([body]);
     expect(await recipients()).toMatchObject([
       { id: body.id, recipient_email: student.email },
     ]);
+  });
+
+  it('outlasts the link', async () => {
+    const { body } = await join();
+    await turnOff();
+    expect(await inboxOf(student)).toEqual([body]);
   });
 
   it('sends no push and no mail', async () => {

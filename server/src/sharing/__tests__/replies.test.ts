@@ -55,8 +55,13 @@ describe('a reply', () => {
     );
   });
 
-  it('may be empty, and counts in its writer’s share', async () => {
+  it('may be empty', async () => {
     await reply({ text: '' });
+    expect(await repliesOf(coach)).toMatchObject([{ text: '' }]);
+  });
+
+  it('counts in its writer’s share', async () => {
+    await reply();
     expect(await inboxOf(student)).toMatchObject([{ reply_count: 1 }]);
   });
 
