@@ -3,7 +3,8 @@ import type { Tier } from './schemas/account';
 import type { FlowContent } from './schemas/flow';
 import type { Pose } from './schemas/pose';
 import type { ProgressByPose } from './schemas/progress';
-import { photosForOffline, type Log } from './training/log';
+import type { Log } from './training/log';
+import { photosForOffline } from './training/photos';
 import { isUnsentPhoto } from './unsentPhotos';
 
 export interface WantedPicture {

@@ -10,7 +10,7 @@ import { formatDay } from '@/i18n/format';
 import { canSeeProgress } from '@/rules/plans';
 import type { LogEntry } from '@/rules/schemas/log';
 import { datedHistory } from '@/rules/training/improvement';
-import { firstAndLatestPhoto } from '@/rules/training/log';
+import { firstAndLatestPhoto } from '@/rules/training/photos';
 import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';

@@ -24,7 +24,7 @@ const LINE = { day: '2026-03-09', label: 'Roll' };
 const put = (id, updated_at, fields) =>
   user.put(`/log/${id}`, { updated_at, ...fields });
 
-it('answers with the whole entry, which only its owner can list', async () => {
+it('answers with the whole entry', async () => {
   const id = randomUUID();
   const fields = {
     day: '2026-12-31',
@@ -41,7 +41,11 @@ it('answers with the whole entry, which only its owner can list', async () => {
     created_at: FIRST,
     updated_at: FIRST,
   });
-  expect(await entriesOf(user)).toEqual([body]);
+});
+
+it('lists an entry for its owner alone', async () => {
+  const entry = await createEntry(user);
+  expect(await entriesOf(user)).toEqual([entry]);
   expect(await entriesOf(await api.signIn('premium'))).toEqual([]);
 });
 
@@ -56,11 +60,15 @@ it('lists the latest day first, and a day’s entries as they were logged', asyn
   ]);
 });
 
-it('sends a long log gzipped, and not at all while it is unchanged', async () => {
+it('sends a long log gzipped', async () => {
   await insertEntries(api.pool, user.id, 50);
   const { headers } = await user.get('/log');
-  const known = { 'if-none-match': String(headers.get('etag')) };
   expect(headers.get('content-encoding')).toBe('gzip');
+});
+
+it('sends the log again only once it has changed', async () => {
+  const { headers } = await user.get('/log');
+  const known = { 'if-none-match': String(headers.get('etag')) };
   expect((await user.get('/log', known)).status).toBe(304);
   await createEntry(user);
   expect((await user.get('/log', known)).status).toBe(200);

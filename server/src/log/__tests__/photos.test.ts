@@ -78,9 +78,13 @@ it('does not count photos as unused covers', async () => {
   await expect(uploadCover(user)).resolves.toMatch(/\.jpg$/);
 });
 
-it('stops giving a deleted entry’s photo at once, and sweeps it', async () => {
+it('stops giving a deleted entry’s photo at once', async () => {
   await user.delete(`/log/${(await createEntry(user, { photo_key })).id}`);
   expect(await statusFor(user)).toBe(404);
+});
+
+it('sweeps a deleted entry’s photo a month later', async () => {
+  await user.delete(`/log/${(await createEntry(user, { photo_key })).id}`);
   await sweepAMonthLater();
   expect(await isStored()).toBe(false);
 });

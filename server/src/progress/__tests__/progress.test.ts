@@ -30,7 +30,7 @@ const edit = async (updated_at, fields) =>
 const progressOf = async (someone: TestUser) =>
   (await someone.get<ProgressList>('/progress')).body.progress;
 
-it('answers with the whole row, which only its owner can list', async () => {
+it('answers with the whole row', async () => {
   const row = await edit(FIRST, { status: 'learning' });
   expect(row).toEqual({
     pose_id: api.poses.gazelle.id,
@@ -43,6 +43,10 @@ it('answers with the whole row, which only its owner can list', async () => {
     status_changed_at: FIRST,
     updated_at: FIRST,
   });
+});
+
+it('lists a row for its owner alone', async () => {
+  const row = await edit(FIRST, { status: 'learning' });
   expect(await progressOf(user)).toEqual([row]);
   expect(await progressOf(await api.signIn('premium'))).toEqual([]);
 });

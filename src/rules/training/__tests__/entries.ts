@@ -1,8 +1,10 @@
-import { replaceEntries } from '../log';
+import { entriesWhere, replaceEntries } from '../log';
 
 let count = 0;
 
 export const logOf = (entries) => replaceEntries({}, [], entries);
+
+export const listOf = (entries) => entriesWhere(logOf(entries), () => true);
 
 /** A time on the phone's own clock, so that it falls on that day in every time zone. */
 export const at = (day, time = '19:00') =>
