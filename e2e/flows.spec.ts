@@ -132,6 +132,23 @@ test.describe('on the smallest phone', () => {
     });
   });
 
+  test('the refusal of a music link is in view', async ({
+    newMember,
+    newPhone,
+  }) => {
+    const member = await newMember('free');
+    await member.addFlow('Solo', ['delilah'], {
+      description: 'Slowly.\n'.repeat(12),
+    });
+    const phone = await newPhone(member);
+    await phone.editFlow('Solo');
+
+    await phone.field('Music link').fill('https://music.example.com/song');
+    await expect(phone.text('Only Spotify or YouTube links')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
   test('a link that blocks Save is scrolled back into view', async ({
     newMember,
     newPhone,

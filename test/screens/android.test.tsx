@@ -15,3 +15,5 @@ import './home';
 import './drafts';
 import './picker';
 import './log';
+import './logClass';
+import './export';

@@ -3,6 +3,7 @@ import './launching';
 
 // What does not depend on the platform runs on one: these here, the rest on Android.
 import './catalog';
+import './catalogFilters';
 import './note';
 import './pose';
 import './plans';

@@ -1,54 +1,18 @@
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { describe, expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { speak } from '@/i18n';
-import { addDays, dayOf } from '@/rules/training/days';
-import type { PhotoPick } from '@/services/types';
-import {
-  addFlow,
-  api,
-  poseRoute,
-  poses,
-  progressOf,
-  setProgress,
-} from './support/data';
-import { layoutFaults } from './support/layoutFaults';
+import { api, poseRoute, progressOf, setProgress } from './support/data';
+import { saveToLog } from './support/log';
 import {
   answerWith,
   launch,
   openAs,
   quit,
   remember,
-  setDisplay,
-  setSystem,
   synced,
 } from './support/phone';
-import { phoneWith, photoOf, seePicture } from './support/photos';
-import {
-  doubleTap,
-  field,
-  find,
-  gone,
-  see,
-  tap,
-  type,
-  until,
-  visit,
-} from './support/user';
-
-const DAY_MS = 24 * 60 * 60_000;
-
-async function tapStatus(pose: string, name: string) {
-  const chips = within(await field(`Your status: ${pose}`));
-  await act(async () => fireEvent.press(chips.getByRole('radio', { name })));
-}
-
-async function save(user) {
-  await doubleTap('Save');
-  await see('Saved to your log');
-  await synced();
-  return world.entriesOf(user);
-}
+import { find, gone, see, tap, type, visit } from './support/user';
 
 async function openEntry() {
   const user = await api.signIn('premium');
@@ -58,144 +22,13 @@ async function openEntry() {
   return { user, entry };
 }
 
-describe('logging a class', () => {
-  const realNow = Date.now;
-  afterEach(() => void (Date.now = realNow));
-
-  test('keeps a pose whose name is entered twice', async () => {
-    const user = await openAs('premium');
-    await tap('Log a class');
-    for (const name of ['Knee Hang', 'Hocks']) {
-      const search = await type('Search poses', name);
-      await act(async () => fireEvent(search, 'submitEditing'));
-    }
-    await tap('Done');
-    expect(await save(user)).toMatchObject([
-      { pose_id: poses['knee-hang'].id },
-    ]);
-  });
-
-  test('takes at most 12 taps for four poses with their statuses', async () => {
-    const names = ['Knee Hang', 'Delilah', 'Mermaid', 'Gazelle'];
-    const user = await openAs('premium');
-    const presses = jest.spyOn(fireEvent, 'press');
-    await tap('Log a class');
-    for (const name of names) await tap(new RegExp(`^${name}, `));
-    await tap('Done');
-    for (const name of names) await tapStatus(name, 'Competent');
-    await tap('Save');
-    await see('1 day this month');
-    await synced();
-
-    expect(presses).toHaveBeenCalledTimes(11);
-    presses.mockRestore();
-    expect(await world.entriesOf(user)).toHaveLength(4);
-    expect((await user.get('/progress')).body).toMatchObject({
-      progress: names.map(() => ({ status: 'competent' })),
-    });
-  });
-
-  test('keeps its text and its day across a restart and midnight', async () => {
-    let daysPassed = 0;
-    Date.now = () => realNow() + daysPassed * DAY_MS;
-    const day = dayOf(Date.now());
-    const user = await openAs('premium', poseRoute('gazelle'));
-    await tap('Log it');
-    await type('Note: Gazelle', 'Slips');
-    await tap('Left', 'checkbox');
-    await quit();
-
-    daysPassed = 1;
-    await openAs(user);
-    await tap('Finish logging');
-    await see('This is your draft from earlier. It is not saved yet.');
-    expect(await find('Yesterday', 'radio')).toBeChecked();
-    expect(await save(user)).toMatchObject([
-      { day, pose_id: poses.gazelle.id, note: 'Slips', side: 'left' },
-    ]);
-  });
-
-  test('starts from a search that finds nothing', async () => {
-    const user = await openAs('premium', '/catalog');
-    await type('Search poses', 'zzyzx');
-    await tap('Log “zzyzx”');
-    await tap('Yesterday', 'radio');
-    expect(await save(user)).toMatchObject([
-      { label: 'zzyzx', day: addDays(dayOf(Date.now()), -1) },
-    ]);
-  });
-
-  test('starts from the end of Practice, whose flow Home then offers', async () => {
-    const user = await api.signIn('premium');
-    const flow = await addFlow(user, ['delilah', 'gazelle']);
-    await openAs(user, `/flow/${flow.id}/practice`);
-    await tap('Start');
-    for (let step = 0; step < 3; step++) await tap('Next step');
-    await tap('Log this practice');
-
-    expect(await save(user)).toMatchObject(
-      flow.items.map(({ pose_id }) => ({ pose_id }))
-    );
-    await see('Last practiced');
-  });
-
-  test('names a note that is too long, keeps it, and fits a small phone at 200% text', async () => {
-    setDisplay({ width: 320, height: 568, fontScale: 2 });
-    const user = await openAs('premium', poseRoute('gazelle'));
-    await tap('Log it');
-    await tap('Type a line');
-    const note = await type('Note: Gazelle', 'ab '.repeat(167));
-    await see('A note can have up to 500 characters.');
-    expect(layoutFaults()).toEqual([]);
-    await tap('Save');
-
-    expect(note).toHaveDisplayValue('ab '.repeat(167));
-    expect(await world.entriesOf(user)).toEqual([]);
-    await tap('Another day', 'radio');
-    expect(layoutFaults()).toEqual([]);
-  });
-
-  test('can still be read when Premium ends half way', async () => {
-    const { email } = await openAs('premium', poseRoute('mermaid'));
-    await tap('Log it');
-    await type('Note: Mermaid', 'Easier today');
-    await quit();
-
-    await openAs(await api.signIn('lapsed', { email }));
-    await see('Your Premium has ended');
-    await visit('/log');
-    await tap('Finish logging');
-
-    expect(await field('Note: Mermaid')).toHaveDisplayValue('Easier today');
-  });
-
-  test('gets the photo that was taken while the system killed the app', async () => {
-    const photo = await photoOf();
-    const staysOpen = () => new Promise<PhotoPick>(() => {});
-    const user = await openAs(
-      'premium',
-      poseRoute('gazelle'),
-      phoneWith(staysOpen)
-    );
-    await tap('Log it');
-    await tap('Add a photo: Gazelle');
-    await tap('Take a photo');
-    await quit();
-
-    await openAs(user, undefined, phoneWith(staysOpen, photo));
-    await tap('Open');
-    await seePicture(photo.uri);
-    expect(await save(user)).toMatchObject([{ photo_key: expect.any(String) }]);
-  });
-});
-
 describe('the log', () => {
   test('moves an entry to a day in the calendar', async () => {
     const { user } = await openEntry();
     await tap('Mar 9, 2026', 'radio');
     await tap('Previous month');
     await tap('Friday, February 27', 'radio');
-    expect(await save(user)).toMatchObject([{ day: '2026-02-27' }]);
+    expect(await saveToLog(user)).toMatchObject([{ day: '2026-02-27' }]);
   });
 
   test('names its days in a new language at once', async () => {
@@ -231,7 +64,9 @@ describe('the log', () => {
     await openAs(user, '/log');
     await see('Nothing logged yet');
     await visit(`/log/${entry.id}`);
-    expect(await save(user)).toMatchObject([{ label: 'Roll', note: 'Better' }]);
+    expect(await saveToLog(user)).toMatchObject([
+      { label: 'Roll', note: 'Better' },
+    ]);
   });
 
   test('is not shown as empty when it did not load', async () => {
@@ -285,50 +120,5 @@ test('a weaker side shows in Practice next and the status list, with the note’
   await synced();
   expect(await progressOf(user, 'gazelle')).toMatchObject({
     weak_side: 'left',
-  });
-});
-
-describe('Export my data', () => {
-  async function openSettings(tier: 'free' | 'premium') {
-    const sendFile = jest.fn(async (_file: { text: string }) => {});
-    const user = await api.signIn(tier);
-    await addFlow(user, ['delilah']);
-    await openAs(user, '/settings', {
-      shareSheet: {
-        sendFile,
-        sendText: async () => {},
-        forgetFiles: async () => {},
-      },
-    });
-    const file = async () => {
-      await until(() => expect(sendFile).toHaveBeenCalledTimes(1));
-      return JSON.parse(sendFile.mock.calls[0][0].text);
-    };
-    return { sendFile, file };
-  }
-
-  test('says offline that it needs a connection, and then hands a free user their file', async () => {
-    const { file } = await openSettings('free');
-    await setSystem({ online: false });
-    await tap('Export my data');
-    await see('You are offline. This needs a connection.');
-    await setSystem({ online: true });
-    await doubleTap('Export my data');
-    expect(await file()).toMatchObject({ flows: [{ title: 'Week 3' }] });
-  });
-
-  test('asks first when the file would lack an unsent edit', async () => {
-    const { sendFile, file } = await openSettings('premium');
-    answerWith('PUT /progress', () =>
-      Promise.reject(new AxiosError('No signal'))
-    );
-    await visit(poseRoute('gazelle'));
-    await tap('Left', 'checkbox');
-    await tap('Back');
-    await tap('Export my data');
-    await see('1 change is not synced yet');
-    expect(sendFile).not.toHaveBeenCalled();
-    await tap('Export anyway');
-    expect(await file()).toMatchObject({ progress: [] });
   });
 });

@@ -7,7 +7,14 @@ import english from '@/i18n/locales/en.json';
 import type { IdentityProvider } from '@/services/types';
 import { fakeIdentityToken } from '../../dev/fakeProofs';
 import { api, poseRoute } from './support/data';
-import { launch, network, openAs, setSystem, switches } from './support/phone';
+import {
+  launch,
+  leaveAndReturn,
+  network,
+  openAs,
+  setSystem,
+  switches,
+} from './support/phone';
 import { takeNextReport } from './support/reports';
 import { field, find, gone, see, tap, type, visit } from './support/user';
 
@@ -208,4 +215,32 @@ describe('a sign-in link', () => {
     await visit(DEAD_LINK);
     await see('1 change is not synced yet');
   });
+});
+
+describe('a code', () => {
+  test('typed in lower case signs in, after a wrong one is refused', async () => {
+    await launch();
+    const address = await askForLink();
+    await enterCode('AAAA-BBBB-CCCC');
+    await see(/^That code is wrong/);
+
+    await enterCode(api.mailbox.codeFor(address).toLowerCase());
+    expect(await isHome()).toBeOnTheScreen();
+  });
+
+  test('can be typed after the app was closed', async () => {
+    const email = newAddress();
+    await api.guest.post('/auth/magic-link', { email });
+    await launch();
+    await tap('I have a code');
+    await enterCode(api.mailbox.codeFor(email));
+    expect(await isHome()).toBeOnTheScreen();
+  });
+});
+
+test('a session that the server has ended leads to Welcome', async () => {
+  const user = await openAs('premium');
+  await user.post('/auth/sign-out');
+  await leaveAndReturn();
+  expect(await find(SEND)).toBeOnTheScreen();
 });
