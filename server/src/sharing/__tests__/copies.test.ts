@@ -143,7 +143,7 @@ it('lets any edit win over the copy, even one with an earlier stamp', async () =
 });
 
 describe('after the sender deleted their account', () => {
-  beforeEach(async () => void (await coach.delete('/account')));
+  beforeEach(() => coach.delete('/account'));
 
   it('copies what the user saw, given its proof', async () => {
     const { body } = await copy({ copy_proof });
