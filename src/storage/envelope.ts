@@ -14,11 +14,23 @@ export function isPiece(key: string): boolean {
   return key.includes('#');
 }
 
+/** What these keys hold, in one trip to the disk. Empty if it cannot read them all. */
+export async function readAhead(
+  disk: Disk,
+  keys: readonly string[]
+): Promise<Map<string, string | null>> {
+  // Reading each by itself then finds the one at fault, and reports it.
+  return new Map(
+    keys.length > 0 ? await disk.multiGet(keys).catch(() => []) : []
+  );
+}
+
 export async function readValue(
   disk: Disk,
-  key: string
+  key: string,
+  alreadyRead?: string | null
 ): Promise<{ version: number; value: unknown } | undefined> {
-  const stored = await disk.getItem(key);
+  const stored = alreadyRead ?? (await disk.getItem(key));
   if (stored === null) return undefined;
 
   const { version, value, pieces }: Envelope = JSON.parse(stored);

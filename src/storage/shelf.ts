@@ -1,5 +1,6 @@
 import {
   isPiece,
+  readAhead,
   readValue,
   removeKeys,
   removeValue,
@@ -8,6 +9,8 @@ import {
 import type { Format } from './format';
 import { takeTurns } from './turns';
 import type { Disk } from './types';
+
+export type OnUnreadable = (name: string, error: unknown) => void;
 
 /** Named JSON values of any size. A method rejects when the disk fails. */
 export interface Shelf {
@@ -22,8 +25,15 @@ export interface Shelf {
     format: Format<Value>
   ) => Promise<void>;
   remove: (name: string) => Promise<void>;
-  /** The stored names that start with `folder`. */
-  list: (folder: string) => Promise<string[]>;
+  /**
+   * Every readable value whose name starts with `folder`. One that cannot be read costs
+   * the others nothing, and stays on disk: a later launch or version may read it.
+   */
+  readFolder: <Value>(
+    folder: string,
+    format: Format<Value>,
+    onUnreadable: OnUnreadable
+  ) => Promise<Map<string, Value>>;
   removeFolder: (folder: string) => Promise<void>;
   /** Tries again each write that failed and is still the latest. It never rejects. */
   retryWrites: () => Promise<void>;
@@ -65,6 +75,26 @@ function createShelf(disk: Disk, prefix: string): Shelf {
     return keys.filter((key) => key.startsWith(prefix + folder));
   }
 
+  async function readFolder<Value>(
+    folder: string,
+    format: Format<Value>,
+    onUnreadable: OnUnreadable
+  ): Promise<Map<string, Value>> {
+    const keys = (await keysIn(folder)).filter((key) => !isPiece(key));
+    const texts = await readAhead(disk, keys);
+    const values = new Map<string, Value>();
+    for (const key of keys) {
+      const name = key.slice(prefix.length);
+      try {
+        const stored = await readValue(disk, key, texts.get(key));
+        if (stored) values.set(name, format.open(stored.value, stored.version));
+      } catch (error) {
+        onUnreadable(name, error);
+      }
+    }
+    return values;
+  }
+
   function failedIn(folder: string): string[] {
     return [...failedWrites.keys()].filter((name) => name.startsWith(folder));
   }
@@ -82,12 +112,7 @@ function createShelf(disk: Disk, prefix: string): Shelf {
         failedWrites.delete(name);
         return removeValue(disk, prefix + name);
       }),
-    list: (folder) =>
-      inTurn(async () =>
-        (await keysIn(folder))
-          .filter((key) => !isPiece(key))
-          .map((key) => key.slice(prefix.length))
-      ),
+    readFolder: (...what) => inTurn(() => readFolder(...what)),
     removeFolder: (folder) =>
       inTurn(async () => {
         for (const name of failedIn(folder)) failedWrites.delete(name);

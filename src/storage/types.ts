@@ -1,6 +1,9 @@
 /** The part of AsyncStorage that the app uses. */
 export interface Disk {
   getItem: (key: string) => Promise<string | null>;
+  multiGet: (
+    keys: readonly string[]
+  ) => Promise<readonly [string, string | null][]>;
   setItem: (key: string, value: string) => Promise<void>;
   getAllKeys: () => Promise<readonly string[]>;
   multiRemove: (keys: readonly string[]) => Promise<void>;

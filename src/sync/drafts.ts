@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { flowDraftSchema, type FlowDraft } from '@/rules/flows/edits';
 import { logDraftSchema, type LogDraft } from '@/rules/training/logDraft';
 import { format, type Format } from '@/storage/format';
-import { readFolder } from '@/storage/readFolder';
 import { EDITS_FOLDER, type StorageOptions } from './editList';
 import { FLOW_DRAFT_UPGRADES } from './flowUpgrades';
 
@@ -48,7 +47,7 @@ async function openDrafts<Draft>(
   { shelf, onStorageFault, onUnreadable }: StorageOptions
 ): Promise<Drafts<Draft>> {
   const unreadable = new Set<string>();
-  const stored = await readFolder(shelf, folder, draftFormat, (name, error) => {
+  const stored = await shelf.readFolder(folder, draftFormat, (name, error) => {
     unreadable.add(name);
     onUnreadable(name, error);
   });

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { readFolder, type OnUnreadable } from '@/storage/readFolder';
-import type { Shelf } from '@/storage/shelf';
+import type { OnUnreadable, Shelf } from '@/storage/shelf';
 import { buildsOn, EDIT_FORMAT, subjectOf, supersede } from './edits';
 import { isEqual } from './identity';
 import type { Edit } from './topic';
@@ -56,11 +55,14 @@ export async function openEditList({
 }: StorageOptions): Promise<EditList> {
   const numberOf = (name: string): number =>
     Number(name.slice(EDITS_FOLDER.length));
-  const onDisk = await readFolder<StoredEdit>(
-    shelf,
+  const unreadable: string[] = [];
+  const onDisk = await shelf.readFolder<StoredEdit>(
     EDITS_FOLDER,
     EDIT_FORMAT,
-    onUnreadable
+    (name, error) => {
+      unreadable.push(name);
+      onUnreadable(name, error);
+    }
   );
   const entries = createStore(() =>
     [...onDisk]
@@ -70,7 +72,7 @@ export async function openEditList({
   // Counts unreadable edits too, so that none is written over.
   let lastNumber = Math.max(
     0,
-    ...(await shelf.list(EDITS_FOLDER)).map(numberOf)
+    ...[...onDisk.keys(), ...unreadable].map(numberOf)
   );
   /** By entry, the names of those it supersedes. They stay on disk until it is safe. */
   const superseded = new Map<string, string[]>();

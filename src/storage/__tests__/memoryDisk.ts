@@ -25,13 +25,21 @@ export function createMemoryDisk(stored: Record<string, string> = {}) {
     return nextTurn();
   }
 
+  function read(key: string) {
+    if (unreadable.has(key)) throw new Error('disk I/O error');
+    if (sizeOf(entries.get(key)) > LARGEST_READABLE)
+      throw new Error('Row too big to fit into CursorWindow');
+    return entries.get(key) ?? null;
+  }
+
   const disk: Disk = {
     async getItem(key) {
       await begin();
-      if (unreadable.has(key)) throw new Error('disk I/O error');
-      if (sizeOf(entries.get(key)) > LARGEST_READABLE)
-        throw new Error('Row too big to fit into CursorWindow');
-      return entries.get(key) ?? null;
+      return read(key);
+    },
+    async multiGet(keys) {
+      await begin();
+      return keys.map((key) => [key, read(key)]);
     },
     async setItem(key, value) {
       await begin();
@@ -57,6 +65,7 @@ export function createMemoryDisk(stored: Record<string, string> = {}) {
     unreadable,
     writes,
     keysWith,
+    callCount: () => calls,
     /** Resolves once the app has stopped using the disk. */
     async idle() {
       for (let seen = -1; seen !== calls; await nextTurn()) seen = calls;

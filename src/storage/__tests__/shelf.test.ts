@@ -88,12 +88,13 @@ test('removing a value takes its pieces, and spares a name that starts alike', a
   expect(disk.keysWith('')).toEqual(['lyrid/user/trainee/edits/10']);
 });
 
-test("a folder lists its own names, without pieces or another shelf's", async () => {
+test("a folder gives its own values, without pieces or another shelf's", async () => {
   await shelf.write('cache/flows', LARGE, TEXT);
   await shelf.write('edits/1', 'edit', TEXT);
   await userShelf(disk, 'coach').write('cache/me', 'Coach', TEXT);
   await phoneShelf(disk).write('cache/catalog', 'poses', TEXT);
-  expect(await shelf.list('cache/')).toEqual(['cache/flows']);
+  const values = await shelf.readFolder('cache/', TEXT, expect.fail);
+  expect(values).toEqual(new Map([['cache/flows', LARGE]]));
 });
 
 test('a value that has lost a piece is refused', async () => {
