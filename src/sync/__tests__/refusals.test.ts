@@ -1,10 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { flowsOf, itemsOf, minutesFromNow } from '../../../server/test/flows';
 import { describeEdit } from '../edits';
 import { flowAfter } from '../topics/flows';
 import { refuseWith } from './network';
 import { flowContent } from './phone';
-import { MINUTE_MS, openStudio, progressOf } from './studio';
+import { openStudio, progressOf } from './studio';
 
 const { api, pose, member, lapsedOffline } = await openStudio();
 
@@ -59,8 +59,8 @@ test("one pose's refused edits are one row that words each", async () => {
 test('what was tracked offline while paid is accepted after Premium has ended', async () => {
   const { user, phone } = await member();
   phone.goOffline();
-  phone.setSkew(-10 * MINUTE_MS);
   phone.actions.progress.change(pose, { status: 'mastered' });
+  vi.setSystemTime(minutesFromNow(10));
   await api.pool.query(
     'UPDATE entitlements SET expires_at = $2 WHERE user_id = $1',
     [user.id, minutesFromNow(-5)]

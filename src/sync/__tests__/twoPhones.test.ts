@@ -63,6 +63,17 @@ test('an edit replaces what it edited, though the clock was set back a day offli
   expect((await progressOf(user))[pose].note).toBe('After');
 });
 
+test("an edit wins over another phone's older one, though the clock was set back offline", async () => {
+  const { first, second } = await twoPhones();
+  second.actions.progress.change(pose, { note: 'Older' });
+  await second.sync();
+
+  first.setSkew(-DAY_MS);
+  first.actions.progress.change(pose, { note: 'Newer' });
+  await first.sync();
+  expect(first.shown.progress[pose].note).toBe('Newer');
+});
+
 test('a clock set ahead a day offline does not shut out later edits', async () => {
   const { first, second } = await twoPhones();
   first.setSkew(DAY_MS);

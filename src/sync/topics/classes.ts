@@ -49,9 +49,9 @@ function withEdit(rows: Class[], edit: ClassEdit): Class[] {
   const { saved } = edit;
   if (edit.kind === 'deleteClass') return without(rows, saved.id);
   const row = rows.find(({ id }) => id === saved.id);
-  if (edit.kind === 'createClass') return withClass(rows, row ?? saved);
-  if (!row) return rows;
+  if (!row) return edit.kind === 'createClass' ? [...rows, saved] : rows;
   const updated_at = laterStamp(row.updated_at, saved.updated_at);
+  if (edit.kind === 'createClass') return withRow(rows, { ...row, updated_at });
   const base = edit.base_emails ?? row.emails;
   const edited = edit.change.emails ?? base;
   const emails = mergeAddresses(row.emails, { base, edited });
@@ -94,14 +94,15 @@ export const classes: Topic<Class[], ClassEdit, ClassActions> = {
   format: format(z.array(cachedRow<Class>())),
   fetch: async (api) => (await api.getList<ClassList>('/classes')).classes,
   edits,
-  actions: ({ add, clock }) => ({
+  actions: ({ add, shown, clock }) => ({
     create(id, { name, emails }) {
       const now = clock.stampAfter(undefined);
       const saved = { id, name, emails, created_at: now, updated_at: now };
       add({ kind: 'createClass', saved });
     },
     change(opened, change) {
-      const updated_at = clock.stampAfter(opened.updated_at);
+      const current = shown().find(({ id }) => id === opened.id) ?? opened;
+      const updated_at = clock.stampAfter(current.updated_at);
       const saved = { ...opened, ...change, updated_at };
       add({ kind: 'changeClass', saved, change, base_emails: opened.emails });
     },

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createClass } from '../../../../server/test/sharing';
-import { openStudio } from '../../__tests__/studio';
+import { loseReply, pass } from '../../__tests__/network';
+import { aMinutePasses, DAY_MS, openStudio } from '../../__tests__/studio';
 import { describeEdit } from '../../edits';
 
 const { api, member, phoneOf } = await openStudio();
@@ -66,4 +67,19 @@ test('a change to a class that was deleted meanwhile keeps its addresses under N
   expect(other.notSaved[0].edits.map(describeEdit)).toEqual([
     { title: 'Class: Monday', lines: ['bo@example.org'] },
   ]);
+});
+
+test('a rename wins over its class, though that was made on a fast clock and is sent twice', async () => {
+  const { phone } = await member();
+  phone.setSkew(DAY_MS);
+  phone.network.always(loseReply);
+  phone.actions.classes.create(randomUUID(), { name: 'Monday', emails: [] });
+  await phone.settled();
+  phone.network.next('GET /classes', pass);
+  await phone.refetch('classes');
+
+  phone.actions.classes.change(phone.shown.classes[0], { name: 'Friday' });
+  aMinutePasses();
+  await phone.sync();
+  expect(phone.shown.classes).toMatchObject([{ name: 'Friday' }]);
 });
