@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { LIMITS } from '@/rules/limits';
 import { reportError } from './reportError';
 import type { Pictures } from './types';
 
@@ -28,6 +29,11 @@ function newFile(name: FolderName, key: string): File {
 
 function erase(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** A failed download's error does not tell. */
+function isDiskFull(): boolean {
+  return Paths.availableDiskSpace < LIMITS.coverBytes;
 }
 
 /** Each kept file's address, by its key. */
@@ -65,13 +71,14 @@ export function createPictures(): Pictures {
     async download({ key, isPublic }, { uri, headers }, signal) {
       if (kept().has(key)) return true;
       const partial = newFile('partial', randomUUID());
-      // Failing is ordinary here: the signal drops, or the server refuses.
       const [download] = await Promise.allSettled([
         File.downloadFileAsync(uri, partial, { headers, signal }),
       ]);
       const isWanted = download.status === 'fulfilled' && !signal.aborted;
       if (isWanted) moveIn(partial, isPublic ? 'public' : 'private', key);
       else erase(partial);
+      // Any other failure is ordinary: the signal drops, or the server refuses.
+      if (download.status === 'rejected' && isDiskFull()) throw download.reason;
       return isWanted;
     },
     adopt(key, fileUri) {

@@ -171,7 +171,7 @@ export interface IdentityProvider {
 export interface Pictures {
   keys: () => string[];
   uriOf: (key: string) => string | undefined;
-  /** Whether the picture is now kept. One that was cut short or aborted is not. */
+  /** Whether the picture is now kept. One that was cut short or aborted is not. Rejects when the disk fails. */
   download: (
     picture: WantedPicture,
     source: { uri: string; headers: Record<string, string> },

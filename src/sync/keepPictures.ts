@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import { inCatalogOrder } from '@/rules/catalog';
 import {
   lockedPhotos,
@@ -23,6 +24,12 @@ const TOPICS: TopicName[] = [
   'inbox',
   'log',
 ];
+
+/** The wanted pictures that the phone still lacked after its last try. */
+export const missingPictures = createStore(() => ({
+  count: 0,
+  isDiskAtFault: false,
+}));
 
 function wantedBy(data: AccountData): WantedPicture[] {
   return picturesToKeep({
@@ -58,13 +65,8 @@ export function keepPictures(
     pictures.remove(pictures.keys().filter((key) => !keys.has(key)));
   }
 
-  async function update(): Promise<void> {
-    // Offline nothing is removed either, since an Undo could not bring it back.
-    if (!canDownload()) return;
-    const wanted = wantedBy(shown.getState());
-    removeAllBut(wanted);
-
-    // One at a time, to leave room for the screen's own requests.
+  // One at a time, to leave room for the screen's own requests.
+  async function download(wanted: WantedPicture[]): Promise<void> {
     for (const picture of wanted) {
       const { key } = picture;
       if (!canDownload()) return;
@@ -72,6 +74,24 @@ export function keepPictures(
       if (!(await pictures.download(picture, api.media(key), running.signal)))
         failed.add(key);
     }
+  }
+
+  async function update(): Promise<void> {
+    const wanted = wantedBy(shown.getState());
+    let isDiskAtFault = false;
+    try {
+      // Offline nothing is removed, since an Undo could not bring it back.
+      if (canDownload()) removeAllBut(wanted);
+      await download(wanted);
+    } catch (error) {
+      // Once, or each try would push another error out of the diagnostics.
+      if (!missingPictures.getState().isDiskAtFault) report(error);
+      isDiskAtFault = true;
+    }
+    if (running.signal.aborted) return;
+    const keys = wanted.map(({ key }) => key);
+    const count = new Set(keys.filter((key) => !pictures.uriOf(key))).size;
+    missingPictures.setState({ count, isDiskAtFault });
   }
 
   function updateSoon(): void {
@@ -107,5 +127,6 @@ export function keepPictures(
     clearTimeout(timer);
     clearInterval(retries);
     for (const stop of stops) stop();
+    missingPictures.setState(missingPictures.getInitialState());
   };
 }

@@ -5,7 +5,11 @@ import path from 'node:path';
 
 const document = fs.mkdtempSync(path.join(tmpdir(), 'lyrid-documents-'));
 
-export const Paths = { document, cache: path.join(document, 'cache') };
+export const Paths = {
+  document,
+  cache: path.join(document, 'cache'),
+  availableDiskSpace: Infinity,
+};
 
 class Entry {
   uri: string;
@@ -40,6 +44,7 @@ export class File extends Entry {
   static async downloadFileAsync(url: string, to: File, options: RequestInit) {
     const response = await fetch(url, options);
     if (!response.ok) throw new Error(`response has status ${response.status}`);
+    if (Paths.availableDiskSpace === 0) throw new Error('write failed: ENOSPC');
     for await (const bytes of response.body!) fs.appendFileSync(to.uri, bytes);
   }
   create() {

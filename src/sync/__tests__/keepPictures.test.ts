@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Paths, storedFiles } from '@/services/__tests__/fakeFiles';
 import { createPictures } from '@/services/pictures';
+import { errorLog } from '@/services/reportError';
 import { installApp } from '@/session/__tests__/app';
 import {
   blankPicture,
@@ -10,7 +11,7 @@ import {
   itemsOf,
   uploadCover,
 } from '../../../server/test/flows';
-import { keepPictures } from '../keepPictures';
+import { keepPictures, missingPictures } from '../keepPictures';
 import { uriOfJpeg } from './memoryPhotos';
 import { hang, loseRequest, pass, type Fate } from './network';
 import { openStudio } from './studio';
@@ -39,11 +40,18 @@ beforeEach(() => void fs.mkdirSync(Paths.document, { recursive: true }));
 afterEach(() => {
   stop();
   vi.clearAllMocks();
+  Paths.availableDiskSpace = Infinity;
   fs.rmSync(Paths.document, { recursive: true });
 });
 
 function holdsOnly(...keys: string[]) {
   return expect.poll(storedFiles, PATIENTLY).toEqual(keys.toSorted());
+}
+
+function isMissing(count: number, isDiskAtFault = false) {
+  return expect
+    .poll(missingPictures.getState, PATIENTLY)
+    .toEqual({ count, isDiskAtFault });
 }
 
 function regainSignal() {
@@ -138,15 +146,27 @@ test('a download that was cut short is not kept', async () => {
   expect(pictures.uriOf(cover)).toBeUndefined();
 });
 
-test('a download that failed is tried again when the signal is back', async () => {
+test('a download that failed counts as missing until the signal is back', async () => {
   const { app, cover, all, startKeeping } = await member();
   app.network.next(`GET /media/${cover}`, loseRequest);
   startKeeping();
-  await holdsOnly(...all.filter((key) => key !== cover));
+  await isMissing(1);
 
   regainSignal();
 
   await holdsOnly(...all);
+  await isMissing(0);
+});
+
+test('a full disk is named as the cause, and reported once', async () => {
+  const { app, all, startKeeping } = await member();
+  Paths.availableDiskSpace = 0;
+  startKeeping();
+  await isMissing(all.length, true);
+
+  app.account.actions.progress.change(mermaid.id, { status: 'learning' });
+  await isMissing(all.length + mermaid.photo_keys.length, true);
+  expect(errorLog.getState()).toMatchObject([{ during: 'keeping pictures' }]);
 });
 
 test('a cover that was just uploaded is kept, though the signal drops at once', async () => {
