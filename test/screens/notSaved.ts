@@ -1,8 +1,15 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { addFlow, api, poseRoute, poses, progressOf } from './support/data';
+import { editFlow } from './support/flow';
 import { layoutFaults } from './support/layoutFaults';
-import { openAs, setDisplay, setSystem, synced } from './support/phone';
+import {
+  leaveAndReturn,
+  openAs,
+  setDisplay,
+  setSystem,
+  synced,
+} from './support/phone';
 import { gone, see, tap, type, until, visit } from './support/user';
 
 const BANNER = '1 change not saved';
@@ -116,6 +123,42 @@ describe('the Not saved list', () => {
         title: 'Week 3',
         items: [{ pose_id: poses.gazelle.id }, { pose_id: poses.mermaid.id }],
       },
+    ]);
+  });
+
+  test('makes a new log entry of a note whose entry was deleted', async () => {
+    const user = await api.signIn('premium');
+    const entry = await world.createEntry(user, { label: 'Roll' });
+    await openAs(user, `/log/${entry.id}`);
+    await type('Note: Roll', 'Less dizzy');
+    await user.delete(`/log/${entry.id}`);
+    await tap('Save');
+    await see('A change was not saved');
+
+    await visit('/not-saved');
+    await tap('Save as new');
+    await synced();
+    expect(await world.entriesOf(user)).toMatchObject([{ note: 'Less dizzy' }]);
+  });
+
+  test("keeps a draft's cue whose step another phone removed, and brings it back", async () => {
+    const { flow, save, changeElsewhere } = await editFlow([
+      'mermaid',
+      'delilah',
+    ]);
+    await tap('Mermaid');
+    await type('Cue', 'Hips up');
+    await changeElsewhere({ items: flow.items.slice(1) });
+    await leaveAndReturn();
+    await gone('Mermaid');
+    await tap('Save');
+
+    await visit('/not-saved');
+    await see('Mermaid · Hips up');
+    await tap('Open draft');
+    expect((await save()).items).toMatchObject([
+      { cue: 'Hips up' },
+      { cue: null },
     ]);
   });
 });

@@ -28,7 +28,7 @@ function expectSaved(user: TestUser, note: string) {
 async function writeWithClockStopped(text: string, then?: () => void) {
   const input = await field('Your note');
   jest.useFakeTimers({
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    doNotFake: ['nextTick', 'performance', 'setImmediate', 'queueMicrotask'],
   });
   try {
     fireEvent.changeText(input, text);

@@ -7,7 +7,9 @@ import { editedContent } from '@/rules/flows/drafts';
 import { flowFieldSchema, pickFlowFields } from '@/rules/flows/edits';
 import type { Flow } from '@/rules/schemas/flow';
 import type { NotSaved } from '@/sync/outbox';
+import { classAfter } from '@/sync/topics/classes';
 import { flowAfter } from '@/sync/topics/flows';
+import { entryAfter } from '@/sync/topics/log';
 import { needsPremium } from '@/sync/verdicts';
 import { openDraft } from '../editor/useFlowDraft';
 import { useWithRoomForFlow } from '../flows/useFlows';
@@ -48,6 +50,14 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
     router.navigate(`/flow/${id}/edit`);
   }
 
+  /** Under a new id, since a deleted one stays deleted. */
+  function recreate(): void {
+    const [deletedClass, entry] = [classAfter(edits), entryAfter(edits)];
+    if (deletedClass) actions.classes.create(randomUUID(), deletedClass);
+    if (entry) actions.log.restore(entry, randomUUID());
+    discard();
+  }
+
   function retry(): void {
     if (reason === 'flow_limit') withRoomForFlow(resend);
     else whenAllowed(!isLocked, {}, resend);
@@ -63,6 +73,8 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
         label: t('notSaved.saveAsNew'),
         run: () => withRoomForFlow(() => saveAsNew(flow)),
       };
+    if (reason === 'class_gone' || reason === 'entry_gone')
+      return { label: t('notSaved.recreate'), run: recreate };
     if (flow && (reason === 'step_gone' || (isLocked && !isCopy)))
       return { label: t('drafts.resume'), run: () => moveToEditor(flow) };
     return { label: t('common.retry'), run: retry };

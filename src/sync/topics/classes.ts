@@ -6,7 +6,7 @@ import { mergeAddresses } from '@/rules/sharing/classes';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { laterStamp, without, withRow } from '../rows';
-import type { EditRules, Topic } from '../topic';
+import type { Edit, EditRules, Topic } from '../topic';
 import { passOverGone } from '../verdicts';
 
 const contentSchema = classSchema.pick({ name: true, emails: true });
@@ -109,3 +109,8 @@ export const classes: Topic<Class[], ClassEdit, ClassActions> = {
     remove: (saved) => add({ kind: 'deleteClass', saved }),
   }),
 };
+
+/** The class as the last of these edits left it. */
+export function classAfter(unsaved: Edit[]): Class | undefined {
+  return createEdit.or(changeEdit).safeParse(unsaved.at(-1)).data?.saved;
+}

@@ -19,7 +19,13 @@ import { isUnsentPhoto } from '@/rules/unsentPhotos';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { laterStamp, without, withRow } from '../rows';
-import type { ActionTools, Description, SendTools, Topic } from '../topic';
+import type {
+  ActionTools,
+  Description,
+  Edit,
+  SendTools,
+  Topic,
+} from '../topic';
 import { passOverGone } from '../verdicts';
 
 // Each edit carries the whole entry, with the edit's stamp, so that a refused one can be read.
@@ -225,4 +231,9 @@ function sentBy({ entry, fields }: LogEdit): Partial<LogEntry> {
 function unsentPhotoOf({ entry, fields }: LogEdit): string | undefined {
   const key = fields.includes('photo_key') && entry.photo_key;
   return key && isUnsentPhoto(key) ? key : undefined;
+}
+
+/** The entry as the last of these edits left it. */
+export function entryAfter(unsaved: Edit[]): LogEntry | undefined {
+  return logEdit.safeParse(unsaved.at(-1)).data?.entry;
 }
