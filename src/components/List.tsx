@@ -4,6 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { ListCell } from './ListCell';
 
 const GUTTERS = { paddingHorizontal: 16, paddingBottom: 12 };
 
@@ -16,6 +17,7 @@ export function List<Row>(
 ): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={GUTTERS}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardDismissMode="on-drag"

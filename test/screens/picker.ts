@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { View } from 'react-native';
 import { LIMITS } from '@/rules/limits';
 import { api, poseRoute, poses } from './support/data';
 import { editFlow, openFlow, stepsInEditor } from './support/flow';
@@ -36,6 +37,19 @@ describe('the pose picker', () => {
     await doubleTap(/^Mermaid, /);
 
     expect(await stepsAfter('Done')).toEqual(['Mermaid']);
+  });
+
+  test('survives the late layout of a row that a search has removed', async () => {
+    await editFlow([]);
+    await tap('Add poses');
+    let row = await find(/^Mermaid, /);
+    while (row.type !== View || !row.props.onLayout) row = row.parent!;
+    const { onLayout } = row.props;
+
+    await type('Search poses', 'Qzxw');
+
+    const layout = { x: 0, y: 0, width: 358, height: 200 };
+    expect(() => onLayout({ nativeEvent: { layout } })).not.toThrow();
   });
 
   test('takes a pick back from its tray', async () => {
