@@ -12,6 +12,7 @@ import { showToast } from '@/session/toast';
 import { usePaywallReturn } from '@/context/PaywallReturnContext';
 import { goBack } from '@/navigation/routes';
 import type { Locked } from '@/navigation/paywall';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { useTier } from '@/hooks/useShown';
 import { i18n } from '@/i18n';
 import { POSE_ASPECT } from '@/theme';
@@ -30,6 +31,8 @@ export default function PaywallScreen(): ReactElement {
   const premium = useTier() === 'premium';
   // A notification may have opened a screen on top, and that is not ours to close.
   const onTop = useIsFocused();
+  // Premium may just have been bought on another phone.
+  useFreshTopic('me');
 
   useEffect(() => {
     if (!premium || !onTop) return;

@@ -141,3 +141,10 @@ describe('on a buyer’s phone, a lapsed member', () => {
     expect(await entitlementOf(buyer)).toMatchObject({ tier: 'lapsed' });
   });
 });
+
+test('the Paywall sells nothing to someone who has just bought on another phone', async () => {
+  const { email } = await openAs('free');
+  await api.signIn('premium', { email });
+  await tap('See Premium');
+  await see(WELCOME);
+});
