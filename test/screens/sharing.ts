@@ -212,6 +212,27 @@ describe('a class', () => {
     await find(`Remove: ${STUDENT}`);
   });
 
+  test("keeps another phone's change under a half-made edit", async () => {
+    const coach = await newCoach();
+    const { id } = await world.createClass(coach, MONDAY);
+    await openAs(coach, '/classes');
+    await tap('Edit: Monday · 2');
+    await type(ADDRESSES, STUDENT);
+    await tap('Close');
+    await coach.put(`/classes/${id}`, {
+      emails: ['bo@example.org'],
+      updated_at: world.minutesFromNow(-1),
+    });
+    await leaveAndReturn();
+
+    await tap('Edit: Monday · 1');
+    await tap('Save');
+
+    expect(await classesOf(coach)).toMatchObject([
+      { emails: ['bo@example.org', STUDENT] },
+    ]);
+  });
+
   async function revokeMember(coach: TestUser) {
     const { id } = await addFlow(coach, []);
     await world.createClass(coach, MONDAY);

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/context/AccountContext';
 import { useClasses } from '@/hooks/sharing/useClasses';
-import { useFormDraft, type FormDraft } from '@/hooks/sharing/useFormDraft';
+import { useClassForm } from '@/hooks/sharing/useClassForm';
+import type { FormDraft } from '@/hooks/sharing/useFormDraft';
 import { explainField } from '@/i18n/explain';
 import { LIMITS } from '@/rules/limits';
 import { classNameSchema, type Class } from '@/rules/schemas/class';
 import {
   finishTyping,
   goodAddresses,
-  NO_CHIPS,
+  mistypedAddresses,
   type Chips,
 } from '@/rules/sharing/chips';
 import { showToast } from '@/session/toast';
@@ -45,15 +46,10 @@ export function ClassSheet({
   const { classes, removeWithUndo } = useClasses();
   // If another phone has deleted it, saving makes a new one.
   const saved = classes.find(({ id }) => id === opened?.id);
-  const start = saved ?? opened;
   const [tried, setTried] = useState(false);
-  const { form, change, discard, isChanged } = useFormDraft(
-    `class-${start?.id ?? (addresses ? 'from-share' : 'new')}`,
-    {
-      ...NO_CHIPS,
-      name: start?.name ?? '',
-      chips: start?.emails ?? [],
-    }
+  const { form, change, discard, isChanged } = useClassForm(
+    `class-${opened?.id ?? (addresses ? 'from-share' : 'new')}`,
+    saved ?? opened
   );
   // Otherwise a list that was left halfway would pass for the one that is sent to.
   const [wasLeftHalfway] = useState(saved !== undefined && isChanged);
@@ -63,7 +59,7 @@ export function ClassSheet({
   const emails = goodAddresses(entered.chips);
   const name = classNameSchema.safeParse(form.name);
   const isTooLarge = emails.length > LIMITS.classAddresses;
-  const mistyped = entered.chips.length - emails.length;
+  const mistyped = mistypedAddresses(entered.chips).length;
   const lacksAddress = entered.chips.length === 0 || entered.typed !== '';
   const mistake = lacksAddress ? 'invalid_email' : undefined;
   const problem = isTooLarge ? 'class_too_large' : mistake;
