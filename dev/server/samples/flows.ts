@@ -146,7 +146,7 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
       daysAgo: 2,
       items: [
         { label: 'Floor intro', seconds: 35, cue: 'Circle your hoop twice' },
-        { slug: 'delilah', side: 'right', seconds: 20, cue: 'All together' },
+        { slug: 'side-saddle', side: 'right', seconds: 20, cue: 'As one' },
         { slug: 'man-in-the-moon', side: 'left', seconds: 25 },
         { slug: 'wine-glass', seconds: 20, cue: 'Face the audience' },
         { slug: 'amazon', side: 'right', seconds: 25, cue: 'Neck long' },
@@ -174,7 +174,7 @@ export const SAMPLE_FLOWS: Partial<Record<TestLogin, SampleFlow[]>> = {
         'Homework for open training. Use a low hoop and a crash mat.',
       daysAgo: 8,
       items: [
-        { slug: 'delilah', side: 'right', seconds: 10 },
+        { slug: 'knee-hang-with-hands', seconds: 10 },
         { slug: 'basic-sit', seconds: 15, cue: 'Find your balance first' },
         { slug: 'mermaid', side: 'left', seconds: 15, cue: 'Hips forward' },
         { slug: 'mermaid', side: 'right', seconds: 15 },

@@ -89,11 +89,11 @@ async function addProgress(
     const history = statusHistory(sample.levels[level], poses.length);
 
     for (const [index, { id, slug }] of poses.entries()) {
-      const { status, daysEarlier = 0 } = history[index] ?? {};
+      const status = sample.statuses?.[slug] ?? history[index]?.status;
+      const daysEarlier = history[index]?.daysEarlier ?? 0;
       const favorite = sample.favorites.includes(slug);
       const note = sample.notes[slug] ?? '';
-      const weakSide =
-        status === 'learning' || /\bleft\b/.test(note) ? 'left' : null;
+      const weakSide = /\b(left|right)\b/.exec(note)?.[0];
       if (!status && !favorite && !note) continue;
 
       const at = ago(sample.lastTrainedDaysAgo + daysEarlier, 'day');
