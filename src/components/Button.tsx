@@ -24,6 +24,8 @@ interface ButtonProps {
   iconOnly?: boolean;
   /** The smaller size, for a header. */
   compact?: boolean;
+  /** The larger size, for a hand that has just left the hoop. */
+  tall?: boolean;
   /** Shows a spinner and takes no taps. */
   busy?: boolean;
   disabled?: boolean;
@@ -40,6 +42,7 @@ export function Button({
   icon,
   iconOnly,
   compact,
+  tall,
   busy,
   disabled,
   className,
@@ -71,6 +74,7 @@ export function Button({
             className={clsx(
               'flex-row items-center justify-center gap-2 py-1',
               compact ? 'min-h-[38px]' : 'min-h-[46px]',
+              tall && 'my-2',
               iconOnly ? 'w-10 self-center' : 'px-3'
             )}
           >

@@ -10,6 +10,8 @@ interface CardProps {
   repeats?: boolean;
   /** What screen readers say for that button, in place of its text. */
   label?: string;
+  /** Screen readers read it in one go, as they do a button. */
+  accessible?: boolean;
   highlighted?: boolean;
   className?: string;
   children: ReactNode;
@@ -19,6 +21,7 @@ export function Card({
   onPress,
   repeats,
   label,
+  accessible,
   highlighted,
   className,
   children,
@@ -29,7 +32,12 @@ export function Card({
     highlighted ? 'border-accent' : 'border-line',
     className
   );
-  if (!onPress) return <View className={frame}>{children}</View>;
+  if (!onPress)
+    return (
+      <View accessible={accessible} className={frame}>
+        {children}
+      </View>
+    );
   return (
     <Pressable
       role="button"

@@ -41,7 +41,7 @@ export function Chip({
       accessibilityHint={group}
       onPress={onPress}
       className={clsx(
-        'min-h-11 max-w-full grow items-center justify-center gap-1 rounded border-2 px-1.5 active:opacity-60',
+        'min-h-11 min-w-14 max-w-full grow items-center justify-center gap-1 rounded border-2 px-1.5 active:opacity-60',
         stacked ? 'py-2' : 'flex-row py-1',
         checked ? chosen.frame : 'border-line'
       )}

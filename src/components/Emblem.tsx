@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { firstCharacters } from '@/rules/text';
 import type { Tone } from '@/theme';
 import { Icon } from './Icon';
@@ -12,8 +13,9 @@ interface EmblemProps {
   tone?: Tone;
 }
 
-/** The outlined square that leads a row. */
-export function Emblem({ of, tone = 'accent' }: EmblemProps): ReactElement {
+/** The outlined square that leads a row. Large text takes its room. */
+export function Emblem({ of, tone = 'accent' }: EmblemProps): ReactNode {
+  if (useHasLargeText()) return null;
   return (
     <View
       aria-hidden

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   if (!children) return null;
   return (
-    <View className="flex-row flex-wrap gap-2 border-t border-line px-4 py-3">
+    <View className="flex-row flex-wrap items-center gap-2 border-t border-line px-4 py-3">
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { goBack } from '@/navigation/routes';
 import { IconButton } from './IconButton';
 import { ChevronLeft, X } from './icons';
@@ -8,7 +9,7 @@ import { Text } from './Text';
 import { TextColumn } from './TextColumn';
 
 /** A longer title, such as a greeting with a full name, takes the smaller size. */
-const LONG_TITLE = 22;
+const LONG_TITLE = { usual: 22, cramped: 16 };
 
 interface HeaderProps {
   title?: string;
@@ -50,12 +51,13 @@ export function TabHeader({
   title: string;
   children?: ReactNode;
 }): ReactElement {
+  const longTitle = LONG_TITLE[useIsCramped() ? 'cramped' : 'usual'];
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 pb-2 pt-3">
       <Text
         role="heading"
-        variant={title.length > LONG_TITLE ? 'heading' : 'title'}
-        numberOfLines={3}
+        variant={title.length > longTitle ? 'heading' : 'title'}
+        numberOfLines={2}
         className="shrink"
       >
         {title}

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '@/context/SchemeContext';
+import { useTextScale } from '@/hooks/useTextScale';
 import type { Tone } from '@/theme';
 import type { Glyph } from './icons';
+
+/** Small icons grow with the text, up to what a button's frame holds. */
+const MOST_SCALE = 1.5;
+const LARGEST_GROWN = 28;
 
 interface IconProps {
   of: Glyph;
@@ -19,9 +24,11 @@ export function Icon({
   filled,
 }: IconProps): ReactElement {
   const color = usePalette()[tone];
+  const grown = size * Math.min(useTextScale(), MOST_SCALE);
+  const side = Math.max(size, Math.min(grown, LARGEST_GROWN));
   return (
     <View aria-hidden>
-      <Shape size={size} color={color} fill={filled ? color : 'none'} />
+      <Shape size={side} color={color} fill={filled ? color : 'none'} />
     </View>
   );
 }

@@ -30,23 +30,25 @@ export function Notice({
       <View className="flex-row gap-3">
         <Emblem of={icon} />
         <View className="flex-1 justify-center">
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" className={onDismiss && 'pr-8'}>
+            {title}
+          </Text>
           <Text variant="small" tone="muted">
             {body}
           </Text>
         </View>
-        {onDismiss && (
-          <View className="-m-2">
-            <IconButton
-              bare
-              icon={X}
-              label={t('common.dismiss', { title })}
-              onPress={onDismiss}
-            />
-          </View>
-        )}
       </View>
       {children}
+      {onDismiss && (
+        <View className="absolute right-0 top-0">
+          <IconButton
+            bare
+            icon={X}
+            label={t('common.dismiss', { title })}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </Card>
   );
 }

@@ -34,7 +34,7 @@ export function PersonLine({
     <View className="flex-row items-center gap-3">
       <Emblem of={name} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <TextColumn width={144}>
+        <TextColumn width={136}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone={tone}>
             {detail}

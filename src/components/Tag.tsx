@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '@/theme';
+import { isGold, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
 import { Text } from './Text';
@@ -12,9 +12,10 @@ interface TagProps {
 }
 
 export function Tag({ label, tone, icon }: TagProps): ReactElement {
+  const tint = isGold(tone) ? 'fill' : tone;
   return (
     <View
-      className={`max-w-full shrink flex-row items-center gap-1 rounded-sm border px-1.5 py-0.5 border-${tone} bg-${tone}/10`}
+      className={`max-w-full shrink flex-row items-center gap-1 rounded-sm border px-1.5 py-0.5 border-${tone} bg-${tint}/10`}
     >
       {icon && <Icon of={icon} tone={tone} size={12} />}
       <Text variant="tag" tone={tone} className="shrink">

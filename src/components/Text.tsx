@@ -22,8 +22,20 @@ const VARIANTS = {
   small: 'font-body text-[13px] leading-[18px]',
 };
 
+type Variant = keyof typeof VARIANTS;
+
+/** Sizes that are large already grow less than the rest, as the system's own titles do. */
+const MOST_SCALE: Partial<Record<Variant, number>> = {
+  farNumber: 1,
+  farTitle: 1.3,
+  farBody: 1.3,
+  wordmark: 1.3,
+  title: 1.3,
+  heading: 1.7,
+};
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   tone?: Tone;
 }
 
@@ -35,7 +47,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MOST_SCALE[variant] ?? MAX_TEXT_SCALE}
       className={clsx(VARIANTS[variant], `text-${tone}`, className)}
       {...props}
     />

@@ -11,3 +11,8 @@ export function useTextScale(): number {
 export function useIsCramped(): boolean {
   return useWindowDimensions().width / useTextScale() < 360;
 }
+
+/** The words are so large that they need a row to themselves. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().width / useTextScale() < 280;
+}

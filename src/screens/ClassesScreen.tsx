@@ -6,7 +6,8 @@ import { Card } from '@/components/Card';
 import { Emblem } from '@/components/Emblem';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
-import { Plus, Users } from '@/components/icons';
+import { Icon } from '@/components/Icon';
+import { ChevronRight, Plus, Users } from '@/components/icons';
 import { List } from '@/components/List';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -55,6 +56,7 @@ export default function ClassesScreen(): ReactElement {
                   {saved.emails.join(', ')}
                 </Text>
               </View>
+              <Icon of={ChevronRight} tone="muted" size={18} />
             </Card>
           )}
           ListEmptyComponent={

@@ -34,10 +34,10 @@ export default function HomeScreen(): ReactElement {
           <UnreadShare />
           {tier !== 'premium' && <UpgradeCard tier={tier} />}
           {canSeeProgress(tier) && <StatusCounts />}
-          <PushPrompt />
           <LogCard />
           <LastPracticed />
           <PracticeNext />
+          <PushPrompt />
           {canSeeProgress(tier) && <LevelBars />}
           {canSeeProgress(tier) && <RecentChanges />}
         </ScrollBody>

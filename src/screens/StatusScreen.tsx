@@ -12,7 +12,6 @@ import { STATUS_ICONS } from '@/components/poses/statusIcons';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { browseCatalog } from '@/hooks/catalog/browseCatalog';
-import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { usePoses } from '@/hooks/poses/usePoses';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShown } from '@/hooks/useShown';
@@ -24,7 +23,6 @@ const TOPICS = ['catalog', 'progress'] as const;
 /** The poses behind one of Home's counts. */
 export default function StatusScreen(): ReactElement {
   const { t } = useTranslation();
-  const loaded = !useMissingTopic(TOPICS);
   const params = useLocalSearchParams<{ status: string }>();
   const status =
     STATUSES.find((known) => known === params.status) ?? 'learning';
@@ -36,13 +34,7 @@ export default function StatusScreen(): ReactElement {
 
   return (
     <Screen>
-      <Header title={t(`status.${status}`)}>
-        {loaded && (
-          <Text variant="small" tone="muted">
-            {t('catalog.count', { count: poses.length })}
-          </Text>
-        )}
-      </Header>
+      <Header title={t(`status.${status}`)} />
       <Loaded topics={TOPICS} skeleton="rows">
         <List
           data={poses}
@@ -56,6 +48,13 @@ export default function StatusScreen(): ReactElement {
             </PoseRow>
           )}
           refreshControl={usePullToRefresh()}
+          ListHeaderComponent={
+            poses.length === 0 ? null : (
+              <Text variant="small" tone="muted" className="pb-2">
+                {t('catalog.count', { count: poses.length })}
+              </Text>
+            )
+          }
           ListEmptyComponent={
             <EmptyState
               icon={STATUS_ICONS[status]}

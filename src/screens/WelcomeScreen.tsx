@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,12 @@ export default function WelcomeScreen(): ReactElement {
     <Screen onStage>
       <ScrollBody
         hero={
-          <View className="min-h-52 grow-[100] bg-stage">
+          <View
+            className={clsx(
+              'grow-[100] bg-stage',
+              step === 'code' ? 'min-h-28' : 'min-h-52'
+            )}
+          >
             <Image
               source={require('../../assets/welcome.webp')}
               accessibilityLabel=""
@@ -40,12 +46,7 @@ export default function WelcomeScreen(): ReactElement {
         }
       >
         <View className="items-center pt-4">
-          <Text
-            role="heading"
-            variant="wordmark"
-            tone="accent"
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text role="heading" variant="wordmark" tone="accent">
             LYRID
           </Text>
           <Text tone="muted" className="text-center">

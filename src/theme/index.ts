@@ -9,6 +9,11 @@ export type Palette = Record<Tone, string>;
 
 export const PALETTES: Record<Scheme, Palette> = colors;
 
+/** In the light theme these are brown, to be readable, and a tint of them turns muddy. */
+export function isGold(tone: Tone): boolean {
+  return tone === 'accent' || tone === 'mastered';
+}
+
 /** Text follows the system size up to this multiple. */
 export const MAX_TEXT_SCALE = 2;
 

@@ -90,7 +90,7 @@ async function addProgress(
 
     for (const [index, { id, slug }] of poses.entries()) {
       const status = sample.statuses?.[slug] ?? history[index]?.status;
-      const daysEarlier = history[index]?.daysEarlier ?? 0;
+      const daysEarlier = history[index]?.daysEarlier ?? 28;
       const favorite = sample.favorites.includes(slug);
       const note = sample.notes[slug] ?? '';
       const weakSide = /\b(left|right)\b/.exec(note)?.[0];

@@ -29,8 +29,9 @@ export function CardText({
     .join('')
     .split(/[ -]/);
   const longest = Math.max(...words.map((word) => word.length));
-  const fitting = room / (longest * LETTER_WIDTH * useTextScale());
-  const fontSize = Math.min(size, Math.max(fitting, SMALLEST_SIZE));
+  const scale = useTextScale();
+  const fitting = room / (longest * LETTER_WIDTH);
+  const fontSize = Math.min(size, Math.max(fitting, SMALLEST_SIZE) / scale);
 
   return (
     <Text style={{ fontSize, lineHeight: size + LEADING }} {...props}>

@@ -14,6 +14,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 import { usePoseSearch } from '@/hooks/catalog/usePoseSearch';
 import { useRememberSearch } from '@/hooks/catalog/useRecentSearches';
 import { useMissingTopic } from '@/hooks/useMissingTopic';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import type { Pose } from '@/rules/schemas/pose';
 import type { PoseMatch } from '@/rules/search';
 import {
@@ -73,6 +74,7 @@ export function PoseBrowser({
   );
   const matches = missing ? [] : results.matches;
   const rememberSearch = useRememberSearch();
+  const hasLargeText = useHasLargeText();
   const field = useRef<TextInput>(null);
   const grid = useRef<FlashListRef<PoseMatch[]>>(null);
 
@@ -125,7 +127,9 @@ export function PoseBrowser({
           <SearchField
             ref={field}
             label={t('catalog.search')}
-            placeholder={t('catalog.searchHint')}
+            placeholder={t(
+              hasLargeText ? 'catalog.search' : 'catalog.searchHint'
+            )}
             value={text}
             onChangeText={setText}
             onClear={emptyField}

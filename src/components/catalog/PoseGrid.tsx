@@ -35,7 +35,8 @@ export function PoseGrid({
   ref,
 }: PoseGridProps): ReactElement {
   const room = useWindowDimensions().width - GUTTERS + GAP;
-  const narrowest = NARROWEST_CARD * useTextScale();
+  // Cards grow less than their text, or one pose would fill the screen.
+  const narrowest = NARROWEST_CARD * Math.sqrt(useTextScale());
   const columns = Math.max(1, Math.floor(room / (narrowest + GAP)));
   // FlashList's own grid keeps a row's old height when its cards change, and they overlap.
   const rows = Array.from(

@@ -35,7 +35,7 @@ export function ResultsHeader({
   const hidden = first && results.hidden;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="min-h-[30px] flex-row flex-wrap items-center gap-x-2">
       {chosenOptions(filter).map(({ label, next }) => (
         <SmallChip
           key={label}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenDraft } from '@/hooks/editor/useFlowDraft';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { explainField } from '@/i18n/explain';
 import type { Problem } from '@/rules/flows/drafts';
 import { LIMITS } from '@/rules/limits';
@@ -40,6 +41,7 @@ export function FlowFields({
   problem,
 }: FlowFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const type = useStore(draft.content, (flow) => flow.type);
   const { title, description } = draft.content.getState();
   const { control, trigger } = useForm<Texts>({
@@ -63,7 +65,9 @@ export function FlowFields({
             control={control}
             name="title"
             label={t('editor.title')}
-            placeholder={t('editor.titlePlaceholder')}
+            placeholder={t(
+              cramped ? 'editor.title' : 'editor.titlePlaceholder'
+            )}
             limit={LIMITS.flowTitle}
             autoFocus={autoFocus}
             enterKeyHint="done"

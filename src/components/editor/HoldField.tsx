@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +39,7 @@ export function HoldField({ item, onChange }: HoldFieldProps): ReactElement {
 
   return (
     <Section title={t('editor.hold')}>
-      <View className="flex-row items-start gap-2">
+      <View className={clsx('flex-row gap-2', !problem() && 'items-center')}>
         <IconButton
           repeats
           icon={Minus}

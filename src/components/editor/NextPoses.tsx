@@ -47,7 +47,8 @@ export const NextPoses = memo(function NextPoses({
           horizontal
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2"
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4"
         >
           {next.map((pose) => (
             <NextPose key={pose.id} pose={pose} onPress={() => onPick(pose)} />

@@ -45,7 +45,7 @@ export function FlowCard({
           <Text
             variant="small"
             tone="muted"
-            numberOfLines={1}
+            numberOfLines={2}
             className="flex-1"
           >
             {joinFacts(date, remark?.text)}

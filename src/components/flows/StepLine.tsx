@@ -6,6 +6,7 @@ import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
 import { formatTime } from '@/rules/flows/times';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import { Lock } from '../icons';
+import { RowEnd } from '../RowEnd';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { TextColumn } from '../TextColumn';
@@ -23,7 +24,7 @@ export interface StepLineProps {
 interface Extras {
   /** Why it cannot be saved. */
   problem?: string;
-  /** A mark at the far end. */
+  /** A mark at the far end, after its times. */
   children?: ReactNode;
 }
 
@@ -49,7 +50,7 @@ export function StepLine({
         className={pose ? 'min-h-20 w-16' : 'min-h-14 w-16'}
       />
       <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2 pl-2.5">
-        <TextColumn width={100}>
+        <TextColumn width={112}>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text
               variant="strong"
@@ -76,8 +77,10 @@ export function StepLine({
             </Text>
           )}
         </TextColumn>
-        {start !== undefined && (
-          <View className="items-end">
+        {start === undefined ? (
+          children
+        ) : (
+          <RowEnd>
             <Text
               variant="label"
               aria-label={t('steps.startsAt', { time: formatTime(start) })}
@@ -89,9 +92,9 @@ export function StepLine({
                 {describeHold(item.seconds, t)}
               </Text>
             ) : null}
-          </View>
+            {children}
+          </RowEnd>
         )}
-        {children}
       </View>
     </>
   );

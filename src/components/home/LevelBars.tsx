@@ -45,16 +45,18 @@ export function LevelBars(): ReactElement {
                 <Text variant="strong" className="grow">
                   {name}
                 </Text>
-                <Text variant="small" tone="muted">
-                  {t('common.usedOfLimit', { used: mastered, limit: total })}
-                </Text>
-                <Text
-                  variant="label"
-                  tone={difficulty}
-                  className="min-w-10 text-right"
-                >
-                  {formatPercent(percent, language)}
-                </Text>
+                <View className="flex-row items-center gap-2">
+                  <Text variant="small" tone="muted">
+                    {t('common.usedOfLimit', { used: mastered, limit: total })}
+                  </Text>
+                  <Text
+                    variant="label"
+                    tone={difficulty}
+                    className="min-w-10 text-right"
+                  >
+                    {formatPercent(percent, language)}
+                  </Text>
+                </View>
               </View>
               <View className="flex-row gap-0.5">
                 {Array.from({ length: SEGMENTS }, (_, segment) => (

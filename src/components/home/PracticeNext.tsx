@@ -16,7 +16,6 @@ import {
   type Suggestion,
 } from '@/rules/training/practiceNext';
 import type { Pose } from '@/rules/schemas/pose';
-import { POSE_ASPECT } from '@/theme';
 import { Card } from '../Card';
 import { Reminder } from '../log/Reminder';
 import { NotLoaded } from '../NotLoaded';
@@ -25,6 +24,7 @@ import { Section } from '../Section';
 import { Text } from '../Text';
 
 const CARD_WIDTH = 160;
+const PICTURE_HEIGHT = 176;
 
 /** Where the rule gives nothing, the first untried poses stand in. */
 export function PracticeNext(): ReactNode {
@@ -87,8 +87,11 @@ const SuggestionCard = memo(function SuggestionCard({
         onPress={() => openPose(pose)}
         className="grow"
       >
-        <View style={{ aspectRatio: POSE_ASPECT }} className="bg-stage">
-          <Picture mediaKey={pose.thumb_key} />
+        {/* Beside a card with more words, the picture takes the spare height. */}
+        <View style={{ minHeight: PICTURE_HEIGHT }} className="grow bg-stage">
+          <View className="absolute inset-0">
+            <Picture mediaKey={pose.thumb_key} />
+          </View>
         </View>
         <View className="p-2.5">
           <Text variant="strong">{name}</Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePoses } from '@/hooks/poses/usePoses';
 import { useShown } from '@/hooks/useShown';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { posesWithStatus } from '@/rules/training/dashboard';
 import { STATUSES } from '@/rules/schemas/progress';
 import { Card } from '../Card';
@@ -13,6 +14,7 @@ import { Text } from '../Text';
 
 export function StatusCounts(): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const poses = usePoses();
   const progress = useShown((data) => data.progress);
 
@@ -26,14 +28,14 @@ export function StatusCounts(): ReactElement {
             key={status}
             label={`${name}, ${t('catalog.count', { count })}`}
             onPress={() => router.navigate(`/status/${status}`)}
-            className="min-w-[30%] grow"
+            className={cramped ? 'grow' : 'min-w-[30%] grow'}
           >
-            <View className="px-2.5 py-3">
-              <View className="flex-row items-center justify-between gap-2">
+            <View className="px-2 py-3">
+              <View className="flex-row items-center justify-between gap-0.5">
                 <Text variant="title" tone={status}>
                   {count}
                 </Text>
-                <Icon of={STATUS_ICONS[status]} tone={status} />
+                <Icon of={STATUS_ICONS[status]} tone={status} size={18} />
               </View>
               <Text variant="small" tone="muted">
                 {name}

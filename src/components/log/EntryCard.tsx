@@ -34,6 +34,7 @@ export const EntryCard = memo(function EntryCard({
   onRemove,
 }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   const { id, pose_id } = entry;
   const poseName = usePoseName(usePose(pose_id));
   const name = pose_id ? poseName : entry.label?.trim() || t('log.entry');
@@ -54,7 +55,7 @@ export const EntryCard = memo(function EntryCard({
               <Field
                 labelHidden
                 label={t('log.pick')}
-                placeholder={t('log.pick')}
+                placeholder={t(cramped ? 'editor.label' : 'log.pick')}
                 value={entry.label ?? ''}
                 onChangeText={(label) => onChange(id, { label })}
                 autoFocus={entry.label === null}

@@ -65,6 +65,7 @@ export const EntryRow = memo(function EntryRow({
               {title ?? name}
             </Text>
             {side !== null && <Tag label={side} tone="learning" />}
+            {photo_key !== null && <Icon of={Camera} tone="muted" size={16} />}
           </View>
           {note !== '' && (
             <Text
@@ -81,7 +82,7 @@ export const EntryRow = memo(function EntryRow({
             </Text>
           )}
         </TextColumn>
-        {photo_key !== null && <Icon of={Camera} tone="muted" size={18} />}
+
         {status && <StatusTag status={status} />}
       </View>
     </Card>

@@ -27,7 +27,8 @@ export function LogButton({
     <Button
       {...look}
       variant={variant}
-      icon={useCanLog() ? icon : Lock}
+      // A lock alone would not say what is locked.
+      icon={useCanLog() || look.iconOnly ? icon : Lock}
       onPress={() =>
         startLogging(subjects, replacesScreen ? 'replace' : 'navigate')
       }

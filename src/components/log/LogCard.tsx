@@ -7,6 +7,7 @@ import { useMissingTopic } from '@/hooks/useMissingTopic';
 import { useToday } from '@/hooks/useNow';
 import { useOneTap } from '@/hooks/useOneTap';
 import { useShown, useTier } from '@/hooks/useShown';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { usePaywall } from '@/navigation/paywall';
 import { canSeeProgress } from '@/rules/plans';
 import { monthOf } from '@/rules/training/days';
@@ -23,6 +24,7 @@ import { WeekBars } from './WeekBars';
 export function LogCard(): ReactElement {
   const { t } = useTranslation();
   const { whenAllowed } = usePaywall();
+  const hasLargeText = useHasLargeText();
   const today = useToday();
   const log = useShown((data) => data.log);
   const canLog = useCanLog();
@@ -55,7 +57,7 @@ export function LogCard(): ReactElement {
             )}
           </TextColumn>
           {hasFigures && (
-            <View className="w-24">
+            <View className={hasLargeText ? 'w-full' : 'w-24'}>
               <WeekBars counts={entriesByWeek(log, today)} height={36} />
             </View>
           )}

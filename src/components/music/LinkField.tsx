@@ -2,6 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { musicLinksIn, parseMusicLink } from '@/rules/music';
 import { afterPaste } from '@/rules/music/song';
 import { insertedLength } from '@/rules/text';
@@ -35,6 +36,7 @@ export function LinkField({
   // Which try at saving the typing came after. The next try ends the typing too.
   const [typedAfterTry, setTypedAfterTry] = useState<number>();
   const isTyping = typedAfterTry === triedToSave;
+  const hasLargeText = useHasLargeText();
   const link = parseMusicLink(text);
 
   function refusal(): string | undefined {
@@ -78,7 +80,7 @@ export function LinkField({
         labelHidden
         icon={Music}
         label={t('music.label')}
-        placeholder={t('music.placeholder')}
+        placeholder={t(hasLargeText ? 'music.label' : 'music.placeholder')}
         value={text}
         onChangeText={change}
         onBlur={() => finish(text)}

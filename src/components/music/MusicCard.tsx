@@ -55,12 +55,14 @@ export function MusicCard({
           </View>
           <LinkVerdict link={link} />
         </TextColumn>
-        <IconButton icon={Play} label={t('music.test')} onPress={test} />
-        <IconButton
-          icon={Pencil}
-          label={t('music.edit')}
-          onPress={() => setIsOpen(true)}
-        />
+        <View className="flex-row gap-2">
+          <IconButton icon={Play} label={t('music.test')} onPress={test} />
+          <IconButton
+            icon={Pencil}
+            label={t('music.edit')}
+            onPress={() => setIsOpen(true)}
+          />
+        </View>
       </View>
       {!isOpen && error !== undefined && (
         <Announcement role="alert" variant="small" tone="danger">

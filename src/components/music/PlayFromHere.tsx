@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStepName } from '@/hooks/flows/useStepName';
 import { useLinks } from '@/hooks/useLinks';
 import { formatTime } from '@/rules/flows/times';
@@ -34,13 +35,15 @@ export function PlayFromHere({
 
   const play = (): void => openLink(startingAt(link, placeInSong(link, start)));
   return iconOnly ? (
-    <IconButton
-      bare
-      icon={Music}
-      tone="accent"
-      label={t('music.fromStep', { name, time: formatTime(start) })}
-      onPress={play}
-    />
+    <View className="-ml-2.5">
+      <IconButton
+        bare
+        icon={Music}
+
+        label={t('music.fromStep', { name, time: formatTime(start) })}
+        onPress={play}
+      />
+    </View>
   ) : (
     <Button
       compact

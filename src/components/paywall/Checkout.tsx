@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePurchase } from '@/hooks/paywall/usePurchase';
 import { useWaitingPurchase } from '@/hooks/paywall/useWaitingPurchase';
+import { useIsCramped } from '@/hooks/useTextScale';
 import type { Locked } from '@/navigation/paywall';
 import type { Plan } from '@/rules/schemas/account';
 import { Crown } from '../icons';
@@ -26,6 +27,8 @@ interface CheckoutProps {
 export function Checkout({ hero, locked }: CheckoutProps): ReactElement {
   const { t } = useTranslation();
   const { offers, buy, buying } = usePurchase();
+  // Where not all fits, both plans come first.
+  const cramped = useIsCramped();
   const waiting = useWaitingPurchase();
   const [choice, setChoice] = useState<Plan>();
   // Apple does not tell when a parent says no.
@@ -63,13 +66,17 @@ export function Checkout({ hero, locked }: CheckoutProps): ReactElement {
         />
       );
     return (
-      <View className="gap-1">
+      <>
+        {!cramped && <Benefits />}
         <Offers offers={yearlyFirst} chosen={offer.plan} onChoose={setChoice} />
-        <RestoreLink />
-        <LegalLinks
-          note={`${t(`paywall.renewal.${offer.plan}`)} ${t('paywall.alwaysFree')}`}
-        />
-      </View>
+        {cramped && <Benefits />}
+        <View>
+          <RestoreLink />
+          <LegalLinks
+            note={`${t(`paywall.renewal.${offer.plan}`)} ${t('paywall.alwaysFree')}`}
+          />
+        </View>
+      </>
     );
   }
 
@@ -77,7 +84,7 @@ export function Checkout({ hero, locked }: CheckoutProps): ReactElement {
     <>
       <ScrollBody hero={hero}>
         <Pitch locked={locked} />
-        {!isWaiting && <Benefits />}
+
         {renderPlans()}
       </ScrollBody>
       {offer && !isWaiting && (

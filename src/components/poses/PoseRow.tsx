@@ -44,7 +44,7 @@ export const PoseRow = memo(function PoseRow({
     >
       <PoseThumb pose={pose} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-1">
-        <TextColumn width={112}>
+        <TextColumn width={124}>
           <Text variant="strong" tone={pose ? 'ink' : 'muted'}>
             {name}
           </Text>

@@ -6,7 +6,7 @@ import { usePaywall } from '@/navigation/paywall';
 import { useStatus } from '@/hooks/poses/usePoses';
 import { useOneTap } from '@/hooks/useOneTap';
 import { useTier } from '@/hooks/useShown';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useHasLargeText, useTextScale } from '@/hooks/useTextScale';
 import { vibrateFor } from '@/motion/haptics';
 import { canTrackProgress } from '@/rules/plans';
 import { STATUSES, type Status } from '@/rules/schemas/progress';
@@ -33,6 +33,7 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
     t(`status.${status ?? 'none'}`);
   const words =
     CHOICES.map(labelOf).join('').length * LETTER_WIDTH * useTextScale();
+  const hasLargeText = useHasLargeText();
   const twoByTwo = words > useWindowDimensions().width - AROUND_WORDS;
 
   function choose(status: Status | null): void {
@@ -58,6 +59,7 @@ export function StatusPicker({ poseId }: { poseId: string }): ReactElement {
             <StatusChip
               status={status}
               label={labelOf(status)}
+              stacked={!twoByTwo || hasLargeText}
               locked={!allowed}
               checked={status === current}
               onPress={() =>
@@ -80,6 +82,7 @@ interface StatusChipProps {
   label: string;
   /** It then opens the Paywall, on which a second tap must not land. */
   locked: boolean;
+  stacked: boolean;
   checked: boolean;
   onPress: () => void;
 }
@@ -94,7 +97,6 @@ function StatusChip({
   return (
     <Chip
       {...chip}
-      stacked
       role="radio"
       icon={STATUS_ICONS[status ?? 'none']}
       tone={status ?? 'ink'}

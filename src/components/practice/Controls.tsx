@@ -32,6 +32,7 @@ export function Controls({
     <View className="flex-row gap-2 px-4 pb-3 pt-1">
       <Button
         repeats
+        tall={!cramped}
         iconOnly
         variant="secondary"
         icon={SkipBack}
@@ -42,6 +43,7 @@ export function Controls({
       <Button
         ref={hasHold ? readFirst : undefined}
         repeats
+        tall={!cramped}
         iconOnly={cramped}
         icon={isPaused ? Play : Pause}
         label={t(isPaused ? 'practice.resume' : 'pose.pause')}
@@ -51,6 +53,7 @@ export function Controls({
       <Button
         ref={hasHold ? undefined : readFirst}
         repeats={!isRecording}
+        tall={!cramped}
         iconOnly
         variant="secondary"
         icon={SkipForward}

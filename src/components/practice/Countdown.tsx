@@ -25,7 +25,6 @@ export function Countdown({ player, tone }: CountdownProps): ReactElement {
       role="timer"
       variant="farNumber"
       tone={tone}
-      maxFontSizeMultiplier={1}
       // As wide as two digits, so that the name does not move when 10 turns to 9.
       className="min-w-24 text-right"
       style={EVEN_DIGITS}

@@ -35,12 +35,7 @@ export function NextStep({ run }: { run: Run }): ReactElement {
             {joinFacts(t('practice.next'), repeat)}
           </Text>
         )}
-        <Text
-          variant="farBody"
-          tone={step ? 'ink' : 'muted'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="farBody" tone={step ? 'ink' : 'muted'} numberOfLines={2}>
           {step
             ? joinFacts(
                 name,

@@ -40,11 +40,7 @@ export function RunSummary({
   const top = (
     <View className="gap-4 pb-4 pt-8">
       <View className="gap-1">
-        <Announcement
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={1.4}
-        >
+        <Announcement role="heading" variant="title">
           {t(onResume ? 'practice.soFar' : 'practice.finished')}
         </Announcement>
         <Text tone="muted">{title}</Text>
@@ -97,7 +93,7 @@ export function RunSummary({
         keyExtractor={({ id }) => id}
         ListHeaderComponent={top}
         renderItem={({ item }) => (
-          <Card className="mb-2 flex-row pr-3">
+          <Card accessible className="mb-2 flex-row pr-3">
             <StepLine
               item={item}
               index={run.steps.indexOf(item)}
@@ -120,15 +116,13 @@ function Figure({
   value: string;
 }): ReactElement {
   return (
-    <Card className="max-w-full grow p-3">
-      <View accessible>
-        <Text variant="label" tone="muted">
-          {label}
-        </Text>
-        <Text variant="title" tone="accent" maxFontSizeMultiplier={1.4}>
-          {value}
-        </Text>
-      </View>
+    <Card accessible className="max-w-full grow p-3">
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text variant="title" tone="accent">
+        {value}
+      </Text>
     </Card>
   );
 }

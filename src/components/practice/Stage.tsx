@@ -13,9 +13,9 @@ import { Countdown } from './Countdown';
 import { NextStep } from './NextStep';
 import { StepPicture } from './StepPicture';
 
-/** These sizes are large already, so they follow the system's only a little. */
-const FAR_TEXT = { maxFontSizeMultiplier: 1.3 };
-const LETTER_WIDTH = { title: 16, farTitle: 20 };
+const LETTER_WIDTH = { farBody: 14, title: 16, farTitle: 20 };
+/** A longer name takes the next size down, to leave room for the picture. */
+const LONG_NAME = 18;
 
 interface StageProps {
   player: Player;
@@ -33,7 +33,7 @@ export function Stage({
 }: StageProps): ReactElement {
   const { t } = useTranslation();
   const name = useStepName(step);
-  const nameSize = useIsCramped() ? 'title' : 'farTitle';
+  const nameSize = sizeOfName(name, useIsCramped());
   const countsIn = useStore(player.moment, (moment) =>
     isCountingIn(moment.run, moment.now)
   );
@@ -53,7 +53,7 @@ export function Stage({
         <StepPicture step={step} />
         {(countsIn || isPaused) && (
           <View className="absolute left-4 top-3 rounded bg-fill px-3 py-1">
-            <Text {...FAR_TEXT} variant="title" tone="night">
+            <Text variant="title" tone="night">
               {t(isPaused ? 'practice.paused' : 'practice.getReady')}
             </Text>
           </View>
@@ -63,11 +63,11 @@ export function Stage({
             style={{ flexBasis: longestWord(name) * LETTER_WIDTH[nameSize] }}
             className="max-w-full grow"
           >
-            <Text {...FAR_TEXT} role="heading" variant={nameSize}>
+            <Text role="heading" variant={nameSize}>
               {name}
             </Text>
             {step.side && (
-              <Text {...FAR_TEXT} variant="farBody" tone="learning">
+              <Text variant="farBody" tone="learning">
                 {t(`practice.side.${step.side}`)}
               </Text>
             )}
@@ -77,13 +77,9 @@ export function Stage({
             tone={waitsForTap || isPaused ? 'muted' : 'accent'}
           />
         </View>
-        {step.cue ? (
-          <Text {...FAR_TEXT} variant="farBody">
-            {step.cue}
-          </Text>
-        ) : null}
+        {step.cue ? <Text variant="farBody">{step.cue}</Text> : null}
         {waitsForTap && (
-          <Text variant="strong" tone="accent">
+          <Text variant="strong" tone="accent" maxFontSizeMultiplier={1.5}>
             {t(isRecording ? 'timing.tap' : 'practice.tapAnywhere')}
           </Text>
         )}
@@ -91,6 +87,11 @@ export function Stage({
       </Pressable>
     </ScrollView>
   );
+}
+
+function sizeOfName(name: string, cramped: boolean): keyof typeof LETTER_WIDTH {
+  if (name.length > LONG_NAME) return cramped ? 'farBody' : 'title';
+  return cramped ? 'title' : 'farTitle';
 }
 
 /** In letters. Sooner than break that word, the countdown takes a line of its own. */

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useOneTap } from '@/hooks/useOneTap';
 import { shownStarts } from '@/rules/flows/timing';
 import type { FlowItem } from '@/rules/schemas/flowItem';
@@ -61,13 +61,14 @@ function Option({ isChosen, onPress, ...step }: OptionProps): ReactElement {
         isChosen ? 'border-accent' : 'border-line'
       )}
     >
-      <StepLine {...step}>
+      <StepLine {...step} />
+      <View className="justify-center pl-2">
         <Icon
           of={isChosen ? CircleDot : Circle}
           tone={isChosen ? 'accent' : 'muted'}
           size={18}
         />
-      </StepLine>
+      </View>
     </Pressable>
   );
 }

@@ -90,7 +90,7 @@ export function TimingReview({
         keyExtractor={({ id }) => id}
         ListHeaderComponent={top}
         renderItem={({ item, index }) => (
-          <Card className="mb-2 flex-row pr-3">
+          <Card accessible className="mb-2 flex-row pr-3">
             <StepLine item={item} index={index} start={starts[index]}>
               <OldHold
                 before={flow.items[index]?.seconds}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Flow } from '@/rules/schemas/flow';
 import type { Reply } from '@/rules/schemas/reply';
 import { answered, unreadIds } from '@/rules/sharing/inbox';
@@ -9,7 +10,6 @@ import { Icon } from '../Icon';
 import { ChevronRight, Reply as ReplyArrow } from '../icons';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
-import { TextColumn } from '../TextColumn';
 import { describeReply } from './describeReply';
 
 const MOST_BESIDE_A_STEP = 2;
@@ -27,17 +27,18 @@ export function Answered({ flow, replies }: RepliesProps): ReactNode {
   return (
     <Card
       onPress={() => openReplies(flow)}
-      className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-3 px-3 py-2"
+      className="min-h-[52px] flex-row items-center gap-2 px-3 py-2"
     >
       <Icon of={ReplyArrow} tone="competent" />
-      <TextColumn width={100}>
-        <Text variant="strong">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="max-w-full">
           {t('replies.answered', answered(flow, replies))}
         </Text>
-      </TextColumn>
-      {unreadIds(replies).length > 0 && (
-        <Tag label={t('inbox.new')} tone="accent" />
-      )}
+
+        {unreadIds(replies).length > 0 && (
+          <Tag label={t('inbox.new')} tone="accent" />
+        )}
+      </View>
       <Icon of={ChevronRight} tone="muted" size={18} />
     </Card>
   );

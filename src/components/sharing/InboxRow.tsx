@@ -16,6 +16,7 @@ import { isUpdated, type InboxEntry } from '@/rules/sharing/inbox';
 import { Card } from '../Card';
 import { describeCount, joinFacts } from '../flows/describeSteps';
 import { StepThumb } from '../flows/StepThumb';
+import { RowEnd } from '../RowEnd';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { TextColumn } from '../TextColumn';
@@ -110,7 +111,7 @@ function InboxRow({
             {detail}
           </Text>
         </TextColumn>
-        <View className="items-end gap-1">
+        <RowEnd>
           <Text variant="small" tone="muted">
             {describeAge(entry.created_at, now, t)}
           </Text>
@@ -118,7 +119,7 @@ function InboxRow({
           {!unread && updated && (
             <Tag label={t('inbox.updated')} tone="learning" />
           )}
-        </View>
+        </RowEnd>
       </View>
     </Card>
   );

@@ -85,7 +85,7 @@ export function LinkTab({ flow }: { flow: Flow }): ReactElement {
         </Card>
       )}
       {url ? (
-        <Card className="items-center gap-3 p-5">
+        <Card className="items-center gap-2 p-3">
           <LinkCode url={url} />
           <Text className="text-center">{t('link.audience')}</Text>
         </Card>

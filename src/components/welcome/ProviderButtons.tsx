@@ -54,7 +54,7 @@ function ProviderButton({
       ) : (
         <ProviderLogo provider={provider} />
       )}
-      <Text variant="strong" tone="shade" className="shrink">
+      <Text variant="strong" tone="shade" className="shrink text-center">
         {t(`welcome.${provider}`)}
       </Text>
     </Pressable>
