@@ -1,18 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { speak } from '@/i18n';
 import { languageFor } from '@/i18n/phoneLanguage';
-import { FIRST_CHOICES, type PracticeChoices } from '@/rules/practice/choices';
+import type { PracticeChoices } from '@/rules/practice/choices';
 import {
-  readAppearance,
-  SYSTEM_APPEARANCE,
-  writeAppearance,
+  APPEARANCE,
+  DISMISSED,
+  PRACTICE,
   type Appearance,
-} from '@/storage/appearance';
-import { readDismissed, writeDismissed } from '@/storage/dismissed';
-import {
-  readPracticeChoices,
-  writePracticeChoices,
-} from '@/storage/practiceChoices';
+  type StoredPreference,
+} from '@/storage/preferences';
 import type { Shelf } from '@/storage/shelf';
 import type { Account } from '@/sync/account';
 import type { AccountData } from '@/sync/topics';
@@ -36,11 +32,13 @@ export interface Preferences {
 }
 
 export async function openPreferences(shelf: Shelf): Promise<Preferences> {
-  const appearance =
-    (await readAppearance(shelf).catch(showStorageFault)) ?? SYSTEM_APPEARANCE;
-  const dismissed = (await readDismissed(shelf).catch(showStorageFault)) ?? [];
-  const practice =
-    (await readPracticeChoices(shelf).catch(showStorageFault)) ?? FIRST_CHOICES;
+  async function read<Value>(stored: StoredPreference<Value>): Promise<Value> {
+    return (await stored.read(shelf).catch(showStorageFault)) ?? stored.initial;
+  }
+
+  const appearance = await read(APPEARANCE);
+  const dismissed = await read(DISMISSED);
+  const practice = await read(PRACTICE);
   const state = createStore<PreferencesState>(() => ({
     ...appearance,
     dismissed,
@@ -54,7 +52,7 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
 
     speak(languageFor(language));
     state.setState({ language, theme });
-    writeAppearance(shelf, { language, theme }).catch(showStorageFault);
+    APPEARANCE.write(shelf, { language, theme }).catch(showStorageFault);
   }
 
   function adopt({ me }: AccountData): void {
@@ -64,13 +62,13 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
 
   function setDismissed(names: string[]): void {
     state.setState({ dismissed: names });
-    writeDismissed(shelf, names).catch(showStorageFault);
+    DISMISSED.write(shelf, names).catch(showStorageFault);
   }
 
   function choosePractice(change: Partial<PracticeChoices>): void {
     const choices = { ...state.getState().practice, ...change };
     state.setState({ practice: choices });
-    writePracticeChoices(shelf, choices).catch(showStorageFault);
+    PRACTICE.write(shelf, choices).catch(showStorageFault);
   }
 
   let unfollow: (() => void) | undefined;
@@ -85,10 +83,10 @@ export async function openPreferences(shelf: Shelf): Promise<Preferences> {
     choosePractice,
     reset() {
       unfollow?.();
-      show(SYSTEM_APPEARANCE);
+      show(APPEARANCE.initial);
       if (state.getState().dismissed.length > 0) setDismissed([]);
-      if (state.getState().practice !== FIRST_CHOICES)
-        choosePractice(FIRST_CHOICES);
+      if (state.getState().practice !== PRACTICE.initial)
+        choosePractice(PRACTICE.initial);
     },
   };
 }

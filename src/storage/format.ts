@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 /** Turns a value of one version into the next. Once released, it is never changed. */
-export type Upgrade = (older: never) => unknown;
+type Upgrade = (older: never) => unknown;
 
 /** How one kind of value is kept on disk. */
 export interface Format<Value> {

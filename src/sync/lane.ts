@@ -8,7 +8,7 @@ interface LaneOptions<Job> {
   onStalled: (isStalled: boolean) => void;
 }
 
-export interface Lane {
+interface Lane {
   /** Runs now. Resolves when no job is left, or one has to wait. */
   flush: () => Promise<void>;
   close: () => void;

@@ -1,11 +1,10 @@
 import type { ClientBase } from 'pg';
 import { parseMusicLink } from '@/rules/music';
-import type { FlowChange } from '@/rules/schemas/flow';
 import { sentFields, setIfNewer } from '../database/lastWriteWins';
 import { query } from '../database/query';
 import { claimCover, releaseCover } from '../media/covers';
 import { FLOW_COLUMNS } from './columns';
-import { fitToSong } from './song';
+import { fitToSong, type FieldsChange } from './song';
 
 const ASSIGNMENTS = FLOW_COLUMNS.map((column) =>
   setIfNewer(column, `edit.${column}`, `edit.${column}_stamp`)
@@ -25,7 +24,7 @@ export async function writeFields(
   db: ClientBase,
   userId: string,
   flowId: string,
-  sent: Omit<FlowChange, 'updated_at'>,
+  sent: FieldsChange,
   stamp: string
 ): Promise<void> {
   const change = await fitToSong(db, flowId, sent, stamp);

@@ -1,6 +1,7 @@
 import {
   changesBetween,
   mergeItems,
+  withoutSteps,
   type ItemChange,
 } from '@/rules/flows/merge';
 import {
@@ -77,8 +78,7 @@ function wasWrittenAfter(
 }
 
 function idsMissingFrom(list: FlowItem[], items: FlowItem[]): Set<string> {
-  const present = new Set(list.map(({ id }) => id));
-  return new Set(items.map(({ id }) => id).filter((id) => !present.has(id)));
+  return new Set(withoutSteps(items, list).map(({ id }) => id));
 }
 
 function withoutStampsOf(

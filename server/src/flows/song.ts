@@ -4,7 +4,7 @@ import type { FlowChange } from '@/rules/schemas/flow';
 import { sentFields } from '../database/lastWriteWins';
 import { query, queryOne } from '../database/query';
 
-type Change = Omit<FlowChange, 'updated_at'>;
+export type FieldsChange = Omit<FlowChange, 'updated_at'>;
 
 interface StoredSong {
   music_url: string | null;
@@ -30,9 +30,9 @@ const FORGET_OLD_SONG = `
 export async function fitToSong(
   db: ClientBase,
   flowId: string,
-  sent: Change,
+  sent: FieldsChange,
   stamp: string
-): Promise<Change> {
+): Promise<FieldsChange> {
   const { music_url, music_for } = sent;
   if (music_url === undefined && !describesSong(sent)) return sent;
 
@@ -53,6 +53,6 @@ export async function fitToSong(
   return change;
 }
 
-function describesSong(change: Change): boolean {
+function describesSong(change: FieldsChange): boolean {
   return sentFields(['music_title', 'music_seconds'], change).length > 0;
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { NoAnswer } from '@/rules/refusals';
@@ -8,19 +8,22 @@ import { createTransport } from '../transport';
 
 const FROM_THE_API = { [SERVER_TIME_HEADER]: '2027-01-01T12:00:00.000Z' };
 
+async function serve(answer: RequestListener) {
+  const server = createServer(answer);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
 /** Sends one request to a server that gives this answer. */
 async function hear(
   status: number,
   headers: Record<string, string>,
   body: object
 ) {
-  const server = createServer((_, response) =>
+  const apiUrl = await serve((_, response) =>
     response.writeHead(status, headers).end(JSON.stringify(body))
   );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
-
-  const apiUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const onSignedOut = vi.fn();
   const { send } = createTransport({ apiUrl, onSignedOut });
   const outcome = await send({ url: '/me' }).catch((error: unknown) => error);
@@ -51,4 +54,10 @@ test.each([200, 404])(
 test('a 401 from anything but the API signs nobody out', async () => {
   const { onSignedOut } = await hear(401, {}, { code: 'signed_out' });
   expect(onSignedOut).not.toHaveBeenCalled();
+});
+
+test('a request to a server that hangs is given up', async () => {
+  const apiUrl = await serve(() => {});
+  const { send } = createTransport({ apiUrl, timeoutMs: 20 });
+  await expect(send({ url: '/me' })).rejects.toThrow(NoAnswer);
 });

@@ -13,8 +13,7 @@ import {
   type FlowDraft,
   type FlowField,
 } from './edits';
-import { withoutSteps } from './lostSteps';
-import { byId } from './merge';
+import { byId, withoutSteps } from './merge';
 
 const TYPED_STEP_FIELDS = ['label', 'seconds', 'cue'] as const;
 

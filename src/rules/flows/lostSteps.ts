@@ -1,5 +1,5 @@
 import { ITEM_FIELDS, type FlowItem } from '../schemas/flowItem';
-import { byId } from './merge';
+import { byId, withoutSteps } from './merge';
 
 type Items = readonly FlowItem[];
 
@@ -22,9 +22,4 @@ export function lostSteps(
   remaining: Items
 ): FlowItem[] {
   return withoutSteps(stepsWrittenOn(base, edited), remaining);
-}
-
-export function withoutSteps(items: Items, unwanted: Items): FlowItem[] {
-  const ids = byId(unwanted);
-  return items.filter(({ id }) => !ids.has(id));
 }

@@ -124,6 +124,11 @@ function changedFields(before: FlowItem, after: FlowItem): typeof ITEM_FIELDS {
   return ITEM_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
+export function withoutSteps(items: Items, unwanted: Items): FlowItem[] {
+  const ids = byId(unwanted);
+  return items.filter(({ id }) => !ids.has(id));
+}
+
 export function byId(items: Items): Map<string, FlowItem> {
   return new Map(items.map((item) => [item.id, item]));
 }

@@ -37,7 +37,7 @@ export function stepToName(run: Run, now: number): Pick<Run, 'index' | 'turn'> {
     : { index: run.index, turn: run.turn };
 }
 
-export interface Summary {
+interface Summary {
   /** Without the count-in and the pauses. */
   seconds: number;
   /** Those held for at least half their time. One with no hold counts once it is left. */

@@ -4,7 +4,7 @@ import { placeInSong, startingAt } from '../music/song';
 /** These play no one song, so there is nothing for the steps to line up with. */
 const COLLECTIONS: MusicLink['content'][] = ['playlist', 'album', 'artist'];
 
-export interface MusicStart {
+interface MusicStart {
   url: string;
   /** The seconds from opening the link to the first step. */
   countIn: number;

@@ -5,7 +5,7 @@ import { languageFor } from '@/i18n/phoneLanguage';
 import type { PhonePlatform } from '@/rules/schemas/device';
 import type { Inbox } from '@/rules/schemas/share';
 import { unreadCount } from '@/rules/sharing/inbox';
-import { readAppearance } from '@/storage/appearance';
+import { APPEARANCE } from '@/storage/preferences';
 import type { Shelf } from '@/storage/shelf';
 import { reportError } from '../reportError';
 import type { Push } from '../types';
@@ -41,7 +41,7 @@ export function createPush({ platform, shelf, connect }: PushOptions): Push {
   async function checkInBackground(): Promise<void> {
     const signOutsBefore = signOuts;
     if ((await notifications.permission()) !== 'granted') return;
-    speak(languageFor((await readAppearance(shelf)).language));
+    speak(languageFor((await APPEARANCE.read(shelf)).language));
     if ((await receiver.check(notifications.show)) === 0) return;
 
     // Counted afresh: Android forgets the badge's number along with the process.

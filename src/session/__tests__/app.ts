@@ -7,6 +7,8 @@ import {
 import { createMemoryPhotos } from '@/sync/__tests__/memoryPhotos';
 import { loseRequest, pass, startNetwork } from '@/sync/__tests__/network';
 import { settled } from '@/sync/__tests__/phone';
+import type { TestApi } from '../../../server/test/api';
+import { createFlow } from '../../../server/test/flows';
 import { openSession } from '../session';
 import { toastStore, type Toast } from '../toast';
 
@@ -31,7 +33,7 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
     photoFolderOf: () => photos,
     billing: { getEntitlement: async () => null },
     push: { unregister: async () => {} },
-    pictures: { adopt() {}, forgetPrivate: async () => {} },
+    pictures: { uriOf() {}, adopt() {}, forgetPrivate: async () => {} },
     shareSheet: { forgetFiles: async () => {} },
   } as unknown as Services;
 
@@ -82,4 +84,16 @@ export async function installApp(apiUrl: string, stored: Stored = {}) {
       session = await openSession(services, disk);
     },
   };
+}
+
+/** A member with one flow, synced once. */
+export async function signedInApp(api: TestApi) {
+  const user = await api.signIn('premium');
+  await createFlow(user);
+  const app = await installApp(api.url);
+  await app.session.signIn(user);
+  await app.connect();
+  const signInAgain = async () =>
+    app.session.signIn(await api.signIn('premium', { email: user.email }));
+  return { user, app, signInAgain };
 }

@@ -1,13 +1,12 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import english from '@/i18n/locales/en.json';
 import { errorLog, reportError } from '@/services/reportError';
 import { DAY_MS, openStudio } from '@/sync/__tests__/studio';
 import { createFlow, minutesFromNow } from '../../../server/test/flows';
 import { diagnostics } from '../diagnostics';
-import { installApp } from './app';
+import { installApp, signedInApp } from './app';
 
 const { api, pose, shareWith } = await openStudio();
-afterEach(() => void vi.useRealTimers());
 
 const STORAGE_TOAST = { kind: 'problem', message: english.problems.storage };
 
@@ -46,7 +45,7 @@ test('a cold start offline after a month is signed in and premium, with all its 
 });
 
 test('opening makes no request, even with an edit waiting', async () => {
-  const { app } = await appInUse();
+  const { app } = await signedInApp(api);
   app.account.actions.progress.change(pose, { is_favorite: true });
   app.network.requests.length = 0;
   await app.restart();
@@ -58,7 +57,7 @@ test('opening makes no request, even with an edit waiting', async () => {
 });
 
 test('the theme and closed cards are remembered', async () => {
-  const { app } = await appInUse();
+  const { app } = await signedInApp(api);
   app.account.actions.me.changeSettings({ theme: 'dark' });
   app.session.preferences.dismiss('upgrade');
   await app.restart();
@@ -69,7 +68,7 @@ test('the theme and closed cards are remembered', async () => {
 });
 
 test('a refused edit shows its message', async () => {
-  const { user, app } = await appInUse();
+  const { user, app } = await signedInApp(api);
   await api.setTier(user.id, 'lapsed');
   app.account.actions.progress.change(pose, { note: 'Hips up' });
   await app.connect();
@@ -82,7 +81,7 @@ test('a refused edit shows its message', async () => {
 });
 
 test('a full disk shows its message', async () => {
-  const { app } = await appInUse();
+  const { app } = await signedInApp(api);
   app.disk.fill();
   app.account.actions.progress.change(pose, { note: 'Hips up' });
   await app.connect();
@@ -90,7 +89,7 @@ test('a full disk shows its message', async () => {
 });
 
 test('with nothing on its shelves readable, the app says so and opens', async () => {
-  const { user, app } = await appInUse();
+  const { user, app } = await signedInApp(api);
   for (const key of [
     ...app.disk.keysWith('/phone/'),
     ...app.disk.keysWith('/user/'),
@@ -102,7 +101,7 @@ test('with nothing on its shelves readable, the app says so and opens', async ()
 });
 
 test('with an unreadable keychain, the app says so and opens signed out', async () => {
-  const { app } = await appInUse();
+  const { app } = await signedInApp(api);
   vi.spyOn(app.keychain, 'get').mockRejectedValue(
     new Error('Could not decrypt')
   );
@@ -112,7 +111,7 @@ test('with an unreadable keychain, the app says so and opens signed out', async 
 });
 
 test("the diagnostics hold an earlier launch's errors", async () => {
-  const { app } = await appInUse();
+  const { app } = await signedInApp(api);
   reportError(new RangeError('Oops'), 'drawing a screen');
   app.session.close();
   errorLog.setState([], true);

@@ -17,7 +17,6 @@ import { loseRequest, pass, startNetwork } from './network';
 export interface PhoneOptions {
   /** How far the phone's own clock is ahead. */
   skewMs?: number;
-  timeoutMs?: number;
 }
 
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
@@ -26,7 +25,7 @@ export type Phone = Awaited<ReturnType<typeof startPhone>>;
 export async function startPhone(
   apiUrl: string,
   { token, profile }: SignedIn,
-  { skewMs = 0, timeoutMs }: PhoneOptions = {}
+  { skewMs = 0 }: PhoneOptions = {}
 ) {
   const network = await startNetwork(apiUrl);
   const disk = createMemoryDisk();
@@ -51,7 +50,6 @@ export async function startPhone(
       api: createApi({
         apiUrl: network.url,
         token,
-        timeoutMs,
         onServerTime: clock.hear,
       }),
       clock,

@@ -71,7 +71,25 @@ export async function openStudio() {
   }
 
   const pose = api.poses.mermaid.id;
-  return { api, pose, phoneOf, member, twoPhones, shareWith, lapsedOffline };
+
+  async function offlineWithNote(note: string) {
+    const { user, phone } = await member();
+    phone.goOffline();
+    phone.actions.progress.change(pose, { note });
+    await phone.settled();
+    return { user, phone };
+  }
+
+  return {
+    api,
+    pose,
+    phoneOf,
+    member,
+    twoPhones,
+    shareWith,
+    lapsedOffline,
+    offlineWithNote,
+  };
 }
 
 /** The server's rows, by pose. */

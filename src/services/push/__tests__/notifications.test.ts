@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { i18n } from '@/i18n';
-import { writeAppearance } from '@/storage/appearance';
+import { APPEARANCE } from '@/storage/preferences';
 import { phoneShelf } from '@/storage/shelf';
 import { disk, phone, runBackgroundTasks, tap } from './fakePhone';
 import { openStudio } from './studio';
@@ -19,7 +19,7 @@ test.each([
 ])(
   'with the setting %s on a %s phone, a notification is in %s',
   async (language, tag, lng) => {
-    await writeAppearance(phoneShelf(disk), { language, theme: 'system' });
+    await APPEARANCE.write(phoneShelf(disk), { language, theme: 'system' });
     phone.languageTag = tag;
     await studio.share('Showcase');
 

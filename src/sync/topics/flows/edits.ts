@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { flowFieldSchema } from '@/rules/flows/edits';
-import { rewritesAll } from '@/rules/flows/merge';
 import { lostSteps } from '@/rules/flows/lostSteps';
+import { rewritesAll } from '@/rules/flows/merge';
 import { flowSchema, type Flow } from '@/rules/schemas/flow';
 import { flowItemSchema, type FlowItem } from '@/rules/schemas/flowItem';
 import { isUnsentPhoto } from '@/rules/unsentPhotos';

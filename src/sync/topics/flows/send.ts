@@ -1,5 +1,5 @@
 import { BEFORE_ANY_EDIT, pickFlowFields } from '@/rules/flows/edits';
-import { withoutSteps } from '@/rules/flows/lostSteps';
+import { withoutSteps } from '@/rules/flows/merge';
 import { withoutOldSong } from '@/rules/music/song';
 import type { Flow } from '@/rules/schemas/flow';
 import { without, withRow } from '../../rows';

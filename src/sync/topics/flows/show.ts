@@ -1,5 +1,6 @@
 import { applyDraft } from '@/rules/flows/edits';
-import { lostSteps, withoutSteps } from '@/rules/flows/lostSteps';
+import { lostSteps } from '@/rules/flows/lostSteps';
+import { withoutSteps } from '@/rules/flows/merge';
 import { parseMusicLink } from '@/rules/music';
 import type { Flow } from '@/rules/schemas/flow';
 import { laterStamp, without, withRow } from '../../rows';
