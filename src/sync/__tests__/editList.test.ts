@@ -10,7 +10,7 @@ async function diskCallsToOpen(edits: number) {
   const storage = { shelf, onStorageFault: ifError, onUnreadable: ifError };
   const list = await openEditList(storage);
   for (let flow = 0; flow < edits; flow++)
-    list.add({ kind: 'deleteFlow', flowId: String(flow) });
+    list.add([{ kind: 'deleteFlow', flowId: String(flow) }]);
   await list.stored();
 
   const before = disk.callCount();

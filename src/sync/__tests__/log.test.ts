@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { blankPicture } from '../../../server/test/flows';
 import { entriesOf } from '../../../server/test/log';
 import { log, shownOn } from './entries';
+import { uriOfJpeg } from './memoryPhotos';
 import { hang, loseReply } from './network';
 import type { Phone } from './phone';
 import { MINUTE_MS, openStudio, progressOf } from './studio';
@@ -10,8 +11,7 @@ import { MINUTE_MS, openStudio, progressOf } from './studio';
 const { pose, member, phoneOf } = await openStudio();
 const JPEG = await blankPicture(90, 160).jpeg().toBuffer();
 
-const pickPhoto = (phone: Phone) =>
-  phone.photos.add(`data:image/jpeg;base64,${JPEG.toString('base64')}`);
+const pickPhoto = (phone: Phone) => phone.photos.add(uriOfJpeg(JPEG));
 
 function change(phone: Phone, fields) {
   const [opened] = shownOn(phone);
@@ -108,15 +108,15 @@ test.each(['online', 'offline'])(
 test('waiting statuses show the history that the server then gives', async () => {
   const { user, phone } = await member();
   phone.goOffline();
-  for (const [status, minutesAgo] of [
-    ['learning', 30],
-    ['mastered', 20],
-    ['competent', 19.5],
-    ['mastered', 10],
-    ['competent', 9.9],
+  for (const [status, minutesKept] of [
+    ['learning', 10],
+    ['mastered', 0.5],
+    ['competent', 9.5],
+    ['mastered', 0.1],
+    ['competent', 10],
   ]) {
-    phone.setSkew(minutesAgo * -MINUTE_MS);
     phone.actions.progress.change(pose, { status });
+    vi.setSystemTime(Date.now() + minutesKept * MINUTE_MS);
   }
   const { history } = phone.shown.progress[pose];
   await phone.sync();
