@@ -88,7 +88,7 @@ export const flowChangeSchema = checkedContentSchema
   .extend({
     ...flowItemsSchema.shape,
     /** The link that this edit's name and length of the music are meant for. */
-    music_for: storableText.nullable(),
+    music_for: storableText.max(LIMITS.musicLink).nullable(),
   })
   .partial()
   .required({ updated_at: true });

@@ -50,7 +50,7 @@ export const openedShareSchema = z.object({ revision: z.int32().min(0) });
 
 /** The new flow's id, and its content as the phone showed it. */
 export const shareCopySchema = newFlowSchema
-  .extend({ copy_proof: storableText })
+  .extend({ copy_proof: storableText.max(200) })
   .partial()
   .required({ id: true });
 
