@@ -48,13 +48,10 @@ export function listNames(
       .concat(ownNames[pose.id] ?? [])
       .map((text) => ({ pose, text }))
   );
-  const all = [shown, others]
-    .flatMap((names) => names.sort((a, b) => a.text.length - b.text.length))
-    .flatMap(({ pose, text }) =>
-      nameSpellings(text).map((spelling) =>
-        Object.assign(spelling, { pose, text })
-      )
-    );
+  const all: PoseName[] = [];
+  for (const name of [...shown.sort(byLength), ...others.sort(byLength)])
+    for (const spelling of nameSpellings(name.text))
+      all.push(Object.assign(spelling, name));
 
   // Every keystroke of a word asks for the same first two letters.
   const withStart = remember((start: string) =>
@@ -75,18 +72,23 @@ export function nameSpellings(name: string): Spelling[] {
   return foldEveryWay(name).map((folded, index) => {
     const words = bareWords(folded);
     const spoken = folded.includes("'") ? spokenWords(folded) : words;
+    const letters = words.join('');
     return {
       words,
       spoken,
-      letters: words.join(''),
-      tails: tailsOf(spoken),
+      letters,
+      tails: tailsOf(spoken, letters),
       spellsOutUmlaut: index > 0,
     };
   });
 }
 
-function tailsOf(words: readonly string[]): string {
-  let rest = words.join('');
+function byLength(a: { text: string }, b: { text: string }): number {
+  return a.text.length - b.text.length;
+}
+
+function tailsOf(words: readonly string[], letters: string): string {
+  let rest = letters;
   let tails = '';
   for (const word of words) {
     tails += ` ${rest}`;
