@@ -37,8 +37,13 @@ describe('Set the timing', () => {
 
   test('changes only the holds of a flow that another phone edits meanwhile', async () => {
     const { user, flow } = await record(12, 8, 40);
-    const [intro, , sit] = flow.items;
-    const items = [{ ...sit, cue: 'Breathe' }, intro, world.textStep('Bow')];
+    const [intro, middle, sit] = flow.items;
+    const items = [
+      { ...sit, cue: 'Breathe' },
+      intro,
+      middle,
+      world.textStep('Bow'),
+    ];
     await user.put(`/flows/${flow.id}`, {
       items,
       updated_at: world.minutesFromNow(-1),
@@ -47,6 +52,7 @@ describe('Set the timing', () => {
     expect(await save(user)).toMatchObject([
       { id: sit.id, cue: 'Breathe', seconds: 40 },
       { label: 'Floor intro', seconds: 12 },
+      { id: middle.id, seconds: 8 },
       { label: 'Bow', seconds: null },
     ]);
   });
