@@ -27,6 +27,8 @@ interface RowProps {
   onPress: () => void;
   /** The current setting. */
   value?: string;
+  /** A line under the label. */
+  detail?: string;
   tone?: Tone;
   /** Hints at where the row leads. Null for a row that acts in place. */
   hint?: Glyph | null;
@@ -37,6 +39,7 @@ export function Row({
   label,
   onPress,
   value,
+  detail,
   tone,
   hint = ChevronRight,
 }: RowProps): ReactElement {
@@ -44,6 +47,7 @@ export function Row({
   return (
     <Pressable
       role="button"
+      accessibilityHint={detail}
       onPress={press}
       className="min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-60"
     >
@@ -53,6 +57,11 @@ export function Row({
           {label}
         </Text>
         {value !== undefined && <Text tone="muted">{value}</Text>}
+        {detail !== undefined && (
+          <Text variant="small" tone="muted" aria-hidden className="w-full">
+            {detail}
+          </Text>
+        )}
       </View>
       {hint && <Icon of={hint} tone="muted" size={18} />}
     </Pressable>

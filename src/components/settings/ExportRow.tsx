@@ -16,6 +16,7 @@ export function ExportRow(): ReactElement {
         icon={Download}
         hint={null}
         label={t('export.action')}
+        detail={t('export.hint')}
         value={busy ? t('export.busy') : undefined}
         onPress={start}
       />
