@@ -3,8 +3,9 @@ import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { usePalette } from '@/context/SchemeContext';
 import { useOneTap } from '@/hooks/useOneTap';
+import { i18n } from '@/i18n';
 import { Icon } from './Icon';
-import type { Glyph } from './icons';
+import { Lock, type Glyph } from './icons';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -22,6 +23,8 @@ interface ButtonProps {
   icon?: Glyph;
   /** Draws the icon alone. Screen readers still hear the label. */
   iconOnly?: boolean;
+  /** It needs Premium. A lock takes the icon's place, or its corner if there is no label. */
+  locked?: boolean;
   /** The smaller size, for a header. */
   compact?: boolean;
   /** The larger size, for a hand that has just left the hoop. */
@@ -41,6 +44,7 @@ export function Button({
   variant = 'primary',
   icon,
   iconOnly,
+  locked,
   compact,
   tall,
   busy,
@@ -49,6 +53,7 @@ export function Button({
   ref,
 }: ButtonProps): ReactElement {
   const { face, tone } = VARIANTS[variant];
+  const glyph = locked && !iconOnly ? Lock : icon;
   const palette = usePalette();
   const press = useOneTap(onPress, repeats);
 
@@ -57,6 +62,7 @@ export function Button({
       ref={ref}
       role="button"
       aria-label={label}
+      accessibilityHint={locked ? i18n.t('paywall.needsPremium') : undefined}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={press}
@@ -79,7 +85,12 @@ export function Button({
             )}
           >
             {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
-            {icon && !busy && <Icon of={icon} tone={tone} />}
+            {glyph && !busy && <Icon of={glyph} tone={tone} />}
+            {locked && iconOnly && (
+              <View className="absolute bottom-0.5 right-0.5">
+                <Icon of={Lock} tone="accent" size={11} />
+              </View>
+            )}
             {!iconOnly && (
               <Text variant="button" tone={tone} className="shrink text-center">
                 {label}

@@ -6,6 +6,6 @@ import { useHasLargeText } from '@/hooks/useTextScale';
 export function RowEnd({ children }: { children: ReactNode }): ReactElement {
   const layout = useHasLargeText()
     ? 'w-full flex-row flex-wrap items-center gap-x-3'
-    : 'items-end gap-0.5';
+    : 'min-w-8 items-end gap-0.5';
   return <View className={layout}>{children}</View>;
 }

@@ -23,7 +23,13 @@ export default function CatalogScreen(): ReactElement {
 
   return (
     <Screen placement="tab">
-      <View className="h-3" />
+      {/* Only screen readers get a title: the poses need its room. */}
+      <View
+        accessible
+        role="heading"
+        aria-label={t('tabs.catalog')}
+        className="h-3"
+      />
       <PoseBrowser
         ref={browser}
         onPress={openPose}

@@ -7,7 +7,7 @@ import { DangerDialog } from '@/components/DangerDialog';
 import { DraftNotice } from '@/components/flows/FlowDrafts';
 import { FlowView } from '@/components/flows/FlowView';
 import { OwnFlowGone } from '@/components/flows/OwnFlowGone';
-import { Copy, Lock, Pencil, Printer, Send, Trash } from '@/components/icons';
+import { Copy, Pencil, Printer, Send, Trash } from '@/components/icons';
 import { MoreMenu } from '@/components/MoreMenu';
 import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
@@ -92,7 +92,8 @@ function OwnFlow({ flow }: { flow: Flow }): ReactElement {
         <>
           <Button
             variant="secondary"
-            icon={opensSharing ? Send : Lock}
+            icon={Send}
+            locked={!opensSharing}
             iconOnly={cramped}
             label={t('share.action')}
             onPress={share}
@@ -172,13 +173,13 @@ interface EditButtonProps {
 function EditButton({ editable, onPress }: EditButtonProps): ReactElement {
   const { t } = useTranslation();
   const cramped = useIsCramped();
-  const pencil = cramped ? Pencil : undefined;
   return (
     <Button
       compact
       variant="secondary"
       iconOnly={cramped}
-      icon={editable ? pencil : Lock}
+      icon={cramped ? Pencil : undefined}
+      locked={!editable}
       label={t('flows.edit')}
       onPress={onPress}
     />

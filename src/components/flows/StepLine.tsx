@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStepName } from '@/hooks/flows/useStepName';
 import { useIsLocked, usePose } from '@/hooks/poses/usePoses';
+import { useIsCramped } from '@/hooks/useTextScale';
 import { formatTime } from '@/rules/flows/times';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import { Lock } from '../icons';
@@ -24,7 +25,7 @@ export interface StepLineProps {
 interface Extras {
   /** Why it cannot be saved. */
   problem?: string;
-  /** A mark at the far end, after its times. */
+  /** A mark before or under its times, so that those line up down the flow. */
   children?: ReactNode;
 }
 
@@ -40,6 +41,7 @@ export function StepLine({
   const name = useStepName(item);
   const pose = usePose(item.pose_id);
   const locked = useIsLocked(pose);
+  const isMarkUnderTimes = useIsCramped() && start !== undefined;
   const isWithdrawn = item.pose_id !== null && !pose;
 
   return (
@@ -77,9 +79,8 @@ export function StepLine({
             </Text>
           )}
         </TextColumn>
-        {start === undefined ? (
-          children
-        ) : (
+        {!isMarkUnderTimes && children}
+        {start !== undefined && (
           <RowEnd>
             <Text
               variant="label"
@@ -92,7 +93,7 @@ export function StepLine({
                 {describeHold(item.seconds, t)}
               </Text>
             ) : null}
-            {children}
+            {isMarkUnderTimes && children}
           </RowEnd>
         )}
       </View>

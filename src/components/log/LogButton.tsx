@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCanLog, useIsLogging, useStartLogging } from '@/hooks/log/useLog';
 import type { Subject } from '@/rules/training/logDraft';
 import { Button } from '../Button';
-import { Lock, PenLine, Plus } from '../icons';
+import { PenLine, Plus } from '../icons';
 
 type Look = Omit<ComponentProps<typeof Button>, 'onPress' | 'label'>;
 
@@ -27,8 +27,8 @@ export function LogButton({
     <Button
       {...look}
       variant={variant}
-      // A lock alone would not say what is locked.
-      icon={useCanLog() || look.iconOnly ? icon : Lock}
+      icon={icon}
+      locked={!useCanLog()}
       onPress={() =>
         startLogging(subjects, replacesScreen ? 'replace' : 'navigate')
       }
