@@ -23,6 +23,8 @@ function project(platform) {
     testMatch: [`**/${platform}.test.tsx`],
     testEnvironment: `${SUPPORT}/environment.js`,
     setupFilesAfterEnv: [`${SUPPORT}/nativeModules.js`],
+    // Looking up a global in jest's sandbox is slow, and React does it for each element.
+    sandboxInjectedGlobals: ['Object', 'Array', 'Math'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -8,7 +8,8 @@ export default function exportPreview(): void {
   const expo = require.resolve('expo/bin/cli');
   execFileSync(
     process.execPath,
-    [expo, 'export', '--platform', 'web', '--no-minify'],
+    // On two cores, Metro would use one.
+    [expo, 'export', '--platform=web', '--no-minify', '--max-workers=2'],
     {
       cwd: 'dev',
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

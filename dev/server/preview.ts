@@ -18,7 +18,9 @@ export async function servePreview(
   );
 
   const server = express()
-    .use(express.static(directory, { index: false }))
+    .use(
+      express.static(directory, { index: false, immutable: true, maxAge: '1h' })
+    )
     .use((_request, response) => response.send(page))
     .listen(port, LOOPBACK);
   await once(server, 'listening');
