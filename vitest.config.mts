@@ -9,19 +9,23 @@ const ISOLATED = [
   'dev/__tests__/fakes.test.ts',
 ];
 
+const COMMON = {
+  alias: { '@': fileURLToPath(new URL('src', import.meta.url)) },
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  unstubEnvs: true,
+};
+
 // Rules, sync and the API run in Node. Screens need React Native: see jest.config.js.
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
+    globalSetup: 'server/test/templateDatabase.ts',
     // They mostly wait on PostgreSQL, and many more would use up its connections.
     maxWorkers: 3,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    unstubEnvs: true,
     projects: [
       {
-        extends: true,
         test: {
+          ...COMMON,
           name: 'shared',
           include: ['{src,server,scripts,catalog,dev,test}/**/*.test.ts'],
           exclude: [...defaultExclude, ...ISOLATED],
@@ -29,7 +33,7 @@ export default defineConfig({
           isolate: false,
         },
       },
-      { extends: true, test: { name: 'isolated', include: ISOLATED } },
+      { test: { ...COMMON, name: 'isolated', include: ISOLATED } },
     ],
   },
 });

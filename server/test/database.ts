@@ -4,6 +4,7 @@ import { migrate } from '../src/database/migrate';
 import { connect, openPool, withDefaultUser } from '../src/database/pool';
 
 export interface TestDatabase {
+  name: string;
   url: string;
   pool: Pool;
   drop: () => Promise<void>;
@@ -11,6 +12,9 @@ export interface TestDatabase {
 
 /** A migrated database with no poses, on the server that DATABASE_URL names. */
 export async function createTestDatabase(): Promise<TestDatabase> {
+  // Copying one is quicker. See templateDatabase.ts.
+  if (process.env.TEST_TEMPLATE) return copyDatabase(process.env.TEST_TEMPLATE);
+
   const database = await createBlankDatabase();
   await migrate(database.url).catch(async (error: unknown) => {
     await database.drop();
@@ -20,15 +24,20 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 }
 
 /** The same, before any migration. */
-export async function createBlankDatabase(): Promise<TestDatabase> {
+export function createBlankDatabase(): Promise<TestDatabase> {
+  return copyDatabase('template0');
+}
+
+async function copyDatabase(template: string): Promise<TestDatabase> {
   const name = `lyrid_test_${randomBytes(6).toString('hex')}`;
   await administer(
-    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`
+    `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`
   );
 
   const url = urlOf(name);
   const pool = openPool(url, 3);
   return {
+    name,
     url,
     pool,
     drop: async () => {
