@@ -1,7 +1,9 @@
 const SUPPORT = `${__dirname}/test/screens/support`;
 const SCRIPTS = '\\.[jt]sx?$';
-/** Large, with no classes or worklets, so they are spared the plugins for those. */
-const PLAIN_LIBRARIES = `/node_modules/(react-native(-svg|-screens)?|expo[^/]*)/.*${SCRIPTS}`;
+// These are large, and need no plugin for classes or worklets. Reanimated's hooks do.
+const PLAIN_LIBRARIES =
+  '/node_modules/(react-native-(svg|screens|worklets|reanimated(?!.*/hook/))|lucide-react-native|expo[^/]*)/.*\\.m?[jt]sx?$';
+const FLOW_LIBRARIES = `/node_modules/@?react-native/.*${SCRIPTS}`;
 const PLAIN_BABEL = {
   configFile: false,
   presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
@@ -22,7 +24,10 @@ function project(platform) {
     roots: ['<rootDir>/test/screens'],
     testMatch: [`**/${platform}.test.tsx`],
     testEnvironment: `${SUPPORT}/environment.js`,
-    setupFilesAfterEnv: [`${SUPPORT}/nativeModules.js`],
+    setupFilesAfterEnv: [
+      `${SUPPORT}/overheads.js`,
+      `${SUPPORT}/nativeModules.js`,
+    ],
     // Looking up a global in jest's sandbox is slow, and React does it for each element.
     sandboxInjectedGlobals: ['Object', 'Array', 'Math'],
     moduleNameMapper: {
@@ -35,10 +40,10 @@ function project(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transform: {
-      [PLAIN_LIBRARIES]: [babelJest, { ...options, ...PLAIN_BABEL }],
+      [PLAIN_LIBRARIES]: `${SUPPORT}/compileLibrary.js`,
+      [FLOW_LIBRARIES]: [babelJest, { ...options, ...PLAIN_BABEL }],
       ...preset.transform,
       [SCRIPTS]: babel,
-      '\\.mjs$': babel,
       '\\.css$': [`${SUPPORT}/compileStyles.js`, { platform }],
     },
     transformIgnorePatterns: [

@@ -68,9 +68,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// React records a stack for each element that it makes, and jest asks for 100 frames.
-Error.stackTraceLimit = 6;
-
 globalThis.HermesInternal = require('./system').hermes;
 
 // Babel would write this into the router.

@@ -4,6 +4,7 @@ import {
   act,
   cleanupAsync,
   configure,
+  isHiddenFromAccessibility,
   render,
   screen,
 } from '@testing-library/react-native';
@@ -105,8 +106,13 @@ export async function launch(services: Partial<Services> = {}) {
 /** Waits until a screen is up and no skeleton stands in for its data. */
 export function settled() {
   return until(() => {
-    expect(screen.queryAllByRole('heading')).not.toHaveLength(0);
-    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+    // Asking whether a view is hidden is slow, so as few as possible are asked.
+    const anywhere = { includeHiddenElements: true };
+    expect(screen.queryAllByRole('heading', anywhere)).not.toHaveLength(0);
+    const isLoading = screen
+      .queryAllByLabelText('Loading', anywhere)
+      .some((skeleton) => !isHiddenFromAccessibility(skeleton));
+    expect({ isLoading }).toEqual({ isLoading: false });
   });
 }
 
