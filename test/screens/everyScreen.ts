@@ -59,6 +59,7 @@ async function accountInUse(tier: 'premium' | 'lapsed', language: string) {
   });
   await world.shareFlow(user, flow.id, 'student@example.com');
   const share = await receiveShare(user);
+  await receiveShare(user, 'Stays unread');
   await setProgress(user, 'knee-hang', {
     status: 'learning',
     note: 'Left side',
