@@ -7,6 +7,7 @@ const ISOLATED = [
   'src/sync/__tests__/keepPictures.test.ts',
   'server/src/media/__tests__/covers.test.ts',
   'dev/__tests__/fakes.test.ts',
+  'test/fixtures/**/*.test.ts',
 ];
 
 const COMMON = {

@@ -1,22 +1,23 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 /** Folders whose files must never ship, as source maps name them. */
 const NOT_FOR_RELEASE = /(^|\/)(dev|e2e|bench|test|__tests__)\//;
 
-const BUILDS = [
-  'dist/_expo/static/js/ios',
-  'dist/_expo/static/js/android',
-  'server/dist',
-];
+const MOST_IOS_BYTES = 6_600_000;
+
+const IOS_BUILD = 'dist/_expo/static/js/ios';
+const BUILDS = [IOS_BUILD, 'dist/_expo/static/js/android', 'server/dist'];
+
+function filesOf(build: string, ending: string): string[] {
+  return readdirSync(build)
+    .filter((file) => file.endsWith(ending))
+    .map((file) => path.join(build, file));
+}
 
 function ownSources(build: string): string[] {
-  return readdirSync(build)
-    .filter((file) => file.endsWith('.map'))
-    .flatMap(
-      (file): string[] =>
-        JSON.parse(readFileSync(path.join(build, file), 'utf8')).sources
-    )
+  return filesOf(build, '.map')
+    .flatMap((file): string[] => JSON.parse(readFileSync(file, 'utf8')).sources)
     .map((source) => source.replace(process.cwd(), ''))
     .filter((source) => !source.includes('node_modules/'));
 }
@@ -31,4 +32,11 @@ for (const build of BUILDS) {
   console.log(
     `${build}: ${sources.length} of our files, none from dev/ or the tests`
   );
+}
+
+for (const bytecode of filesOf(IOS_BUILD, '.hbc')) {
+  const { size } = statSync(bytecode);
+  const verdict = `The iOS bytecode has ${size} of the ${MOST_IOS_BYTES} bytes allowed`;
+  if (size > MOST_IOS_BYTES) throw new Error(verdict);
+  console.log(verdict);
 }
