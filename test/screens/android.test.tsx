@@ -9,6 +9,7 @@ import './music';
 import './paywall';
 import './pictures';
 import './sharing';
+import './classes';
 import './signIn';
 import './settings';
 import './home';

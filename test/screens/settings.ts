@@ -1,9 +1,10 @@
 import { describe, expect, test } from '@jest/globals';
+import { act, fireEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { billingWithoutStore } from '@/services/billing';
-import { answerWith, openAs, setSystem } from './support/phone';
-import { find, see, tap, until } from './support/user';
+import { answerWith, openAs, setSystem, synced } from './support/phone';
+import { field, find, see, tap, until } from './support/user';
 
 const noAnswer = () => Promise.reject(new AxiosError('No signal'));
 
@@ -58,4 +59,12 @@ describe('deleting the account', () => {
       await see(/we cannot tell whether your account was deleted/)
     ).toBeOnTheScreen();
   });
+});
+
+test("Settings' mail switch reaches the server", async () => {
+  const user = await openAs('free', '/settings');
+  const mail = await field('Email about flows I miss');
+  await act(async () => fireEvent(mail, 'valueChange', false));
+  await synced();
+  expect((await user.get('/me')).body.profile.mail_enabled).toBe(false);
 });
