@@ -28,6 +28,7 @@ export const scenes: Record<string, Scene> = {
     async act({ phone, t }) {
       await phone.tap(t.common.more);
       await phone.tap(t.common.delete);
+      await phone.text(t.flows.deleteTitle).waitFor();
     },
   },
   editor: { as: 'premium', route: '/flow/{flow}/edit' },

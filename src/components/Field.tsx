@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/context/SchemeContext';
+import { useHasLargeText } from '@/hooks/useTextScale';
 import { countCharacters } from '@/rules/text';
 import { MAX_TEXT_SCALE } from '@/theme';
 import { Announcement } from './Announcement';
@@ -46,6 +47,7 @@ export function Field({
   const palette = usePalette();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
+  const shownIcon = useHasLargeText() ? undefined : icon;
   const used = countCharacters(input.value);
   const restingBorder = focused ? 'border-accent' : 'border-line';
 
@@ -62,11 +64,11 @@ export function Field({
       <View
         className={clsx(
           'flex-row items-center rounded border-2 bg-panel',
-          icon && 'pl-3',
+          shownIcon && 'pl-3',
           error ? 'border-danger' : restingBorder
         )}
       >
-        {icon && <Icon of={icon} tone="muted" />}
+        {shownIcon && <Icon of={shownIcon} tone="muted" />}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
