@@ -23,12 +23,15 @@ describe('Export my data', () => {
     return { sendFile, file };
   }
 
-  test('says offline that it needs a connection, and then hands a free user their file', async () => {
-    const { file } = await openSettings('free');
+  test('says offline that it needs a connection', async () => {
+    await openSettings('free');
     await setSystem({ online: false });
     await tap('Export my data');
     await see('You are offline. This needs a connection.');
-    await setSystem({ online: true });
+  });
+
+  test('hands a free user their file', async () => {
+    const { file } = await openSettings('free');
     await doubleTap('Export my data');
     expect(await file()).toMatchObject({ flows: [{ title: 'Week 3' }] });
   });

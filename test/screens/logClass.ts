@@ -97,18 +97,24 @@ describe('logging a class', () => {
     await see('Last practiced');
   });
 
-  test('names a note that is too long, keeps it, and fits a small phone at 200% text', async () => {
-    setDisplay({ width: 320, height: 568, fontScale: 2 });
+  test('names a note that is too long, and keeps it unsaved', async () => {
     const user = await openAs('premium', poseRoute('gazelle'));
     await tap('Log it');
-    await tap('Type a line');
     const note = await type('Note: Gazelle', 'ab '.repeat(167));
     await see('A note can have up to 500 characters.');
-    expect(layoutFaults()).toEqual([]);
     await tap('Save');
 
     expect(note).toHaveDisplayValue('ab '.repeat(167));
     expect(await world.entriesOf(user)).toEqual([]);
+  });
+
+  test('fits a small phone at 200% text', async () => {
+    setDisplay({ width: 320, height: 568, fontScale: 2 });
+    await openAs('premium', poseRoute('gazelle'));
+    await tap('Log it');
+    await tap('Type a line');
+    await type('Note: Gazelle', 'ab '.repeat(167));
+    expect(layoutFaults()).toEqual([]);
     await tap('Another day', 'radio');
     expect(layoutFaults()).toEqual([]);
   });
