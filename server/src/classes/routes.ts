@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ClassList } from '@/rules/schemas/answers';
 import { classChangeSchema, classEmails } from '@/rules/schemas/class';
+import { email } from '@/rules/schemas/fields';
 import { mailboxAddress } from '../auth/address';
 import type { Context } from '../context';
 import { getWithEtag, sendNothing } from '../http/answers';
@@ -9,7 +10,8 @@ import { deleteClass, listClasses, saveClass } from './queries';
 
 const classRequestSchema = classChangeSchema.extend({
   emails: classEmails(mailboxAddress).optional(),
-  base_emails: classEmails(mailboxAddress).optional(),
+  // It may hold an address for which an earlier edit was refused.
+  base_emails: classEmails(mailboxAddress.or(email)).optional(),
 });
 
 export async function classRoutes(

@@ -65,12 +65,13 @@ const edits: EditRules<Class[], ClassEdit> = {
     deleteClass: format(deleteEdit),
   },
   show: (rows, waiting) => waiting.reduce(withEdit, rows),
-  send(edit, { api, keep }) {
+  async send(edit, { api, keep, forgetRefused }) {
     const { id, name, emails, updated_at } = edit.saved;
     const url = `/classes/${id}`;
     if (edit.kind === 'deleteClass') {
       const deleting = api.remove(url).catch(passOverGone);
-      return keep(deleting, (rows) => without(rows, id));
+      await keep(deleting, (rows) => without(rows, id));
+      return forgetRefused(id);
     }
     const fields =
       edit.kind === 'changeClass'

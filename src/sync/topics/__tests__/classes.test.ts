@@ -8,6 +8,7 @@ import { describeEdit } from '../../edits';
 const { api, member, phoneOf } = await openStudio();
 
 const MONDAY = { name: 'Monday', emails: ['pia@example.org'] };
+const ONLY_SERVER_REFUSES = 'bo@xn--a.org';
 
 async function twoPhonesWithClass() {
   const user = await api.signIn('premium');
@@ -67,6 +68,25 @@ test('a change to a class that was deleted meanwhile keeps its addresses under N
   expect(other.notSaved[0].edits.map(describeEdit)).toEqual([
     { title: 'Class: Monday', lines: ['bo@example.org'] },
   ]);
+});
+
+test('deleting a class takes its refused change off Not saved', async () => {
+  const { monday, one } = await twoPhonesWithClass();
+  one.actions.classes.change(monday, { emails: [ONLY_SERVER_REFUSES] });
+  one.actions.classes.remove(monday);
+  await one.sync();
+  expect([one.refusals, one.notSaved]).toEqual([['invalid_email'], []]);
+});
+
+test('an address that was refused does not spoil the edit that mends it', async () => {
+  const { monday, one } = await twoPhonesWithClass();
+  const emails = [...MONDAY.emails, 'bo@example.org'];
+  one.actions.classes.change(monday, {
+    emails: [...MONDAY.emails, ONLY_SERVER_REFUSES],
+  });
+  one.actions.classes.change(one.shown.classes[0], { emails });
+  await one.sync();
+  expect(one.shown.classes).toMatchObject([{ emails }]);
 });
 
 test('a rename wins over its class, though that was made on a fast clock and is sent twice', async () => {
