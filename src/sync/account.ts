@@ -105,7 +105,10 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         storeReceipt,
         upload,
         forgetRefused: list.removeRefused,
-        keepUnsaved: keepOnDisk,
+        waiting: list.waiting,
+        add: (next) => onDisk(() => add(next)),
+        keepUnsaved: (lost, reason) => onDisk(() => keepUnsaved(lost, reason)),
+        dropUnsaved,
       }),
     onRefused(code) {
       options.onRefusal(code);
@@ -132,13 +135,20 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   }
 
   function keepUnsaved(edit: Edit, reason: Rejection): void {
-    if (list.addRefused(edit, reason)) options.onRefusal(reason);
+    if (list.findRefused(edit, reason)) return;
+    list.addRefused(edit, reason);
+    options.onRefusal(reason);
   }
 
-  async function keepOnDisk(edit: Edit, reason: Rejection): Promise<void> {
+  function dropUnsaved(edit: Edit, reason: Rejection): void {
+    const entry = list.findRefused(edit, reason);
+    if (entry && !closed) void list.remove(entry.name);
+  }
+
+  async function onDisk(changeList: () => void): Promise<void> {
     // The disk may be the next sign-in's by now, which sends the edit anew.
     if (closed) throw new NoAnswer('The account was closed');
-    keepUnsaved(edit, reason);
+    changeList();
     await list.stored();
   }
 

@@ -7,8 +7,12 @@ import type { Edit, SendTools } from './topic';
 import { topicNamed } from './topics';
 import { isFinal, needsPremium } from './verdicts';
 
-interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
+interface DeliveryOptions extends Omit<
+  SendTools<unknown>,
+  'keep' | 'withWaiting'
+> {
   cache: Cache;
+  waiting: () => Edit[];
   storeReceipt: Billing['getEntitlement'];
 }
 
@@ -20,13 +24,18 @@ interface DeliveryOptions extends Omit<SendTools<unknown>, 'keep'> {
  */
 export async function deliver(
   edit: Edit,
-  { cache, storeReceipt, ...tools }: DeliveryOptions
+  { cache, waiting, storeReceipt, ...tools }: DeliveryOptions
 ): Promise<Edit | void> {
   const { topic, rules } = kindOf(edit);
   const send = (): Promise<Edit | void> =>
     rules.send(edit, {
       ...tools,
       keep: (request, merge) => cache.update(topic, request, merge),
+      withWaiting: (data) =>
+        rules.show(
+          data,
+          waiting().filter((other) => kindOf(other).topic === topic)
+        ),
     });
 
   async function wasRenewed(): Promise<boolean> {

@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OnUnreadable, Shelf } from '@/storage/shelf';
-import { buildsOn, EDIT_FORMAT, subjectOf, supersede } from './edits';
+import {
+  buildsOn,
+  describeEdit,
+  EDIT_FORMAT,
+  subjectOf,
+  supersede,
+} from './edits';
 import { isEqual } from './identity';
 import type { Edit } from './topic';
 import type { Rejection } from './verdicts';
@@ -33,8 +39,11 @@ export interface EditList {
   withDependents: (entry: Entry) => Entry[];
   /** As one change of the list, however many. */
   add: (edits: Edit[]) => void;
-  /** False if the list has that refused edit already. */
-  addRefused: (edit: Edit, refusal: Rejection) => boolean;
+  /** The edits that are still to be sent. */
+  waiting: () => Edit[];
+  addRefused: (edit: Edit, refusal: Rejection) => void;
+  /** The refused entry that reads the same as this edit under Not saved. */
+  findRefused: (edit: Edit, refusal: Rejection) => Entry | undefined;
   /**
    * Sends another edit in a waiting one's place. The disk keeps the original, and a
    * refusal goes back to it: the server soon drops an uploaded photo that nothing uses.
@@ -142,15 +151,19 @@ export async function openEditList({
     },
     add: (edits) =>
       entries.setState((list) => edits.reduce(withAdded, list), true),
+    waiting: () =>
+      entries.getState().flatMap(({ edit, refusal }) => (refusal ? [] : edit)),
     addRefused(edit, refusal) {
-      const all = entries.getState();
-      if (all.some((other) => other.refusal && isEqual(other.edit, edit)))
-        return false;
       const entry = { name: EDITS_FOLDER + ++lastNumber, edit, refusal };
       store(entry);
-      entries.setState([...all, entry], true);
-      return true;
+      entries.setState((list) => [...list, entry], true);
     },
+    findRefused: (edit, refusal) =>
+      entries
+        .getState()
+        .find(
+          (entry) => entry.refusal === refusal && readAlike(entry.edit, edit)
+        ),
     replace(name, edit) {
       const entry = named(name);
       if (!entry || entry.refusal) return;
@@ -169,4 +182,10 @@ export async function openEditList({
         if (refusal && subjectOf(edit) === subject) void remove(name);
     },
   };
+}
+
+function readAlike(a: Edit, b: Edit): boolean {
+  return (
+    subjectOf(a) === subjectOf(b) && isEqual(describeEdit(a), describeEdit(b))
+  );
 }

@@ -51,6 +51,8 @@ export function createOutbox(options: OutboxOptions): Outbox {
     function include({ name, edit }: Entry, reason: Rejection): void {
       const id = `${subjectOf(edit)} ${reason}`;
       const row = rows.get(id) ?? { id, reason, edits: [], names: [] };
+      // A stuck edit may also build on another stuck one.
+      if (row.names.includes(name)) return;
       row.edits.push(edit);
       row.names.push(name);
       rows.set(id, row);
@@ -68,10 +70,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
 
   function current(): OutboxState {
     const isStalled = queue.stalled.getState();
-    const waiting = list.entries
-      .getState()
-      .filter(({ refusal }) => !refusal)
-      .map(({ edit }) => edit);
+    const waiting = list.waiting();
     const stalled = waiting.filter(
       (edit) => isStalled[laneOf(edit)] || stuck.holdsUp(edit)
     );

@@ -26,7 +26,7 @@ export interface Description {
   steps?: FlowItem[];
 }
 
-export interface SendTools<Data> {
+export interface SendTools<Data, Own extends Edit = Edit> {
   api: Api;
   /** Waits for the request, and merges its answer into the topic's cache. */
   keep: <Answer>(
@@ -38,7 +38,13 @@ export interface SendTools<Data> {
   /** Drops the refused edits of something that no longer exists. */
   forgetRefused: (id: string) => void;
   /** Lists an edit under Not saved, without sending it. Resolves once it is on disk. */
-  keepUnsaved: (edit: Edit, reason: Rejection) => Promise<void>;
+  keepUnsaved: (edit: Own, reason: Rejection) => Promise<void>;
+  /** Takes such an edit off the list again. */
+  dropUnsaved: (edit: Own, reason: Rejection) => void;
+  /** Queues an edit that follows from this one. Resolves once it is on disk. */
+  add: (edit: Own) => Promise<void>;
+  /** The data with all that the user has done since: the topic's waiting edits. */
+  withWaiting: (data: Data) => Data;
 }
 
 export interface ActionTools<Data, Own extends Edit> {

@@ -54,9 +54,20 @@ export function redraft(
     return { ...draft, ...change, changed: [...new Set(changed)] };
   }
   const keepsSteps = draft && !change.items && next.changed.includes('items');
-  return keepsSteps
-    ? { ...next, items: draft.items, base_items: draft.base_items }
-    : next;
+  if (keepsSteps)
+    return { ...next, items: draft.items, base_items: draft.base_items };
+
+  // A removed step stays in the base as it was last seen, so that later words on it are noticed.
+  const removed = byId(
+    withoutSteps(draft?.base_items ?? [], [
+      ...(draft?.items ?? []),
+      ...next.items,
+    ])
+  );
+  const base_items = next.base_items?.map(
+    (item) => removed.get(item.id) ?? item
+  );
+  return { ...next, base_items };
 }
 
 /**

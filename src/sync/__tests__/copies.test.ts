@@ -7,6 +7,7 @@ import {
   uploadCover,
 } from '../../../server/test/flows';
 import { uriOfJpeg } from './memoryPhotos';
+import { refuseWith } from './network';
 import { aMinutePasses, openStudio } from './studio';
 
 const { api, member, shareWith } = await openStudio();
@@ -92,6 +93,24 @@ describe("once the sender's account is gone, a copy", () => {
     await coach.delete('/account');
     await phone.sync();
     expect(await flowsOf(user)).toMatchObject([{ cover_key: null }]);
+  });
+
+  test('that the user has deleted leaves nothing under Not saved', async () => {
+    const { phone, coach, flowId } = await copiedOffline(free);
+    phone.actions.flows.remove(flowId);
+    await coach.delete('/account');
+    await phone.sync();
+    expect(phone.notSaved).toEqual([]);
+  });
+
+  test('whose cover is refused has only that listed under Not saved', async () => {
+    const { phone, coach } = await copiedOffline(free);
+    await coach.delete('/account');
+    phone.network.next('POST /media', refuseWith('too_many_covers'));
+    await phone.sync();
+    expect(phone.notSaved).toMatchObject([
+      { edits: [{ kind: 'changeFlow', fields: ['cover_key'] }] },
+    ]);
   });
 
   test('with no proof, as older versions stored it, is an ordinary new flow', async () => {

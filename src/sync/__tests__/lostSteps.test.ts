@@ -3,7 +3,7 @@ import { editedContent } from '@/rules/flows/drafts';
 import { flowsOf, itemsOf } from '../../../server/test/flows';
 import { describeEdit } from '../edits';
 import { flowAfter } from '../topics/flows';
-import { loseReply, loseRequest, pass } from './network';
+import { loseReply, loseRequest, pass, refuseWith } from './network';
 import type { Phone } from './phone';
 import { openStudio } from './studio';
 
@@ -55,6 +55,48 @@ describe('a cue on a step that another phone removes', () => {
     await first.sync();
     await second.sync();
     expect([...first.notSaved, ...second.notSaved]).toEqual([]);
+  });
+
+  test.each([
+    ['removed the step too', [kept]],
+    ['cleared it again', [step, kept]],
+  ])('is not listed if its writer has since %s', async (_, items) => {
+    const { writer, remover, flowId } = await clash();
+    writer.changeFlow(flowId, { items });
+    await remover.sync();
+    await writer.sync();
+    expect(writer.notSaved).toEqual([]);
+  });
+
+  test('is not listed if the removal is refused', async () => {
+    const { writer, remover, flowId } = await clash();
+    await writer.sync();
+    remover.network.next(`PUT /flows/${flowId}`, refuseWith('too_many_items'));
+    await remover.sync();
+    expect(remover.notSaved).toMatchObject([{ reason: 'too_many_items' }]);
+  });
+
+  test('is listed once though the flow changes between two tries', async () => {
+    const { writer, remover, flowId } = await clash();
+    await writer.sync();
+    remover.network.next(`GET /flows/${flowId}`, pass);
+    await remover.settled();
+    writer.changeFlow(flowId, { description: 'Slowly' });
+    await writer.sync();
+    await remover.sync();
+    expect(remover.refusals).toEqual(['step_gone']);
+  });
+
+  test('is listed if it arrives while the removal is in a draft', async () => {
+    const made = await twoPhones({ items: [step, kept] });
+    const { first: writer, second: remover, flowId } = made;
+    remover.actions.flows.changeDraft(flowId, { items: [kept] });
+    writer.changeFlow(flowId, { items: [cued, kept] });
+    await writer.sync();
+    await remover.sync();
+    remover.actions.flows.changeDraft(flowId, { items: [] });
+    remover.actions.flows.keepLostSteps(flowId);
+    expect(listedSteps(remover)).toMatchObject([cued]);
   });
 
   test('opens with its step back in its place', async () => {

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { flowsOf, textStep } from '../../../server/test/flows';
 import { unsyncedCount } from '../outbox';
+import { uriOfJpeg } from './memoryPhotos';
 import { pass, refuseWith } from './network';
 import type { Phone } from './phone';
 import { openStudio, progressOf } from './studio';
@@ -55,6 +56,20 @@ test('a stuck edit is listed with those that build on it', async () => {
 
 test('a stuck edit counts as one unsynced change', async () => {
   const { phone } = await withStuckFlow();
+  expect(unsyncedCount(phone.account.outbox.state.getState())).toBe(1);
+});
+
+test('a stuck flow with a stuck cover counts as one unsynced change', async () => {
+  const { phone } = await member();
+  const fail = () =>
+    phone.network.next('POST /media', (forward) => {
+      fail();
+      return refuseWith('server_error')(forward);
+    });
+  fail();
+  const cover_key = await phone.photos.add(uriOfJpeg(Buffer.from('photo')));
+  phone.createFlow({ title: 'Poison', cover_key });
+  await keepTrying(phone);
   expect(unsyncedCount(phone.account.outbox.state.getState())).toBe(1);
 });
 

@@ -1,11 +1,15 @@
 import { redraft } from '@/rules/flows/drafts';
-import { changedFlowFields, pickFlowFields } from '@/rules/flows/edits';
+import {
+  changedFlowFields,
+  pickFlowFields,
+  type FlowDraft,
+} from '@/rules/flows/edits';
 import type { Flow, FlowContent } from '@/rules/schemas/flow';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { ReceivedShare } from '@/rules/schemas/share';
 import type { ActionTools } from '../../topic';
 import { editOfLostSteps, type FlowEdit } from './edits';
-import { withMusicKind } from './show';
+import { findFlow, withMusicKind } from './show';
 
 export interface FlowActions {
   create: (id: string, content: FlowContent) => void;
@@ -14,7 +18,7 @@ export interface FlowActions {
   remove: (flowId: string) => void;
   copyShare: (share: ReceivedShare, flowId: string) => void;
   changeDraft: (flowId: string, change: Partial<FlowContent>) => void;
-  /** Call as a draft is saved. What it wrote on steps that its flow has lost goes to Not saved. */
+  /** Call as a draft is saved. Words on a step that it or another phone has removed go to Not saved. */
   keepLostSteps: (flowId: string) => void;
 }
 
@@ -27,7 +31,11 @@ export function actions({
   copyPicture,
 }: ActionTools<Flow[], FlowEdit>): FlowActions {
   function savedFlow(flowId: string): Flow | undefined {
-    return shown().find(({ id }) => id === flowId);
+    return findFlow(shown(), flowId);
+  }
+
+  function draftOf(flowId: string): FlowDraft | undefined {
+    return drafts.flows.state.getState()[flowId];
   }
 
   function newFlow(id: string, content: FlowContent): Flow {
@@ -47,15 +55,24 @@ export function actions({
     add({ kind: 'changeFlow', flow, fields, base_items });
   }
 
-  function keepLostSteps(flowId: string, stillDrafted: FlowItem[] = []): void {
-    const saved = savedFlow(flowId);
-    const draft = drafts.flows.state.getState()[flowId];
+  /** What the draft wrote on steps that its flow has lost. */
+  function keepDraftedWords(
+    flowId: string,
+    stillDrafted: FlowItem[] = []
+  ): void {
+    const [saved, draft] = [savedFlow(flowId), draftOf(flowId)];
     if (!saved || !draft?.base_items) return;
-    const lost = editOfLostSteps(
-      draft.base_items,
-      { ...saved, items: draft.items },
-      [...saved.items, ...stillDrafted]
-    );
+    const drafted = { ...saved, items: draft.items };
+    const remaining = [...saved.items, ...stillDrafted];
+    const lost = editOfLostSteps(draft.base_items, drafted, remaining);
+    if (lost) keepUnsaved(lost, 'step_gone');
+  }
+
+  /** What another phone has written on steps that the draft removes. */
+  function keepUnseenWords(flowId: string): void {
+    const [saved, draft] = [savedFlow(flowId), draftOf(flowId)];
+    if (!saved || !draft?.base_items) return;
+    const lost = editOfLostSteps(draft.base_items, saved, draft.items);
     if (lost) keepUnsaved(lost, 'step_gone');
   }
 
@@ -83,12 +100,14 @@ export function actions({
         spareCover: flow.cover_key ? copyPicture(flow.cover_key) : undefined,
       }),
     changeDraft(flowId, change) {
-      const draft = drafts.flows.state.getState()[flowId];
-      const next = redraft(savedFlow(flowId), draft, change);
-      keepLostSteps(flowId, next?.items);
+      const next = redraft(savedFlow(flowId), draftOf(flowId), change);
+      keepDraftedWords(flowId, next?.items);
       if (next) void drafts.flows.keep(flowId, next);
       else drafts.flows.discard(flowId);
     },
-    keepLostSteps,
+    keepLostSteps(flowId) {
+      keepDraftedWords(flowId);
+      keepUnseenWords(flowId);
+    },
   };
 }

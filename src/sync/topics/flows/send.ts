@@ -1,10 +1,11 @@
+import type { Api } from '@/api/client';
 import { BEFORE_ANY_EDIT, pickFlowFields } from '@/rules/flows/edits';
 import { withoutSteps } from '@/rules/flows/merge';
 import { withoutOldSong } from '@/rules/music/song';
 import type { Flow } from '@/rules/schemas/flow';
 import { without, withRow } from '../../rows';
 import type { SendTools } from '../../topic';
-import { passOverGone } from '../../verdicts';
+import { isFinal, passOverGone } from '../../verdicts';
 import {
   editOfLostSteps,
   unsentCoverOf,
@@ -12,8 +13,9 @@ import {
   type CopyEdit,
   type FlowEdit,
 } from './edits';
+import { findFlow } from './show';
 
-type Tools = SendTools<Flow[]>;
+type Tools = SendTools<Flow[], FlowEdit>;
 
 export async function send(
   edit: FlowEdit,
@@ -43,8 +45,8 @@ export async function send(
 
 async function sendCopy(
   { shareId, flow, copy_proof, spareCover }: CopyEdit,
-  { api, keep }: Tools
-): Promise<ChangeEdit | void> {
+  { api, keep, add, withWaiting }: Tools
+): Promise<void> {
   const copying = api
     .post<Flow>(`/shares/${shareId}/copy`, { ...flow, copy_proof })
     .catch((error: unknown) => {
@@ -54,40 +56,55 @@ async function sendCopy(
     });
   await keep(copying, withAnswer);
   if (!spareCover || (await copying).cover_key) return;
+  const latest = findFlow(withWaiting([flow]), flow.id);
+  if (latest?.cover_key !== flow.cover_key) return;
 
   const covered = {
     ...flow,
     cover_key: spareCover,
     updated_at: BEFORE_ANY_EDIT,
   };
-  return { kind: 'changeFlow', flow: covered, fields: ['cover_key'] };
+  await add({ kind: 'changeFlow', flow: covered, fields: ['cover_key'] });
 }
 
 /** When one phone writes on a step and another removes it, the later to send keeps the words. */
 async function sendChange(
-  { flow, fields, base_items }: ChangeEdit,
-  { api, keep, keepUnsaved }: Tools
+  edit: ChangeEdit,
+  { api, keep, keepUnsaved, dropUnsaved, withWaiting }: Tools
 ): Promise<void> {
-  const url = `/flows/${flow.id}`;
-  const base = base_items ?? [];
-
-  async function keepLostSteps(written: Flow, remaining: Flow): Promise<void> {
-    const lost = editOfLostSteps(base, written, remaining.items);
-    if (lost) await keepUnsaved(lost, 'step_gone');
-  }
+  const { flow, fields, base_items } = edit;
 
   // Beforehand, since the server forgets a removed step and its reply may be lost.
-  const removesSteps = withoutSteps(base, flow.items).length > 0;
-  if (removesSteps) await keepLostSteps(await api.get<Flow>(url), flow);
+  const theirs = await wordsRemovedBy(edit, api);
+  if (theirs) await keepUnsaved(theirs, 'step_gone');
 
-  const saving = api.put<Flow>(url, {
+  const saving = api.put<Flow>(`/flows/${flow.id}`, {
     ...pickFlowFields(flow, fields),
     base_items,
     music_for: flow.music_url,
     updated_at: flow.updated_at,
   });
-  await keep(saving, withAnswer);
-  await keepLostSteps(flow, await saving);
+  try {
+    await keep(saving, withAnswer);
+  } catch (error) {
+    if (theirs && isFinal(error)) dropUnsaved(theirs, 'step_gone');
+    throw error;
+  }
+
+  const saved = await saving;
+  const latest = findFlow(withWaiting([flow]), flow.id);
+  const ours = latest && editOfLostSteps(base_items ?? [], latest, saved.items);
+  if (ours) await keepUnsaved(ours, 'step_gone');
+}
+
+/** What another phone has written on the steps that this edit removes. */
+async function wordsRemovedBy(
+  { flow, base_items = [] }: ChangeEdit,
+  api: Api
+): Promise<ChangeEdit | undefined> {
+  if (withoutSteps(base_items, flow.items).length === 0) return undefined;
+  const stored = await api.get<Flow>(`/flows/${flow.id}`);
+  return editOfLostSteps(base_items, withoutOldSong(stored), flow.items);
 }
 
 function withAnswer(rows: Flow[], answer: Flow): Flow[] {

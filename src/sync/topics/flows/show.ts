@@ -7,9 +7,13 @@ import { laterStamp, without, withRow } from '../../rows';
 import type { Edit } from '../../topic';
 import type { ChangeEdit, FlowEdit } from './edits';
 
+export function findFlow(rows: Flow[], flowId: string): Flow | undefined {
+  return rows.find(({ id }) => id === flowId);
+}
+
 export function withEdit(rows: Flow[], edit: FlowEdit): Flow[] {
   if (edit.kind === 'deleteFlow') return without(rows, edit.flowId);
-  const flow = rows.find(({ id }) => id === edit.flow.id);
+  const flow = findFlow(rows, edit.flow.id);
   // The server has a new flow already when only its reply was lost.
   if (edit.kind !== 'changeFlow') return flow ? rows : withRow(rows, edit.flow);
   return flow ? withRow(rows, withChange(flow, edit)) : rows;
