@@ -26,9 +26,12 @@ export interface QueryWord {
 /** Far more than any name has. The rest of a pasted page is not read. */
 const MOST_CHARACTERS = 400;
 const BLANK = /^[\s\p{Pd}−']*$/u;
+/** Emoji with their skin tones, and any symbols that stand alone, such as a list's bullet. */
+const DECORATION = /[\p{So}\u{1f3fb}-\u{1f3ff}]|(?<!\S)[\p{P}\p{S}]+(?!\S)/gu;
 
 export function readQuery(text: string, language: Language): Query {
-  const folded = fold(text.trim().slice(0, MOST_CHARACTERS));
+  const whole = fold(text.trim().slice(0, MOST_CHARACTERS));
+  const folded = whole.replace(DECORATION, ' ').trim() || whole;
   const typedWords = bareWords(folded);
   // Punctuation alone finds nothing, rather than everything.
   if (typedWords.length === 0 && !BLANK.test(folded)) typedWords.push(folded);

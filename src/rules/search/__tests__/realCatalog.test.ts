@@ -29,6 +29,16 @@ describe('by name', () => {
     expect([first.pose.id, first.close]).toEqual([id, undefined]);
   });
 
+  test.each([
+    'gazelle 🦌',
+    'gazelle✨',
+    '🤸🏽‍♀️ gazelle ❤️',
+    '• gazelle *',
+    'gazelle ->',
+  ])('"%s" finds what "gazelle" finds', (query) => {
+    expect(search(query)).toEqual(search('gazelle'));
+  });
+
   test('"splits" finds what "split" finds', () => {
     expect(search('split').length).toBeGreaterThan(20);
     expect(ids(search('splits')).sort()).toEqual(ids(search('split')).sort());
@@ -96,6 +106,13 @@ describe('close matches', () => {
     const found = ids(searchIn(language)(query));
     expect(found).not.toHaveLength(0);
     expect(new Set(found)).toEqual(new Set(tagged(tag)));
+  });
+
+  test('a level narrows a shape down', () => {
+    const advanced = catalog.filter(atLevel('advanced').isWanted);
+    const found = ids(search('advanced splits'));
+    expect(found).not.toHaveLength(0);
+    expect(new Set(found)).toEqual(new Set(tagged('split', advanced)));
   });
 
   test('"backbend" lists the backbends of a level where no name has the word', () => {

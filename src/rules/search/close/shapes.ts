@@ -1,6 +1,6 @@
 import type { Language } from '../../languages';
-import { POSE_KINDS } from '../../schemas/pose';
-import { SHAPE_TAGS, type Shape } from '../filter';
+import { DIFFICULTIES, POSE_KINDS } from '../../schemas/pose';
+import { NO_FILTER, SHAPE_TAGS, type PoseFilter, type Shape } from '../filter';
 import { readQuery } from '../query';
 import { remember } from '../remember';
 import { phraseBooks } from '../words';
@@ -9,6 +9,7 @@ import { rephrase } from '../words/phrases';
 const SHAPE_WORDS: ReadonlySet<string> = new Set([
   ...SHAPE_TAGS,
   ...POSE_KINDS,
+  ...DIFFICULTIES,
 ]);
 
 const wordsOfPhrases = remember((language: Language) =>
@@ -17,11 +18,11 @@ const wordsOfPhrases = remember((language: Language) =>
     .flatMap(({ words }) => words)
 );
 
-/** The shape that some of the words describe, if any do, and the other words. */
+/** The shape and the levels that some of the words describe, if any do, and the other words. */
 export function readShape(
   words: readonly string[],
   language: Language
-): { shape: Shape; others: string[] } | undefined {
+): { filter: PoseFilter; others: string[] } | undefined {
   const meant = rephrase(words, phraseBooks(language).shapes);
   const others = meant.filter((word) => !SHAPE_WORDS.has(word));
   if (others.length === meant.length) return undefined;
@@ -35,7 +36,8 @@ export function readShape(
 
   const tags = SHAPE_TAGS.filter((tag) => meant.includes(tag));
   const kinds = POSE_KINDS.filter((kind) => meant.includes(kind));
-  return { shape: { tags, kinds }, others };
+  const levels = DIFFICULTIES.filter((level) => meant.includes(level));
+  return { filter: { ...NO_FILTER, tags, kinds, levels }, others };
 }
 
 /** The shape of a query that describes one and says nothing else. */
@@ -45,5 +47,7 @@ export function describedShape(
 ): Shape | undefined {
   const words = readQuery(text, language).spoken;
   const read = readShape(words, language);
-  return read?.others.length === 0 ? read.shape : undefined;
+  if (read?.others.length !== 0) return undefined;
+  const { tags, kinds, levels } = read.filter;
+  return levels.length === 0 ? { tags, kinds } : undefined;
 }

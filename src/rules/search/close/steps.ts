@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from '../../languages';
 import type { Pose } from '../../schemas/pose';
 import { isWithinSlips } from '../../slips';
 import { findByName } from '../byName';
-import { NO_FILTER, passesFilter, withShape, type Shape } from '../filter';
+import { passesFilter, type PoseFilter } from '../filter';
 import { agreeingOnHands, handsIn } from '../hands';
 import { oncePerPose, type PoseMatch } from '../match';
 import type { Names, TextByPose } from '../names';
@@ -62,7 +62,7 @@ function byShapeAlone({ words, kept }: Asked, catalog: Catalog): PoseMatch[] {
   if (read?.others.length !== 0) return [];
   // "The hocks" is a name before it is a hold.
   if (posesCalled(kept, catalog).size > 0) return [];
-  return shaped(catalog.everyPose, read.shape);
+  return shaped(catalog.everyPose, read.filter);
 }
 
 /** "gazelle pose" */
@@ -133,7 +133,7 @@ function byShapeAndName(
   const read = readShape(words, language);
   if (!read) return [];
   const readings = meanings().resembling(meaningOf(read.others, language));
-  return shaped(meanings().holdingAll(readings), read.shape);
+  return shaped(meanings().holdingAll(readings), read.filter);
 }
 
 /** A note that holds every word says more than a name that holds some. */
@@ -155,7 +155,7 @@ function byShapeAndAnyWord(
   { everyPose, language }: Catalog
 ): PoseMatch[] {
   const read = readShape(words, language);
-  return read?.others.length === 1 ? shaped(everyPose, read.shape) : [];
+  return read?.others.length === 1 ? shaped(everyPose, read.filter) : [];
 }
 
 /** "lovely moon" */
@@ -183,7 +183,9 @@ function posesCalled(
   return new Set(called.map(({ pose }) => pose));
 }
 
-function shaped(matches: readonly PoseMatch[], shape: Shape): PoseMatch[] {
-  const filter = withShape(NO_FILTER, shape);
+function shaped(
+  matches: readonly PoseMatch[],
+  filter: PoseFilter
+): PoseMatch[] {
   return matches.filter(({ pose }) => passesFilter(pose, filter));
 }

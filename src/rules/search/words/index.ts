@@ -1,5 +1,5 @@
 import type { Language } from '../../languages';
-import type { PoseKind } from '../../schemas/pose';
+import type { Difficulty, PoseKind } from '../../schemas/pose';
 import type { ShapeTag } from '../filter';
 import { remember } from '../remember';
 import cs from './cs.json';
@@ -30,7 +30,7 @@ interface LanguageWords {
   fillers: string;
   /** By what they mean in English, so that a query may mix the two languages. */
   synonyms: Record<string, string>;
-  shapes: Record<ShapeTag | Exclude<PoseKind, 'pose'>, string>;
+  shapes: Record<ShapeTag | Exclude<PoseKind, 'pose'> | Difficulty, string>;
 }
 
 interface PhraseBooks {
