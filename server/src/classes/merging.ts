@@ -2,11 +2,8 @@ import { hash } from 'node:crypto';
 import type { ClientBase } from 'pg';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
-import {
-  changedAddresses,
-  mergeAddresses,
-  type ListEdit,
-} from '@/rules/sharing/classes';
+import type { ClassChange } from '@/rules/schemas/class';
+import { changedAddresses, mergeAddresses } from '@/rules/sharing/classes';
 import { query } from '../database/query';
 
 /** For each class. That is its longest list, replaced five times over. */
@@ -15,8 +12,14 @@ const CHANGES_REMEMBERED = 500;
 /** When each address was last added or removed. */
 type Stamps = Record<string, string>;
 
+interface StoredList {
+  emails: string[];
+  address_stamps: Stamps;
+  is_newer: boolean;
+}
+
 const READ_LIST = `
-  SELECT emails, address_stamps FROM classes
+  SELECT emails, address_stamps, emails_stamp > $3 AS is_newer FROM classes
   WHERE owner_id = $1 AND id = $2 AND deleted_at IS NULL FOR NO KEY UPDATE`;
 
 const WRITE_LIST = `
@@ -24,20 +27,26 @@ const WRITE_LIST = `
     emails_stamp = greatest(emails_stamp, $4::timestamptz)
   WHERE id = $1`;
 
-/** Applies an edit that names its base. The later stamp wins, address by address. */
-export async function mergeList(
+/**
+ * Merges an edit that names its base: the later stamp wins, address by address.
+ * Any other replaces the list, unless that is newer.
+ */
+export async function changeAddresses(
   db: ClientBase,
   userId: string,
   classId: string,
-  edit: ListEdit,
+  { emails: edited, base_emails }: ClassChange,
   stamp: string
 ): Promise<void> {
-  const [stored] = await query<{ emails: string[]; address_stamps: Stamps }>(
-    db,
-    READ_LIST,
-    [userId, classId]
-  );
+  if (!edited) return;
+  const [stored] = await query<StoredList>(db, READ_LIST, [
+    userId,
+    classId,
+    stamp,
+  ]);
   if (!stored) throw new Refusal('class_gone');
+  if (!base_emails && stored.is_newer) return;
+  const edit = { base: base_emails ?? stored.emails, edited };
 
   // Hashed, so that a removed address is not kept.
   const keyOf = (email: string): string => hash('sha256', classId + email);

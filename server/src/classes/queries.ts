@@ -6,7 +6,7 @@ import { editStamp, setIfNewer, stamped } from '../database/lastWriteWins';
 import { lockUser } from '../database/locks';
 import { query, queryOne, transaction, type Database } from '../database/query';
 import { createRateLimit } from '../http/rateLimit';
-import { mergeList } from './merging';
+import { changeAddresses } from './merging';
 
 const CLASS_FIELDS =
   'id, name, emails, iso(created_at) AS created_at, iso(updated_at) AS updated_at';
@@ -14,8 +14,7 @@ const CLASS_FIELDS =
 const CHANGE_CLASS = `
   UPDATE classes stored SET
     ${setIfNewer('name', '$3', '$4')},
-    ${setIfNewer('emails', '$5', '$6')},
-    updated_at = greatest(name_stamp, emails_stamp, $4, $6)
+    updated_at = greatest(name_stamp, emails_stamp, $4)
   WHERE owner_id = $1 AND id = $2 AND deleted_at IS NULL
   RETURNING ${CLASS_FIELDS}`;
 
@@ -28,7 +27,7 @@ export function listClasses(db: Database, userId: string): Promise<Class[]> {
   );
 }
 
-/** Creates the class or changes it. The last write wins, but for a list that names its base. */
+/** Creates the class or changes it. */
 export function saveClass(
   pool: Pool,
   userId: string,
@@ -43,14 +42,11 @@ export function saveClass(
     if (!taken) await addClass(db, userId, classId, change);
 
     const stamp = editStamp(change.updated_at);
-    const { base_emails: base, emails: edited } = change;
-    if (base && edited)
-      await mergeList(db, userId, classId, { base, edited }, stamp);
+    await changeAddresses(db, userId, classId, change, stamp);
     const [saved] = await query<Class>(db, CHANGE_CLASS, [
       userId,
       classId,
       ...stamped(change.name, stamp),
-      ...stamped(base ? undefined : edited, stamp),
     ]);
     if (!saved) throw new Refusal('class_gone');
     return saved;

@@ -44,6 +44,14 @@ it('lets no repeated addition undo a later removal', async () => {
   expect(await members()).toEqual([pia, bo]);
 });
 
+it('lets no repeated addition undo a later removal that names no base, as from 1.1.0', async () => {
+  const addCleo = () => edit([pia, bo], [pia, bo, cleo], -2);
+  await addCleo();
+  await edit(undefined, [pia, bo]);
+  await addCleo();
+  expect(await members()).toEqual([pia, bo]);
+});
+
 it('does not keep a removed address', async () => {
   await edit([pia, bo], [pia]);
   expect(await everythingStored(api.pool)).not.toContain(bo);
