@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { FlowItem } from '../schemas/flowItem';
+import { ITEM_FIELDS, type FlowItem } from '../schemas/flowItem';
 
 type Items = readonly FlowItem[];
 
@@ -43,8 +43,10 @@ export function repeatOnOtherSide(
 
 /** A text step that was added and then left as it came. */
 export function isBlankStep(item: FlowItem): boolean {
-  const { pose_id, label, cue, seconds, side } = item;
-  return !(pose_id || label?.trim() || cue?.trim() || seconds || side);
+  return ITEM_FIELDS.every((field) => {
+    const value = item[field];
+    return !(typeof value === 'string' ? value.trim() : value);
+  });
 }
 
 /** The next multiple of five seconds, up or down. Below the first there is no hold. */
