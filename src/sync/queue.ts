@@ -56,6 +56,7 @@ export function createQueue(options: QueueOptions): Queue {
     try {
       await settle(entry);
       stuck.release(entry.name);
+      // The edits that it held up can go now.
       if (lane === 'stuck') void flush();
     } catch (error) {
       reportError(error, 'sending an edit');

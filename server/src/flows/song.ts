@@ -15,7 +15,9 @@ interface StoredSong {
 const READ_SONG = `
   SELECT music_url, song_changed, music_url_stamp > $2 AS is_newer FROM flows WHERE id = $1`;
 
-const MARK_SONG = 'UPDATE flows SET song_changed = $2 WHERE id = $1';
+const HIDE_OLD_SONG = 'UPDATE flows SET song_changed = true WHERE id = $1';
+
+const KEEP_OLD_SONG = 'UPDATE flows SET song_changed = false WHERE id = $1';
 
 // The stamps go too, so that no later name for the old song outranks the new song's.
 const FORGET_OLD_SONG = `
@@ -45,12 +47,16 @@ export async function fitToSong(
     : { ...sent, music_title: undefined, music_seconds: undefined };
 
   const isReplaced = stored.music_url && !isSameSong(stored.music_url, song);
-  if (!isReplaced && !stored.song_changed) return change;
-
-  if (describesSong(change) && music_for !== undefined)
-    await query(db, FORGET_OLD_SONG, [flowId]);
-  else await query(db, MARK_SONG, [flowId, !describesSong(change)]);
+  if (isReplaced || stored.song_changed)
+    await query(db, fateOfOldSong(change), [flowId]);
   return change;
+}
+
+/** The statement for a flow whose stored name and length are an earlier song's. */
+function fateOfOldSong(change: FieldsChange): string {
+  if (!describesSong(change)) return HIDE_OLD_SONG;
+  // A 1.1.0 phone sends no `music_for`. It shows both, so its user has chosen to keep the other.
+  return change.music_for === undefined ? KEEP_OLD_SONG : FORGET_OLD_SONG;
 }
 
 function describesSong(change: FieldsChange): boolean {

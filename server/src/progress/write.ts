@@ -20,7 +20,7 @@ const ROW_COLUMNS = `
 const stampOf = (column: string): string =>
   `nullif(excluded.${column}_stamp, '${NEVER}')`;
 
-// The order keeps two such statements from waiting for each other.
+// An unknown pose gives no row. The order keeps two such statements from waiting for each other.
 // A status that loses is kept among the edits too: it has its place in the history.
 export const SAVE_ROWS = `
   INSERT INTO pose_progress AS stored (${ROW_COLUMNS})

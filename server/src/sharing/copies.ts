@@ -34,6 +34,7 @@ const READ_HISTORY = `
       WHERE flow_id = share.flow_id AND added_at <= ended_at) AS cover_keys
   FROM share`;
 
+// Takes the recipient, the share, the copy's poses and its proof. A true proof makes those poses the history.
 const READ_PROOF = `
   SELECT $3::uuid[] AS pose_ids, '{}'::text[] AS cover_keys WHERE copy_proof($2, $1, $3) = $4`;
 
@@ -52,7 +53,7 @@ export function copyShare(
   sent: ShareCopy
 ): Promise<JsonRow> {
   return addFlow(pool, caller, sent.id, async (db) => {
-    const share = [caller.userId, shareId];
+    const share: [string, string] = [caller.userId, shareId];
     const [original] = await query<SharedFlow>(db, READ_UNLESS_ENDED, share);
     const shown = original && withoutOldSong(original);
     const content = { ...shown, ...sent, updated_at: sent.updated_at };
@@ -73,7 +74,7 @@ export function copyShare(
 /** A share goes with its sender's account. Only the request's proof then tells of it. */
 async function readHistory(
   db: ClientBase,
-  share: string[],
+  share: [recipientId: string, shareId: string],
   items: FlowItem[],
   proof: string | undefined
 ): Promise<History | undefined> {

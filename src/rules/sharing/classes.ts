@@ -18,7 +18,9 @@ export function mergeAddresses(
   edit: ListEdit,
   changed: readonly string[] = changedAddresses(edit)
 ): string[] {
-  return [...new Set([...edit.edited, ...current])].filter((email) =>
-    (changed.includes(email) ? edit.edited : current).includes(email)
-  );
+  const stays = (email: string): boolean =>
+    changed.includes(email)
+      ? edit.edited.includes(email)
+      : current.includes(email);
+  return [...new Set([...edit.edited, ...current])].filter(stays);
 }

@@ -1,19 +1,11 @@
-import { beforeAll, beforeEach, expect, it } from 'vitest';
-import { startTestApi, type TestApi, type TestUser } from '../../../test/api';
+import { expect, it } from 'vitest';
 import { minutesFromNow } from '../../../test/flows';
 import { refusal } from '../../../test/http';
 import { createEntry } from '../../../test/log';
+import { beforeEachInStudio } from '../../../test/studio';
 
-let api: TestApi;
-beforeAll(async () => {
-  api = await startTestApi();
-  return api.close;
-});
-
-let user: TestUser;
-beforeEach(async () => {
-  user = await api.signIn('premium');
-});
+let api, user;
+beforeEachInStudio((studio) => ({ api, coach: user } = studio));
 
 const digestsOf = async (owner) =>
   (await owner.get('/log/digests')).body.digests;
