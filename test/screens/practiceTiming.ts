@@ -85,4 +85,16 @@ describe('Set the timing', () => {
       12, 10, 30,
     ]);
   });
+
+  test('can undo the tap that ended it', async () => {
+    const { user } = await record(12, 8, 3);
+    await see('Save this timing?');
+    pass(2);
+    await tap('Undo the last tap');
+    pass(35);
+    await tap('Next step');
+    expect((await save(user)).map(({ seconds }) => seconds)).toEqual([
+      12, 8, 40,
+    ]);
+  });
 });

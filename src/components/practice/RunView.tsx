@@ -6,7 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useRememberPractice } from '@/hooks/log/useLastPracticed';
 import type { Player } from '@/hooks/practice/player';
 import { raiseTapShield } from '@/navigation/tapShield';
-import { recordedHolds } from '@/rules/practice/recording';
+import { recordedHolds, undoTap } from '@/rules/practice/recording';
 import {
   isCountingIn,
   pause,
@@ -67,7 +67,12 @@ export function RunView({
 
   const onResume = step && reopen;
   const ending = isRecording ? (
-    <TimingReview flowId={flowId} onResume={onResume} onEnd={onEnd} />
+    <TimingReview
+      flowId={flowId}
+      onResume={onResume}
+      onUndoTap={step ? undefined : () => player.apply(undoTap)}
+      onEnd={onEnd}
+    />
   ) : (
     <RunSummary
       player={player}

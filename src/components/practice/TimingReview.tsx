@@ -12,7 +12,7 @@ import { describeCount, describeHold } from '../flows/describeSteps';
 import { StepLine } from '../flows/StepLine';
 import { Timeline } from '../flows/Timeline';
 import { Header } from '../Header';
-import { Play } from '../icons';
+import { Play, SkipBack } from '../icons';
 import { List } from '../List';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
@@ -22,6 +22,8 @@ interface TimingReviewProps {
   flowId: string;
   /** Given if the recording was closed before its end. */
   onResume?: () => void;
+  /** Given if a tap has just ended the last step. */
+  onUndoTap?: () => void;
   /** It was saved or discarded. */
   onEnd: () => void;
 }
@@ -30,6 +32,7 @@ interface TimingReviewProps {
 export function TimingReview({
   flowId,
   onResume,
+  onUndoTap,
   onEnd,
 }: TimingReviewProps): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +59,15 @@ export function TimingReview({
           icon={Play}
           label={t('practice.resume')}
           onPress={onResume}
+        />
+      )}
+      {onUndoTap && (
+        <Button
+          compact
+          variant="secondary"
+          icon={SkipBack}
+          label={t('timing.undo')}
+          onPress={onUndoTap}
         />
       )}
       <Timeline
