@@ -116,8 +116,17 @@ export function isSent({ waiting }: OutboxState, id: string): boolean {
 
 /** How many edits wait, besides those that the Not saved list shows. */
 export function waitingCount({ waiting, notSaved }: OutboxState): number {
+  return waiting.length - stuckCount(notSaved);
+}
+
+/** How many of those cannot go just now. */
+export function stalledCount({ stalled, notSaved }: OutboxState): number {
+  return Math.max(stalled.length - stuckCount(notSaved), 0);
+}
+
+function stuckCount(notSaved: NotSaved[]): number {
   const stuck = notSaved.filter(({ reason }) => reason === STUCK);
-  return waiting.length - stuck.flatMap(({ edits }) => edits).length;
+  return stuck.flatMap(({ edits }) => edits).length;
 }
 
 /** How many changes would be left on this phone by signing out. */

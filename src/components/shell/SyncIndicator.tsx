@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useOnline } from '@/hooks/useOnline';
 import { useOutbox } from '@/hooks/shell/useOutbox';
 import { missingPictures } from '@/sync/keepPictures';
+import { stalledCount } from '@/sync/outbox';
 import { Announcement } from '../Announcement';
 import { Icon } from '../Icon';
 import { CloudUpload, ImageOff, WifiOff } from '../icons';
@@ -13,7 +14,7 @@ import { CloudUpload, ImageOff, WifiOff } from '../icons';
 export function SyncIndicator(): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  const count = useOutbox(({ stalled }) => stalled.length);
+  const count = useOutbox(stalledCount);
   const missing = useStore(missingPictures);
 
   if (!online) {

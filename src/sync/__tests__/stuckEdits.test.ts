@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { flowsOf, textStep } from '../../../server/test/flows';
-import { unsyncedCount } from '../outbox';
+import { stalledCount, unsyncedCount } from '../outbox';
 import { uriOfJpeg } from './memoryPhotos';
 import { pass, refuseWith } from './network';
 import type { Phone } from './phone';
@@ -71,6 +71,15 @@ test('a stuck flow with a stuck cover counts as one unsynced change', async () =
   phone.createFlow({ title: 'Poison', cover_key });
   await keepTrying(phone);
   expect(unsyncedCount(phone.account.outbox.state.getState())).toBe(1);
+});
+
+test('only the edit behind a stuck one is counted as waiting', async () => {
+  const { phone } = await member();
+  const flowId = phone.createFlow({ title: 'Showcase' });
+  phone.changeFlow(flowId, { title: 'Poison' });
+  phone.changeFlow(flowId, { description: 'Slowly' });
+  await keepTrying(phone);
+  expect(stalledCount(phone.account.outbox.state.getState())).toBe(1);
 });
 
 test('a stuck edit is still shown', async () => {
