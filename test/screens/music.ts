@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { links } from '@/services/links';
 import { addFlow, api } from './support/data';
-import { openAs, synced } from './support/phone';
+import { leaveAndReturn, openAs, synced } from './support/phone';
 import { takeNextReport } from './support/reports';
 import { openRoutine, SONG } from './support/routine';
-import { field, find, see, tap, type, until } from './support/user';
+import { field, find, gone, see, tap, type, until } from './support/user';
 
 const LINK = SONG.music_url;
 const TRACK = 'https://open.spotify.com/track/1aB2cD3eF4gH5iJ6kL7mN8';
@@ -15,7 +15,7 @@ const REFUSAL = 'Only Spotify or YouTube links';
 const openEditor = () => openAs('free', '/flow/new/edit');
 
 async function openMusicSheet() {
-  const { user } = await openRoutine('/edit');
+  const { user, flow } = await openRoutine('/edit');
   await tap('Edit the music');
 
   async function save() {
@@ -24,7 +24,7 @@ async function openMusicSheet() {
     await synced();
     return (await world.flowsOf(user))[0];
   }
-  return { save };
+  return { user, flow, save };
 }
 
 describe('the music field', () => {
@@ -193,4 +193,17 @@ test('the music button tries the app, then the browser, then says that it could 
   takeNextReport();
   await tap('Play on YouTube');
   await see('That link could not be opened on this phone.');
+});
+
+test('a length that is being typed goes with the song that another phone replaces', async () => {
+  const { user, flow } = await openMusicSheet();
+  await type('Length', '2:10');
+  await user.put(`/flows/${flow.id}`, {
+    music_url: 'https://youtu.be/bbbbbbbbbbb',
+    updated_at: world.minutesFromNow(0),
+  });
+  await leaveAndReturn();
+  await gone('Length');
+  await tap('Edit the music');
+  expect(await field('Length')).toHaveDisplayValue('');
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseMusicLink } from '@/rules/music';
-import { NO_MUSIC, withLink, type Music } from '@/rules/music/song';
+import { NO_MUSIC, withLink, startingAt, type Music } from '@/rules/music/song';
 import { offerUndo } from '@/session/toast';
 import { LinkField } from './LinkField';
 import { MusicCard } from './MusicCard';
@@ -59,6 +59,8 @@ export function MusicField({
   if (link && !isWriting && !old)
     return (
       <MusicCard
+        // What is half typed goes with its song, if another phone replaces that.
+        key={startingAt(link, 0)}
         music={music}
         link={link}
         onChange={onChange}
