@@ -1,10 +1,11 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createPictures } from '@/services/pictures';
 import { addFlow, api, poseRoute, poses } from './support/data';
-import { openAs, setSystem } from './support/phone';
-import { find, tap, until, visit } from './support/user';
+import { leaveAndReturn, openAs, setSystem } from './support/phone';
+import { takeNextReport } from './support/reports';
+import { find, gone, see, tap, until, visit } from './support/user';
 
 const [PHOTO] = poses.gazelle.photo_keys;
 
@@ -52,5 +53,38 @@ describe('a picture', () => {
     expect(new Set(createPictures().keys())).toEqual(
       new Set(Object.values(poses).map((pose) => pose.thumb_key))
     );
+  });
+});
+
+describe('pictures that could not be kept', () => {
+  const MISSING = /^Pictures not saved for offline use: \d+$/;
+
+  function emptyFolder() {
+    const pictures = createPictures();
+    pictures.remove(pictures.keys());
+    return pictures;
+  }
+
+  test('are counted in Settings, until they arrive', async () => {
+    const pictures = emptyFolder();
+    const download = jest.spyOn(pictures, 'download').mockResolvedValue(false);
+    await openAs('free', '/settings', { pictures });
+    await see(MISSING);
+
+    download.mockRestore();
+    await leaveAndReturn();
+    await gone(MISSING);
+  });
+
+  test('are counted above the tabs if the disk is full, and Settings says why', async () => {
+    const report = takeNextReport();
+    const pictures = emptyFolder();
+    jest.spyOn(pictures, 'download').mockRejectedValue(new Error('ENOSPC'));
+    await openAs('free', undefined, { pictures });
+    await see(MISSING);
+
+    await visit('/settings');
+    await see(/Lyrid could not read or save data on this phone/);
+    expect(report()).toMatchObject({ during: 'keeping pictures' });
   });
 });
