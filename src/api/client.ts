@@ -1,4 +1,5 @@
 import type { Language } from '@/rules/languages';
+import { NoAnswer, Refusal } from '@/rules/refusals';
 import type { Entitlement } from '@/rules/schemas/account';
 import type { PushList, ReplyList } from '@/rules/schemas/answers';
 import type {
@@ -91,6 +92,18 @@ export interface Api {
   acknowledgePush: (id: string) => Promise<void>;
 }
 
+/** For a write that is safe to repeat. Only its answer may have been lost, and then it has not failed. */
+function againIfUnanswered<T>(request: () => Promise<T>): Promise<T> {
+  return request().catch((error: unknown) => {
+    if (error instanceof NoAnswer) return request();
+    throw error;
+  });
+}
+
+function passOverNotFound(error: unknown): void {
+  if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
+}
+
 export function createApi(connection: Connection): Api {
   const { send, getList } = createTransport(connection);
   const get = <T>(url: string): Promise<T> => send<T>({ url });
@@ -135,20 +148,26 @@ export function createApi(connection: Connection): Api {
 
     flowShares: (flowId) => get(`/flows/${flowId}/shares`),
     shareFlow: (flowId, recipient_emails, message) =>
-      post(`/flows/${flowId}/shares/batch`, { recipient_emails, message }),
-    endShare: (id) => remove(`/shares/${id}`),
+      againIfUnanswered(() =>
+        post(`/flows/${flowId}/shares/batch`, { recipient_emails, message })
+      ),
+    endShare: (id) => againIfUnanswered(() => remove(`/shares/${id}`)),
     inbox: () => getList('/inbox'),
-    reportShare: (id) => post(`/shares/${id}/report`),
+    reportShare: (id) => againIfUnanswered(() => post(`/shares/${id}/report`)),
     flowReplies: (flowId) => get(`/flows/${flowId}/replies`),
-    reportReply: (id) => post(`/replies/${id}/report`),
+    reportReply: (id) => againIfUnanswered(() => post(`/replies/${id}/report`)),
     blocks: () => get('/blocks'),
-    unblock: (id) => remove(`/blocks/${id}`),
+    unblock: (id) =>
+      againIfUnanswered(() => remove(`/blocks/${id}`)).catch(passOverNotFound),
 
     flowLink: (flowId) => get(`/flows/${flowId}/link`),
-    turnLinkOn: (flowId) => put(`/flows/${flowId}/link`, {}),
-    turnLinkOff: (flowId) => remove(`/flows/${flowId}/link`),
+    turnLinkOn: (flowId) =>
+      againIfUnanswered(() => put(`/flows/${flowId}/link`, {})),
+    turnLinkOff: (flowId) =>
+      againIfUnanswered(() => remove(`/flows/${flowId}/link`)),
     previewLink: (token) => get(`/links/${encodeURIComponent(token)}`),
-    joinLink: (token) => post(`/links/${encodeURIComponent(token)}/join`),
+    joinLink: (token) =>
+      againIfUnanswered(() => post(`/links/${encodeURIComponent(token)}/join`)),
 
     registerDevice: (device) => post('/device-token', device),
     pushes: (wait, signal, inbox) =>

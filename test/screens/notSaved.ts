@@ -10,6 +10,7 @@ import {
   setSystem,
   synced,
 } from './support/phone';
+import { MONDAY } from './support/sharing';
 import { gone, see, tap, type, until, visit } from './support/user';
 
 const BANNER = '1 change not saved';
@@ -139,6 +140,42 @@ describe('the Not saved list', () => {
     await tap('Save as new');
     await synced();
     expect(await world.entriesOf(user)).toMatchObject([{ note: 'Less dizzy' }]);
+  });
+
+  test('makes a new class of an edit whose class was deleted', async () => {
+    const user = await api.signIn('premium');
+    const { id } = await world.createClass(user, MONDAY);
+    await openAs(user, '/classes');
+    await tap('Edit: Monday · 2');
+    await setSystem({ online: false });
+    await type('Name of the class', 'Tuesday');
+    await tap('Save');
+    await user.delete(`/classes/${id}`);
+    await setSystem({ online: true });
+
+    await visit('/not-saved');
+    await tap('Save as new');
+    await synced();
+    expect((await user.get('/classes')).body.classes).toMatchObject([
+      { ...MONDAY, name: 'Tuesday' },
+    ]);
+  });
+
+  test('does not offer to resend a reply to a revoked flow', async () => {
+    const coach = await api.signIn('premium');
+    const student = await api.signIn('free', { name: 'Student' });
+    const flow = await addFlow(coach, []);
+    const share = await world.shareFlow(coach, flow.id, student.email);
+    await openAs(student, `/shared/${share.id}`);
+    await setSystem({ online: false });
+    await tap('Got it');
+    await coach.delete(`/shares/${share.id}`);
+    await setSystem({ online: true });
+    await see('No longer shared');
+
+    await visit('/not-saved');
+    await see('Reply to “Week 3”');
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
   });
 
   test("keeps a draft's cue whose step another phone removed, and brings it back", async () => {

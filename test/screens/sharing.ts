@@ -74,6 +74,20 @@ describe('the Share sheet', () => {
     await find(`Edit: ${STUDENT}`);
   });
 
+  test('says that it shared, though the first answer was lost', async () => {
+    const shares = await openShareSheet(await newCoach());
+    const usual = network.getMockImplementation()!;
+    answerWith(`POST ${shares}/batch`, usual).mockImplementationOnce(
+      async (request) => {
+        await usual(request);
+        throw new AxiosError('No signal');
+      }
+    );
+    await type(ADDRESSES, STUDENT);
+    await tap('Share with 1 person');
+    await see('Shared with 1 person');
+  });
+
   test('offers to renew when Premium ends while it is open', async () => {
     const coach = await newCoach();
     await openShareSheet(coach);

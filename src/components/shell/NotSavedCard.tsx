@@ -61,7 +61,7 @@ export function NotSavedCard({ row }: { row: NotSaved }): ReactElement {
           onPress={() => setDiscarding(true)}
           className="grow"
         />
-        {subject && (
+        {subject && remedy && (
           <Button
             compact
             label={remedy.label}

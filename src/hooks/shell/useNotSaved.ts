@@ -6,6 +6,7 @@ import { usePaywall } from '@/navigation/paywall';
 import { editedContent } from '@/rules/flows/drafts';
 import { flowFieldSchema, pickFlowFields } from '@/rules/flows/edits';
 import type { Flow } from '@/rules/schemas/flow';
+import { subjectOf } from '@/sync/edits';
 import type { NotSaved } from '@/sync/outbox';
 import { classAfter } from '@/sync/topics/classes';
 import { flowAfter } from '@/sync/topics/flows';
@@ -14,11 +15,11 @@ import { needsPremium } from '@/sync/verdicts';
 import { openDraft } from '../editor/useFlowDraft';
 import { useWithRoomForFlow } from '../flows/useFlows';
 import { whenOnline } from '../useOnline';
-import { useTier } from '../useShown';
+import { useShown, useTier } from '../useShown';
 
 interface NotSavedActions {
-  /** The way to get it saved after all. */
-  remedy: { label: string; run: () => void };
+  /** The way to get it saved after all, if there is one. */
+  remedy: { label: string; run: () => void } | undefined;
   discard: () => void;
 }
 
@@ -30,6 +31,15 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
   const withRoomForFlow = useWithRoomForFlow();
   const { reason, edits } = row;
   const isLocked = useTier() !== 'premium' && needsPremium(reason);
+  const isReplyToGoneShare = useShown(
+    ({ inbox }) =>
+      reason === 'share_gone' &&
+      edits.some(
+        (edit) =>
+          edit.kind === 'reply' &&
+          !inbox.shares.some(({ id }) => id === subjectOf(edit))
+      )
+  );
   const discard = (): void => outbox.discard(row);
   const resend = (): void => whenOnline(() => outbox.retry(row));
 
@@ -77,6 +87,7 @@ export function useNotSaved(row: NotSaved): NotSavedActions {
       return { label: t('notSaved.recreate'), run: recreate };
     if (flow && (reason === 'step_gone' || (isLocked && !isCopy)))
       return { label: t('drafts.resume'), run: () => moveToEditor(flow) };
+    if (isReplyToGoneShare) return undefined;
     return { label: t('common.retry'), run: retry };
   }
 
