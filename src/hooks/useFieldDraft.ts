@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 
@@ -5,8 +6,10 @@ import { useAccount } from '@/context/AccountContext';
 export function useFieldDraft(name: string): [string, (text: string) => void] {
   const { fields } = useAccount().drafts;
   const text = useStore(fields.state, (drafts) => drafts[name] ?? '');
-  return [
-    text,
-    (next) => (next ? void fields.keep(name, next) : fields.discard(name)),
-  ];
+  const keep = useCallback(
+    (next: string) =>
+      next ? void fields.keep(name, next) : fields.discard(name),
+    [fields, name]
+  );
+  return [text, keep];
 }

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useOneTap } from '@/hooks/useOneTap';
@@ -13,12 +13,12 @@ interface AddressChipProps {
   name: string;
   /** Why it is red. */
   problem?: string;
-  onEdit: () => void;
-  onRemove: () => void;
+  onEdit: (name: string) => void;
+  onRemove: (name: string) => void;
 }
 
 /** A low chip with two full-size targets. A likely typo is marked in gold. */
-export function AddressChip({
+export const AddressChip = memo(function AddressChip({
   name,
   problem,
   onEdit,
@@ -39,7 +39,7 @@ export function AddressChip({
         role="button"
         aria-label={t('share.editChip', { name })}
         accessibilityHint={problem}
-        onPress={useOneTap(onEdit)}
+        onPress={useOneTap(() => onEdit(name))}
         className="min-h-11 min-w-[52px] shrink flex-row items-center gap-1.5 py-2 pl-2.5 active:opacity-60"
       >
         {alert && <Icon of={CircleAlert} tone={alert} size={14} />}
@@ -54,11 +54,11 @@ export function AddressChip({
       <Pressable
         role="button"
         aria-label={t('share.removeChip', { name })}
-        onPress={useOneTap(onRemove)}
+        onPress={useOneTap(() => onRemove(name))}
         className="-ml-2 min-h-11 w-11 items-center justify-center active:opacity-60"
       >
         <Icon of={X} tone="muted" size={14} />
       </Pressable>
     </View>
   );
-}
+});

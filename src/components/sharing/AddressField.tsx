@@ -1,5 +1,10 @@
 import clsx from 'clsx';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { usePalette, useScheme } from '@/context/SchemeContext';
@@ -51,6 +56,10 @@ export function AddressField({
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
   const [editing, setEditing] = useState<string>();
+  const remove = useCallback(
+    (text: string) => onChange((now) => replaceChip(now, text)),
+    [onChange]
+  );
   const hidden = field.chips.length - MOST_SHOWN;
   const restingBorder = focused ? 'border-accent' : 'border-line';
 
@@ -74,8 +83,8 @@ export function AddressField({
                 key={text}
                 name={text}
                 problem={code && t(`refusals.${code}`)}
-                onEdit={() => setEditing(text)}
-                onRemove={() => onChange((now) => replaceChip(now, text))}
+                onEdit={setEditing}
+                onRemove={remove}
               />
             );
           }

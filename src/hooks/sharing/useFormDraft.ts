@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { useFieldDraft } from '../useFieldDraft';
 
@@ -18,12 +19,12 @@ export function useFormDraft<Form extends object>(
 ): FormDraft<Form> {
   const { fields } = useAccount().drafts;
   const [kept, keep] = useFieldDraft(name);
-  const read = (): Form => withChanges(start, fields.state.getState()[name]);
-
-  return {
-    form: withChanges(start, kept),
-    read,
-    change(update) {
+  const read = useCallback(
+    () => withChanges(start, fields.state.getState()[name]),
+    [start, fields, name]
+  );
+  const change = useCallback(
+    (update: (form: Form) => Partial<Form>) => {
       const before = read();
       const changes = Object.entries({ ...before, ...update(before) }).filter(
         ([field, value]) =>
@@ -33,6 +34,13 @@ export function useFormDraft<Form extends object>(
         changes.length > 0 ? JSON.stringify(Object.fromEntries(changes)) : ''
       );
     },
+    [read, keep, start]
+  );
+
+  return {
+    form: withChanges(start, kept),
+    read,
+    change,
     discard: () => keep(''),
     isChanged: Boolean(kept),
   };
