@@ -4,6 +4,7 @@ import './launching';
 // What does not depend on the platform runs on one: these here, the rest on Android.
 import './catalog';
 import './catalogFilters';
+import './list';
 import './note';
 import './pose';
 import './plans';
