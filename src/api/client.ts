@@ -22,7 +22,12 @@ import type {
   ProviderSignIn,
   SignedIn,
 } from '@/rules/schemas/signIn';
-import { authorization, createTransport, type Connection } from './transport';
+import {
+  authorization,
+  createTransport,
+  isTimeout,
+  type Connection,
+} from './transport';
 
 /** For the whole catalog, the whole log or a photo on a weak signal, and for held-open requests. */
 const SLOW_TIMEOUT_MS = 90_000;
@@ -95,7 +100,8 @@ export interface Api {
 /** For a write that is safe to repeat. Only its answer may have been lost, and then it has not failed. */
 function againIfUnanswered<T>(request: () => Promise<T>): Promise<T> {
   return request().catch((error: unknown) => {
-    if (error instanceof NoAnswer) return request();
+    // After a timeout, the user has waited long enough.
+    if (error instanceof NoAnswer && !isTimeout(error)) return request();
     throw error;
   });
 }

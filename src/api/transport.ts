@@ -1,4 +1,8 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
 import { ACCOUNT_HEADER, SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 
@@ -26,6 +30,10 @@ export function authorization(
   token: string | undefined
 ): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+export function isTimeout({ message }: NoAnswer): boolean {
+  return message === AxiosError.ECONNABORTED;
 }
 
 export function createTransport(connection: Connection): Transport {

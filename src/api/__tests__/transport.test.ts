@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { NoAnswer } from '@/rules/refusals';
 import { SERVER_TIME_HEADER } from '@/rules/schemas/fields';
+import { createApi } from '../client';
 import { createTransport } from '../transport';
 
 const FROM_THE_API = { [SERVER_TIME_HEADER]: '2027-01-01T12:00:00.000Z' };
@@ -60,4 +61,11 @@ test('a request to a server that hangs is given up', async () => {
   const apiUrl = await serve(() => {});
   const { send } = createTransport({ apiUrl, timeoutMs: 20 });
   await expect(send({ url: '/me' })).rejects.toThrow(NoAnswer);
+});
+
+test('a revoke that has timed out is not sent again', async () => {
+  const hang = vi.fn();
+  const api = createApi({ apiUrl: await serve(hang), timeoutMs: 300 });
+  await expect(api.endShare('share')).rejects.toThrow(NoAnswer);
+  expect(hang.mock.calls.length).toBeLessThan(2);
 });
