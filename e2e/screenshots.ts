@@ -1,4 +1,5 @@
 import { SCENES } from './scenes';
+import { accessFaults } from './support/axe';
 import { test } from './support/stageScene';
 import { expect } from './support/test';
 
@@ -50,6 +51,7 @@ for (const [set, look] of Object.entries(SETS)) {
           () => document.documentElement.scrollWidth
         );
         expect(width).toBe(viewport.width);
+        expect(await accessFaults(phone.page)).toEqual([]);
       });
     }
   });

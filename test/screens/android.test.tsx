@@ -18,3 +18,4 @@ import './picker';
 import './log';
 import './logClass';
 import './export';
+import './sharedFlow';

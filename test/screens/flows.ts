@@ -2,7 +2,14 @@ import { describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { addFlow, api, poseRoute, poses, receiveShare } from './support/data';
-import { answerWith, launch, openAs, remember, synced } from './support/phone';
+import {
+  answerWith,
+  launch,
+  openAs,
+  remember,
+  setSystem,
+  synced,
+} from './support/phone';
 import { doubleTap, find, gone, see, tap, type, visit } from './support/user';
 
 describe('a flow', () => {
@@ -38,6 +45,42 @@ describe('a flow', () => {
     await act(async () => fireEvent.press(plus));
     await tap('Close');
     await see('My flows');
+  });
+});
+
+describe('offline, and on the server later, a flow', () => {
+  async function openMenuOffline() {
+    const user = await api.signIn('premium');
+    const { id } = await addFlow(user, ['delilah']);
+    await openAs(user, `/flow/${id}`);
+    await setSystem({ online: false });
+    await tap('More');
+    return user;
+  }
+
+  async function flowsOnceOnline(user) {
+    await setSystem({ online: true });
+    await synced();
+    return world.flowsOf(user);
+  }
+
+  test('is duplicated', async () => {
+    const user = await openMenuOffline();
+    await tap('Duplicate');
+    await see('Week 3 (copy)');
+    expect(await flowsOnceOnline(user)).toMatchObject([
+      { title: 'Week 3 (copy)', items: [{}] },
+      { title: 'Week 3' },
+    ]);
+  });
+
+  test('is deleted', async () => {
+    const user = await openMenuOffline();
+    await tap('Delete');
+    await see(/^Delete .*\?$/);
+    await tap('Delete');
+    await gone('Week 3');
+    expect(await flowsOnceOnline(user)).toEqual([]);
   });
 });
 

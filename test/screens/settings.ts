@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { setStringAsync } from 'expo-clipboard';
@@ -44,6 +45,16 @@ describe('deleting the account', () => {
     await tap('Delete account');
     await tap('Delete account');
   }
+
+  test('leaves nothing of it on the phone', async () => {
+    const { id } = await openAs('premium', '/settings');
+    await tap('Delete account');
+    await see(/does not cancel a subscription/);
+    await tap('Delete account');
+
+    await see('Your account has been deleted.');
+    expect(String(await AsyncStorage.getAllKeys())).not.toContain(id);
+  });
 
   test('cannot be cancelled once it is under way', async () => {
     let loseSignal = () => {};
