@@ -31,7 +31,7 @@ describe('a class', () => {
 
   test('is not saved with a red chip, and says why above a long list', async () => {
     const coach = await newCoach();
-    const good = [...'abcdef'].map((name) => `${name}@example.org`);
+    const good = 'abcdef'.split('').map((name) => `${name}@example.org`);
     await openAs(coach, '/classes');
     await tap('New class');
     await type('Name of the class', 'Monday');

@@ -16,8 +16,8 @@ test('a list survives losing rows after the keyboard has made it shorter', async
   const measures = jest.requireMock<{ measureParentSize: () => object }>(
     '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
   );
-  const rows = [...'cefghijklnoq'];
-  await renderAsync(listOf([...'abcdefghijklmnopq']));
+  const rows = 'cefghijklnoq'.split('');
+  await renderAsync(listOf('abcdefghijklmnopq'.split('')));
   await screen.rerenderAsync(listOf(rows));
 
   const shorter = { ...measures.measureParentSize(), height: 200 };
@@ -25,7 +25,7 @@ test('a list survives losing rows after the keyboard has made it shorter', async
     .spyOn(measures, 'measureParentSize')
     .mockReturnValue(shorter);
   await screen.rerenderAsync(listOf(rows));
-  await screen.rerenderAsync(listOf([...'efghijklno']));
+  await screen.rerenderAsync(listOf('efghijklno'.split('')));
   size.mockRestore();
   expect(screen.getAllByText('e')[0]).toBeOnTheScreen();
   expect(screen.queryByText(/^[cq]$/)).not.toBeOnTheScreen();

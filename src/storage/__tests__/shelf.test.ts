@@ -93,7 +93,9 @@ test("a folder gives its own values, without pieces or another shelf's", async (
   await shelf.write('edits/1', 'edit', TEXT);
   await userShelf(disk, 'coach').write('cache/me', 'Coach', TEXT);
   await phoneShelf(disk).write('cache/catalog', 'poses', TEXT);
-  const values = await shelf.readFolder('cache/', TEXT, expect.fail);
+  const values = await shelf.readFolder('cache/', TEXT, (name) =>
+    expect.fail(name)
+  );
   expect(values).toEqual(new Map([['cache/flows', LARGE]]));
 });
 

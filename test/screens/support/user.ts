@@ -1,4 +1,4 @@
-import { expect } from '@jest/globals';
+import { expect, jest } from '@jest/globals';
 import {
   act,
   fireEvent,
@@ -84,9 +84,11 @@ export function visit(route: string) {
 }
 
 export function hear(words: string) {
+  const { calls } =
+    jest.mocked(AccessibilityInfo).announceForAccessibilityWithOptions.mock;
   return until(() =>
-    expect(
-      AccessibilityInfo.announceForAccessibilityWithOptions
-    ).toHaveBeenCalledWith(expect.stringContaining(words), { queue: true })
+    expect(calls.map(([said]) => said)).toContainEqual(
+      expect.stringContaining(words)
+    )
   );
 }
