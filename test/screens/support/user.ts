@@ -87,8 +87,9 @@ export function hear(words: string) {
   const { calls } =
     jest.mocked(AccessibilityInfo).announceForAccessibilityWithOptions.mock;
   return until(() =>
-    expect(calls.map(([said]) => said)).toContainEqual(
-      expect.stringContaining(words)
-    )
+    expect(calls).toContainEqual([
+      expect.stringContaining(words),
+      { queue: true },
+    ])
   );
 }
