@@ -125,12 +125,20 @@ describe('launching', () => {
     expect(await see('Γοργόνα')).toBeOnTheScreen();
   });
 
-  test('the server learns which language "System" stands for', async () => {
+  test('the server learns which language "System" stands for, though an earlier report is slow', async () => {
     const user = await openAs('free', '/language');
+    const send = network.getMockImplementation()!;
+    const arrived = jest.fn();
+    network.mockImplementation(async (request) => {
+      if (request.data !== '{"phone_language":"en"}') return send(request);
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      return send(request).finally(arrived);
+    });
     await tap('System', 'radio');
     await setSystem({
       locales: [{ languageTag: 'el-GR', currencyCode: 'EUR' }],
     });
+    await until(() => expect(arrived).toHaveBeenCalled());
     await until(async () => {
       const { rows } = await api.pool.query(
         'SELECT phone_language FROM profiles WHERE id = $1',

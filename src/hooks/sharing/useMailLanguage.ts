@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
+import { useState } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { firstSupportedLanguage } from '@/rules/languages';
+import { takeTurns } from '@/storage/turns';
 import { useShown } from '../useShown';
 
 /** Tells the server what "System" stands for on this phone, so that mail is worded in it too. */
@@ -15,12 +17,15 @@ export function useMailLanguage(): void {
     ({ me }) => me.profile.id !== '' && me.profile.language === 'system'
   );
 
+  // Or an earlier language could arrive last.
+  const [inTurn] = useState(takeTurns);
+
   useQuery({
     queryKey: ['phone-language', language],
     enabled: followsPhone,
     refetchOnWindowFocus: false,
     async queryFn() {
-      await api.reportLanguage(language);
+      await inTurn(() => api.reportLanguage(language));
       return language;
     },
   });
