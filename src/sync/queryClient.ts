@@ -24,8 +24,12 @@ export function createQueryClient(retries = 1): QueryClient {
         retry: (failures, error) =>
           failures < retries && !(error instanceof Refusal),
       },
-      // Actions that need the server say so at once, and never fire later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // Actions that need the server say so at once, and never fire later.
+        networkMode: 'always',
+        // One that outlives its screen is looked at this often until it ends.
+        gcTime: 250,
+      },
     },
   });
 }

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import type { ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import CrashScreen from '@/screens/CrashScreen';
@@ -98,7 +99,7 @@ describe('launching', () => {
       colourAtEachRequest.push(
         screen.queryByText('Γοργόνα')?.props.style.color
       );
-      return new Promise(() => {});
+      return Promise.reject(new AxiosError('No signal'));
     });
     await launch();
 
