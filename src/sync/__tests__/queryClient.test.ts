@@ -6,7 +6,10 @@ test('an action that outlives its screen does not keep the phone busy', async ()
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const mutationFn = () => new Promise(() => {});
-  void new MutationObserver(createQueryClient(), { mutationFn }).mutate();
+  const action = new MutationObserver(createQueryClient(), { mutationFn });
+  const leaveScreen = action.subscribe(() => {});
+  void action.mutate();
+  leaveScreen();
 
   const start = Date.now();
   for (let wake = 0; wake < 10; wake++)
