@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import type { PhotoPick } from '@/services/types';
 import { editFlow, openFlow } from './support/flow';
 import { openAs, quit, setSystem, synced } from './support/phone';
-import { phoneWith, photoOf, seePicture } from './support/photos';
+import { phoneWith, photoOf, seePicture, staysOpen } from './support/photos';
 import { find, see, tap, type, until, visit } from './support/user';
 
 async function changeCover() {
@@ -50,7 +50,6 @@ describe('a cover', () => {
 
   test('picked while the system killed the app returns to its own flow, not to another draft', async () => {
     const photo = await photoOf();
-    const staysOpen = () => new Promise<PhotoPick>(() => {});
     const { user, flow, save } = await openFlow([], phoneWith(staysOpen));
     await visit('/flow/new/edit');
     await type('Title', 'Another draft');

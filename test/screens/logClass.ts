@@ -6,7 +6,7 @@ import { addFlow, api, poseRoute, poses } from './support/data';
 import { layoutFaults } from './support/layoutFaults';
 import { saveToLog } from './support/log';
 import { openAs, quit, setDisplay, synced } from './support/phone';
-import { phoneWith, photoOf, seePicture } from './support/photos';
+import { phoneWith, photoOf, seePicture, staysOpen } from './support/photos';
 import { field, find, see, tap, type, visit } from './support/user';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -135,7 +135,6 @@ describe('logging a class', () => {
 
   test('gets the photo that was taken while the system killed the app', async () => {
     const photo = await photoOf();
-    const staysOpen = () => new Promise<PhotoPick>(() => {});
     const user = await openAs(
       'premium',
       poseRoute('gazelle'),

@@ -1,9 +1,20 @@
-import { expect } from '@jest/globals';
+import { afterAll, expect } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createPictures } from '@/services/pictures';
 import type { PhotoPick } from '@/services/types';
 import { createMemoryPhotos } from '@/sync/__tests__/memoryPhotos';
 import { until } from './user';
+
+const openPickers: ((pick: PhotoPick) => void)[] = [];
+
+/** A picker that the user never leaves. */
+export const staysOpen = () =>
+  new Promise<PhotoPick>((close) => openPickers.push(close));
+
+// An action that is still under way would keep jest from ending.
+afterAll(() => {
+  for (const close of openPickers) close({ outcome: 'cancelled' });
+});
 
 export async function photoOf(bytes?: Buffer) {
   const jpeg = bytes ?? (await world.blankPicture(320, 180).jpeg().toBuffer());
