@@ -1,5 +1,4 @@
 import { describe, expect, test } from '@jest/globals';
-import type { PhotoPick } from '@/services/types';
 import { editFlow, openFlow } from './support/flow';
 import { openAs, quit, setSystem, synced } from './support/phone';
 import { phoneWith, photoOf, seePicture, staysOpen } from './support/photos';

@@ -1,7 +1,6 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, within } from '@testing-library/react-native';
 import { addDays, dayOf } from '@/rules/training/days';
-import type { PhotoPick } from '@/services/types';
 import { addFlow, api, poseRoute, poses } from './support/data';
 import { layoutFaults } from './support/layoutFaults';
 import { saveToLog } from './support/log';
