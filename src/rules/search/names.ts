@@ -34,7 +34,7 @@ export interface PoseName extends Spelling {
 export interface Names {
   all: PoseName[];
   /** Those that have each of these runs of letters somewhere. */
-  withLetters: (runs: readonly string[]) => PoseName[];
+  withLetters: (runs: readonly string[]) => readonly PoseName[];
 }
 
 export function listNames(
@@ -53,14 +53,15 @@ export function listNames(
     for (const spelling of nameSpellings(name.text))
       all.push(Object.assign(spelling, name));
 
-  // Every keystroke of a word asks for the same first two letters.
-  const withStart = remember((start: string) =>
-    all.filter((name) => name.letters.includes(start))
-  );
+  // The keystrokes of a first word share its start, and those of later words all of it.
+  const holding = remember((run: string): PoseName[] => {
+    const candidates = run.length > 2 ? holding(run.slice(0, 2)) : all;
+    return candidates.filter((name) => name.letters.includes(run));
+  });
 
-  function withLetters(runs: readonly string[]): PoseName[] {
-    let names = withStart(runs[0]?.slice(0, 2) ?? '');
-    for (const run of runs)
+  function withLetters([first = '', ...later]: readonly string[]): PoseName[] {
+    let names = holding(first);
+    for (const run of later)
       names = names.filter((name) => name.letters.includes(run));
     return names;
   }
