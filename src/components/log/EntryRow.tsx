@@ -82,7 +82,6 @@ export const EntryRow = memo(function EntryRow({
             </Text>
           )}
         </TextColumn>
-
         {status && <StatusTag status={status} />}
       </View>
     </Card>

@@ -39,7 +39,6 @@ export function PlayFromHere({
       <IconButton
         bare
         icon={Music}
-
         label={t('music.fromStep', { name, time: formatTime(start) })}
         onPress={play}
       />

@@ -34,7 +34,6 @@ export function Answered({ flow, replies }: RepliesProps): ReactNode {
         <Text variant="strong" className="max-w-full">
           {t('replies.answered', answered(flow, replies))}
         </Text>
-
         {unreadIds(replies).length > 0 && (
           <Tag label={t('inbox.new')} tone="accent" />
         )}

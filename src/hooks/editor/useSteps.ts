@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
-import { useServices } from '@/context/ServicesContext';
 import { useStore } from 'zustand';
+import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
 import {
   changeStep,
