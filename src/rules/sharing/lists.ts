@@ -1,4 +1,4 @@
-const LIST_NUMBER = /^\s*\d+[.-](?=\p{L})/u;
+const LIST_NUMBER = /(?<![^\s,;])\d{1,3}[.-](?= *\p{L})/gu;
 const FIRST_NAME = /^(\P{L}*\p{Lu}\p{L}*) +(?=[^\s@]+@)/u;
 
 /** Settles what one line leaves in doubt, by what the other lines do. */
@@ -6,11 +6,15 @@ export function clarifyList(lines: readonly string[]): readonly string[] {
   return markFirstNames(withoutListNumbers(lines));
 }
 
-/** "1.pia@example.org" is an address, unless the next line starts with "2.". */
+/** "1.pia@example.org" is an address, unless the numbers start at 1 and count up half the time or more. */
 function withoutListNumbers(lines: readonly string[]): readonly string[] {
-  const numbers = lines.flatMap((line) => Number.parseInt(line, 10) || []);
+  const numbers = lines
+    .filter((line) => line.includes('@'))
+    .flatMap((line) => line.match(LIST_NUMBER) ?? [])
+    .map((number) => Number.parseInt(number, 10));
+  const rises = numbers.filter((number, at) => number - 1 === numbers[at - 1]);
   const countsUp =
-    numbers.length > 1 && numbers.every((number, at) => number === at + 1);
+    numbers[0] === 1 && rises.length >= Math.max(1, (numbers.length - 1) / 2);
   return countsUp ? lines.map((line) => line.replace(LIST_NUMBER, '')) : lines;
 }
 
