@@ -1,4 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import { wasRefused } from '@/rules/refusals';
 import { reportError } from '../reportError';
 import type { Collector, ShowPush } from './collector';
 
@@ -44,10 +45,18 @@ async function keepCollecting(
   let pauseMs = FIRST_PAUSE_MS;
   let cursor = '';
 
+  /** The account has a connection of its own, and so learns by asking that its session has ended. */
+  async function passOnSignOut(error: unknown): Promise<never> {
+    if (wasRefused(error, 'signed_out')) await fetchInbox();
+    throw error;
+  }
+
   /** Whether there was any news. The cursor moves only once the phone has the inbox that it stands for. */
   async function hearNews(): Promise<boolean> {
     const collection = { wait: true, inbox: cursor, show, signal };
-    const { count, inbox = cursor } = await collector.collect(collection);
+    const { count, inbox = cursor } = await collector
+      .collect(collection)
+      .catch(passOnSignOut);
     if (inbox === cursor) return count > 0;
     await fetchInbox();
     cursor = inbox;

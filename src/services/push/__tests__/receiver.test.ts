@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { NoAnswer } from '@/rules/refusals';
+import { NoAnswer, Refusal } from '@/rules/refusals';
 import { phoneShelf } from '@/storage/shelf';
 import { errorLog } from '../../reportError';
 import { createReceiver } from '../receiver';
@@ -172,6 +172,16 @@ test('a change to the inbox is told again until it has been fetched', async () =
   await vi.runAllTimersAsync();
 
   expect(fetchInbox).toHaveBeenCalledTimes(2);
+});
+
+test('an ended session has the account ask the server too', async () => {
+  api.pushes.mockRejectedValueOnce(new Refusal('signed_out'));
+  const fetchInbox = vi.fn();
+
+  receiver.onInboxChange(fetchInbox);
+  await vi.runAllTimersAsync();
+
+  expect(fetchInbox).toHaveBeenCalledTimes(1);
 });
 
 test('neither having no signal nor leaving the app is reported as an error', async () => {
