@@ -2,7 +2,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LIMITS } from '@/rules/limits';
 import type { TestUser } from '../../server/test/api';
-import { poseRoute, progressOf, setProgress } from './support/data';
+import { api, poseRoute, progressOf, setProgress } from './support/data';
 import {
   leaveAndReturn,
   openAs,
@@ -109,6 +109,15 @@ describe('a note', () => {
     await setProgress(user, 'mermaid', { note: 'From the other phone' });
     await leaveAndReturn();
     await see('Saved note: From the other phone');
+  });
+
+  test('that the server refuses stays in view', async () => {
+    const user = await openAs('premium', MERMAID);
+    await field('Your note');
+    await api.setTier(user.id, 'lapsed');
+    await write('Left side');
+    await see(DRAFT);
+    await see('Left side');
   });
 
   test('is not changed by a sync while it is being typed', async () => {

@@ -70,6 +70,11 @@ export function NoteEditor({ poseId }: { poseId: string }): ReactElement {
           />
         </View>
       )}
+      {note.state === 'refused' && (
+        <Text variant="small" tone="muted">
+          {t('drafts.note')}
+        </Text>
+      )}
       {note.covered !== undefined && (
         <Text selectable tone="muted">
           {t('drafts.savedNote', { note: note.covered })}

@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
 import { explainField } from '@/i18n/explain';
 import { noteSchema } from '@/rules/schemas/progress';
+import type { OutboxState } from '@/sync/outbox';
+import { noteAfter } from '@/sync/topics/progress';
 import { discardWithUndo } from '../discardWithUndo';
+import { useOutbox } from '../shell/useOutbox';
 import { useShown } from '../useShown';
 
 const AUTOSAVE_MS = 1000;
@@ -12,7 +15,7 @@ const AUTOSAVE_MS = 1000;
 interface Note {
   text: string;
   /** `draft` is text that only this phone holds: it is too long, or the app was killed mid-word. */
-  state: 'untouched' | 'typing' | 'saved' | 'draft';
+  state: 'untouched' | 'typing' | 'saved' | 'draft' | 'refused';
   /** The saved note, where a draft stands in front of it. Another phone may have written it since. */
   covered: string | undefined;
   error: string | undefined;
@@ -29,9 +32,11 @@ export function useNote(poseId: string): Note {
   const { actions, drafts } = useAccount();
   const stored = useShown(({ progress }) => progress[poseId]?.note ?? '');
   const draft = useStore(drafts.notes.state, (notes) => notes[poseId]);
+  // It may be accepted later, so further typing has to build on it.
+  const refused = useOutbox((outbox) => refusedNote(outbox, poseId));
   const [isTyping, setTyping] = useState(false);
   const [lastSaved, setLastSaved] = useState<string>();
-  const text = draft ?? stored;
+  const text = draft ?? refused ?? stored;
 
   const save = useCallback(() => {
     setTyping(false);
@@ -60,6 +65,7 @@ export function useNote(poseId: string): Note {
   function stateOf(): Note['state'] {
     if (isTyping) return 'typing';
     if (draft !== undefined) return 'draft';
+    if (refused !== undefined) return 'refused';
     return lastSaved === stored ? 'saved' : 'untouched';
   }
 
@@ -76,4 +82,14 @@ export function useNote(poseId: string): Note {
     save,
     discardDraft: () => discardWithUndo(drafts.notes, poseId, text),
   };
+}
+
+/** The user's latest note, if the server has refused it. */
+function refusedNote(
+  { waiting, notSaved }: OutboxState,
+  poseId: string
+): string | undefined {
+  if (noteAfter(waiting, poseId) !== undefined) return undefined;
+  const refused = notSaved.flatMap(({ edits }) => edits);
+  return noteAfter(refused, poseId);
 }

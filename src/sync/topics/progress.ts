@@ -10,7 +10,7 @@ import { historyOf } from '@/rules/training/history';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { hasFieldsOf, laterStamp } from '../rows';
-import type { EditRules, Topic } from '../topic';
+import type { Edit, EditRules, Topic } from '../topic';
 
 const progressEdit = z.object({
   kind: z.literal('progress'),
@@ -141,4 +141,13 @@ function linesOf(change: ProgressChange): string[] {
   if (note !== undefined)
     lines.push(note ? t('notSaved.note', { note }) : t('notSaved.noNote'));
   return lines;
+}
+
+/** The note that the last of these edits gives the pose, if any gives it one. */
+export function noteAfter(unsaved: Edit[], poseId: string): string | undefined {
+  return unsaved
+    .filter((edit): edit is ProgressEdit => edit.kind === 'progress')
+    .map(({ change }) => change)
+    .findLast(({ pose_id, note }) => pose_id === poseId && note !== undefined)
+    ?.note;
 }
