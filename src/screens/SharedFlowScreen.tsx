@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { DangerDialog } from '@/components/DangerDialog';
-import { EmptyState } from '@/components/EmptyState';
 import { FlowView } from '@/components/flows/FlowView';
-import { Copy, Flag, Printer, Trash, Users } from '@/components/icons';
+import { Copy, Flag, Printer, Trash } from '@/components/icons';
 import { MoreMenu } from '@/components/MoreMenu';
 import { NotLoaded } from '@/components/NotLoaded';
 import { Page } from '@/components/Page';
@@ -14,6 +13,7 @@ import { PracticeButton } from '@/components/practice/PracticeButton';
 import { Screen } from '@/components/Screen';
 import { PrintSheet } from '@/components/sharing/PrintSheet';
 import { SenderCard } from '@/components/sharing/SenderCard';
+import { ShareGone } from '@/components/sharing/ShareGone';
 import { useAccount } from '@/context/AccountContext';
 import { showToast } from '@/session/toast';
 import { goBack } from '@/navigation/routes';
@@ -24,20 +24,14 @@ import { useReceivedShare } from '@/hooks/sharing/useReceivedShare';
 import type { ReceivedShare } from '@/rules/schemas/share';
 
 export default function SharedFlowScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { share, check } = useReceivedShare(
-    useLocalSearchParams<{ id: string }>().id
-  );
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { share, check } = useReceivedShare(id);
   if (share) return <SharedFlow share={share} />;
 
   return (
     <Page>
       {check.isSuccess ? (
-        <EmptyState
-          icon={Users}
-          title={t('shared.gone')}
-          body={t('shared.goneBody')}
-        />
+        <ShareGone shareId={id} />
       ) : (
         <NotLoaded query={check} skeleton="covers" />
       )}

@@ -59,6 +59,16 @@ describe('a reply', () => {
     ]);
   });
 
+  test('that was half written when its flow was revoked can still be read', async () => {
+    const { coach, student, share } = await sharedFlow();
+    await openAs(student, `/shared/${share.id}`);
+    await tap('Reply');
+    await type('Your reply', 'Hard on the');
+    await coach.delete(`/shares/${share.id}`);
+    await see('Your reply was not sent');
+    await see('Hard on the');
+  });
+
   test("shows beside its step and in the owner's count", async () => {
     const { coach, route } = await answeredFlow();
     await openAs(coach, route);

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type TextInput } from 'react-native';
 import { useStepName } from '@/hooks/flows/useStepName';
-import { useFormDraft } from '@/hooks/sharing/useFormDraft';
+import { useReplyDraft } from '@/hooks/sharing/useReplyDraft';
 import { explainField } from '@/i18n/explain';
 import { LIMITS } from '@/rules/limits';
 import type { FlowItem } from '@/rules/schemas/flowItem';
@@ -15,8 +15,6 @@ import { joinFacts } from '../flows/describeSteps';
 import { Field } from '../Field';
 import { Send } from '../icons';
 import { Section } from '../Section';
-
-const BLANK_REPLY = { text: '', itemId: '' };
 
 interface ReplySheetProps {
   share: ReceivedShare;
@@ -31,10 +29,7 @@ export function ReplySheet({
   onClose,
 }: ReplySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { form, change, discard } = useFormDraft(
-    `reply-${share.id}`,
-    BLANK_REPLY
-  );
+  const { form, change, discard } = useReplyDraft(share.id);
   const input = useRef<TextInput>(null);
   const text = replyTextSchema.safeParse(form.text);
   const step = share.flow.items.find(({ id }) => id === form.itemId);
