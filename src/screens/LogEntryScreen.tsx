@@ -23,16 +23,13 @@ import { discardWithUndo } from '@/hooks/discardWithUndo';
 import { useCanLog, useEntry, useLogDraft } from '@/hooks/log/useLog';
 import { deleteWithUndo } from '@/hooks/log/useSaveLog';
 import { useOpenPose, usePose } from '@/hooks/poses/usePoses';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { useToday } from '@/hooks/useNow';
 import { usePaywall } from '@/navigation/paywall';
 import { goBack } from '@/navigation/routes';
 import type { LogEntry } from '@/rules/schemas/log';
-import {
-  draftOf,
-  hasChanges,
-  withChange,
-  type LogDraft,
-} from '@/rules/training/logDraft';
+import { draftedEntry, draftOn, hasChanges } from '@/rules/training/entryDraft';
+import { withChange, type LogDraft } from '@/rules/training/logDraft';
 import { POSE_ASPECT } from '@/theme';
 
 /** One entry, to edit. A lapsed member only reads it, unless they have a draft of it. */
@@ -42,12 +39,13 @@ export default function LogEntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const kept = useLogDraft(id);
-  const entry = useEntry(id) ?? kept?.opened;
-  const isEditable = useCanLog() || kept !== undefined;
+  const entry = useEntry(id) ?? draftedEntry(kept);
+  const isEditable = useCanLog() || hasChanges(kept);
+  useFreshTopic('log');
   if (!entry)
     return <GoneScreen topics={['log']} icon={PenLine} title={t('log.gone')} />;
 
-  const draft = kept ?? draftOf(entry);
+  const draft = draftOn(entry, kept);
   const photoKey = draft.entries[0]?.photo_key;
   const action = isEditable ? (
     <SaveButton draft={draft} />

@@ -10,10 +10,12 @@ import { describeDay } from '@/components/log/describeDay';
 import { EntryRow } from '@/components/log/EntryRow';
 import { LogClassButton } from '@/components/log/LogButton';
 import { MonthSummary } from '@/components/log/MonthSummary';
+import { StrandedDrafts } from '@/components/log/StrandedDrafts';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useEntries } from '@/hooks/log/useLog';
 import { usePose, usePoseName } from '@/hooks/poses/usePoses';
+import { useFreshTopic } from '@/hooks/useFreshTopic';
 import { useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { LogEntry } from '@/rules/schemas/log';
@@ -26,6 +28,7 @@ export default function LogScreen(): ReactElement {
   const poseName = usePoseName(usePose(pose));
   const entries = useEntries(pose);
   const rows = useMemo(() => underDays(entries), [entries]);
+  useFreshTopic('log');
 
   return (
     <Screen footer={<LogClassButton className="flex-1" />}>
@@ -38,7 +41,10 @@ export default function LogScreen(): ReactElement {
           renderItem={renderRow}
           refreshControl={usePullToRefresh()}
           ListHeaderComponent={
-            pose || rows.length === 0 ? null : <MonthSummary />
+            <>
+              {!pose && rows.length > 0 && <MonthSummary />}
+              {!pose && <StrandedDrafts />}
+            </>
           }
           ListEmptyComponent={
             <EmptyState

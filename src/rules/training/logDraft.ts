@@ -4,14 +4,13 @@ import {
   checkedEntrySchema,
   entryContentSchema,
   logEntrySchema,
-  type LogEntry,
 } from '../schemas/log';
 import { STATUSES } from '../schemas/progress';
 
 /** The id of the draft of "Log a class". An entry's draft goes by the entry's id. */
 export const NEW_CLASS = 'new';
 
-const draftEntrySchema = entryContentSchema.omit({ day: true }).extend({
+export const draftEntrySchema = entryContentSchema.omit({ day: true }).extend({
   id: z.string(),
   /** Absent while the pose's status is to stay as it is. */
   status: z.enum(STATUSES).optional(),
@@ -42,16 +41,6 @@ const BLANK_ENTRY = {
   note: '',
   photo_key: null,
 };
-
-export function draftOf(opened: LogEntry): LogDraft {
-  return { day: opened.day, entries: [draftEntrySchema.parse(opened)], opened };
-}
-
-/** Whether an entry's draft differs from the entry as it was opened. */
-export function hasChanges(draft: LogDraft | undefined): boolean {
-  if (!draft?.opened) return false;
-  return JSON.stringify(draft) !== JSON.stringify(draftOf(draft.opened));
-}
 
 /** Adds an entry for each subject that has none yet. */
 export function withSubjects(
