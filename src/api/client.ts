@@ -95,6 +95,9 @@ export interface Api {
     inbox?: string
   ) => Promise<PushList>;
   acknowledgePush: (id: string) => Promise<void>;
+
+  /** From now on every request rejects with Abandoned, also one that is under way. */
+  close: () => void;
 }
 
 /** For a write that is safe to repeat. Only its answer may have been lost, and then it has not failed. */
@@ -111,7 +114,7 @@ function passOverNotFound(error: unknown): void {
 }
 
 export function createApi(connection: Connection): Api {
-  const { send, getList } = createTransport(connection);
+  const { send, getList, close } = createTransport(connection);
   const get = <T>(url: string): Promise<T> => send<T>({ url });
   const post = <T>(url: string, data?: object): Promise<T> =>
     send<T>({ method: 'POST', url, data: data ?? {} });
@@ -123,6 +126,7 @@ export function createApi(connection: Connection): Api {
   const headers = authorization(connection.token);
 
   return {
+    close,
     get,
     getList,
     post,

@@ -3,7 +3,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import { isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
+import { Abandoned, isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
 import { ACCOUNT_HEADER, SERVER_TIME_HEADER } from '@/rules/schemas/fields';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -24,6 +24,7 @@ interface Transport {
   send: <Answer = void>(request: AxiosRequestConfig) => Promise<Answer>;
   /** For a list that is fetched again and again: an unchanged one is not sent twice. */
   getList: <Answer>(url: string) => Promise<Answer>;
+  close: () => void;
 }
 
 export function authorization(
@@ -47,13 +48,22 @@ export function createTransport(connection: Connection): Transport {
     transitional: { silentJSONParsing: false },
   });
   const lists = new Map<string, { etag?: string; data: unknown }>();
+  let isClosed = false;
+
+  function requireOpen(): void {
+    if (isClosed) throw new Abandoned();
+  }
 
   async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse> {
+    requireOpen();
     const sentAt = Date.now();
-    const answer = await http.request(request).catch((error: unknown) => {
-      // Axios's own error holds the token and the request's body.
-      throw axios.isAxiosError(error) ? new NoAnswer(error.code) : error;
-    });
+    const answer = await http
+      .request(request)
+      .catch((error: unknown) => {
+        // Axios's own error holds the token and the request's body.
+        throw axios.isAxiosError(error) ? new NoAnswer(error.code) : error;
+      })
+      .finally(requireOpen);
     const { status, headers, data } = answer;
 
     const serverTime = Date.parse(String(headers[SERVER_TIME_HEADER]));
@@ -80,6 +90,9 @@ export function createTransport(connection: Connection): Transport {
       if (known && status === NOT_MODIFIED) return known.data;
       lists.set(url, { etag: headers.etag, data });
       return data;
+    },
+    close() {
+      isClosed = true;
     },
   };
 }

@@ -1,9 +1,10 @@
-import { isRefusalCode, NoAnswer, Refusal } from '@/rules/refusals';
+import { isRefusalCode, NoAnswer, NotSynced, Refusal } from '@/rules/refusals';
 import { i18n } from './index';
 
 /** Why a request failed, in the user's language. */
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return i18n.t(`refusals.${error.code}`);
+  if (error instanceof NotSynced) return i18n.t('share.notSynced');
   return i18n.t(
     error instanceof NoAnswer ? 'problems.unreachable' : 'problems.crashTitle'
   );

@@ -89,3 +89,9 @@ export function wasRefused(error: unknown, code: RefusalCode): boolean {
 
 /** Thrown by the app's API client when the API gave no verdict at all, as with no signal. */
 export class NoAnswer extends Error {}
+
+/** The request's user has signed out. Whoever holds the phone now must learn nothing of it. */
+export class Abandoned extends NoAnswer {}
+
+/** The request was not made, because the server lacks an edit of its flow. */
+export class NotSynced extends NoAnswer {}

@@ -1,7 +1,10 @@
+import { focusManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
 import { explainFailure } from '@/i18n/explain';
+import { Abandoned } from '@/rules/refusals';
 import { reportError } from '@/services/reportError';
+import type { Undoable } from '@/sync/topic';
 
 export interface Toast {
   kind: 'done' | 'problem' | 'offline' | 'share';
@@ -41,9 +44,31 @@ export function offerUndo(message: string, undo: () => void): () => void {
   return () => hideToast(toast);
 }
 
+/** Confirms the deletion once its toast has gone, which leaving the app brings about too. */
+export function offerUndoOfDeletion(message: string, deletion: Undoable): void {
+  const withdraw = offerUndo(message, deletion.undo);
+  const stops = [
+    focusManager.subscribe(withdraw),
+    toastStore.subscribe(() => {
+      stops.forEach((stop) => stop());
+      deletion.confirm();
+    }),
+  ];
+}
+
 export function showFailure(error: unknown): void {
+  tellOfFailure(error, { message: explainFailure(error) });
+}
+
+/** The same, with the cause under a headline. */
+export function showFailureUnder(message: string, error: unknown): void {
+  tellOfFailure(error, { message, detail: explainFailure(error) });
+}
+
+function tellOfFailure(error: unknown, words: Omit<Toast, 'kind'>): void {
+  if (error instanceof Abandoned) return;
   reportError(error, 'an action');
-  showToast({ kind: 'problem', message: explainFailure(error) });
+  showToast({ kind: 'problem', ...words });
 }
 
 export function showStorageFault(error: unknown): void {

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/api/client';
-import { NoAnswer } from '@/rules/refusals';
+import { Abandoned } from '@/rules/refusals';
 import type { Me } from '@/rules/schemas/account';
 import { unsentPhotosIn } from '@/rules/unsentPhotos';
 import type { Billing, PhotoFolder, Pictures } from '@/services/types';
@@ -12,12 +12,13 @@ import type { Clock } from './clock';
 import { deliver, isServerWorking } from './deliver';
 import { openAllDrafts, type AllDrafts } from './drafts';
 import { openEditList, type StorageOptions } from './editList';
+import { listLostWords } from './lostWords';
 import { createOutbox, type Outbox } from './outbox';
 import { createQueryClient, onResume } from './queryClient';
 import { createQueue } from './queue';
 import { createShown } from './shown';
 import { watchStuckEdits } from './stuckEdits';
-import type { Edit, LaneName } from './topic';
+import type { Edit, LaneName, Undoable } from './topic';
 import {
   byTopic,
   TOPIC_NAMES,
@@ -92,6 +93,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   const drafts = await openAllDrafts(storage);
   const list = await openEditList(storage);
   const shown = createShown(cache, list);
+  const lostWords = listLostWords(list, () => options.onRefusal('step_gone'));
   const stuck = watchStuckEdits(list, (edit) =>
     isServerWorking(edit, api, cache)
   );
@@ -104,11 +106,10 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
         cache,
         storeReceipt,
         upload,
-        forgetRefused: list.removeRefused,
         waiting: list.waiting,
         add: (next) => onDisk(() => add(next)),
-        keepUnsaved: (lost, reason) => onDisk(() => keepUnsaved(lost, reason)),
-        dropUnsaved,
+        keepLostWords: (words) => onDisk(() => lostWords.keep(words)),
+        dropLostWords: lostWords.drop,
       }),
     onRefused(code) {
       options.onRefusal(code);
@@ -134,20 +135,9 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     }
   }
 
-  function keepUnsaved(edit: Edit, reason: Rejection): void {
-    if (list.findRefused(edit, reason)) return;
-    list.addRefused(edit, reason);
-    options.onRefusal(reason);
-  }
-
-  function dropUnsaved(edit: Edit, reason: Rejection): void {
-    const entry = list.findRefused(edit, reason);
-    if (entry && !closed) void list.remove(entry.name);
-  }
-
   async function onDisk(changeList: () => void): Promise<void> {
     // The disk may be the next sign-in's by now, which sends the edit anew.
-    if (closed) throw new NoAnswer('The account was closed');
+    if (closed) throw new Abandoned();
     changeList();
     await list.stored();
   }
@@ -159,6 +149,18 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   function add(...edits: Edit[]): void {
     list.add(edits);
     void send();
+  }
+
+  function addUndoable(deletion: Edit): Undoable {
+    const { name } = list.addUndoable(deletion);
+    return {
+      undo: () => void list.remove(name),
+      confirm() {
+        if (closed || !list.named(name)) return;
+        add(deletion);
+        void list.remove(name);
+      },
+    };
   }
 
   function retryWhatNeededPremium(): void {
@@ -190,7 +192,8 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     actions: byTopic((name) =>
       topicNamed(name).actions({
         add,
-        keepUnsaved,
+        addUndoable,
+        keepLostWords: lostWords.keep,
         copyPicture,
         clock,
         drafts,
@@ -224,6 +227,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     close() {
       closed = true;
       for (const stop of stops) stop();
+      api.close();
       queue.close();
       cache.close();
       void queries.cancelQueries();

@@ -1,13 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OnUnreadable, Shelf } from '@/storage/shelf';
-import {
-  buildsOn,
-  describeEdit,
-  EDIT_FORMAT,
-  subjectOf,
-  supersede,
-} from './edits';
-import { isEqual } from './identity';
+import { buildsOn, EDIT_FORMAT, subjectOf, supersede } from './edits';
 import type { Edit } from './topic';
 import type { Rejection } from './verdicts';
 
@@ -21,6 +14,8 @@ export interface Entry {
   original?: Edit;
   /** A refused edit is kept, but neither shown nor sent. */
   refusal?: Rejection;
+  /** It is shown, but not sent while the user can take it back. A launch ends that. */
+  isUndoable?: boolean;
 }
 
 type StoredEdit = Edit & Pick<Entry, 'refusal'>;
@@ -35,15 +30,16 @@ export interface StorageOptions {
 export interface EditList {
   entries: StoreApi<Entry[]>;
   named: (name: string) => Entry | undefined;
+  /** Every entry of the same pose, flow or other subject. */
+  aboutSame: (edit: Edit) => Entry[];
   /** The entry, and the waiting ones after it that build on it. */
   withDependents: (entry: Entry) => Entry[];
   /** As one change of the list, however many. */
   add: (edits: Edit[]) => void;
   /** The edits that are still to be sent. */
   waiting: () => Edit[];
-  addRefused: (edit: Edit, refusal: Rejection) => void;
-  /** The refused entry that reads the same as this edit under Not saved. */
-  findRefused: (edit: Edit, refusal: Rejection) => Entry | undefined;
+  addRefused: (edit: Edit, refusal: Rejection) => Entry;
+  addUndoable: (edit: Edit) => Entry;
   /**
    * Sends another edit in a waiting one's place. The disk keeps the original, and a
    * refusal goes back to it: the server soon drops an uploaded photo that nothing uses.
@@ -52,7 +48,6 @@ export interface EditList {
   /** With no refusal, the edit waits again. */
   setRefusal: (name: string, refusal: Rejection | undefined) => void;
   remove: (name: string) => Promise<void>;
-  removeRefused: (subject: string) => void;
   /** Resolves once all changes so far are on disk, or the disk has failed. */
   stored: () => Promise<void>;
 }
@@ -115,6 +110,14 @@ export async function openEditList({
     return [...list.filter(({ name }) => !outdated.includes(name)), entry];
   }
 
+  /** Supersedes nothing. */
+  function append(fields: Omit<Entry, 'name'>): Entry {
+    const entry = { ...fields, name: EDITS_FOLDER + ++lastNumber };
+    store(entry);
+    entries.setState((list) => [...list, entry], true);
+    return entry;
+  }
+
   function named(name: string): Entry | undefined {
     return entries.getState().find((entry) => entry.name === name);
   }
@@ -142,6 +145,10 @@ export async function openEditList({
     entries,
     named,
     stored: () => lastWrite,
+    aboutSame: (edit) =>
+      entries
+        .getState()
+        .filter((entry) => subjectOf(entry.edit) === subjectOf(edit)),
     withDependents(entry) {
       const all = entries.getState();
       const dependents = all
@@ -153,17 +160,8 @@ export async function openEditList({
       entries.setState((list) => edits.reduce(withAdded, list), true),
     waiting: () =>
       entries.getState().flatMap(({ edit, refusal }) => (refusal ? [] : edit)),
-    addRefused(edit, refusal) {
-      const entry = { name: EDITS_FOLDER + ++lastNumber, edit, refusal };
-      store(entry);
-      entries.setState((list) => [...list, entry], true);
-    },
-    findRefused: (edit, refusal) =>
-      entries
-        .getState()
-        .find(
-          (entry) => entry.refusal === refusal && readAlike(entry.edit, edit)
-        ),
+    addRefused: (edit, refusal) => append({ edit, refusal }),
+    addUndoable: (edit) => append({ edit, isUndoable: true }),
     replace(name, edit) {
       const entry = named(name);
       if (!entry || entry.refusal) return;
@@ -177,15 +175,5 @@ export async function openEditList({
       put(entry);
     },
     remove,
-    removeRefused(subject) {
-      for (const { name, edit, refusal } of entries.getState())
-        if (refusal && subjectOf(edit) === subject) void remove(name);
-    },
   };
-}
-
-function readAlike(a: Edit, b: Edit): boolean {
-  return (
-    subjectOf(a) === subjectOf(b) && isEqual(describeEdit(a), describeEdit(b))
-  );
 }

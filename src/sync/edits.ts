@@ -38,6 +38,10 @@ export function subjectOf(edit: Edit): string {
   return kindOf(edit).rules.subjectOf(edit);
 }
 
+export function isDeletion(edit: Edit): boolean {
+  return kindOf(edit).rules.deletion === edit.kind;
+}
+
 export function describeEdit(edit: Edit): Description {
   return kindOf(edit).rules.describe(edit);
 }

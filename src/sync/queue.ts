@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RefusalCode } from '@/rules/refusals';
 import { reportError } from '@/services/reportError';
 import type { EditList, Entry } from './editList';
-import { laneOf } from './edits';
+import { isDeletion, laneOf } from './edits';
 import { createLane } from './lane';
 import type { StuckEdits } from './stuckEdits';
 import { LANES, type Edit, type LaneName } from './topic';
-import { isFault, isFinal } from './verdicts';
+import { isFault, isFinal, meansDeleted } from './verdicts';
 
 interface QueueOptions {
   list: EditList;
@@ -46,8 +46,11 @@ export function createQueue(options: QueueOptions): Queue {
     return list.entries
       .getState()
       .find(
-        ({ edit, refusal }) =>
-          !refusal && laneOf(edit) === lane && !stuck.holdsUp(edit)
+        ({ edit, refusal, isUndoable }) =>
+          !refusal &&
+          !isUndoable &&
+          laneOf(edit) === lane &&
+          !stuck.holdsUp(edit)
       );
   }
 
@@ -74,21 +77,43 @@ export function createQueue(options: QueueOptions): Queue {
     try {
       const next = await deliver(entry.edit);
       if (closed) return;
-      if (!next) return await list.remove(entry.name);
+      if (!next) return await finish(entry);
       list.replace(entry.name, next);
       void flush();
     } catch (error) {
-      if (closed || !isFinal(error)) throw error;
+      if (closed) throw error;
+      const hasFailed = isFinal(error) || isFault(error);
+      if (hasFailed && awaitsDeletion(entry)) return list.remove(entry.name);
+      if (!isFinal(error)) throw error;
       refuse(entry, error.code);
     }
   }
 
-  /** Later edits that build on it would be refused too, for a reason that misleads. */
+  async function finish({ name, edit }: Entry): Promise<void> {
+    if (isDeletion(edit))
+      for (const other of list.aboutSame(edit)) void list.remove(other.name);
+    await list.remove(name);
+  }
+
+  function awaitsDeletion({ edit }: Entry): boolean {
+    if (isDeletion(edit)) return false;
+    return list
+      .aboutSame(edit)
+      .some(
+        (other) => isDeletion(other.edit) && !other.refusal && !other.isUndoable
+      );
+  }
+
+  /** The edits that would be refused after it go with it, so that they make one row with one reason. */
   function refuse(entry: Entry, code: RefusalCode): void {
     // A newer edit has superseded it, and gets a verdict of its own.
     if (list.named(entry.name) !== entry) return;
-    for (const { name } of list.withDependents(entry))
-      list.setRefusal(name, code);
+    const refused = meansDeleted(code)
+      ? list
+          .aboutSame(entry.edit)
+          .filter(({ edit, refusal }) => !refusal && !isDeletion(edit))
+      : list.withDependents(entry);
+    for (const { name } of refused) list.setRefusal(name, code);
     onRefused(code);
   }
 

@@ -3,7 +3,6 @@ import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { Format } from '@/storage/format';
 import type { Clock } from './clock';
 import type { AllDrafts } from './drafts';
-import type { Rejection } from './verdicts';
 
 /** One thing the user did that the server has yet to accept. Kinds are unique across topics. */
 export interface Edit {
@@ -35,23 +34,32 @@ export interface SendTools<Data, Own extends Edit = Edit> {
   ) => Promise<void>;
   /** Uploads a photo that only this phone has, and gives the server's key for it. */
   upload: (unsentKey: string) => Promise<string>;
-  /** Drops the refused edits of something that no longer exists. */
-  forgetRefused: (id: string) => void;
-  /** Lists an edit under Not saved, without sending it. Resolves once it is on disk. */
-  keepUnsaved: (edit: Own, reason: Rejection) => Promise<void>;
-  /** Takes such an edit off the list again. */
-  dropUnsaved: (edit: Own, reason: Rejection) => void;
+  /** Lists words on a lost step under Not saved. Resolves once they are on disk. */
+  keepLostWords: (words: Own) => Promise<void>;
+  /** Takes them off the list again. */
+  dropLostWords: (words: Own) => void;
   /** Queues an edit that follows from this one. Resolves once it is on disk. */
   add: (edit: Own) => Promise<void>;
   /** The data with all that the user has done since: the topic's waiting edits. */
   withWaiting: (data: Data) => Data;
 }
 
+/**
+ * A deletion that shows at once, and is sent once it is confirmed or the app is launched again.
+ * The server never hears of an undone one, so it keeps what this phone has not seen.
+ */
+export interface Undoable {
+  undo: () => void;
+  /** Does nothing after `undo`. */
+  confirm: () => void;
+}
+
 export interface ActionTools<Data, Own extends Edit> {
   /** Shows the edits at once, and sends them when it can. */
   add: (...edits: Own[]) => void;
-  /** Lists an edit under Not saved, without sending it. */
-  keepUnsaved: (edit: Own, reason: Rejection) => void;
+  addUndoable: (deletion: Own) => Undoable;
+  /** Lists words on a lost step under Not saved. */
+  keepLostWords: (words: Own) => void;
   /** Makes an unsent photo of a picture, if the phone has kept it, and gives its key. */
   copyPicture: (key: string) => string | undefined;
   shown: () => Data;
@@ -85,6 +93,8 @@ export interface EditRules<Data, Own extends Edit> {
   /** The id of the pose, flow or other thing that the edit is about. Within a lane, a subject's edits never overtake each other. */
   subjectOf(edit: Own): string;
   describe(edit: Own): Description;
+  /** The kind that deletes its subject, and with it the subject's other edits. */
+  deletion?: Own['kind'];
   /** The one edit that stands for both, if `newer` rewrites all that `older` does. */
   supersede?(newer: Own, older: Own): Own | undefined;
   /** Whether `later` is pointless without `earlier`, and so is refused along with it. */

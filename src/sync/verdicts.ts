@@ -29,6 +29,11 @@ export function isFault(error: unknown): boolean {
   return !(error instanceof NoAnswer);
 }
 
+/** The edit's flow, class or log entry no longer exists. */
+export function meansDeleted(code: RefusalCode): boolean {
+  return ['flow_gone', 'class_gone', 'entry_gone'].includes(code);
+}
+
 export function needsPremium(reason: string): boolean {
   return isRefusalCode(reason) && REFUSAL_STATUS[reason] === 403;
 }

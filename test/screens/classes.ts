@@ -10,7 +10,7 @@ import {
   openShareSheet,
   STUDENT,
 } from './support/sharing';
-import { field, find, see, tap, type } from './support/user';
+import { field, find, hear, see, tap, type } from './support/user';
 
 describe('a class', () => {
   const classesOf = async (coach: TestUser) => {
@@ -121,6 +121,41 @@ describe('a class', () => {
     await tap('Share with 2 people');
 
     await see('Shared with 1 person');
+  });
+
+  test('is sent to as another phone has just changed it', async () => {
+    const coach = await newCoach();
+    const { id } = await world.createClass(coach, MONDAY);
+    const shares = await openShareSheet(coach);
+    await tap('Monday · 2', 'checkbox');
+    await coach.put(`/classes/${id}`, {
+      emails: [STUDENT],
+      updated_at: new Date().toISOString(),
+    });
+
+    await tap(/^Share with \d/);
+
+    await see('Shared with 1 person');
+    expect((await coach.get(shares)).body.shares).toMatchObject([
+      { recipient_email: STUDENT },
+    ]);
+  });
+
+  test('whose only member was just revoked keeps the message, and says why', async () => {
+    const coach = await newCoach();
+    const { id } = await addFlow(coach, []);
+    await world.createClass(coach, { name: 'Solo', emails: [STUDENT] });
+    const share = await world.shareFlow(coach, id, STUDENT);
+    await openAs(coach, `/flow/${id}/share`);
+    await find(`Revoke: ${STUDENT}`);
+    await coach.delete(`/shares/${share.id}`);
+
+    await tap('Solo · 1', 'checkbox');
+    const message = await type('Add a message (optional)', 'Slowly');
+    await tap('Share with 1 person');
+
+    await hear('Shared with 0 people\nLeft out');
+    expect(message).toHaveDisplayValue('Slowly');
   });
 
   test('can lose a member as they are revoked', async () => {

@@ -10,9 +10,19 @@ import {
   openAs,
   quit,
   remember,
+  setSystem,
   synced,
 } from './support/phone';
-import { find, gone, see, tap, type, visit } from './support/user';
+import {
+  field,
+  find,
+  gone,
+  see,
+  tap,
+  type,
+  until,
+  visit,
+} from './support/user';
 
 async function openEntry() {
   const user = await api.signIn('premium');
@@ -45,15 +55,42 @@ describe('the log', () => {
     await find('Roll, Dizzy, Has unsaved changes');
   });
 
-  test('deletes an entry, with Undo', async () => {
-    const { user } = await openEntry();
+  async function deleteEntry() {
     await tap('More');
     await tap('Delete');
     await see('Nothing logged yet');
+  }
+
+  test('brings a deleted entry back with Undo, and its draft too', async () => {
+    const { user, entry } = await openEntry();
+    await type('Note: Roll', 'Less dizzy');
+    await deleteEntry();
     await tap('Undo');
-    await see('Dizzy');
+    await find('Roll, Dizzy, Has unsaved changes');
     await synced();
-    expect(await world.entriesOf(user)).toMatchObject([{ note: 'Dizzy' }]);
+    expect(await world.entriesOf(user)).toEqual([entry]);
+  });
+
+  test('sends a deletion when the user leaves the app', async () => {
+    const { user } = await openEntry();
+    await deleteEntry();
+    await setSystem({ appState: 'background' });
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+    await synced();
+    expect(await world.entriesOf(user)).toEqual([]);
+  });
+
+  test("shows another phone's note in a half-edited entry", async () => {
+    const { user, entry } = await openEntry();
+    await tap('Today', 'radio');
+    await tap('Back');
+    await user.put(`/log/${entry.id}`, {
+      note: 'Better',
+      updated_at: new Date().toISOString(),
+    });
+    await tap(/^Roll, /);
+    const note = await field('Note: Roll');
+    await until(() => expect(note).toHaveDisplayValue('Better'));
   });
 
   test('saves an entry that another phone deleted while it was being edited', async () => {
@@ -62,8 +99,8 @@ describe('the log', () => {
     await quit();
     await user.delete(`/log/${entry.id}`);
     await openAs(user, '/log');
-    await see('Nothing logged yet');
-    await visit(`/log/${entry.id}`);
+    await see('Not saved');
+    await tap('Roll, Better, Has unsaved changes');
     expect(await saveToLog(user)).toMatchObject([
       { label: 'Roll', note: 'Better' },
     ]);

@@ -127,20 +127,32 @@ describe('the Share sheet', () => {
     ]);
   });
 
-  test('shares no old version of a flow whose edit cannot be sent', async () => {
+  async function openWithUnsentEdit() {
     const coach = await newCoach();
     const { id } = await addFlow(coach, []);
+    const share = await world.shareFlow(coach, id, 'pia@example.org');
     answerWith(`PUT /flows/${id}`, () =>
       Promise.reject(new AxiosError('No signal'))
     );
     await openAs(coach, `${poseRoute('mermaid')}/add`);
     await tap(/Week 3/);
-
     await visit(`/flow/${id}/share`);
+    return { coach, id, share };
+  }
+
+  test('offers to revoke a flow whose edit cannot be sent', async () => {
+    await openWithUnsentEdit();
+    await find('Revoke: pia@example.org');
+  });
+
+  test('shares no old version of such a flow', async () => {
+    const { coach, id, share } = await openWithUnsentEdit();
     await type(ADDRESSES, STUDENT);
     await tap('Share with 1 person');
     await hear('This flow is not synced yet');
-    expect((await coach.get(`/flows/${id}/shares`)).body.shares).toEqual([]);
+    expect((await coach.get(`/flows/${id}/shares`)).body.shares).toEqual([
+      share,
+    ]);
   });
 
   test('fits a small phone at 200% text, with a class and long chips', async () => {

@@ -44,8 +44,8 @@ describe("a flow's link", () => {
     expect(await url()).not.toContain(token);
   });
 
-  test("is made anew even if the revoke's answer is lost", async () => {
-    const { coach, id, token, url } = await linkedFlow();
+  test("ends even if the revoke's answer is lost", async () => {
+    const { coach, id, url } = await linkedFlow();
     const share = await world.shareFlow(coach, id, 'pia@example.org');
     const usual = network.getMockImplementation()!;
     answerWith(`DELETE /shares/${share.id}`, async (request) => {
@@ -56,7 +56,18 @@ describe("a flow's link", () => {
     await tap('Revoke: pia@example.org');
     await tap('Revoke and make a new link');
     await see(/^Lyrid could not be reached/);
-    expect(await url()).not.toContain(token);
+    expect(await url()).toBeNull();
+  });
+
+  test('that cannot be made anew does not keep anyone from being revoked', async () => {
+    const { coach, id } = await linkedFlow();
+    await world.shareFlow(coach, id, 'pia@example.org');
+    await openAs(coach, `/flow/${id}/share`);
+    await tap('Revoke: pia@example.org');
+    await api.setTier(coach.id, 'lapsed');
+    await tap('Revoke and make a new link');
+    await see(/^Revoked. The old link has ended/);
+    expect((await coach.get(`/flows/${id}/shares`)).body.shares).toEqual([]);
   });
 
   test('adds whoever joins to the open list of people', async () => {

@@ -14,14 +14,18 @@ const fullItems = (pose) =>
     cue: 'Hold',
   }));
 
+const song = {
+  music_url: 'youtu.be/abcdefghijk',
+  music_title: 'Clair de lune',
+  music_seconds: 210,
+};
+
 const flowFields = ({ cover, pose }) => ({
   title: 'Showcase',
   type: 'routine',
   description: 'Slowly',
   cover_key: cover,
-  music_url: 'youtu.be/abcdefghijk',
-  music_title: 'Clair de lune',
-  music_seconds: 210,
+  ...song,
   items: fullItems(pose),
   updated_at,
 });
@@ -133,7 +137,7 @@ export const GOOD_REQUESTS = {
   'POST /flows': (ids) => ({ body: { id: randomUUID(), ...flowFields(ids) } }),
   'PUT /flows/:id': (ids) => ({
     param: ids.flow,
-    body: { ...flowFields(ids), music_for: flowFields(ids).music_url },
+    body: { ...flowFields(ids), song },
   }),
   'PUT /flows/:id/items': (ids) => ({
     param: ids.flow,

@@ -15,50 +15,42 @@ interface StoredSong {
 const READ_SONG = `
   SELECT music_url, song_changed, music_url_stamp > $2 AS is_newer FROM flows WHERE id = $1`;
 
-const HIDE_OLD_SONG = 'UPDATE flows SET song_changed = true WHERE id = $1';
+const MARK_OLD_NAME = 'UPDATE flows SET song_changed = $2 WHERE id = $1';
 
-const KEEP_OLD_SONG = 'UPDATE flows SET song_changed = false WHERE id = $1';
-
-// The stamps go too, so that no later name for the old song outranks the new song's.
-const FORGET_OLD_SONG = `
-  UPDATE flows SET song_changed = false, music_title = NULL, music_seconds = NULL,
+// With no stamps, so that any name which a phone has given this song outranks them.
+const DESCRIBE_NEW_SONG = `
+  UPDATE flows SET song_changed = false, music_title = $2, music_seconds = $3,
     music_title_stamp = DEFAULT, music_seconds_stamp = DEFAULT
   WHERE id = $1`;
 
 /**
- * Keeps a name and a length from passing for another song's. Call it before the
- * fields are written. It gives the change, without those two if they do not fit.
+ * Keeps a name and a length with their song. Call it before the fields are
+ * written. It gives the change, without those two if they are another song's.
  */
 export async function fitToSong(
   db: ClientBase,
   flowId: string,
-  sent: FieldsChange,
+  change: FieldsChange,
   stamp: string
 ): Promise<FieldsChange> {
-  const { music_url, music_for } = sent;
-  if (music_url === undefined && !describesSong(sent)) return sent;
+  const { music_url, song } = change;
+  const describes =
+    sentFields(['music_title', 'music_seconds'], change).length > 0;
+  if (music_url === undefined && !describes) return change;
 
   const stored = await queryOne<StoredSong>(db, READ_SONG, [flowId, stamp]);
-  const song =
+  const link =
     music_url === undefined || stored.is_newer ? stored.music_url : music_url;
-  const fits = music_for === undefined || isSameSong(music_for, song);
-  const change = fits
-    ? sent
-    : { ...sent, music_title: undefined, music_seconds: undefined };
+  const isNewSong = stored.song_changed || !isSameSong(stored.music_url, link);
 
-  const isReplaced = stored.music_url && !isSameSong(stored.music_url, song);
-  if (isReplaced || stored.song_changed)
-    await query(db, fateOfOldSong(change), [flowId]);
+  if (song) {
+    if (!isSameSong(song.music_url, link))
+      return { ...change, music_title: undefined, music_seconds: undefined };
+    const description = [flowId, song.music_title, song.music_seconds];
+    if (isNewSong) await query(db, DESCRIBE_NEW_SONG, description);
+  } else if (isNewSong && (stored.music_url || stored.song_changed)) {
+    // A 1.1.0 phone shows both, so a user who writes one has chosen to keep the other.
+    await query(db, MARK_OLD_NAME, [flowId, !describes]);
+  }
   return change;
-}
-
-/** The statement for a flow whose stored name and length are an earlier song's. */
-function fateOfOldSong(change: FieldsChange): string {
-  if (!describesSong(change)) return HIDE_OLD_SONG;
-  // A 1.1.0 phone sends no `music_for`. It shows both, so its user has chosen to keep the other.
-  return change.music_for === undefined ? KEEP_OLD_SONG : FORGET_OLD_SONG;
-}
-
-function describesSong(change: FieldsChange): boolean {
-  return sentFields(['music_title', 'music_seconds'], change).length > 0;
 }

@@ -53,7 +53,7 @@ export function saveEntry(
   });
 }
 
-/** Erases what the user wrote. The id stays taken, so Undo makes a new entry. */
+/** Erases what the user wrote. The id stays taken, so a restored entry gets a new one. */
 export function deleteEntry(
   pool: Pool,
   userId: string,

@@ -18,7 +18,7 @@ export async function claimPhoto(
   return (await query(db, CLAIM_PHOTO, [userId, key])).length > 0;
 }
 
-/** Call before an entry loses its photo, so that the sweep leaves time for an Undo. */
+/** Call before an entry loses its photo, so that the sweep leaves time to restore it. */
 export async function releasePhoto(
   db: ClientBase,
   userId: string,

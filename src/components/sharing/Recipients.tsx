@@ -75,7 +75,7 @@ export function Recipients({
       {revoking && (
         <RevokeDialog
           share={revoking}
-          link={link}
+          isLinkOn={link.url !== null}
           revoke={revoke}
           onClose={() => setRevoking(undefined)}
         />

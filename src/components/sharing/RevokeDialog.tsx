@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/context/AccountContext';
-import type { LinkControls } from '@/hooks/sharing/useFlowLink';
 import type { FlowRecipients } from '@/hooks/sharing/useRecipients';
 import { whenOnline } from '@/hooks/useOnline';
 import { useShown, useTier } from '@/hooks/useShown';
@@ -15,7 +14,7 @@ import { Text } from '../Text';
 
 interface RevokeDialogProps {
   share: SentShare;
-  link: LinkControls;
+  isLinkOn: boolean;
   revoke: FlowRecipients['revoke'];
   onClose: () => void;
 }
@@ -23,7 +22,7 @@ interface RevokeDialogProps {
 /** Asks before revoking, and offers to close the other ways in: the user's classes and the flow's link. */
 export function RevokeDialog({
   share,
-  link,
+  isLinkOn,
   revoke,
   onClose,
 }: RevokeDialogProps): ReactElement {
@@ -43,12 +42,10 @@ export function RevokeDialog({
       });
   }
 
-  /** The share ends last. Until then its row is there to try again from, whichever answer is lost. */
   function shutOut({ renewsLink }: { renewsLink: boolean }): void {
     whenOnline(() => {
       leaveClasses();
-      if (renewsLink) link.change('renew', () => revoke(share.id));
-      else revoke(share.id);
+      revoke({ shareId: share.id, renewsLink });
     });
   }
 
@@ -74,14 +71,14 @@ export function RevokeDialog({
           onChange={(on) => setLeaves({ ...leaves, [id]: on })}
         />
       ))}
-      {link.url ? <Text>{t('link.stillOn')}</Text> : null}
-      {link.url && allowed ? (
+      {isLinkOn && <Text>{t('link.stillOn')}</Text>}
+      {isLinkOn && allowed && (
         <Button
           variant="danger"
           label={t('link.revokeAndRenew')}
           onPress={revokeAndRenew}
         />
-      ) : null}
+      )}
     </DangerDialog>
   );
 }

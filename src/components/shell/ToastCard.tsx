@@ -30,8 +30,9 @@ export function ToastCard(): ReactNode {
   const { top } = useSafeAreaInsets();
   const { toast } = useStore(toastStore);
   const press = useOneTap(() => {
-    if (toast) hideToast(toast);
+    // First, since a deletion is confirmed as its toast goes.
     toast?.action?.run();
+    if (toast) hideToast(toast);
   });
   if (!toast) return null;
   const { icon, tone } = LOOKS[toast.kind];

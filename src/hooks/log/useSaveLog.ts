@@ -14,7 +14,7 @@ import {
   type DraftEntry,
   type LogDraft,
 } from '@/rules/training/logDraft';
-import { offerUndo, showToast } from '@/session/toast';
+import { offerUndoOfDeletion, showToast } from '@/session/toast';
 import type { Account } from '@/sync/account';
 import { useCanLog } from './useLog';
 
@@ -54,10 +54,21 @@ export function useSaveLog(): (draft: LogDraft) => void {
   };
 }
 
-export function deleteWithUndo({ actions }: Account, entry: LogEntry): void {
-  actions.log.remove(entry);
-  const newId = randomUUID();
-  offerUndo(i18n.t('log.deleted'), () => actions.log.restore(entry, newId));
+/** The entry's draft goes with it, and comes back with it. */
+export function deleteWithUndo(
+  { actions, drafts }: Account,
+  entry: LogEntry
+): void {
+  const draft = drafts.log.state.getState()[entry.id];
+  drafts.log.discard(entry.id);
+  const deletion = actions.log.remove(entry);
+  offerUndoOfDeletion(i18n.t('log.deleted'), {
+    ...deletion,
+    undo() {
+      deletion.undo();
+      if (draft) void drafts.log.keep(entry.id, draft);
+    },
+  });
 }
 
 function firstProblem(

@@ -1,10 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { useAccount } from '@/context/AccountContext';
 import { i18n } from '@/i18n';
 import { LIMITS } from '@/rules/limits';
 import { Refusal } from '@/rules/refusals';
 import type { Class } from '@/rules/schemas/class';
-import { offerUndo, showFailure } from '@/session/toast';
+import { offerUndoOfDeletion, showFailure } from '@/session/toast';
 import { useShown } from '../useShown';
 
 interface Classes {
@@ -24,12 +23,10 @@ export function useClasses(): Classes {
       classes.length < LIMITS.classes
         ? action()
         : showFailure(new Refusal('too_many_classes')),
-    removeWithUndo(saved) {
-      actions.classes.remove(saved);
-      // A deleted id stays deleted.
-      offerUndo(i18n.t('classes.deleted'), () =>
-        actions.classes.create(randomUUID(), saved)
-      );
-    },
+    removeWithUndo: (saved) =>
+      offerUndoOfDeletion(
+        i18n.t('classes.deleted'),
+        actions.classes.remove(saved)
+      ),
   };
 }

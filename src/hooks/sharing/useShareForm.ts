@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { i18n } from '@/i18n';
+import type { Verdict } from '@/rules/schemas/share';
 import { finishTyping } from '@/rules/sharing/chips';
 import {
   afterSharing,
@@ -13,15 +14,21 @@ import {
   type Audience,
   type ShareForm,
 } from '@/rules/sharing/shareForm';
-import { showToast } from '@/session/toast';
+import { showFailureUnder, showToast } from '@/session/toast';
+import type { Account } from '@/sync/account';
 import { useProfile, useShown } from '../useShown';
-import { explainNotShared, sendEditsFirst } from './sendEditsFirst';
+import { sendEditsFirst } from './sendEditsFirst';
 import { useFormDraft, type FormDraft } from './useFormDraft';
 
 interface Sharing extends FormDraft<ShareForm>, Audience {
   /** Goes on when the sheet is closed, and ends in one toast. */
   send: () => void;
   busy: boolean;
+}
+
+interface Outcome extends Audience {
+  verdicts: Verdict[];
+  someHadIt: boolean;
 }
 
 export function useShareForm(
@@ -39,29 +46,14 @@ export function useShareForm(
 
   const { mutate } = useMutation({
     mutationKey,
-    async mutationFn(form: ShareForm) {
-      await sendEditsFirst(account, flowId);
-      // The sheet's list may not have loaded, or may lack another phone's revoke.
-      const latest = await account.api.flowShares(flowId);
-      const emails = audienceOf(form, sender, latest.revoked).recipients;
-      const message = form.message.trim() || undefined;
-      const { verdicts } = await account.api.shareFlow(flowId, emails, message);
-      const someHadIt = latest.shares.some((share) =>
-        emails.includes(share.recipient_email)
-      );
-      return { emails, verdicts, someHadIt };
+    mutationFn: (form: ShareForm) => share(account, flowId, form),
+    onSuccess(outcome) {
+      const { recipients, verdicts } = outcome;
+      if (recipients.length > 0)
+        draft.change((form) => afterSharing(form, recipients, verdicts));
+      showSummary(outcome, draft.read().chips.length);
     },
-    onSuccess({ emails, verdicts, someHadIt }) {
-      draft.change((form) => afterSharing(form, emails, verdicts));
-      const shared = verdicts.filter((verdict) => 'share' in verdict).length;
-      showSummary(shared, draft.read().chips.length, someHadIt);
-    },
-    onError: (error) =>
-      showToast({
-        kind: 'problem',
-        message: i18n.t('share.unfinished'),
-        detail: explainNotShared(error),
-      }),
+    onError: (error) => showFailureUnder(i18n.t('share.unfinished'), error),
     onSettled(_, error) {
       // Premium may have ended since the phone last asked.
       if (error) account.refetch('me');
@@ -81,17 +73,49 @@ export function useShareForm(
   };
 }
 
-function showSummary(shared: number, left: number, someHadIt: boolean): void {
+/** Asks who is meant first, since another phone may have changed a class or revoked someone. */
+async function share(
+  account: Account,
+  flowId: string,
+  form: ShareForm
+): Promise<Outcome> {
+  const { api, shown, refresh } = account;
+  await sendEditsFirst(account, flowId);
+  const [{ shares, revoked }] = await Promise.all([
+    api.flowShares(flowId),
+    refresh(form.classIds.length > 0 ? ['classes'] : []),
+  ]);
+
+  const { me, classes } = shown.getState();
+  const audience = audienceOf(form, { ...me.profile, classes }, revoked);
+  const { recipients } = audience;
+  const message = form.message.trim() || undefined;
+  const { verdicts } = await api.shareFlow(flowId, recipients, message);
+  const someHadIt = shares.some(({ recipient_email }) =>
+    recipients.includes(recipient_email)
+  );
+  return { ...audience, verdicts, someHadIt };
+}
+
+function showSummary(
+  { verdicts, leftOut, someHadIt }: Outcome,
+  kept: number
+): void {
   const { t } = i18n;
-  if (left === 0)
-    return showToast({
-      kind: 'done',
-      message: t('share.sent', { count: shared }),
-      detail: someHadIt ? t('share.hadIt') : undefined,
-    });
+  const shared = verdicts.filter((verdict) => 'share' in verdict).length;
+  const isDone = kept === 0 && shared > 0;
+  const remarks = [
+    kept > 0 && t('share.restKept'),
+    isDone && someHadIt && t('share.hadIt'),
+    leftOut.length > 0 &&
+      t('classes.leftOut', { addresses: leftOut.join(', ') }),
+  ];
   showToast({
-    kind: 'problem',
-    message: t('share.recipients', { used: shared, limit: shared + left }),
-    detail: t('share.restKept'),
+    kind: isDone ? 'done' : 'problem',
+    message:
+      kept > 0
+        ? t('share.recipients', { used: shared, limit: shared + kept })
+        : t('share.sent', { count: shared }),
+    detail: remarks.filter(Boolean).join(' ') || undefined,
   });
 }

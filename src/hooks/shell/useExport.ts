@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
-import { explainFailure } from '@/i18n/explain';
 import { dayOf } from '@/rules/training/days';
-import { showToast } from '@/session/toast';
+import { showFailureUnder } from '@/session/toast';
 import { unsyncedCount } from '@/sync/outbox';
 import { whenOnline } from '../useOnline';
 
@@ -35,12 +34,7 @@ export function useExport(): Export {
       });
       return 0;
     },
-    onError: (error) =>
-      showToast({
-        kind: 'problem',
-        message: i18n.t('export.failed'),
-        detail: explainFailure(error),
-      }),
+    onError: (error) => showFailureUnder(i18n.t('export.failed'), error),
   });
 
   function run(mustBeWhole: boolean): void {

@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import { useAccount } from '@/context/AccountContext';
+import { subjectOf } from '@/sync/edits';
 import { isSent, waitingCount, type OutboxState } from '@/sync/outbox';
+import { makesFlow } from '@/sync/topics/flows';
 
 /** One part of what the server does not have yet. */
 export function useOutbox<Part>(select: (outbox: OutboxState) => Part): Part {
@@ -10,6 +12,14 @@ export function useOutbox<Part>(select: (outbox: OutboxState) => Part): Part {
 /** Whether the server has every edit of this flow or share. */
 export function useIsSent(id: string): boolean {
   return useOutbox((state) => isSent(state, id));
+}
+
+/** Until then the server would call the flow deleted. */
+export function useHasReachedServer(flowId: string): boolean {
+  return useOutbox(
+    ({ waiting }) =>
+      !waiting.some((edit) => makesFlow(edit) && subjectOf(edit) === flowId)
+  );
 }
 
 export function useWaitingEditCount(): number {

@@ -57,12 +57,10 @@ export function redraft(
   if (keepsSteps)
     return { ...next, items: draft.items, base_items: draft.base_items };
 
-  // A removed step stays in the base as it was last seen, so that later words on it are noticed.
+  // A removed step stays in the base as it was last seen, so that later words on it
+  // are noticed, and are there when Undo brings it back.
   const removed = byId(
-    withoutSteps(draft?.base_items ?? [], [
-      ...(draft?.items ?? []),
-      ...next.items,
-    ])
+    withoutSteps(draft?.base_items ?? [], draft?.items ?? [])
   );
   const base_items = next.base_items?.map(
     (item) => removed.get(item.id) ?? item
@@ -89,7 +87,8 @@ export function checkEdit(
   }
 
   const { data, error } = checkedContentSchema.partial().safeParse(changes);
-  if (!error) return { content: { ...(saved ?? BLANK_FLOW), ...data } };
+  if (!error)
+    return { content: { ...(saved ? content : BLANK_FLOW), ...data } };
   const field = flowFieldSchema.parse(error.issues[0]?.path[0]);
   return { problem: { code: codeOf(error), field } };
 }

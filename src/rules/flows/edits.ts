@@ -19,7 +19,7 @@ export const flowDraftSchema = flowContentSchema.extend({
 
 export type FlowDraft = z.output<typeof flowDraftSchema>;
 
-const MUSIC_FIELDS = flowFieldSchema.options.filter(
+export const MUSIC_FIELDS = flowFieldSchema.options.filter(
   (field) => field in NO_MUSIC
 );
 
@@ -39,13 +39,14 @@ export function changedFlowFields(
   before: FlowContent,
   after: FlowContent
 ): FlowField[] {
-  // A song brings its own name and length, in place of any that another phone gave the old one.
-  const isNewSong = !isSameSong(before.music_url, after.music_url);
+  // A new song starts with no name, so having none overwrites none that another phone gave it.
+  const start = isSameSong(before.music_url, after.music_url)
+    ? before
+    : { ...before, music_title: null, music_seconds: null };
   return flowFieldSchema.options.filter((field) =>
     field === 'items'
-      ? changesBetween(before.items, after.items).length > 0
-      : before[field] !== after[field] ||
-        (isNewSong && MUSIC_FIELDS.includes(field))
+      ? changesBetween(start.items, after.items).length > 0
+      : start[field] !== after[field]
   );
 }
 

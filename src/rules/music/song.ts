@@ -1,5 +1,6 @@
 import type { FlowContent, SharedFlow } from '../schemas/flow';
 import { parseMusicLink, type MusicLink } from '.';
+import { videoIn } from './youtube';
 
 export type Music = Pick<
   FlowContent,
@@ -30,11 +31,15 @@ export function placeInSong(link: MusicLink, flowSecond: number): number {
   return (link.startSeconds ?? 0) + flowSecond;
 }
 
-/** Two links to one song may differ in where they start. */
+/** Two links to one song may differ in their form, and in where they start. */
 export function isSameSong(one: string | null, other: string | null): boolean {
   if (one === other) return true;
   const [a, b] = [one ?? '', other ?? ''].map(parseMusicLink);
-  return a && b ? startingAt(a, 0) === startingAt(b, 0) : false;
+  return a && b ? songOf(a) === songOf(b) : false;
+}
+
+function songOf(link: MusicLink): string {
+  return videoIn(link) ?? startingAt(link, 0);
 }
 
 /** The music with another link. Its name and length stay only if that is the same song. */

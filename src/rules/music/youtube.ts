@@ -120,6 +120,12 @@ function readTarget({ path, parameters }: LinkParts): Target {
   return video ? { path: ['watch'], v: video } : { path: ['playlist'] };
 }
 
+/** One video has many addresses. */
+export function videoIn({ kind, url }: MusicLink): string | undefined {
+  const parts = kind === 'youtube' ? splitLink(url) : null;
+  return parts ? videoIdOf(parts.host, readTarget(parts)) : undefined;
+}
+
 function videoIdOf(host: string, { path, v }: Target): string | undefined {
   const [page, id] = path;
   if (host === SHORT && page !== 'watch') return page;

@@ -87,14 +87,16 @@ export const flowItemsSchema = z.object({
 export const flowChangeSchema = checkedContentSchema
   .extend({
     ...flowItemsSchema.shape,
-    /** The link that this edit's name and length of the music are meant for. */
-    music_for: storableText.max(LIMITS.musicLink).nullable(),
+    /** All of the music as the edit leaves it, changed or not. */
+    song: checkedContentSchema
+      .pick({ music_title: true, music_seconds: true })
+      .extend({ music_url: storableText.max(LIMITS.musicLink).nullable() }),
   })
   .partial()
   .required({ updated_at: true });
 
 export const newFlowSchema = flowChangeSchema
-  .omit({ base_items: true, music_for: true })
+  .omit({ base_items: true, song: true })
   .required({ title: true, type: true })
   .extend({ id });
 

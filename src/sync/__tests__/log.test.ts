@@ -61,13 +61,32 @@ test('a note for an entry that another phone deleted is kept under Not saved', a
   const { phone, other } = await twoPhonesWithAnEntry();
   other.goOffline();
   change(other, { note: 'Slips' });
-  phone.actions.log.remove(shownOn(phone)[0]);
+  phone.actions.log.remove(shownOn(phone)[0]).confirm();
   await phone.settled();
   await other.sync();
   expect(shownOn(other)).toEqual([]);
   expect(other.notSaved).toMatchObject([
     { reason: 'entry_gone', edits: [{ entry: { note: 'Slips' } }] },
   ]);
+});
+
+test('a photo on its way to a deleted entry is listed at once, with the note', async () => {
+  const { user, phone } = await twoPhonesWithAnEntry();
+  await user.delete(`/log/${shownOn(phone)[0].id}`);
+  phone.network.next('POST /media', hang);
+  change(phone, { note: 'Slips', photo_key: await pickPhoto(phone) });
+  await phone.account.send();
+  expect(phone.notSaved).toMatchObject([
+    { edits: [{ fields: ['note'] }, { fields: ['photo_key'] }] },
+  ]);
+});
+
+test('a corrected note takes the place of a waiting one', async () => {
+  const { phone } = await twoPhonesWithAnEntry();
+  phone.goOffline();
+  change(phone, { note: 'Slips' });
+  change(phone, { note: 'Holds' });
+  expect(phone.waiting).toMatchObject([{ entry: { note: 'Holds' } }]);
 });
 
 test('a repeat does not bring back an entry that was deleted meanwhile', async () => {
@@ -85,7 +104,7 @@ test('a repeat does not bring back an entry that was deleted meanwhile', async (
 });
 
 test.each(['online', 'offline'])(
-  'Undo puts an entry back in its place, with its photo, %s',
+  'a deleted entry is restored to its place, with its photo, %s',
   async (state) => {
     const { user, phone } = await member();
     if (state === 'offline') phone.goOffline();
@@ -93,7 +112,7 @@ test.each(['online', 'offline'])(
     await phone.settled();
     log(phone, { note: 'Second' });
     const [first] = shownOn(phone);
-    phone.actions.log.remove(first);
+    phone.actions.log.remove(first).confirm();
     await phone.settled();
     phone.actions.log.restore(first, randomUUID());
     await phone.sync();

@@ -87,13 +87,49 @@ describe('a cue on a step that another phone removes', () => {
     expect(remover.refusals).toEqual(['step_gone']);
   });
 
-  test('is listed if it arrives while the removal is in a draft', async () => {
+  test('is not listed again by the next try, once it was discarded', async () => {
+    const { writer, remover, flowId } = await clash();
+    await writer.sync();
+    remover.network.next(`GET /flows/${flowId}`, pass);
+    await remover.settled();
+    remover.account.outbox.discard(remover.notSaved[0]);
+    await remover.sync();
+    expect(remover.notSaved).toEqual([]);
+  });
+
+  test('keeps its step in the draft that a refused removal opens as', async () => {
+    const { writer, remover, flowId } = await clash();
+    await writer.sync();
+    remover.network.next(`PUT /flows/${flowId}`, refuseWith('too_many_items'));
+    await remover.sync();
+    const { notSaved, shown } = remover;
+    expect(flowAfter(notSaved[0].edits, shown.flows[0]).items).toMatchObject([
+      cued,
+      kept,
+    ]);
+  });
+
+  async function arrivesUnderDraft() {
     const made = await twoPhones({ items: [step, kept] });
     const { first: writer, second: remover, flowId } = made;
     remover.actions.flows.changeDraft(flowId, { items: [kept] });
     writer.changeFlow(flowId, { items: [cued, kept] });
     await writer.sync();
     await remover.sync();
+    return { remover, flowId };
+  }
+
+  test('is there when the draft takes its removal back', async () => {
+    const { remover, flowId } = await arrivesUnderDraft();
+    remover.actions.flows.changeDraft(flowId, { items: [step, kept] });
+    const { shown, flowDrafts } = remover;
+    expect(
+      editedContent(shown.flows[0], flowDrafts[flowId]).items
+    ).toMatchObject([cued, kept]);
+  });
+
+  test('is listed if it arrives while the removal is in a draft', async () => {
+    const { remover, flowId } = await arrivesUnderDraft();
     remover.actions.flows.changeDraft(flowId, { items: [] });
     remover.actions.flows.keepLostSteps(flowId);
     expect(listedSteps(remover)).toMatchObject([cued]);
@@ -109,6 +145,14 @@ describe('a cue on a step that another phone removes', () => {
     );
     expect(items).toMatchObject([cued, kept]);
   });
+});
+
+test('a hold that this phone saved on a step that its draft removes is not listed', async () => {
+  const { first: phone, flowId } = await twoPhones({ items: [step, kept] });
+  phone.actions.flows.changeDraft(flowId, { items: [kept] });
+  phone.changeFlow(flowId, { items: [{ ...step, seconds: 3 }, kept] });
+  phone.actions.flows.keepLostSteps(flowId);
+  expect(phone.notSaved).toEqual([]);
 });
 
 describe("a draft's cue on a step whose addition was refused", () => {

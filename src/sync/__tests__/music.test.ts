@@ -31,7 +31,7 @@ test.each(['name', 'song'])(
   }
 );
 
-test("a later start time brings the old song back without the new one's name", async () => {
+test('a later start time brings the old song back with its own name', async () => {
   const { first, second, flowId } = await twoPhones(OLD_SONG);
   const music_url = `${OLD_SONG.music_url}&t=30`;
   first.changeFlow(flowId, NEW_SONG);
@@ -39,7 +39,29 @@ test("a later start time brings the old song back without the new one's name", a
   second.changeFlow(flowId, { music_url });
   await first.sync();
   await second.sync();
-  expect(second.shown.flows).toMatchObject([{ music_url, ...UNNAMED }]);
+  expect(second.shown.flows).toMatchObject([{ ...OLD_SONG, music_url }]);
+});
+
+test.each(['named', 'unnamed'])(
+  'a song chosen on two phones keeps the name that one gave it, when the %s syncs first',
+  async (early) => {
+    const { user, first, second, flowId } = await twoPhones(OLD_SONG);
+    first.changeFlow(flowId, NEW_SONG);
+    aMinutePasses();
+    second.changeFlow(flowId, { ...NEW_SONG, ...UNNAMED });
+
+    for (const phone of early === 'named' ? [first, second] : [second, first])
+      await phone.sync();
+    expect(await flowsOf(user)).toMatchObject([NEW_SONG]);
+  }
+);
+
+test("a new song with no name does not take the old one's, before or after it is sent", async () => {
+  const { user, first, flowId } = await twoPhones(OLD_SONG);
+  first.changeFlow(flowId, { ...NEW_SONG, ...UNNAMED });
+  expect(first.shown.flows).toMatchObject([UNNAMED]);
+  await first.sync();
+  expect(await flowsOf(user)).toMatchObject([UNNAMED]);
 });
 
 test('a name on one phone and a start time on another both stay', async () => {

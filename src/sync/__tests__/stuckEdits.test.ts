@@ -109,6 +109,13 @@ test('a deletion does not overtake its stuck flow', async () => {
   expect(await flowsOf(user)).toEqual([]);
 });
 
+test('deleting a stuck flow leaves nothing to send', async () => {
+  const { phone, flowId } = await withStuckFlow();
+  phone.actions.flows.remove(flowId);
+  await phone.settled();
+  expect(phone.waiting).toEqual([]);
+});
+
 test('one stuck edit does not keep another from its next try', async () => {
   const { user, phone } = await withStuckFlow();
   const fail = () =>

@@ -2,11 +2,11 @@ import * as z from 'zod';
 import { i18n } from '@/i18n';
 import type { ClassList } from '@/rules/schemas/answers';
 import { classSchema, type Class } from '@/rules/schemas/class';
-import { mergeAddresses } from '@/rules/sharing/classes';
+import { changedAddresses, mergeAddresses } from '@/rules/sharing/classes';
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { laterStamp, without, withRow } from '../rows';
-import type { Edit, EditRules, Topic } from '../topic';
+import type { Edit, EditRules, Topic, Undoable } from '../topic';
 import { passOverGone } from '../verdicts';
 
 const contentSchema = classSchema.pick({ name: true, emails: true });
@@ -36,7 +36,7 @@ type ClassEdit = z.output<
 interface ClassActions {
   create: (id: string, content: ClassContent) => void;
   change: (opened: Class, change: Partial<ClassContent>) => void;
-  remove: (saved: Class) => void;
+  remove: (saved: Class) => Undoable;
 }
 
 /** A new class goes last, as the server lists them. */
@@ -58,6 +58,15 @@ function withEdit(rows: Class[], edit: ClassEdit): Class[] {
   return withRow(rows, { ...row, ...edit.change, emails, updated_at });
 }
 
+/** A change lists only the addresses that it adds and removes. */
+function linesOf(edit: ClassEdit): string[] {
+  const edited = edit.saved.emails;
+  if (edit.kind !== 'changeClass' || !edit.base_emails) return edited;
+  return changedAddresses({ base: edit.base_emails, edited }).map(
+    (email) => `${edited.includes(email) ? '+' : '−'} ${email}`
+  );
+}
+
 const edits: EditRules<Class[], ClassEdit> = {
   formats: {
     createClass: format(createEdit),
@@ -65,13 +74,12 @@ const edits: EditRules<Class[], ClassEdit> = {
     deleteClass: format(deleteEdit),
   },
   show: (rows, waiting) => waiting.reduce(withEdit, rows),
-  async send(edit, { api, keep, forgetRefused }) {
+  send(edit, { api, keep }) {
     const { id, name, emails, updated_at } = edit.saved;
     const url = `/classes/${id}`;
     if (edit.kind === 'deleteClass') {
       const deleting = api.remove(url).catch(passOverGone);
-      await keep(deleting, (rows) => without(rows, id));
-      return forgetRefused(id);
+      return keep(deleting, (rows) => without(rows, id));
     }
     const fields =
       edit.kind === 'changeClass'
@@ -80,10 +88,11 @@ const edits: EditRules<Class[], ClassEdit> = {
     return keep(api.put<Class>(url, { ...fields, updated_at }), withClass);
   },
   subjectOf: ({ saved }) => saved.id,
-  describe: ({ saved }) => ({
-    title: i18n.t('classes.named', { name: saved.name }),
-    lines: saved.emails,
+  describe: (edit) => ({
+    title: i18n.t('classes.named', { name: edit.saved.name }),
+    lines: linesOf(edit),
   }),
+  deletion: 'deleteClass',
   buildsOn: (later, earlier) =>
     later.kind === 'changeClass' &&
     earlier.kind === 'createClass' &&
@@ -95,7 +104,7 @@ export const classes: Topic<Class[], ClassEdit, ClassActions> = {
   format: format(z.array(cachedRow<Class>())),
   fetch: async (api) => (await api.getList<ClassList>('/classes')).classes,
   edits,
-  actions: ({ add, shown, clock }) => ({
+  actions: ({ add, addUndoable, shown, clock }) => ({
     create(id, { name, emails }) {
       const now = clock.stampAfter(undefined);
       const saved = { id, name, emails, created_at: now, updated_at: now };
@@ -107,7 +116,7 @@ export const classes: Topic<Class[], ClassEdit, ClassActions> = {
       const saved = { ...opened, ...change, updated_at };
       add({ kind: 'changeClass', saved, change, base_emails: opened.emails });
     },
-    remove: (saved) => add({ kind: 'deleteClass', saved }),
+    remove: (saved) => addUndoable({ kind: 'deleteClass', saved }),
   }),
 };
 

@@ -25,6 +25,7 @@ import type {
   Edit,
   SendTools,
   Topic,
+  Undoable,
 } from '../topic';
 import { passOverGone } from '../verdicts';
 
@@ -46,8 +47,8 @@ interface LogActions {
   add: (entries: (EntryContent & { id: string })[]) => void;
   /** Sends only what differs from `opened`, so another phone's changes to the rest stay. */
   change: (opened: LogEntry, content: EntryContent) => void;
-  remove: (entry: LogEntry) => void;
-  /** Puts a removed entry back in its place. Its old id is gone for good. */
+  remove: (entry: LogEntry) => Undoable;
+  /** Puts a deleted entry back in its place. Its old id is gone for good. */
   restore: (entry: LogEntry, newId: string) => void;
 }
 
@@ -66,8 +67,8 @@ export const log: Topic<Log, LogEdit, LogActions> = {
     send,
     subjectOf: ({ entry }) => entry.id,
     describe,
-    supersede: (newer, older) =>
-      makesUploadPointless(newer, older) ? newer : undefined,
+    deletion: 'deleteEntry',
+    supersede: (newer, older) => (rewrites(newer, older) ? newer : undefined),
     buildsOn: (later, earlier) =>
       later.entry.id === earlier.entry.id &&
       later.kind === 'changeEntry' &&
@@ -108,9 +109,9 @@ async function fetch(api: Api, known: Log): Promise<Log> {
 
 function actions({
   add,
+  addUndoable,
   shown,
   clock,
-  drafts,
 }: ActionTools<Log, LogEdit>): LogActions {
   function restamped(entry: LogEntry): LogEntry {
     const current = findEntry(shown(), entry.id) ?? entry;
@@ -134,10 +135,8 @@ function actions({
       if (fields.length > 0) add({ kind: 'changeEntry', entry, fields });
       if (entry.photo_key !== opened.photo_key) add(changingPhoto(entry));
     },
-    remove(entry) {
-      drafts.log.discard(entry.id);
-      add({ kind: 'deleteEntry', entry: restamped(entry), fields: [] });
-    },
+    remove: (entry) =>
+      addUndoable({ kind: 'deleteEntry', entry: restamped(entry), fields: [] }),
     restore: (entry, id) => add(...adding(restamped({ ...entry, id }))),
   };
 }
@@ -173,7 +172,7 @@ function withEdit(entries: LogEntry[], edit: LogEdit): LogEntry[] {
 
 async function send(
   edit: LogEdit,
-  { api, keep, upload, forgetRefused }: SendTools<Log>
+  { api, keep, upload }: SendTools<Log>
 ): Promise<LogEdit | void> {
   const { kind, entry } = edit;
   const { id, updated_at } = entry;
@@ -190,8 +189,7 @@ async function send(
 
   if (kind === 'deleteEntry') {
     const deleting = api.remove(`/log/${id}?updated_at=${updated_at}`);
-    await keep(deleting.catch(passOverGone), (cached) => withAnswer(cached));
-    return forgetRefused(id);
+    return keep(deleting.catch(passOverGone), (cached) => withAnswer(cached));
   }
   const saving = api.put<LogEntry>(`/log/${id}`, {
     ...sentBy(edit),
@@ -216,11 +214,12 @@ function describe({ kind, entry, fields }: LogEdit): Description {
     : { title: entry.label ?? '', lines };
 }
 
-function makesUploadPointless(newer: LogEdit, older: LogEdit): boolean {
+function rewrites(newer: LogEdit, older: LogEdit): boolean {
+  if (older.kind !== 'changeEntry' || older.entry.id !== newer.entry.id)
+    return false;
   return (
-    newer.entry.id === older.entry.id &&
-    older.fields.includes('photo_key') &&
-    (newer.kind === 'deleteEntry' || newer.fields.includes('photo_key'))
+    newer.kind === 'deleteEntry' ||
+    older.fields.every((field) => newer.fields.includes(field))
   );
 }
 

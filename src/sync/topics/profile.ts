@@ -10,7 +10,7 @@ import {
 import { format } from '@/storage/format';
 import { cachedRow } from '../cachedRow';
 import { hasFieldsOf } from '../rows';
-import type { EditRules, Topic } from '../topic';
+import type { Edit, EditRules, Topic } from '../topic';
 
 const settingsEdit = z.object({
   kind: z.literal('profile'),
@@ -102,3 +102,7 @@ export const profile: Topic<Me, ProfileEdit, ProfileActions> = {
     reportPurchase: (receipt) => add({ kind: 'receipt', receipt }),
   }),
 };
+
+export function changesName(edit: Edit): boolean {
+  return settingsEdit.safeParse(edit).data?.change.display_name !== undefined;
+}

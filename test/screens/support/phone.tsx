@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import {
   act,
   cleanupAsync,
@@ -120,6 +121,7 @@ export function settled() {
 export async function quit() {
   await cleanupAsync();
   toastStore.setState({ toast: null });
+  focusManager.setFocused(undefined);
   speak('en');
 }
 

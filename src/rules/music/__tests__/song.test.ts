@@ -91,8 +91,10 @@ describe('another link', () => {
     expect(withLink(music, TRACK)).toEqual({ ...NO_MUSIC, music_url: TRACK });
   });
 
-  test('to the same song keeps them', () => {
-    const music_url = `${SHORT}?t=42`;
-    expect(withLink(music, music_url)).toEqual({ ...music, music_url });
-  });
+  test.each([`${SHORT}?t=42`, WATCH, `${WATCH}&list=${LIST}`])(
+    'to the same song keeps them: %s',
+    (music_url) => {
+      expect(withLink(music, music_url)).toEqual({ ...music, music_url });
+    }
+  );
 });

@@ -58,7 +58,7 @@ test('a student removed on one phone stays out when another phone adds one', asy
 
 test('a change to a class that was deleted meanwhile keeps its addresses under Not saved', async () => {
   const { monday, one, other } = await twoPhonesWithClass();
-  one.actions.classes.remove(monday);
+  one.actions.classes.remove(monday).confirm();
   await one.sync();
 
   other.actions.classes.change(monday, { emails: ['bo@example.org'] });
@@ -66,14 +66,18 @@ test('a change to a class that was deleted meanwhile keeps its addresses under N
 
   expect(other.shown.classes).toEqual([]);
   expect(other.notSaved[0].edits.map(describeEdit)).toEqual([
-    { title: 'Class: Monday', lines: ['bo@example.org'] },
+    {
+      title: 'Class: Monday',
+      lines: ['− pia@example.org', '+ bo@example.org'],
+    },
   ]);
 });
 
 test('deleting a class takes its refused change off Not saved', async () => {
   const { monday, one } = await twoPhonesWithClass();
   one.actions.classes.change(monday, { emails: [ONLY_SERVER_REFUSES] });
-  one.actions.classes.remove(monday);
+  await one.sync();
+  one.actions.classes.remove(monday).confirm();
   await one.sync();
   expect([one.refusals, one.notSaved]).toEqual([['invalid_email'], []]);
 });

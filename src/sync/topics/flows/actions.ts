@@ -1,9 +1,10 @@
 import { redraft } from '@/rules/flows/drafts';
 import {
+  applyDraft,
   changedFlowFields,
-  pickFlowFields,
   type FlowDraft,
 } from '@/rules/flows/edits';
+import { byId, withoutSteps } from '@/rules/flows/merge';
 import type { Flow, FlowContent } from '@/rules/schemas/flow';
 import type { FlowItem } from '@/rules/schemas/flowItem';
 import type { ReceivedShare } from '@/rules/schemas/share';
@@ -27,7 +28,7 @@ export function actions({
   shown,
   clock,
   drafts,
-  keepUnsaved,
+  keepLostWords,
   copyPicture,
 }: ActionTools<Flow[], FlowEdit>): FlowActions {
   function savedFlow(flowId: string): Flow | undefined {
@@ -50,9 +51,21 @@ export function actions({
     if (fields.length === 0) return;
     const current = savedFlow(opened.id) ?? opened;
     const updated_at = clock.stampAfter(current.updated_at);
-    const flow = { ...current, ...pickFlowFields(content, fields), updated_at };
+    const flow = applyDraft(
+      { ...current, updated_at },
+      { ...content, changed: fields }
+    );
     const base_items = fields.includes('items') ? opened.items : undefined;
     add({ kind: 'changeFlow', flow, fields, base_items });
+  }
+
+  /** The user has seen what this phone saves, so a draft that removes those steps need not list it. */
+  function showToDraft(flowId: string, items: FlowItem[]): void {
+    const draft = draftOf(flowId);
+    if (!draft?.base_items) return;
+    const seen = byId(withoutSteps(items, draft.items));
+    const base_items = draft.base_items.map((old) => seen.get(old.id) ?? old);
+    if (seen.size > 0) void drafts.flows.keep(flowId, { ...draft, base_items });
   }
 
   /** What the draft wrote on steps that its flow has lost. */
@@ -65,7 +78,7 @@ export function actions({
     const drafted = { ...saved, items: draft.items };
     const remaining = [...saved.items, ...stillDrafted];
     const lost = editOfLostSteps(draft.base_items, drafted, remaining);
-    if (lost) keepUnsaved(lost, 'step_gone');
+    if (lost) keepLostWords(lost);
   }
 
   /** What another phone has written on steps that the draft removes. */
@@ -73,7 +86,7 @@ export function actions({
     const [saved, draft] = [savedFlow(flowId), draftOf(flowId)];
     if (!saved || !draft?.base_items) return;
     const lost = editOfLostSteps(draft.base_items, saved, draft.items);
-    if (lost) keepUnsaved(lost, 'step_gone');
+    if (lost) keepLostWords(lost);
   }
 
   // The cover is an edit of its own, so that a slow or refused photo costs nothing else.
@@ -86,6 +99,7 @@ export function actions({
     change(opened, { cover_key, ...content }) {
       addChange(opened, { ...opened, ...content });
       addChange(opened, { ...opened, cover_key });
+      showToDraft(opened.id, content.items);
     },
     remove(flowId) {
       drafts.flows.discard(flowId);

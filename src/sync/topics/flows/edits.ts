@@ -7,6 +7,7 @@ import { flowItemSchema, type FlowItem } from '@/rules/schemas/flowItem';
 import { isUnsentPhoto } from '@/rules/unsentPhotos';
 import { format } from '@/storage/format';
 import { FLOW_EDIT_UPGRADES } from '../../flowUpgrades';
+import type { Edit } from '../../topic';
 
 // Each edit carries the whole flow, so that a refused one can still become a new flow.
 const createEdit = z.object({
@@ -88,6 +89,10 @@ export function buildsOn(later: FlowEdit, earlier: FlowEdit): boolean {
     earlier.kind !== 'changeFlow' ||
     (changesItems(earlier) && changesItems(later))
   );
+}
+
+export function makesFlow({ kind }: Edit): boolean {
+  return kind === 'createFlow' || kind === 'copyShare';
 }
 
 export function flowIdOf(edit: FlowEdit): string {

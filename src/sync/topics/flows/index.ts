@@ -19,6 +19,7 @@ import {
 import { send } from './send';
 import { withEdit } from './show';
 
+export { makesFlow } from './edits';
 export { flowAfter } from './show';
 
 export const flows: Topic<Flow[], FlowEdit, FlowActions> = {
@@ -34,6 +35,7 @@ export const flows: Topic<Flow[], FlowEdit, FlowActions> = {
     send,
     subjectOf: flowIdOf,
     describe,
+    deletion: 'deleteFlow',
     supersede,
     buildsOn,
     laneOf: (edit) => (unsentCoverOf(edit) ? 'photos' : 'edits'),

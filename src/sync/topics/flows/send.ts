@@ -1,5 +1,9 @@
 import type { Api } from '@/api/client';
-import { BEFORE_ANY_EDIT, pickFlowFields } from '@/rules/flows/edits';
+import {
+  BEFORE_ANY_EDIT,
+  MUSIC_FIELDS,
+  pickFlowFields,
+} from '@/rules/flows/edits';
 import { withoutSteps } from '@/rules/flows/merge';
 import { withoutOldSong } from '@/rules/music/song';
 import type { Flow } from '@/rules/schemas/flow';
@@ -21,7 +25,7 @@ export async function send(
   edit: FlowEdit,
   tools: Tools
 ): Promise<FlowEdit | void> {
-  const { api, keep, upload, forgetRefused } = tools;
+  const { api, keep, upload } = tools;
   switch (edit.kind) {
     case 'createFlow':
       return keep(api.post<Flow>('/flows', edit.flow), withAnswer);
@@ -37,8 +41,7 @@ export async function send(
     }
     case 'deleteFlow': {
       const deleting = api.remove(`/flows/${edit.flowId}`).catch(passOverGone);
-      await keep(deleting, (rows) => without(rows, edit.flowId));
-      return forgetRefused(edit.flowId);
+      return keep(deleting, (rows) => without(rows, edit.flowId));
     }
   }
 }
@@ -70,31 +73,31 @@ async function sendCopy(
 /** When one phone writes on a step and another removes it, the later to send keeps the words. */
 async function sendChange(
   edit: ChangeEdit,
-  { api, keep, keepUnsaved, dropUnsaved, withWaiting }: Tools
+  { api, keep, keepLostWords, dropLostWords, withWaiting }: Tools
 ): Promise<void> {
   const { flow, fields, base_items } = edit;
 
   // Beforehand, since the server forgets a removed step and its reply may be lost.
   const theirs = await wordsRemovedBy(edit, api);
-  if (theirs) await keepUnsaved(theirs, 'step_gone');
+  if (theirs) await keepLostWords(theirs);
 
   const saving = api.put<Flow>(`/flows/${flow.id}`, {
     ...pickFlowFields(flow, fields),
     base_items,
-    music_for: flow.music_url,
+    song: pickFlowFields(flow, MUSIC_FIELDS),
     updated_at: flow.updated_at,
   });
   try {
     await keep(saving, withAnswer);
   } catch (error) {
-    if (theirs && isFinal(error)) dropUnsaved(theirs, 'step_gone');
+    if (theirs && isFinal(error)) dropLostWords(theirs);
     throw error;
   }
 
   const saved = await saving;
   const latest = findFlow(withWaiting([flow]), flow.id);
   const ours = latest && editOfLostSteps(base_items ?? [], latest, saved.items);
-  if (ours) await keepUnsaved(ours, 'step_gone');
+  if (ours) await keepLostWords(ours);
 }
 
 /** What another phone has written on the steps that this edit removes. */

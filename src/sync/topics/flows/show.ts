@@ -5,7 +5,7 @@ import { parseMusicLink } from '@/rules/music';
 import type { Flow } from '@/rules/schemas/flow';
 import { laterStamp, without, withRow } from '../../rows';
 import type { Edit } from '../../topic';
-import type { ChangeEdit, FlowEdit } from './edits';
+import { makesFlow, type ChangeEdit, type FlowEdit } from './edits';
 
 export function findFlow(rows: Flow[], flowId: string): Flow | undefined {
   return rows.find(({ id }) => id === flowId);
@@ -37,16 +37,20 @@ export function flowAfter(edits: Edit[], saved?: Flow): Flow | undefined {
   return last && changes.reduce(withLostStepsBack, saved ?? last.flow);
 }
 
-/** A step that is missing from the edit's starting list counts as added. */
+/** Keeps each step that one side wrote on and the other removed, by leaving it out of the starting list. */
 function withLostStepsBack(flow: Flow, edit: ChangeEdit): Flow {
   const base = edit.base_items;
   const base_items =
-    base && withoutSteps(base, lostSteps(base, edit.flow.items, flow.items));
+    base &&
+    withoutSteps(base, [
+      ...lostSteps(base, edit.flow.items, flow.items),
+      ...lostSteps(base, flow.items, edit.flow.items),
+    ]);
   return withChange(flow, { ...edit, base_items });
 }
 
 function carriesFlow(edit: Edit): edit is Extract<FlowEdit, { flow: Flow }> {
-  return ['createFlow', 'copyShare', 'changeFlow'].includes(edit.kind);
+  return makesFlow(edit) || edit.kind === 'changeFlow';
 }
 
 export function withMusicKind(flow: Omit<Flow, 'music_kind'>): Flow {
