@@ -65,6 +65,7 @@ export const scenes: Record<string, Scene> = {
     async act({ phone, t }) {
       await phone.tap(t.common.more);
       await phone.tap(t.print.title);
+      await phone.button(t.print.savePdf).waitFor();
     },
   },
   'shared-flow-gone': {
