@@ -28,7 +28,7 @@ import { useToday } from '@/hooks/useNow';
 import { usePaywall } from '@/navigation/paywall';
 import { goBack } from '@/navigation/routes';
 import type { LogEntry } from '@/rules/schemas/log';
-import { draftedEntry, draftOn, hasChanges } from '@/rules/training/entryDraft';
+import { draftOn, hasChanges } from '@/rules/training/entryDraft';
 import { withChange, type LogDraft } from '@/rules/training/logDraft';
 import { POSE_ASPECT } from '@/theme';
 
@@ -39,7 +39,7 @@ export default function LogEntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const today = useToday();
   const kept = useLogDraft(id);
-  const entry = useEntry(id) ?? draftedEntry(kept);
+  const entry = useEntry(id) ?? (hasChanges(kept) ? kept?.opened : undefined);
   const isEditable = useCanLog() || hasChanges(kept);
   useFreshTopic('log');
   if (!entry)

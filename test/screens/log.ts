@@ -101,6 +101,7 @@ describe('the log', () => {
     await openAs(user, '/log');
     await see('Not saved');
     await tap('Roll, Better, Has unsaved changes');
+    await find('Discard');
     expect(await saveToLog(user)).toMatchObject([
       { label: 'Roll', note: 'Better' },
     ]);

@@ -58,6 +58,7 @@ export function progressOf(rows) {
         status,
         is_favorite: false,
         note: '',
+        history: [],
         status_changed_at: changed === null ? null : day(changed),
         updated_at: day(100),
       },

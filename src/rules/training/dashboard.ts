@@ -1,6 +1,7 @@
 import { inCatalogOrder } from '../catalog';
 import { DIFFICULTIES, type Difficulty, type Pose } from '../schemas/pose';
 import type { ProgressByPose, Status } from '../schemas/progress';
+import { statusSince } from './history';
 
 const RECENT_CHANGES = 5;
 
@@ -54,9 +55,8 @@ export function recentChanges(
   return inCatalogOrder(poses)
     .flatMap((pose) => {
       const row = progress[pose.id];
-      return row?.status_changed_at
-        ? { pose, status: row.status, changedAt: row.status_changed_at }
-        : [];
+      const changedAt = row && statusSince(row);
+      return changedAt ? { pose, status: row.status, changedAt } : [];
     })
     .sort((a, b) => Date.parse(b.changedAt) - Date.parse(a.changedAt))
     .slice(0, RECENT_CHANGES);

@@ -16,10 +16,8 @@ export function draftOn(entry: LogEntry, kept: LogDraft | undefined): LogDraft {
 }
 
 /** The entry as its draft has it. None if that changes nothing. */
-export function draftedEntry(
-  draft: LogDraft | undefined
-): LogEntry | undefined {
-  if (!draft?.opened || !hasChanges(draft)) return undefined;
+export function draftedEntry(draft: LogDraft): LogEntry | undefined {
+  if (!draft.opened || !hasChanges(draft)) return undefined;
   return { ...draft.opened, ...changesIn(draft) };
 }
 

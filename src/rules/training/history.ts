@@ -1,4 +1,4 @@
-import type { HistoryItem, Status } from '../schemas/progress';
+import type { HistoryItem, Progress, Status } from '../schemas/progress';
 
 const KEPT_CHANGES = 50;
 const CORRECTION_MS = 60_000;
@@ -31,4 +31,9 @@ function withEdit(history: HistoryItem[], edit: HistoryItem): HistoryItem[] {
 
 export function statusAfter(history: readonly HistoryItem[]): Status | null {
   return history.at(-1)?.status ?? null;
+}
+
+/** When the status last changed. A slip that was put right at once does not count. */
+export function statusSince(row: Progress): string | null {
+  return row.history.at(-1)?.at ?? row.status_changed_at;
 }

@@ -25,9 +25,7 @@ interface MonthFigures {
 }
 
 function wasSavedWith({ at }: HistoryItem, entry: LogEntry): boolean {
-  return [entry.created_at, entry.updated_at].some(
-    (savedAt) => Math.abs(Date.parse(savedAt) - Date.parse(at)) < SAME_SAVE_MS
-  );
+  return Math.abs(Date.parse(entry.created_at) - Date.parse(at)) < SAME_SAVE_MS;
 }
 
 /** The status that the pose got with this entry, or else on its day. */

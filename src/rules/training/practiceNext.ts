@@ -1,4 +1,5 @@
 import { posesWithStatus } from './dashboard';
+import { statusSince } from './history';
 import { byLevel, learnFirst } from '../catalog';
 import { canUsePose } from '../plans';
 import type { Tier } from '../schemas/account';
@@ -66,7 +67,7 @@ function stillLearning(
     .flatMap((pose) => {
       const row = progress[pose.id];
       if (!row) return [];
-      const since = row.status_changed_at ?? row.updated_at;
+      const since = statusSince(row) ?? row.updated_at;
       return { pose, reason: 'learning' as const, since };
     })
     .sort((a, b) => Date.parse(a.since) - Date.parse(b.since));

@@ -59,6 +59,14 @@ test('an entry shows a status from its own day, and none from another', () => {
   expect(statusReached(entry('2027-01-06'), history)).toBeNull();
 });
 
+test('a status set while an old entry is edited dates from its own day', () => {
+  const edited = entry('2026-12-30', { updated_at: at('2027-01-02') });
+  const history = [change('competent', '2027-01-02')];
+  expect(datedHistory(history, [edited])).toMatchObject([
+    { day: '2027-01-02' },
+  ]);
+});
+
 describe('a status saved with an entry for an earlier day', () => {
   const late = entry('2026-12-30', { created_at: at('2027-01-02') });
   const saved = change('competent', '2027-01-02');

@@ -33,6 +33,12 @@ describe('practiceNext', () => {
     expect(practiceNext(trainee([]))).toEqual([]);
   });
 
+  test('a slip that was put right does not restart the days in Learning', () => {
+    const slipped = trainee([[a, 'learning', 40]]);
+    slipped.progress[a.id].history = [{ status: 'learning', at: day(1) }];
+    expect(practiceNext(slipped)).toMatchObject([{ since: day(1) }]);
+  });
+
   test('Learning comes first, then Competent poses in flows, then unstarted ones', () => {
     const rows = [
       [b, 'competent'],
