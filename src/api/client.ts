@@ -82,8 +82,9 @@ export interface Api {
   unblock: (id: string) => Promise<void>;
 
   flowLink: (flowId: string) => Promise<FlowLink>;
-  turnLinkOn: (flowId: string) => Promise<FlowLink>;
-  turnLinkOff: (flowId: string) => Promise<void>;
+  /** With a share to revoke, the link is a new one. */
+  turnLinkOn: (flowId: string, revoke?: string) => Promise<FlowLink>;
+  turnLinkOff: (flowId: string) => Promise<FlowLink>;
   previewLink: (token: string) => Promise<LinkPreview>;
   joinLink: (token: string) => Promise<ReceivedShare>;
 
@@ -142,7 +143,8 @@ export function createApi(connection: Connection): Api {
     version: (platform) => get(`/version?platform=${platform}`),
     health: () => get('/health'),
 
-    reportReceipt: (receipt, move) => post('/entitlement', { receipt, move }),
+    reportReceipt: (receipt, move) =>
+      againIfUnanswered(() => post('/entitlement', { receipt, move })),
     reportLanguage: (phone_language) => put('/me', { phone_language }),
     deleteAccount: () => remove('/account'),
     exportData: () => send({ url: '/account/export', timeout }),
@@ -171,10 +173,12 @@ export function createApi(connection: Connection): Api {
       againIfUnanswered(() => remove(`/blocks/${id}`)).catch(passOverNotFound),
 
     flowLink: (flowId) => get(`/flows/${flowId}/link`),
-    turnLinkOn: (flowId) =>
-      againIfUnanswered(() => put(`/flows/${flowId}/link`, {})),
-    turnLinkOff: (flowId) =>
-      againIfUnanswered(() => remove(`/flows/${flowId}/link`)),
+    turnLinkOn: (flowId, revoke) =>
+      againIfUnanswered(() => put(`/flows/${flowId}/link`, { revoke })),
+    async turnLinkOff(flowId) {
+      await againIfUnanswered(() => remove(`/flows/${flowId}/link`));
+      return { url: null };
+    },
     previewLink: (token) => get(`/links/${encodeURIComponent(token)}`),
     joinLink: (token) =>
       againIfUnanswered(() => post(`/links/${encodeURIComponent(token)}/join`)),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { usePalette } from '@/context/SchemeContext';
 import { useOneTap } from '@/hooks/useOneTap';
 import type { Tone } from '@/theme';
 import { Text } from './Text';
@@ -10,6 +11,8 @@ interface TextButtonProps {
   spokenLabel?: string;
   onPress: () => void;
   tone?: Tone;
+  /** Shows a spinner and takes no taps. */
+  busy?: boolean;
 }
 
 export function TextButton({
@@ -17,18 +20,26 @@ export function TextButton({
   spokenLabel,
   onPress,
   tone = 'accent',
+  busy,
 }: TextButtonProps): ReactElement {
   const press = useOneTap(onPress);
+  const palette = usePalette();
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={busy}
       onPress={press}
       className="min-h-11 min-w-11 max-w-full items-center justify-center active:opacity-60"
     >
-      <Text variant="label" tone={tone}>
-        {label}
-      </Text>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

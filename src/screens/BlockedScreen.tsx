@@ -13,7 +13,7 @@ import { formatDate } from '@/i18n/format';
 export default function BlockedScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { blocks, unblock } = useBlocks();
+  const { blocks, unblock, ending } = useBlocks();
 
   return (
     <Page title={t('blocked.title')}>
@@ -36,6 +36,7 @@ export default function BlockedScreen(): ReactElement {
           <TextButton
             label={t('blocked.unblock')}
             spokenLabel={t('blocked.unblockName', { name })}
+            busy={ending.includes(id)}
             onPress={() => unblock(id)}
           />
         </PersonRow>

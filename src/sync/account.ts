@@ -68,6 +68,12 @@ export interface Account {
   refresh: (topics?: readonly TopicName[]) => Promise<void>;
   /** Fetches one topic anew, in the background. */
   refetch: (topic: TopicName) => void;
+  /** Waits for a request that is no edit, and merges its answer into the topic. */
+  keep: <Name extends TopicName, Answer>(
+    topic: Name,
+    request: Promise<Answer>,
+    merge: (data: AccountData[Name], answer: Answer) => AccountData[Name]
+  ) => Promise<void>;
   close: () => void;
   /** Takes the user's cached data off the disk. Edits and drafts stay. */
   forgetCache: () => Promise<void>;
@@ -202,6 +208,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     ) as Actions,
     send,
     refetch: cache.refetch,
+    keep: cache.update as Account['keep'],
     connect() {
       if (closed) return;
       stops.push(

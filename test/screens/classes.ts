@@ -141,6 +141,16 @@ describe('a class', () => {
     ]);
   });
 
+  test('is not sent to in silence once another phone has deleted it', async () => {
+    const coach = await newCoach();
+    const { id } = await world.createClass(coach, MONDAY);
+    await openShareSheet(coach);
+    await tap('Monday · 2', 'checkbox');
+    await coach.delete(`/classes/${id}`);
+    await tap('Share with 2 people');
+    await hear('That class has been deleted');
+  });
+
   test('whose only member was just revoked keeps the message, and says why', async () => {
     const coach = await newCoach();
     const { id } = await addFlow(coach, []);

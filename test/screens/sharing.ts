@@ -17,7 +17,7 @@ import {
   openShareSheet,
   STUDENT,
 } from './support/sharing';
-import { find, hear, see, tap, type, visit } from './support/user';
+import { find, hear, see, tap, type, until, visit } from './support/user';
 
 describe('the Share sheet', () => {
   test('offline, says so until the connection is back, and keeps the addresses', async () => {
@@ -125,6 +125,41 @@ describe('the Share sheet', () => {
     expect(await world.inboxOf(student)).toMatchObject([
       { sender_name: 'Coach', message: 'Both sides' },
     ]);
+  });
+
+  async function revokeSlowly() {
+    const coach = await newCoach();
+    const { id } = await addFlow(coach, []);
+    const share = await world.shareFlow(coach, id, STUDENT);
+    let fail = () => {};
+    answerWith(
+      `DELETE /shares/${share.id}`,
+      () =>
+        new Promise((_, reject) => {
+          fail = () => reject(new AxiosError('Too slow', 'ECONNABORTED'));
+        })
+    );
+    await openAs(coach, `/flow/${id}/share`);
+    await tap(`Revoke: ${STUDENT}`);
+    await tap('Revoke');
+    return () => fail();
+  }
+
+  test('lists someone until the server has revoked them', async () => {
+    const fail = await revokeSlowly();
+    const button = await find(`Revoke: ${STUDENT}`);
+    await until(() => expect(button).toBeBusy());
+    fail();
+    await until(() => expect(button).toBeEnabled());
+  });
+
+  test('has Sign out ask first while it is at work', async () => {
+    const fail = await revokeSlowly();
+    await tap('Close');
+    await visit('/settings');
+    await tap('Sign out');
+    await see(/^Something is still being sent/);
+    fail();
   });
 
   async function openWithUnsentEdit() {

@@ -157,7 +157,6 @@ export const GOOD_REQUESTS = {
     body: { recipient_emails: [newAddress()], message: 'Both sides' },
   }),
   'GET /flows/:id/link': ({ flow }) => ({ param: flow }),
-  'PUT /flows/:id/link': ({ flow }) => ({ param: flow }),
   'GET /links/:token': ({ joinable }) => ({ param: joinable }),
   'POST /links/:token/join': ({ joinable }) => ({ param: joinable }),
   'GET /flows/:id/replies': ({ flow }) => ({ param: flow }),
@@ -197,6 +196,10 @@ export const GOOD_REQUESTS = {
   'POST /shares/:id/report': ({ received }) => ({ param: received }),
   'POST /replies/:id/report': ({ reply }) => ({ param: reply }),
   'DELETE /classes/:id': (ids) => ({ param: ids.class }),
+  'PUT /flows/:id/link': ({ flow, sent }) => ({
+    param: flow,
+    body: { revoke: sent },
+  }),
   'DELETE /flows/:id/link': ({ flow }) => ({ param: flow }),
   'DELETE /log/:id': ({ entry }) => ({ param: entry, query: { updated_at } }),
   'DELETE /pushes/:id': ({ push }) => ({ param: push }),

@@ -1,6 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
-import { linkTokenSchema, linkUrl, type FlowLink } from '@/rules/schemas/link';
+import {
+  linkRequestSchema,
+  linkTokenSchema,
+  linkUrl,
+  type FlowLink,
+} from '@/rules/schemas/link';
 import type { Context } from '../context';
 import { sendJson, sendNothing } from '../http/answers';
 import { pathId } from '../http/pathId';
@@ -21,9 +26,12 @@ export async function linkRoutes(
     linkOf(await readLink(pool, request.caller.userId, pathId(request)))
   );
 
-  app.put('/flows/:id/link', async (request) =>
-    linkOf(await turnLinkOn(pool, request.caller, pathId(request)))
-  );
+  app.put('/flows/:id/link', async (request) => {
+    const { revoke } = linkRequestSchema.parse(request.body ?? {});
+    return linkOf(
+      await turnLinkOn(pool, request.caller, pathId(request), revoke)
+    );
+  });
 
   app.delete('/flows/:id/link', async (request, reply) => {
     await turnLinkOff(pool, request.caller.userId, pathId(request));

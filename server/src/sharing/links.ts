@@ -9,6 +9,14 @@ import { requireOwnFlow } from '../flows/read';
 
 const TOKEN_BYTES = 16;
 
+const SET_TOKEN = `
+  INSERT INTO flow_links (flow_id, token) VALUES ($1, $2)
+  ON CONFLICT (flow_id) DO UPDATE SET token = excluded.token`;
+
+const REVOKE = `
+  UPDATE flow_shares SET revoked_at = coalesce(revoked_at, now())
+  WHERE flow_id = $1 AND id = $2 RETURNING id`;
+
 /** The token of the flow's link, or null while that is off. */
 export async function readLink(
   db: Database,
@@ -24,23 +32,29 @@ export async function readLink(
   return link?.token ?? null;
 }
 
-/** A link that is on stays as it is, so that a repeated request spoils no printed code. */
+/**
+ * A link that is on stays as it is, so that a repeated request spoils no printed code.
+ * With a share to revoke, that ends and the link is replaced: both or neither.
+ */
 export function turnLinkOn(
   pool: Pool,
   { userId, tier }: Caller,
-  flowId: string
+  flowId: string,
+  shareToRevoke?: string
 ): Promise<string> {
   return transaction(pool, async (db) => {
     await lockUser(db, userId);
     const current = await readLink(db, userId, flowId);
     if (!canShare(tier)) throw new Refusal('premium_required');
-    if (current) return current;
+    if (shareToRevoke) {
+      const [revoked] = await query(db, REVOKE, [flowId, shareToRevoke]);
+      if (!revoked) throw new Refusal('share_gone');
+    } else if (current) {
+      return current;
+    }
 
     const token = randomBytes(TOKEN_BYTES).toString('hex');
-    await query(db, 'INSERT INTO flow_links (flow_id, token) VALUES ($1, $2)', [
-      flowId,
-      token,
-    ]);
+    await query(db, SET_TOKEN, [flowId, token]);
     return token;
   });
 }

@@ -4,55 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/SessionContext';
 import { useLinks } from '@/hooks/useLinks';
 import { whenOnline } from '@/hooks/useOnline';
-import { useOutbox } from '@/hooks/shell/useOutbox';
 import { explainFailure } from '@/i18n/explain';
 import { NoAnswer } from '@/rules/refusals';
-import { unsyncedCount } from '@/sync/outbox';
 import { Announcement } from '../Announcement';
 import { Button } from '../Button';
-import { DangerDialog } from '../DangerDialog';
 import { Dialog } from '../Dialog';
-import { LogOut, Trash } from '../icons';
+import { Trash } from '../icons';
 import { Row, Rows } from '../Rows';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { SignOutRow } from './SignOutRow';
 
 /** The two ways to leave: signing out and deleting the account. */
 export function LeaveRows(): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
-  const count = useOutbox(unsyncedCount);
-  const [asking, setAsking] = useState<'signOut' | 'delete'>();
-  const signOut = (): void => void session.signOut();
-  const close = (): void => setAsking(undefined);
+  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
     <>
       <Rows>
-        <Row
-          icon={LogOut}
-          hint={null}
-          label={t('settings.signOut')}
-          onPress={count > 0 ? () => setAsking('signOut') : signOut}
-        />
+        <SignOutRow />
         <Row
           icon={Trash}
           hint={null}
           tone="danger"
           label={t('settings.delete')}
-          onPress={() => whenOnline(() => setAsking('delete'))}
+          onPress={() => whenOnline(() => setIsDeleting(true))}
         />
       </Rows>
-      {asking === 'signOut' && (
-        <DangerDialog
-          title={t('settings.unsentTitle', { count })}
-          body={t('settings.unsentBody')}
-          confirmLabel={t('settings.signOut')}
-          onConfirm={signOut}
-          onClose={close}
-        />
+      {isDeleting && (
+        <DeleteAccountDialog onClose={() => setIsDeleting(false)} />
       )}
-      {asking === 'delete' && <DeleteAccountDialog onClose={close} />}
     </>
   );
 }

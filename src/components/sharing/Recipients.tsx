@@ -23,6 +23,7 @@ export function Recipients({
   flow,
   current,
   revoke,
+  ending,
 }: FlowRecipients & { flow: Flow }): ReactNode {
   const { t } = useTranslation();
   const replies = useReplies(flow);
@@ -63,6 +64,7 @@ export function Recipients({
               key={share.id}
               share={share}
               reply={lastReplyTo(share)}
+              isEnding={ending.some(({ shareId }) => shareId === share.id)}
               onRevoke={setRevoking}
             />
           ))}
@@ -87,6 +89,7 @@ export function Recipients({
 interface RecipientProps {
   share: SentShare;
   reply: Reply | undefined;
+  isEnding: boolean;
   onRevoke: (share: SentShare) => void;
 }
 
@@ -94,6 +97,7 @@ interface RecipientProps {
 const Recipient = memo(function Recipient({
   share,
   reply,
+  isEnding,
   onRevoke,
 }: RecipientProps): ReactElement {
   const { t } = useTranslation();
@@ -111,6 +115,7 @@ const Recipient = memo(function Recipient({
           tone="danger"
           label={t('share.revoke')}
           spokenLabel={t('share.revokeFor', { address })}
+          busy={isEnding}
           onPress={() => onRevoke(share)}
         />
       </PersonLine>

@@ -9,12 +9,15 @@ import { showFailure } from '@/session/toast';
 import type { Block } from '@/rules/schemas/share';
 import { without } from '@/sync/rows';
 import { whenOnline } from '../useOnline';
+import { useUnderWay } from '../useUnderWay';
 
 const queryKey = ['blocks'];
 
 export function useBlocks(): {
   blocks: UseQueryResult<Block[]>;
   unblock: (id: string) => void;
+  /** These stay listed until the server has ended them. */
+  ending: string[];
 } {
   const { api } = useAccount();
   const queries = useQueryClient();
@@ -24,16 +27,16 @@ export function useBlocks(): {
   });
 
   const unblocking = useMutation({
+    mutationKey: queryKey,
     mutationFn: api.unblock,
-    onMutate(id) {
-      queries.setQueryData(queryKey, without(blocks.data ?? [], id));
-      return blocks.data;
-    },
-    onError(error, _id, before) {
-      queries.setQueryData(queryKey, before);
-      showFailure(error);
-    },
+    onSuccess: (_, id) =>
+      queries.setQueryData<Block[]>(queryKey, (list = []) => without(list, id)),
+    onError: showFailure,
   });
 
-  return { blocks, unblock: (id) => whenOnline(() => unblocking.mutate(id)) };
+  return {
+    blocks,
+    unblock: (id) => whenOnline(() => unblocking.mutate(id)),
+    ending: useUnderWay<string>(queryKey),
+  };
 }

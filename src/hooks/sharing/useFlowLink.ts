@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import type { Flow } from '@/rules/schemas/flow';
-import { linkUrl, type FlowLink } from '@/rules/schemas/link';
+import { linkUrl, tokenOfLink, type FlowLink } from '@/rules/schemas/link';
 import { showFailure } from '@/session/toast';
 import type { Account } from '@/sync/account';
 import { useHasReachedServer } from '../shell/useOutbox';
@@ -21,10 +21,11 @@ interface LinkControls {
 export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
   const { apiUrl } = useServices();
   const account = useAccount();
+  const { api } = account;
   const stored = link_token ? linkUrl(apiUrl, link_token) : null;
   const { data: current = { url: stored } } = useQuery({
     queryKey: ['link', flowId],
-    queryFn: () => account.api.flowLink(flowId),
+    queryFn: () => api.flowLink(flowId),
     enabled: useHasReachedServer(flowId),
     // An answer from an earlier visit may be older than the flow.
     gcTime: 0,
@@ -32,8 +33,10 @@ export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
 
   const { mutate, isPending } = useMutation({
     async mutationFn(to: Position) {
-      if (to === 'on') await sendEditsFirst(account, flowId);
-      await turnLink(account, flowId, to);
+      if (to === 'off')
+        return keepLink(account, flowId, api.turnLinkOff(flowId));
+      await sendEditsFirst(account, flowId);
+      await keepLink(account, flowId, api.turnLinkOn(flowId));
     },
     onError: showFailure,
   });
@@ -45,24 +48,26 @@ export function useFlowLink({ id: flowId, link_token }: Flow): LinkControls {
   };
 }
 
-export async function turnLink(
-  { api, queries, refetch }: Account,
+/** Waits for a change of the link. The flow takes the answer too, so that an old link is never sent or printed. */
+export async function keepLink(
+  { queries, keep, refetch }: Account,
   flowId: string,
-  to: Position
+  request: Promise<FlowLink>
 ): Promise<void> {
   const queryKey = ['link', flowId];
   try {
-    let link: FlowLink = { url: null };
-    if (to === 'on') link = await api.turnLinkOn(flowId);
-    else await api.turnLinkOff(flowId);
+    await keep('flows', request, (flows, link) =>
+      flows.map((flow) =>
+        flow.id === flowId ? { ...flow, link_token: tokenOfLink(link) } : flow
+      )
+    );
     await queries.cancelQueries({ queryKey });
-    queries.setQueryData(queryKey, link);
+    queries.setQueryData(queryKey, await request);
   } catch (error) {
-    // Premium may have ended since the phone last asked.
+    // Premium may have ended, or only the answer may have been lost.
     refetch('me');
-    throw error;
-  } finally {
-    void queries.refetchQueries({ queryKey });
     refetch('flows');
+    void queries.refetchQueries({ queryKey });
+    throw error;
   }
 }

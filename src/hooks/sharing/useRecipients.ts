@@ -1,18 +1,17 @@
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { i18n } from '@/i18n';
 import type { Flow } from '@/rules/schemas/flow';
 import type { FlowShares } from '@/rules/schemas/share';
-import { showFailure, showFailureUnder, showToast } from '@/session/toast';
-import type { Account } from '@/sync/account';
+import { showFailure, showToast } from '@/session/toast';
 import { without } from '@/sync/rows';
 import { useHasReachedServer } from '../shell/useOutbox';
-import { turnLink } from './useFlowLink';
+import { useUnderWay } from '../useUnderWay';
+import { keepLink } from './useFlowLink';
 
 /** Joining by the link sends the owner nothing, so an open list looks for newcomers. */
 const NEWCOMERS_MS = 5000;
@@ -25,6 +24,8 @@ interface Revocation {
 export interface FlowRecipients {
   current: UseQueryResult<FlowShares>;
   revoke: (revocation: Revocation) => void;
+  /** These stay listed until the server has ended them. */
+  ending: Revocation[];
 }
 
 export function useRecipients({
@@ -32,8 +33,7 @@ export function useRecipients({
   link_token,
 }: Flow): FlowRecipients {
   const account = useAccount();
-  const { api, refetch } = account;
-  const queries = useQueryClient();
+  const { api, queries, refetch } = account;
   const queryKey = ['shares', flowId];
   const current = useQuery({
     queryKey,
@@ -42,43 +42,24 @@ export function useRecipients({
     refetchInterval: link_token ? NEWCOMERS_MS : false,
   });
 
-  const revoking = useMutation({
-    // The old link ends first, so that until it has, the row is there to try again from.
+  const { mutate: revoke } = useMutation({
+    mutationKey: queryKey,
     async mutationFn({ shareId, renewsLink }: Revocation) {
-      if (renewsLink) await turnLink(account, flowId, 'off');
-      await api.endShare(shareId);
-      if (renewsLink) await makeNewLink(account, flowId);
+      if (!renewsLink) return api.endShare(shareId);
+      await keepLink(account, flowId, api.turnLinkOn(flowId, shareId));
+      showToast({ kind: 'done', message: i18n.t('link.renewed') });
     },
-    onMutate({ shareId }) {
-      const before = current.data;
-      queries.setQueryData(
+    onSuccess: (_, { shareId }) =>
+      queries.setQueryData<FlowShares>(
         queryKey,
-        before && { ...before, shares: without(before.shares, shareId) }
-      );
-      return before;
-    },
-    onError(error, _, before) {
-      queries.setQueryData(queryKey, before);
-      showFailure(error);
-    },
+        (list) => list && { ...list, shares: without(list.shares, shareId) }
+      ),
+    onError: showFailure,
     onSettled() {
       void queries.refetchQueries({ queryKey });
       refetch('flows');
     },
   });
 
-  return {
-    current,
-    revoke: revoking.mutate,
-  };
-}
-
-/** Only this part needs Premium, and its failure leaves the share revoked. */
-async function makeNewLink(account: Account, flowId: string): Promise<void> {
-  try {
-    await turnLink(account, flowId, 'on');
-    showToast({ kind: 'done', message: i18n.t('link.renewed') });
-  } catch (error) {
-    showFailureUnder(i18n.t('link.notRenewed'), error);
-  }
+  return { current, revoke, ending: useUnderWay<Revocation>(queryKey) };
 }

@@ -5,12 +5,14 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '@/context/AccountContext';
 import { i18n } from '@/i18n';
+import { Refusal } from '@/rules/refusals';
 import type { Verdict } from '@/rules/schemas/share';
 import { finishTyping } from '@/rules/sharing/chips';
 import {
   afterSharing,
   audienceOf,
   BLANK_SHARE,
+  whyNotSendable,
   type Audience,
   type ShareForm,
 } from '@/rules/sharing/shareForm';
@@ -80,15 +82,23 @@ async function share(
   form: ShareForm
 ): Promise<Outcome> {
   const { api, shown, refresh } = account;
+  const countClasses = (): number =>
+    shown.getState().classes.filter(({ id }) => form.classIds.includes(id))
+      .length;
+  const chosen = countClasses();
   await sendEditsFirst(account, flowId);
   const [{ shares, revoked }] = await Promise.all([
     api.flowShares(flowId),
-    refresh(form.classIds.length > 0 ? ['classes'] : []),
+    refresh(chosen > 0 ? ['classes'] : []),
   ]);
+  if (countClasses() < chosen) throw new Refusal('class_gone');
 
   const { me, classes } = shown.getState();
   const audience = audienceOf(form, { ...me.profile, classes }, revoked);
   const { recipients } = audience;
+  if (whyNotSendable(recipients, shares) === 'too_many_recipients')
+    throw new Refusal('too_many_recipients');
+
   const message = form.message.trim() || undefined;
   const { verdicts } = await api.shareFlow(flowId, recipients, message);
   const someHadIt = shares.some(({ recipient_email }) =>

@@ -3,7 +3,7 @@ import { useAccount } from '@/context/AccountContext';
 import { useServices } from '@/context/ServicesContext';
 import { i18n } from '@/i18n';
 import { dayOf } from '@/rules/training/days';
-import { showFailureUnder } from '@/session/toast';
+import { clearToast, showFailureUnder } from '@/session/toast';
 import { unsyncedCount } from '@/sync/outbox';
 import { whenOnline } from '../useOnline';
 
@@ -23,6 +23,8 @@ export function useExport(): Export {
 
   const exporting = useMutation({
     async mutationFn({ mustBeWhole }: { mustBeWhole: boolean }) {
+      // That lets go of a deletion that waits for its Undo.
+      clearToast();
       if (mustBeWhole) await send();
       const unsynced = unsyncedCount(outbox.state.getState());
       if (mustBeWhole && unsynced > 0) return unsynced;

@@ -13,6 +13,11 @@ export const flowLinkSchema = z.object({
   url: z.string().nullable(),
 });
 
+export const linkRequestSchema = z.object({
+  /** A share of the flow. It ends, and so does the link that its recipient knows. */
+  revoke: id.optional(),
+});
+
 /** What the app shows before it asks whether to join. */
 export const linkPreviewSchema = z.object({
   owner_name: z.string(),
@@ -26,6 +31,10 @@ export const linkPreviewSchema = z.object({
 
 export function linkUrl(apiUrl: string, token: string): string {
   return `${apiUrl}/f/${token}`;
+}
+
+export function tokenOfLink({ url }: FlowLink): string | null {
+  return url?.split('/').at(-1) ?? null;
 }
 
 export type FlowLink = z.output<typeof flowLinkSchema>;

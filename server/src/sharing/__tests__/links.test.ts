@@ -20,6 +20,33 @@ const turnOff = () => coach.delete(`/flows/${flow.id}/link`);
 const recipients = async () =>
   (await coach.get(`/flows/${flow.id}/shares`)).body.shares;
 
+describe('revoking with a new link', () => {
+  const renew = (revoke) => coach.put(`/flows/${flow.id}/link`, { revoke });
+
+  it('ends the share and the old link', async () => {
+    const { id } = await shareFlow(coach, flow.id, student.email);
+    expect((await renew(id)).body.url).not.toContain(token);
+    expect(await recipients()).toEqual([]);
+  });
+
+  it('does neither without Premium', async () => {
+    const { id } = await shareFlow(coach, flow.id, student.email);
+    await api.setTier(coach.id, 'lapsed');
+    expect(await renew(id)).toMatchObject(refusal('premium_required'));
+    expect(await flowsOf(coach)).toMatchObject([
+      { link_token: token, share_count: 1 },
+    ]);
+  });
+
+  it("does not reach another owner's share", async () => {
+    const other = await api.signIn('premium');
+    const theirs = await createFlow(other);
+    const { id } = await shareFlow(other, theirs.id, student.email);
+    expect(await renew(id)).toMatchObject(refusal('share_gone'));
+    expect(await inboxOf(student)).toHaveLength(1);
+  });
+});
+
 describe('a link', () => {
   it('is off until its owner turns it on', async () => {
     const other = await createFlow(coach);
