@@ -89,10 +89,9 @@ export function createQueue(options: QueueOptions): Queue {
     }
   }
 
-  async function finish({ name, edit }: Entry): Promise<void> {
-    if (isDeletion(edit))
-      for (const other of list.aboutSame(edit)) void list.remove(other.name);
-    await list.remove(name);
+  async function finish(entry: Entry): Promise<void> {
+    const ended = isDeletion(entry.edit) ? list.aboutSame(entry.edit) : [entry];
+    await Promise.all(ended.map(({ name }) => list.remove(name)));
   }
 
   function awaitsDeletion({ edit }: Entry): boolean {
