@@ -28,9 +28,6 @@ const SETS = {
   'ru-dark': { ...SET, language: 'ru', viewport: SMALLEST },
 } as const;
 
-/** Text that overflows a small screen needs a tab stop only in a browser. A phone's screen reader scrolls it. */
-const BROWSER_ONLY = /^scrollable-region-focusable/;
-
 test.use({ overlay: false, deviceScaleFactor: 2, reducedMotion: 'reduce' });
 
 for (const [set, look] of Object.entries(SETS)) {
@@ -54,8 +51,7 @@ for (const [set, look] of Object.entries(SETS)) {
           () => document.documentElement.scrollWidth
         );
         expect(width).toBe(viewport.width);
-        const faults = await accessFaults(phone.page);
-        expect(faults.filter((fault) => !BROWSER_ONLY.test(fault))).toEqual([]);
+        expect(await accessFaults(phone.page)).toEqual([]);
       });
     }
   });

@@ -12,6 +12,8 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE * useTextScale()}
       keyboardShouldPersistTaps="handled"
+      // So that keys can scroll a page that holds only text.
+      tabIndex={0}
       {...props}
     />
   );

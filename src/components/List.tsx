@@ -19,6 +19,8 @@ export function List<Row>(
     <FlashList
       CellRendererComponent={ListCell}
       contentContainerStyle={GUTTERS}
+      // So that keys can scroll rows that hold only text.
+      tabIndex={0}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
