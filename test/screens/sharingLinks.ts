@@ -27,7 +27,7 @@ describe("a flow's link", () => {
     expect(setStringAsync).toHaveBeenCalledWith(await url());
   });
 
-  test('is made anew on revoking, and the phone has the new one at once', async () => {
+  test('that is made anew on revoking is the one copied, with no fetch', async () => {
     const { coach, id, token, url } = await linkedFlow();
     await world.shareFlow(coach, id, 'pia@example.org');
     await openAs(coach, `/flow/${id}/share`);

@@ -16,7 +16,7 @@ interface SwitchAccountProps {
   onCancel: () => void;
 }
 
-/** Switching signs the user out, so it warns as Sign out does. */
+/** Switching signs the user out, so it warns of unsent edits too. */
 export function SwitchAccount({
   account,
   onSwitch,
